@@ -1,0 +1,49 @@
+const android = require("jest-expo/android/jest-preset")
+
+const esmPackages = [
+  "(jest-)?react-native",
+  "@react-native",
+  "@react-navigation",
+  "@shopify",
+  "@?expo",
+  "nativewind",
+  "quick-lru",
+]
+
+const common = {
+  moduleNameMapper: { "^@/(.*)$": "<rootDir>/$1" },
+  modulePathIgnorePatterns: ["<rootDir>/dist"],
+  transformIgnorePatterns: [
+    `/node_modules/(?!${esmPackages.join("|")})`,
+    "/node_modules/react-native-(reanimated|worklets)/plugin/",
+    "/node_modules/@react-native/babel-preset/",
+    "/node_modules/@shopify/react-native-skia/lib/commonjs/",
+  ],
+}
+
+module.exports = {
+  testTimeout: 60000,
+  projects: [
+    {
+      ...common,
+      displayName: "core",
+      testEnvironment: "node",
+      testMatch: ["<rootDir>/tests/{lib,scripts,config}/**/*.test.ts"],
+    },
+    {
+      ...common,
+      displayName: "android",
+      preset: "jest-expo/android",
+      testEnvironment: "<rootDir>/tests/support/android-environment.js",
+      setupFiles: ["<rootDir>/tests/support/android-setup.js"],
+      moduleNameMapper: {
+        "\\.css$": "<rootDir>/tests/support/no-styles.js",
+        ...common.moduleNameMapper,
+        ...android.moduleNameMapper,
+      },
+      testMatch: [
+        "<rootDir>/tests/{app,components,providers,services,store}/**/*.test.ts?(x)",
+      ],
+    },
+  ],
+}

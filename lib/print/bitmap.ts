@@ -1,0 +1,36 @@
+/** One bit a dot, ink set, the leftmost dot in a byte's highest bit. */
+export type Bitmap = {
+  bytesPerRow: number
+  rows: number
+  bits: Uint8Array
+}
+
+/** Opaque RGBA pixels, a multiple of 8 wide. Green is read as luminance. */
+export type Pixels = {
+  width: number
+  height: number
+  data: Uint8Array
+}
+
+export function blankBitmap(widthDots: number, rows: number): Bitmap {
+  const bytesPerRow = widthDots / 8
+  return { bytesPerRow, rows, bits: new Uint8Array(bytesPerRow * rows) }
+}
+
+/** A view of rows `from` up to `to`, sharing the bits. */
+export function sliceRows(bitmap: Bitmap, from: number, to: number): Bitmap {
+  const { bytesPerRow, bits } = bitmap
+  return {
+    bytesPerRow,
+    rows: to - from,
+    bits: bits.subarray(from * bytesPerRow, to * bytesPerRow),
+  }
+}
+
+/** The bytes of a row up to its last inked one. */
+export function inkedBytes({ bits, bytesPerRow }: Bitmap, row: number): number {
+  const start = row * bytesPerRow
+  let end = start + bytesPerRow
+  while (end > start && bits[end - 1] === 0) end--
+  return end - start
+}
