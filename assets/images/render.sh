@@ -5,13 +5,14 @@ set -eu
 cd "$(dirname "$0")"
 indigo="#4F46E5"
 
-# The adaptive icon's foreground, its monochrome layer and the splash.
+# The adaptive icon's foreground and monochrome layers.
 chromium --headless --default-background-color=00000000 \
   --window-size=1400,1400 --screenshot="$PWD/mark.png" "$@" mark.svg
 convert mark.png -crop 1080x1080+0+0 +repage -fill white -colorize 100 \
   -strip -define png:color-type=6 mark.png
 
-# A launcher shows the middle two thirds of the adaptive canvas.
+# The icon and splash: the middle two thirds, which is what a launcher shows.
+# It is opaque because Expo gives a transparent splash a dark fringe.
 convert mark.png -gravity center -crop 720x720+0+0 +repage \
   -background "$indigo" -flatten -strip PNG8:icon.png
 
