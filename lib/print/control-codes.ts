@@ -17,3 +17,11 @@ export function controlByte(name: string): number | undefined {
 export function spell(words: string): number[] {
   return words.split(" ").map((word) => controlByte(word) ?? word.charCodeAt(0))
 }
+
+/** The reverse of `spell`. */
+export function spellingOf(bytes: ArrayLike<number>): string {
+  return Array.from(
+    bytes,
+    (byte) => NAMES[byte] ?? String.fromCharCode(byte),
+  ).join(" ")
+}

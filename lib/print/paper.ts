@@ -121,9 +121,10 @@ export function createPrintHead(options: PaperOptions): PrintHead {
 
   function printLine(feedRows: number): void {
     if (!measureOnly) {
-      const start = left() + alignedLeft(modes.align, line.width, room())
+      const aligned = left() + alignedLeft(modes.align, line.width, room())
+      const start = Math.max(0, Math.min(aligned, widthDots - line.width))
       for (const mark of line.marks) {
-        mark.x = Math.max(0, Math.min(mark.x + start, widthDots - 1))
+        mark.x += start
         mark.y = y + line.rows - mark.rows
       }
       marks.push(...line.marks.sort((a, b) => a.y - b.y))

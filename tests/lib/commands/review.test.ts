@@ -1,0 +1,138 @@
+import * as fc from "fast-check"
+import { parseCommand, toHex } from "@/lib/commands/parse"
+import { PRESETS } from "@/lib/commands/presets"
+import { reviewCommand } from "@/lib/commands/review"
+import { english } from "@/tests/lib/commands/helpers"
+import { commandBytes } from "@/tests/lib/print/command-bytes"
+
+const review = (value) => reviewCommand(value, 437)
+const texts = (items) => items.map(({ message }) => english(message))
+const codes = (value) => review(value).warnings.map(({ code }) => code)
+
+test("field case 26: 1B 70 00 warns that two bytes are missing", () => {
+  const { parsed, warnings, meanings, attachable } = review("1B 70 00")
+  expect(parsed.ok).toBe(true)
+  expect(texts(warnings)).toEqual([
+    "2 bytes are missing. The printer will take them from the next print.",
+  ])
+  expect(texts(meanings)).toEqual(["Unfinished command: ESC p m t1 t2"])
+  expect(attachable).toBe(false)
+})
+
+test("field case 27: 27 64 is the text 'd, with an offer to read it as decimal", () => {
+  const { parsed, meanings, offers } = review("27 64")
+  expect([...parsed.bytes]).toEqual([0x27, 0x64])
+  expect(texts(meanings)).toEqual(["Text “'d”"])
+  expect(
+    offers.map(({ hex, notation, meanings }) => [
+      hex,
+      english(notation),
+      texts(meanings),
+    ]),
+  ).toEqual([["1B 40", "Read as decimal", ["Initialise"]]])
+})
+
+test.each([
+  ["1B 70 00 19 FA", "Open drawer, pin 2, 50 ms"],
+  ["10 14 01 01 02", "Open drawer, pin 5, 200 ms"],
+  ["1B 45 01", "Bold: on"],
+  ["1B 2D 30", "Underline: off"],
+  ["1B 21 18", "Text width 1×, height 2×, Bold"],
+  ["1B 61 31", "Alignment: centre"],
+  ["1D 4C 00 01", "Left margin: 256 dots"],
+  ["1B 74 10", "Character table 16, usually code page 1252"],
+  ["1B 64 01", "Feed: 1 line"],
+  ["1D 56 00", "Full cut"],
+  ["1D 56 42 00", "Feed to the cutter, Partial cut"],
+  ["12 23 0A", "Darkness: 100%"],
+  ["1D 28 4B 02 00 31 FA", "Darkness: -6"],
+  ["1D 6B 43 01 31", "Print a barcode: EAN-13"],
+  ["1D 28 6B 03 00 31 45 31", "QR error correction: M"],
+  ["1D 76 30 00 01 00 02 00 FF FF", "Print a picture, 8 × 2 dots"],
+  ["1B 7E 01 02", "Unknown"],
+])("%s means %s", (value, meaning) => {
+  const { meanings } = review(value)
+  expect(texts(meanings)).toEqual([meaning])
+  expect(meanings[0].hex).toBe(value)
+})
+
+test("text is shown in the code page that will print it", () => {
+  expect(texts(reviewCommand("C6", 850).meanings)).toEqual(["Text “ã”"])
+  expect(texts(review("1B 74 11 80").meanings)[1]).toBe("Text “А”")
+})
+
+test.each([
+  ["1B 7E", []],
+  ["48 69", ["noLineFeed"]],
+  ["48 69 1B 40 0A", ["noLineFeed"]],
+  ["48 69 1D 56 01 0A", ["noLineFeed"]],
+  ["48 69 1B 64 01", []],
+  ["1B 45 01", ["undoneByNextPrint"]],
+  ["1B 45 01 1B 40", []],
+  ["1B 45 01 48 0A 1B 45 00", []],
+  ["12 23 0F 48 0A", ["undoneByNextPrint"]],
+  ["1D 28 6B 04 00 31 50 30 41 1D 28 6B 03 00 31 51 30", []],
+  ["1D 28 45 04 00 05 05 01 00", ["permanent"]],
+  ["1D 28 45 02 00 06 05", []],
+  ["1D 28 4C 04 00 30 42 20 20", ["permanent"]],
+  ["1D 28 4C 02 00 30 32", []],
+])("%s warns of %j", (value, expected) => {
+  expect(codes(value)).toEqual(expected)
+})
+
+test("an unknown length is given as the least that is missing", () => {
+  expect(texts(review("1D 6B 04 41").warnings)[0]).toMatch(
+    /^At least 1 byte is/,
+  )
+})
+
+test.each([
+  ["1B 70 00 19 FA", ["attachable"]],
+  ["1B 45 01", ["attachable", "suggestAttach"]],
+  ["1B 45 01 1B", []],
+  ["48 69", []],
+  ["1C 71 00", ["attachable", "permanent"]],
+  ["10 04 04", ["attachable", "expectsReply"]],
+  ["ESC @", []],
+])("%s is %j", (value, flags) => {
+  const raised = Object.entries(review(value)).filter(
+    ([, flag]) => flag === true,
+  )
+  expect(raised.map(([name]) => name)).toEqual(flags)
+})
+
+test.each(PRESETS)("the preset $value is whole and known", ({ value }) => {
+  const { attachable, permanent, offers, meanings } = review(value)
+  expect([attachable, permanent, offers]).toEqual([true, false, []])
+  expect(texts(meanings)).not.toContain("Unknown")
+})
+
+test("any bytes are explained in full, in words with no gaps", () => {
+  fc.assert(
+    fc.property(commandBytes, (bytes) => {
+      const { meanings, warnings } = review(toHex(bytes))
+      expect(meanings.map(({ hex }) => hex).join(" ")).toBe(toHex(bytes))
+      expect(texts([...meanings, ...warnings]).join()).not.toMatch(
+        /escpos\.|\{\{\w+\}\}|undefined|NaN/,
+      )
+    }),
+    { seed: 5, numRuns: 300 },
+  )
+})
+
+test("any string is reviewed, and every offer is valid", () => {
+  const fragment = fc.constantFrom(
+    ..."ESC GS \\x \\ 0x 1B 27 0 h m ( k v \" ' , chr(".split(" "),
+    " ",
+  )
+  fc.assert(
+    fc.property(
+      fc.oneof(fc.string({ unit: "binary" }), fc.string({ unit: fragment })),
+      (value) => {
+        for (const { hex } of review(value).offers)
+          expect(parseCommand(hex).ok).toBe(true)
+      },
+    ),
+    { seed: 5, numRuns: 500 },
+  )
+})
