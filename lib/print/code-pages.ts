@@ -45,7 +45,7 @@ export type Charset = {
   page: CodePage
   /** The byte for each UTF-16 unit, or 0 where the page has none. */
   bytes: Uint8Array
-  /** Finds a character, other than a line feed, that the page lacks. */
+  /** Finds a character, other than a tab or line feed, that the page lacks. */
   lacks: RegExp
 }
 
@@ -71,7 +71,7 @@ export function charsetOf(page: CodePage): Charset {
     })
   bytes[0xa0] = 0x20
 
-  const lacks = new RegExp(`[^\\n -~\u00a0${upperHalf}]`)
+  const lacks = new RegExp(`[^\\t\\n -~\u00a0${upperHalf}]`)
   const charset = { page, bytes, lacks }
   charsets.set(page, charset)
   return charset

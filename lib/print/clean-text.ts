@@ -1,0 +1,42 @@
+const NOT_PLAIN_ASCII = /[^\t\n -~]/
+const LINE_BREAKS = /\r\n?|[\v\f\u0085\u2028\u2029]/g
+const NO_BREAK_SPACES = /[\u2007\u202f]/g
+const OTHER_SPACES = /[\u1680\u2000-\u200a\u205f]/g
+const IDEOGRAPHIC_SPACE = /\u3000/g
+
+// Controls, soft hyphens, direction marks, byte order marks and placeholders.
+const INVISIBLE =
+  /[\0-\b\x0e-\x1f\x7f-\x9f\xad\u034f\u061c\u180e\u200b\u200e\u200f\u202a-\u202e\u2060-\u206f\ufeff\ufff9-\ufffc\ufffe\uffff]/g
+
+// Joiners and variation selectors shape Indic and Arabic letters and emoji,
+// and mean nothing after a Latin or Cyrillic letter or a space.
+const IDLE_JOINERS = /(^|[\0-\u052f])[\u200c\u200d\ufe00-\ufe0f]+/g
+
+const SURROGATES = /[\ud800-\udbff][\udc00-\udfff]|[\ud800-\udfff]/g
+
+export function dropLoneSurrogates(text: string): string {
+  return text.replace(SURROGATES, (found) => (found.length === 2 ? found : ""))
+}
+
+/**
+ * Text as it was pasted, reduced to visible characters in composed form,
+ * spaces, no-break spaces, tabs and line feeds.
+ */
+export function cleanText(text: string): string {
+  if (!NOT_PLAIN_ASCII.test(text)) return text
+  return dropLoneSurrogates(text)
+    .replace(LINE_BREAKS, "\n")
+    .replace(INVISIBLE, "")
+    .replace(NO_BREAK_SPACES, "\u00a0")
+    .replace(OTHER_SPACES, " ")
+    .replace(IDEOGRAPHIC_SPACE, "  ")
+    .replace(IDLE_JOINERS, "$1")
+    .normalize("NFC")
+}
+
+const VISIBLE =
+  /[^\s\p{Cc}\p{Cs}\p{Default_Ignorable_Code_Point}\ufff9-\ufffc]/u
+
+export function isBlank(text: string): boolean {
+  return !VISIBLE.test(text)
+}

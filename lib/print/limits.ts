@@ -1,0 +1,24 @@
+/** Lengths, in Unicode code points. */
+export const LIMITS = {
+  text: 5000,
+  qr: 500,
+  defaultText: 1000,
+  title: 60,
+  commandName: 40,
+} as const
+
+export const MAX_COPIES = 10
+export const MAX_FEED_LINES = 10
+export const MAX_IMAGE_ROWS = 4000
+
+const SURROGATE_PAIRS = /[\ud800-\udbff][\udc00-\udfff]/g
+
+export function countCodePoints(text: string): number {
+  return text.replace(SURROGATE_PAIRS, "_").length
+}
+
+/** Answers at once for text that is far under or far over the limit. */
+export function exceeds(text: string, limit: number): boolean {
+  if (text.length <= limit) return false
+  return text.length > 2 * limit || countCodePoints(text) > limit
+}

@@ -1,0 +1,33 @@
+import type { Pixels } from "@/lib/print/bitmap"
+import type { DrawnLine } from "@/lib/print/blocks"
+
+export type Picture = {
+  width: number
+  height: number
+  /** Rows of the picture, upright, grey, on white and scaled to `size`. */
+  strip(
+    size: { width: number; height: number },
+    top: number,
+    rows: number,
+  ): Pixels
+  close(): void
+}
+
+export type ModuleGrid = {
+  /** Modules along a side, and one byte for each module, 1 if it is dark. */
+  size: number
+  modules: Uint8Array
+  moduleDots: number
+  left: number
+  top: number
+}
+
+/** Draws black on white. The app passes in Skia. */
+export type Rasterizer = {
+  /** The width in dots of a word at size S. */
+  measure(word: string): number
+  drawLine(line: DrawnLine, rows: number, baseline: number): Pixels
+  drawModules(grid: ModuleGrid, width: number, rows: number): Pixels
+  /** Null if the bytes are not a picture. */
+  openPicture(file: Uint8Array): Picture | null
+}
