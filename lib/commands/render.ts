@@ -1,9 +1,7 @@
 import type { Message } from "@/lib/print/message"
 
-export type Translate = (
-  key: string,
-  values: Record<string, string | number>,
-) => string
+/** i18next's `t`, whose own type takes only keys that are spelled out. */
+export type Translate = (key: never, values: never) => unknown
 
 /** Translates a message and the messages nested in its values. */
 export function render({ key, values = {} }: Message, t: Translate): string {
@@ -11,5 +9,5 @@ export function render({ key, values = {} }: Message, t: Translate): string {
   for (const [name, value] of Object.entries(values)) {
     plain[name] = typeof value === "object" ? render(value, t) : value
   }
-  return t(key, plain)
+  return String(t(key as never, plain as never))
 }

@@ -1,0 +1,54 @@
+import { dropLoneSurrogates, isBlank } from "@/lib/print/clean-text"
+import { exceeds } from "@/lib/print/limits"
+
+const SNIPPET_LENGTH = 60
+
+/** The first line that has text, to stand for the whole in a list. */
+export function firstLine(text: string): string {
+  const line = text
+    .trimStart()
+    .split(/[\r\n]/, 1)[0]
+    .replace(/\s+/g, " ")
+    .trim()
+  if (!exceeds(line, SNIPPET_LENGTH)) return line
+  return `${dropLoneSurrogates(line.slice(0, SNIPPET_LENGTH - 1))}…`
+}
+
+/** For search. Going through upper case joins ß with ss, and ς with σ. */
+export function foldCase(text: string): string {
+  return text
+    .normalize("NFKC")
+    .toUpperCase()
+    .toLowerCase()
+    .replace(/ς/g, "σ")
+    .replace(/i\u0307/g, "i")
+}
+
+/** Whether a required field may be saved. */
+export function isFilledWithin(text: string, limit: number): boolean {
+  return !exceeds(text, limit) && !isBlank(text)
+}
+
+export type Selection = { start: number; end: number }
+
+/** Puts `piece` in place of the selection, or at the end if there is none. */
+export function insertAt(
+  text: string,
+  selection: Selection | null,
+  piece: string,
+): { text: string; caret: number } {
+  const { start, end } = selection ?? { start: text.length, end: text.length }
+  const before = text.slice(0, Math.min(start, end)) + piece
+  return {
+    text: before + text.slice(Math.max(start, end)),
+    caret: before.length,
+  }
+}
+
+/**
+ * Far more than any field holds: a paste made by mistake. Taking it in would
+ * freeze the screen, and Android cannot read back a stored value of 2 MB.
+ */
+export function isFlood(text: string): boolean {
+  return text.length > 100_000
+}

@@ -1,0 +1,90 @@
+import { type Clock, sleep } from "@/lib/clock"
+import { joinBytes, NO_BYTES } from "@/lib/print/bytes"
+import {
+  createReferencePrinter,
+  type Reference,
+} from "@/lib/print/reference-printer"
+
+/** Older paper is torn off once this much has come out. */
+const ROLL_BYTES = 2_000_000
+
+export type VirtualModel = Reference & {
+  widthDots: 384 | 576
+  hasCutter: boolean
+}
+
+export type Faults = { isOff: boolean; isOutOfPaper: boolean }
+
+/** A printer that knows nothing of a job but its bytes. */
+export type VirtualPrinter = {
+  model: VirtualModel
+  faults(): Faults
+  setFaults(faults: Partial<Faults>): void
+  write(bytes: Uint8Array): Promise<void>
+  /** Takes the replies that are waiting. */
+  read(): Uint8Array
+  received(): Uint8Array
+  /** How many of the received bytes have come out as paper. */
+  printedCount(): number
+  tearOff(): void
+}
+
+export function createVirtualPrinter(
+  model: VirtualModel,
+  clock: Clock,
+): VirtualPrinter {
+  let engine = createReferencePrinter(model)
+  let faults: Faults = { isOff: false, isOutOfPaper: false }
+  let chunks: Uint8Array[] = []
+  let count = 0
+  let replies: number[] = []
+  let lastTwo = 0
+
+  // `DLE EOT n` is obeyed wherever it stands, also among pixels.
+  function answerQueries(bytes: Uint8Array): void {
+    for (const byte of bytes) {
+      if (lastTwo === 0x1004 && byte >= 1 && byte <= 4) {
+        const paperBits = [0x08, 0x20, 0, 0x6c][byte - 1]
+        replies.push(0x12 | (faults.isOutOfPaper ? paperBits : 0))
+      }
+      lastTwo = ((lastTwo << 8) | byte) & 0xffff
+    }
+  }
+
+  function tearOff(): void {
+    chunks = []
+    count = 0
+  }
+
+  return {
+    model,
+    tearOff,
+    faults: () => faults,
+    setFaults(change) {
+      faults = { ...faults, ...change }
+      if (faults.isOff) engine = createReferencePrinter(model)
+    },
+    async write(bytes) {
+      answerQueries(bytes)
+      if (faults.isOutOfPaper) return
+      const wait = engine.acceptsAt(bytes.length) - clock.now()
+      if (wait > 0) await sleep(clock, wait)
+      if (
+        count > ROLL_BYTES &&
+        engine.heldAt(clock.now()) === 0 &&
+        bytes[1] === 0x40
+      )
+        tearOff()
+      const kept = engine.receive(bytes, clock.now()).slice()
+      chunks.push(kept)
+      count += kept.length
+    },
+    read() {
+      const waiting = replies.length > 0 ? Uint8Array.from(replies) : NO_BYTES
+      replies = []
+      return waiting
+    },
+    received: () => joinBytes(chunks),
+    printedCount: () => Math.max(0, count - engine.heldAt(clock.now())),
+  }
+}
