@@ -1,0 +1,28 @@
+import { PNG } from "pngjs"
+
+import { paintPaper } from "@/lib/print/paint-paper"
+import type { Paper } from "@/lib/print/paper"
+import type { Typesetter } from "@/lib/print/typesetter"
+
+const CUT_GREY = 160
+
+/** One pixel a dot. A grey dashed line shows where the blade falls. */
+export function paperPng(paper: Paper, typesetter: Typesetter): Buffer {
+  const { widthDots: width } = paper
+  const height = Math.max(1, paper.rows)
+  const { bits } = paintPaper(paper, 0, height, typesetter)
+  const png = new PNG({ width, height })
+  png.data = Buffer.alloc(width * height)
+  for (let dot = 0; dot < png.data.length; dot++) {
+    png.data[dot] = bits[dot >> 3] & (0x80 >> (dot & 7)) ? 0 : 255
+  }
+  for (const row of paper.cuts.filter((y) => y >= 0)) {
+    for (let x = 0; x < width; x++)
+      if (x & 8) png.data[row * width + x] &= CUT_GREY
+  }
+  return PNG.sync.write(png, {
+    colorType: 0,
+    inputColorType: 0,
+    inputHasAlpha: false,
+  })
+}

@@ -1,0 +1,132 @@
+import { Buffer } from "buffer"
+import { DeviceEventEmitter, Linking } from "react-native"
+import Bluetooth from "react-native-bluetooth-classic"
+
+import { type Clock, within } from "@/lib/clock"
+import type { Access, Device, PrinterLink } from "@/lib/link/printer-link"
+import { Failure, failingAs } from "@/lib/print/failure"
+import { mayScan, mayUseBluetooth } from "@/services/bluetooth-permissions"
+
+/** Android ends a discovery after about 12 s, but the library may never say so. */
+const SCAN_MS = 20000
+
+/** A stalled write blocks the thread that answers every other native call. */
+const ANSWER_MS = 5000
+
+const ignore = (): void => {}
+
+const toDevice = ({ name, address }: Device): Device => ({
+  name: name?.trim() || address,
+  address,
+})
+
+export function createBluetoothLink(clock: Clock): PrinterLink {
+  const attempts = new Map<string, Promise<void>>()
+  const promptly = <T>(call: Promise<T>): Promise<T> =>
+    within(clock, ANSWER_MS, "stalled", call)
+
+  async function access(mayAsk: boolean): Promise<Access> {
+    const isEnabled = await promptly(Bluetooth.isBluetoothEnabled())
+    if (!(await mayUseBluetooth(mayAsk))) return "denied"
+    return isEnabled ? "ready" : "off"
+  }
+
+  // Without the permission, the library's calls crash the app.
+  async function requireAccess(): Promise<void> {
+    const state = await access(false)
+    if (state !== "ready")
+      throw new Failure(state === "off" ? "bluetoothOff" : "bluetoothDenied")
+  }
+
+  function disconnect(address: string): Promise<void> {
+    return Bluetooth.disconnectFromDevice(address).then(ignore, ignore)
+  }
+
+  async function open(address: string): Promise<void> {
+    await requireAccess()
+    await Bluetooth.cancelDiscovery()
+    // The library would hand back a dead socket that it still holds.
+    await disconnect(address)
+    // It reads `secure`, not the `secureSocket` of its types. A secure socket
+    // makes Android pair first; some clones accept only an insecure one.
+    const socket = (secure: boolean): Promise<unknown> =>
+      Bluetooth.connectToDevice(address, {
+        connectionType: "binary",
+        ...{ secure },
+      })
+    await socket(true).catch(() => socket(false))
+  }
+
+  return {
+    access,
+    disconnect,
+    turnOn: () => Bluetooth.requestBluetoothEnabled().then(ignore, ignore),
+    openPairingSettings: () =>
+      Linking.sendIntent("android.settings.BLUETOOTH_SETTINGS"),
+    openAppSettings: () => Linking.openSettings(),
+    list: () =>
+      failingAs("bluetoothOff", async () => {
+        await requireAccess()
+        return (await promptly(Bluetooth.getBondedDevices())).map(toDevice)
+      }),
+    async scan(onFound, stop) {
+      await requireAccess()
+      if (!(await mayScan())) throw new Failure("scanDenied")
+      if (stop.aborted) return
+      const subscription = Bluetooth.onDeviceDiscovered(({ device }) =>
+        onFound(toDevice(device)),
+      )
+      try {
+        await within(
+          clock,
+          SCAN_MS,
+          "cancelled",
+          Bluetooth.startDiscovery(),
+          stop,
+        )
+      } catch (error) {
+        void Bluetooth.cancelDiscovery().catch(ignore)
+        if (!(error instanceof Failure)) throw new Failure("scanFailed", error)
+      } finally {
+        subscription.remove()
+      }
+    },
+    connect(address) {
+      const attempt =
+        attempts.get(address) ??
+        failingAs("connectFailed", () => open(address)).finally(() =>
+          attempts.delete(address),
+        )
+      attempts.set(address, attempt)
+      return attempt
+    },
+    isConnected: (address) =>
+      requireAccess()
+        .then(() => promptly(Bluetooth.isDeviceConnected(address)))
+        .catch(() => false),
+    async write(address, bytes) {
+      await failingAs("disconnected", () =>
+        Bluetooth.writeToDevice(address, Buffer.from(bytes)),
+      )
+    },
+    read: (address) =>
+      failingAs("disconnected", async () =>
+        Buffer.from(String(await Bluetooth.readFromDevice(address)), "base64"),
+      ),
+    onDisconnect(address, listener) {
+      const subscriptions = [
+        DeviceEventEmitter.addListener(
+          `DEVICE_DISCONNECTED@${address}`,
+          listener,
+        ),
+        Bluetooth.onBluetoothDisabled(listener),
+        // This one fires for any device, headphones too.
+        Bluetooth.onDeviceDisconnected(
+          ({ device }) => device.address === address && listener(),
+        ),
+      ]
+      return () =>
+        subscriptions.forEach((subscription) => subscription.remove())
+    },
+  }
+}

@@ -1,0 +1,1 @@
+export { timerClock as clock } from "@/lib/clock"

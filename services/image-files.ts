@@ -1,0 +1,39 @@
+import { Directory, File, Paths } from "expo-file-system"
+
+// A path is a file's name within this folder, so it survives a move of the app.
+const folder = (): Directory => new Directory(Paths.document, "images")
+
+export async function keepImage(
+  temporaryUri: string,
+  path: string,
+): Promise<void> {
+  folder().create({ idempotent: true })
+  await new File(temporaryUri).copy(new File(folder(), path))
+}
+
+/** Deletes a copy in the cache, and never a file of the user's. */
+export function discardTemporary(uri: string): void {
+  if (!uri.startsWith(Paths.cache.uri)) return
+  const file = new File(uri)
+  if (file.exists) file.delete()
+}
+
+export function readImage(path: string): Promise<Uint8Array> {
+  return new File(folder(), path).bytes()
+}
+
+export async function imageUri(path: string): Promise<string> {
+  return new File(folder(), path).uri
+}
+
+export async function listImages(): Promise<string[]> {
+  return folder().exists
+    ? folder()
+        .list()
+        .map((file) => file.name)
+    : []
+}
+
+export async function removeImage(path: string): Promise<void> {
+  new File(folder(), path).delete()
+}

@@ -1,0 +1,5 @@
+import type { PrinterLink } from "@/lib/link/printer-link"
+import { createBluetoothLink } from "@/services/bluetooth-link"
+import { clock } from "@/services/clock"
+
+export const printerLink: PrinterLink = createBluetoothLink(clock)

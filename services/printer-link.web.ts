@@ -1,0 +1,1 @@
+export { virtualLink as printerLink } from "@/services/virtual-link"

@@ -1,0 +1,78 @@
+import {
+  openDatabaseAsync,
+  type SQLiteBindValue,
+  type SQLiteDatabase,
+} from "expo-sqlite"
+
+import { loadOnce } from "@/lib/once"
+import { failingAs } from "@/lib/print/failure"
+import { createQueue } from "@/lib/queue"
+import { migrate, MIGRATIONS } from "@/services/storage/migrations"
+
+type Table = "printers" | "savedTexts" | "commands" | "history"
+
+const open = loadOnce(async () => {
+  const database = await openDatabaseAsync("quickslip.db")
+  // Deleted bills are overwritten, and do not linger in the file.
+  await database.execAsync("PRAGMA secure_delete = ON")
+  await migrate(database, MIGRATIONS)
+  return database
+})
+
+// expo-sqlite runs calls side by side, so an earlier write could land last.
+const inTurn = createQueue()
+
+function withDatabase<T>(
+  work: (database: SQLiteDatabase) => Promise<T>,
+): Promise<T> {
+  return inTurn(() => failingAs("storage", async () => work(await open())))
+}
+
+export function query<Row>(
+  sql: string,
+  ...values: SQLiteBindValue[]
+): Promise<Row[]> {
+  return withDatabase((database) => database.getAllAsync<Row>(sql, values))
+}
+
+/** Resolves with the number of rows changed. */
+export function execute(
+  sql: string,
+  ...values: SQLiteBindValue[]
+): Promise<number> {
+  return withDatabase(
+    async (database) => (await database.runAsync(sql, values)).changes,
+  )
+}
+
+/** Inserts the row, or replaces the one with its id. */
+export async function put(
+  table: Table,
+  row: Record<string, SQLiteBindValue>,
+): Promise<void> {
+  const columns = Object.keys(row)
+  const marks = columns.map(() => "?")
+  // expo-sqlite cuts a string off at a NUL, which never prints anyway.
+  const values = Object.values(row).map((value) =>
+    typeof value === "string" ? value.replaceAll("\0", "") : value,
+  )
+  await execute(
+    `INSERT OR REPLACE INTO ${table} (${columns}) VALUES (${marks})`,
+    ...values,
+  )
+}
+
+export async function remove(table: Table, id: string): Promise<void> {
+  await execute(`DELETE FROM ${table} WHERE id = ?`, id)
+}
+
+export function emptyDatabase(): Promise<void> {
+  const tables: Table[] = ["printers", "savedTexts", "commands", "history"]
+  return withDatabase((database) =>
+    database.withTransactionAsync(() =>
+      database.execAsync(
+        tables.map((table) => `DELETE FROM ${table};`).join(""),
+      ),
+    ),
+  )
+}

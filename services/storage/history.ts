@@ -1,0 +1,49 @@
+import type { HistoryEntry } from "@/lib/types"
+import { execute, put, query } from "@/services/storage/database"
+
+type Row = Omit<HistoryEntry, "options" | "restTaken"> & {
+  options: string
+  restTaken: number
+}
+
+/** Old entries go in batches, so that other queries get their turn. */
+const PURGE_BATCH = 500
+
+export function putEntry(entry: HistoryEntry): Promise<void> {
+  return put("history", { ...entry, options: JSON.stringify(entry.options) })
+}
+
+/** Newest first: those from `since` on that are older than `after`. */
+export async function entriesPage(
+  since: string,
+  after: HistoryEntry | undefined,
+  limit: number,
+): Promise<HistoryEntry[]> {
+  const rows = await query<Row>(
+    `SELECT * FROM history WHERE createdAt >= ? AND (createdAt, id) < (?, ?)
+     ORDER BY createdAt DESC, id DESC LIMIT ?`,
+    ...[since, after?.createdAt ?? "~", after?.id ?? "", limit],
+  )
+  return rows.map((row) => ({
+    ...row,
+    options: JSON.parse(row.options),
+    restTaken: row.restTaken === 1,
+  }))
+}
+
+export async function removeAllEntries(): Promise<void> {
+  await execute("DELETE FROM history")
+}
+
+export async function removeEntriesBefore(time: string): Promise<void> {
+  const sql = `DELETE FROM history WHERE id IN
+    (SELECT id FROM history WHERE createdAt < ? LIMIT ${PURGE_BATCH})`
+  while ((await execute(sql, time)) === PURGE_BATCH);
+}
+
+export async function imagesInHistory(): Promise<string[]> {
+  const rows = await query<{ imagePath: string }>(
+    "SELECT DISTINCT imagePath FROM history WHERE imagePath IS NOT NULL",
+  )
+  return rows.map((row) => row.imagePath)
+}

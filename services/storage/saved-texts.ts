@@ -1,0 +1,29 @@
+import { foldCase } from "@/lib/text"
+import type { SavedText } from "@/lib/types"
+import { put, query } from "@/services/storage/database"
+
+export function putSavedText(text: SavedText): Promise<void> {
+  return put("savedTexts", {
+    ...text,
+    folded: foldCase(`${text.title}\n${text.body}`),
+  })
+}
+
+/** Those that contain `search`, last changed first, from behind `after` on. */
+export function savedTextsPage(
+  search: string,
+  after: SavedText | undefined,
+  limit: number,
+): Promise<SavedText[]> {
+  return query<SavedText>(
+    `SELECT id, title, body, createdAt, updatedAt FROM savedTexts
+     WHERE (updatedAt, id) < (?, ?) AND instr(folded, ?) > 0
+     ORDER BY updatedAt DESC, id DESC LIMIT ?`,
+    ...[
+      after?.updatedAt ?? "~",
+      after?.id ?? "",
+      foldCase(search.trim()),
+      limit,
+    ],
+  )
+}

@@ -1,0 +1,21 @@
+import AsyncStorage from "@react-native-async-storage/async-storage"
+
+import { failingAs } from "@/lib/print/failure"
+
+type Key = "settings" | "entitlement" | "draft"
+
+/** Null where nothing is stored, or where it is no longer JSON. */
+export async function readValue(key: Key): Promise<unknown> {
+  const json = await failingAs("storage", () => AsyncStorage.getItem(key))
+  try {
+    return JSON.parse(json ?? "null")
+  } catch {
+    return null
+  }
+}
+
+export function writeValue(key: Key, value: object): Promise<void> {
+  return failingAs("storage", () =>
+    AsyncStorage.setItem(key, JSON.stringify(value)),
+  )
+}

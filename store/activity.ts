@@ -1,0 +1,27 @@
+import { create } from "zustand"
+
+import type { ConnectionState } from "@/lib/link/connection"
+import type { Progress } from "@/lib/link/spooler"
+import type { Printer } from "@/lib/types"
+
+type Activity = {
+  connection: ConnectionState
+  lastPrinter: Printer | null
+  progress: Progress | null
+  /** Counts the writes that failed behind a print, which went on without them. */
+  storageFaults: number
+}
+
+/** What the printer is doing now. */
+export const useActivity = create<Activity>(() => ({
+  connection: { status: "disconnected" },
+  lastPrinter: null,
+  progress: null,
+  storageFaults: 0,
+}))
+
+export function noteStorageFault(): void {
+  useActivity.setState(({ storageFaults }) => ({
+    storageFaults: storageFaults + 1,
+  }))
+}

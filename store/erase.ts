@@ -1,0 +1,23 @@
+import { emptyDatabase } from "@/services/storage/database"
+import { restoreCommands } from "@/store/commands"
+import { changeDraft, EMPTY_DRAFT } from "@/store/draft"
+import { history } from "@/store/history"
+import { sweepImages } from "@/store/images"
+import { restoreLastPrinter, station } from "@/store/printer"
+import { savedTexts } from "@/store/saved-texts"
+import { resetSettings } from "@/store/settings"
+
+/** Everything but the purchase. A print under way finishes first. */
+export async function eraseAllData(): Promise<void> {
+  await station.release()
+  await emptyDatabase()
+  await Promise.all([
+    restoreCommands(),
+    restoreLastPrinter(),
+    history.refresh(),
+    savedTexts.refresh(),
+  ])
+  await resetSettings()
+  await changeDraft(EMPTY_DRAFT)
+  await sweepImages()
+}
