@@ -8,7 +8,7 @@ const layers = ["app", "providers", "store", "services", "lib"]
 const zones = [
   ...layers.slice(1).map((layer, index) => ({
     target: `./${layer}`,
-    from: [...layers.slice(0, index + 1), "components", "scripts"].map(
+    from: [...layers.slice(0, index + 1), "scripts"].map(
       (above) => `./${above}`,
     ),
   })),
@@ -16,6 +16,7 @@ const zones = [
     target: "./components",
     from: ["./app", "./providers", "./store", "./services", "./scripts"],
   },
+  { target: ["./store", "./services", "./lib"], from: "./components" },
   { target: "./lib/print", from: "./lib", except: ["./print"] },
 ]
 

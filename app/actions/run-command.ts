@@ -1,0 +1,54 @@
+import { withPrinter } from "@/app/actions/printer-gate"
+import { toHex } from "@/lib/commands/parse"
+import { render } from "@/lib/commands/render"
+import { explainReply } from "@/lib/commands/reply"
+import { reviewCommand } from "@/lib/commands/review"
+import { ask, confirm } from "@/providers/sheet-provider"
+import { notify, reporting } from "@/providers/toast-provider"
+import { translator } from "@/store/language"
+import { sendCommand } from "@/store/printing"
+import { useSettings } from "@/store/settings"
+
+const { t } = translator
+
+async function sendAndReport(
+  bytes: Uint8Array,
+  expectsReply: boolean,
+): Promise<void> {
+  const reply = await sendCommand(bytes, expectsReply)
+  const sent = t("commands.sent", { count: bytes.length })
+  if (reply.length === 0) {
+    return notify(
+      "success",
+      expectsReply ? `${sent}\n${t("commands.noReply")}` : sent,
+    )
+  }
+  const meanings = explainReply(bytes, reply).map((message) =>
+    render(message, t),
+  )
+  const message = [
+    t("commands.reply", { hex: toHex(reply) }),
+    ...meanings,
+  ].join("\n")
+  ask({ title: sent, message, options: [] })
+}
+
+/** Run now. A value that does not parse sends nothing. */
+export async function runNow(value: string): Promise<void> {
+  const { parsed, permanent, expectsReply } = reviewCommand(
+    value,
+    useSettings.getState().codePage,
+  )
+  if (!parsed.ok) return
+  if (permanent) {
+    const agreed = await confirm(
+      t("commands.permanentTitle"),
+      t("escpos.warning.permanent"),
+      t("commands.run"),
+    )
+    if (!agreed) return
+  }
+  await reporting(
+    withPrinter(value, () => sendAndReport(parsed.bytes, expectsReply)),
+  )
+}

@@ -1,0 +1,5 @@
+/* Android starts text at the layout's side. A browser goes by its first letter. */
+html[dir="rtl"] div[dir="auto"]:not(.text-center),
+html[dir="rtl"] [role="heading"]:not(.text-center) {
+  text-align: right;
+}

@@ -1,0 +1,96 @@
+import type { ReactElement } from "react"
+import { useTranslation } from "react-i18next"
+
+import { showItemMenu } from "@/app/actions/item-menu"
+import { runNow } from "@/app/actions/run-command"
+import { navigation } from "@/app/routes"
+import { Button } from "@/components/button"
+import { CommandCard } from "@/components/command-card"
+import { EmptyState } from "@/components/empty-state"
+import { StackedScreen } from "@/components/stacked-screen"
+import { PRESETS } from "@/lib/commands/presets"
+import { render } from "@/lib/commands/render"
+import { LIMITS } from "@/lib/print/limits"
+import type { CustomCommand } from "@/lib/types"
+import { ask, type Option } from "@/providers/sheet-provider"
+import { deleteCommand, saveCommand, useCommands } from "@/store/commands"
+import { useSettings } from "@/store/settings"
+
+function edit(original: CustomCommand): void {
+  navigation.navigate("CommandEditor", { original })
+}
+
+function showMenu(command: CustomCommand): void {
+  showItemMenu({
+    name: command.name,
+    nameLimit: LIMITS.commandName,
+    edit: () => edit(command),
+    // An attached twin would open the drawer twice.
+    duplicate: (name) =>
+      saveCommand({
+        name,
+        value: command.value,
+        pinned: false,
+        attachment: "none",
+      }),
+    remove: () => deleteCommand(command),
+    restore: () => saveCommand(command, command),
+  })
+}
+
+export default function CommandsScreen(): ReactElement {
+  const { t } = useTranslation()
+  const commands = useCommands((state) => state.commands)
+  const codePage = useSettings((settings) => settings.codePage)
+
+  const showPresets = (): void => {
+    const options = PRESETS.map(
+      ({ name: message, value, makerDependent }): Option => {
+        const name = render(message, t)
+        return {
+          title: name,
+          hint: value,
+          badge: makerDependent
+            ? { hue: "amber", label: t("commands.byMaker") }
+            : undefined,
+          onPress: () =>
+            navigation.navigate("CommandEditor", { start: { name, value } }),
+        }
+      },
+    )
+    ask({ title: t("commands.presets"), options })
+  }
+
+  const buttons = (
+    <>
+      <Button
+        kind="outline"
+        className="grow"
+        label={t("commands.presets")}
+        onPress={showPresets}
+      />
+      <Button
+        className="grow"
+        label={t("commands.add")}
+        onPress={() => navigation.navigate("CommandEditor", {})}
+      />
+    </>
+  )
+  return (
+    <StackedScreen buttons={buttons}>
+      {commands.length === 0 && (
+        <EmptyState icon="code-slash-outline" text={t("commands.empty")} />
+      )}
+      {commands.map((command) => (
+        <CommandCard
+          key={command.id}
+          command={command}
+          codePage={codePage}
+          onEdit={() => edit(command)}
+          onMenu={() => showMenu(command)}
+          onRun={() => runNow(command.value)}
+        />
+      ))}
+    </StackedScreen>
+  )
+}

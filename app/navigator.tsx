@@ -1,0 +1,164 @@
+import {
+  type BottomTabNavigationOptions,
+  createBottomTabNavigator,
+} from "@react-navigation/bottom-tabs"
+import {
+  DefaultTheme,
+  NavigationContainer,
+  type Theme,
+} from "@react-navigation/native"
+import { createNativeStackNavigator } from "@react-navigation/native-stack"
+import type { ReactElement } from "react"
+import { useTranslation } from "react-i18next"
+import { useSafeAreaInsets } from "react-native-safe-area-context"
+
+import CommandEditorScreen from "@/app/command-editor"
+import CommandsScreen from "@/app/commands"
+import DefaultTextScreen from "@/app/default-text"
+import PrinterPickerScreen from "@/app/printer-picker"
+import { navigation, type StackRoutes, type TabRoutes } from "@/app/routes"
+import SavedEditorScreen from "@/app/saved-editor"
+import HistoryScreen from "@/app/tabs/history"
+import PrintScreen from "@/app/tabs/print"
+import SavedScreen from "@/app/tabs/saved"
+import SettingsScreen from "@/app/tabs/settings"
+import WholeSlipScreen from "@/app/whole-slip"
+import { Icon, type IconName } from "@/components/icon"
+import { Label } from "@/components/label"
+import { palette } from "@/lib/palette"
+import { isMirrored } from "@/services/direction"
+
+const Stack = createNativeStackNavigator<StackRoutes>()
+const Tabs = createBottomTabNavigator<TabRoutes>()
+
+const TAB_BAR_HEIGHT = 60
+
+const THEME: Theme = {
+  ...DefaultTheme,
+  colors: {
+    ...DefaultTheme.colors,
+    primary: palette.indigo[500],
+    background: palette.page,
+    text: palette.gray[900],
+    border: palette.gray[200],
+  },
+}
+
+function tab(title: string, icon: IconName): BottomTabNavigationOptions {
+  return {
+    title,
+    tabBarAccessibilityLabel: title,
+    tabBarIcon: ({ color }) => <Icon name={icon} size={24} color={color} />,
+    tabBarLabel: ({ focused }) => (
+      <Label
+        variant="small"
+        tone={focused ? "accent" : "soft"}
+        numberOfLines={1}
+        adjustsFontSizeToFit
+        maxFontSizeMultiplier={1.2}
+      >
+        {title}
+      </Label>
+    ),
+  }
+}
+
+function TabScreens(): ReactElement {
+  const { t } = useTranslation()
+  const { bottom } = useSafeAreaInsets()
+  return (
+    <Tabs.Navigator
+      screenOptions={{
+        headerShown: false,
+        tabBarLabelPosition: "below-icon",
+        tabBarInactiveTintColor: palette.gray[500],
+        tabBarStyle: { height: TAB_BAR_HEIGHT + bottom },
+      }}
+    >
+      <Tabs.Screen
+        name="Print"
+        component={PrintScreen}
+        options={tab(t("tabs.print"), "print-outline")}
+      />
+      <Tabs.Screen
+        name="Saved"
+        component={SavedScreen}
+        options={tab(t("tabs.saved"), "bookmark-outline")}
+      />
+      <Tabs.Screen
+        name="History"
+        component={HistoryScreen}
+        options={tab(t("tabs.history"), "time-outline")}
+      />
+      <Tabs.Screen
+        name="Settings"
+        component={SettingsScreen}
+        options={tab(t("tabs.settings"), "settings-outline")}
+      />
+    </Tabs.Navigator>
+  )
+}
+
+export function Navigator(): ReactElement {
+  const { t } = useTranslation()
+  return (
+    <NavigationContainer
+      ref={navigation}
+      theme={THEME}
+      direction={isMirrored() ? "rtl" : "ltr"}
+      documentTitle={{ enabled: false }}
+    >
+      <Stack.Navigator
+        screenOptions={{
+          headerTitleStyle: { fontFamily: "Inter_600SemiBold", fontSize: 18 },
+        }}
+      >
+        <Stack.Screen
+          name="Tabs"
+          component={TabScreens}
+          options={{ headerShown: false }}
+        />
+        <Stack.Screen
+          name="PrinterPicker"
+          component={PrinterPickerScreen}
+          options={{ title: t("picker.title") }}
+        />
+        <Stack.Screen
+          name="Commands"
+          component={CommandsScreen}
+          options={{ title: t("commands.title") }}
+        />
+        <Stack.Screen
+          name="CommandEditor"
+          component={CommandEditorScreen}
+          options={({ route }) => ({
+            title: t(
+              route.params.original
+                ? "commands.editTitle"
+                : "commands.newTitle",
+            ),
+          })}
+        />
+        <Stack.Screen
+          name="SavedEditor"
+          component={SavedEditorScreen}
+          options={({ route }) => ({
+            title: t(
+              route.params.original ? "saved.editTitle" : "saved.newTitle",
+            ),
+          })}
+        />
+        <Stack.Screen
+          name="DefaultText"
+          component={DefaultTextScreen}
+          options={{ title: t("defaultText.title") }}
+        />
+        <Stack.Screen
+          name="WholeSlip"
+          component={WholeSlipScreen}
+          options={{ title: t("preview.title") }}
+        />
+      </Stack.Navigator>
+    </NavigationContainer>
+  )
+}

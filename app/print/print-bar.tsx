@@ -1,0 +1,58 @@
+import { useIsFocused } from "@react-navigation/native"
+import { type ReactElement, useEffect, useState } from "react"
+import { useTranslation } from "react-i18next"
+import { View } from "react-native"
+
+import { DRAFT_JOB, startPrint } from "@/app/actions/print"
+import { useUnderWay } from "@/app/actions/printer-gate"
+import { setSettings } from "@/app/actions/settings"
+import { AdBanner } from "@/app/print/ad-banner"
+import { Button } from "@/components/button"
+import { Stepper } from "@/components/stepper"
+import { MAX_COPIES } from "@/lib/print/limits"
+import { refusalOf } from "@/lib/print/slip"
+import { useFooterHeight } from "@/providers/toast-provider"
+import { contentOf, useDraft } from "@/store/draft"
+import { useEntitlement } from "@/store/entitlement"
+import { useSettings } from "@/store/settings"
+
+export function PrintBar(): ReactElement {
+  const { t } = useTranslation()
+  const copies = useSettings((settings) => settings.copies)
+  const isPaid = useEntitlement((entitlement) => entitlement.isPaid)
+  const isRefused = useDraft((draft) => refusalOf(contentOf(draft)) !== null)
+  const isPrinting = useUnderWay(({ names }) => names.includes(DRAFT_JOB))
+
+  // Toasts stay clear of the Print button.
+  const [height, setHeight] = useState(0)
+  const isFocused = useIsFocused()
+  useEffect(
+    () => useFooterHeight.setState(isFocused ? height : 0),
+    [isFocused, height],
+  )
+
+  return (
+    <View onLayout={(event) => setHeight(event.nativeEvent.layout.height)}>
+      <View className="flex-row items-center gap-2 px-3 py-2">
+        <Stepper
+          name={t("print.copies")}
+          value={copies}
+          least={1}
+          most={MAX_COPIES}
+          onStep={(step) =>
+            setSettings((current) => ({ copies: current.copies + step }))
+          }
+        />
+        <Button
+          label={t("print.button", { count: copies })}
+          icon="print-outline"
+          disabled={isRefused}
+          busy={isPrinting}
+          onPress={() => startPrint(contentOf(useDraft.getState()))}
+          className="flex-1"
+        />
+      </View>
+      {!isPaid && <AdBanner />}
+    </View>
+  )
+}

@@ -1,0 +1,38 @@
+import {
+  createNavigationContainerRef,
+  type NavigatorScreenParams,
+} from "@react-navigation/native"
+import type { NativeStackScreenProps } from "@react-navigation/native-stack"
+
+import type { Content } from "@/lib/print/slip"
+import type { CustomCommand, SavedText } from "@/lib/types"
+
+export type TabRoutes = {
+  Print: undefined
+  Saved: undefined
+  History: undefined
+  Settings: undefined
+}
+
+export type StackRoutes = {
+  Tabs: NavigatorScreenParams<TabRoutes>
+  PrinterPicker: undefined
+  Commands: undefined
+  /** Edits `original`, or starts a new one from `start`. */
+  CommandEditor: {
+    original?: CustomCommand
+    start?: Pick<CustomCommand, "name" | "value">
+  }
+  SavedEditor: { original?: SavedText; body?: string }
+  DefaultText: undefined
+  WholeSlip: Content
+}
+
+export type ScreenProps<Route extends keyof StackRoutes> =
+  NativeStackScreenProps<StackRoutes, Route>
+
+export const navigation = createNavigationContainerRef<StackRoutes>()
+
+export function showTab(screen: keyof TabRoutes): void {
+  navigation.navigate("Tabs", { screen }, { pop: true })
+}

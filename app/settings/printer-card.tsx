@@ -1,0 +1,129 @@
+import type { ReactElement } from "react"
+import { useTranslation } from "react-i18next"
+import { View } from "react-native"
+
+import { startTestPrint } from "@/app/actions/print"
+import { chooseSetting, setSettings } from "@/app/actions/settings"
+import { navigation } from "@/app/routes"
+import { Button } from "@/components/button"
+import { LinkRow } from "@/components/link-row"
+import { SectionCard } from "@/components/section-card"
+import { SwitchRow } from "@/components/switch-row"
+import { CODE_PAGES, sampleOf, tablesOf } from "@/lib/print/code-pages"
+import { codeTableOf } from "@/lib/print/encoder"
+import { PAPER_WIDTHS, type PaperWidth } from "@/lib/print/geometry"
+import { PACES } from "@/lib/print/pacer"
+import { useActivity } from "@/store/activity"
+import { printTestSlip } from "@/store/printing"
+import { useSettings } from "@/store/settings"
+
+const ROLL_MM: Record<PaperWidth, number> = { 384: 58, 576: 80 }
+
+/** The current printer's own settings. */
+export function PrinterCard(): ReactElement {
+  const { t } = useTranslation()
+  const settings = useSettings()
+  const printerName = useActivity((state) => state.lastPrinter?.name)
+  const paperName = (dots: PaperWidth): string =>
+    t("settings.paper", { mm: ROLL_MM[dots], dots })
+
+  const choosePaper = (): void =>
+    chooseSetting(
+      "paperWidthDots",
+      t("settings.paperWidth"),
+      PAPER_WIDTHS.map((value) => ({ value, title: paperName(value) })),
+    )
+
+  const choosePage = (): void =>
+    chooseSetting(
+      "codePage",
+      t("settings.codePage"),
+      CODE_PAGES.map((value) => ({
+        value,
+        title: String(value),
+        hint: sampleOf(value),
+      })),
+    )
+
+  // Null stands for the first number, Epson's.
+  const chooseTable = (): void =>
+    chooseSetting(
+      "codeTable",
+      t("settings.codeTable"),
+      tablesOf(settings.codePage).map((table, index) => ({
+        value: index > 0 ? table : null,
+        title: `ESC t ${table}`,
+      })),
+      { message: t("settings.codeTableHint") },
+    )
+
+  const choosePace = (): void =>
+    chooseSetting(
+      "pace",
+      t("settings.pace"),
+      PACES.map((value) => ({
+        value,
+        title: t(`settings.paces.${value}`),
+        hint: t(`settings.paceHints.${value}`),
+      })),
+    )
+
+  const printTest = (): Promise<void> =>
+    printTestSlip({
+      ruler: t("settings.testRuler"),
+      sizes: t("settings.testSizes"),
+      tables: t("settings.testTables"),
+    })
+
+  return (
+    <SectionCard title={t("settings.printer")}>
+      <LinkRow
+        icon="print-outline"
+        title={printerName ?? t("settings.noPrinter")}
+        hint={t("settings.perPrinter")}
+        onPress={() => navigation.navigate("PrinterPicker")}
+      />
+      <LinkRow
+        icon="resize-outline"
+        hue="green"
+        title={t("settings.paperWidth")}
+        hint={paperName(settings.paperWidthDots)}
+        onPress={choosePaper}
+      />
+      <SwitchRow
+        icon="cut-outline"
+        hue="amber"
+        title={t("settings.cut")}
+        hint={t("settings.cutHint")}
+        value={settings.cutAtEnd}
+        onChange={(cutAtEnd) => setSettings({ cutAtEnd })}
+      />
+      <LinkRow
+        icon="text-outline"
+        title={t("settings.codePage")}
+        hint={String(settings.codePage)}
+        onPress={choosePage}
+      />
+      <LinkRow
+        icon="keypad-outline"
+        title={t("settings.codeTable")}
+        hint={String(codeTableOf(settings))}
+        onPress={chooseTable}
+      />
+      <LinkRow
+        icon="speedometer-outline"
+        hue="green"
+        title={t("settings.pace")}
+        hint={t(`settings.paces.${settings.pace}`)}
+        onPress={choosePace}
+      />
+      <View className="border-t border-gray-100 p-3">
+        <Button
+          kind="outline"
+          label={t("settings.testSlip")}
+          onPress={() => startTestPrint(printTest)}
+        />
+      </View>
+    </SectionCard>
+  )
+}

@@ -1,0 +1,81 @@
+import { useIsFocused } from "@react-navigation/native"
+import { isToday } from "date-fns/isToday"
+import { isYesterday } from "date-fns/isYesterday"
+import { type ReactElement, useEffect, useMemo } from "react"
+import { useTranslation } from "react-i18next"
+import { SectionList, View } from "react-native"
+
+import { HistoryRow } from "@/app/history-row"
+import { useMinute } from "@/app/hooks/use-minute"
+import { Button } from "@/components/button"
+import { EmptyState } from "@/components/empty-state"
+import { Label } from "@/components/label"
+import { Notice } from "@/components/notice"
+import { TabHeader } from "@/components/tab-header"
+import { deviceMoment, writeMoment } from "@/lib/dates"
+import { byDay } from "@/lib/day-sections"
+import { confirm } from "@/providers/sheet-provider"
+import { reporting } from "@/providers/toast-provider"
+import { useEntitlement } from "@/store/entitlement"
+import { clearHistory, history, setHistoryShown } from "@/store/history"
+import { currentLanguage } from "@/store/language"
+
+export default function HistoryScreen(): ReactElement {
+  const { t } = useTranslation()
+  const entries = history.useList((list) => list.items)
+  const sections = useMemo(() => byDay(entries ?? []), [entries])
+  const isPaid = useEntitlement((entitlement) => entitlement.isPaid)
+  const isFocused = useIsFocused()
+  useMinute()
+  useEffect(
+    () => void reporting(setHistoryShown(isFocused)),
+    [isFocused, isPaid],
+  )
+
+  const dayName = (date: Date): string => {
+    if (isToday(date)) return t("history.today")
+    if (isYesterday(date)) return t("history.yesterday")
+    return writeMoment(deviceMoment(date), "PPP", currentLanguage())
+  }
+
+  const clearAll = async (): Promise<void> => {
+    if (
+      await confirm(
+        t("history.clearTitle"),
+        t("history.clearMessage"),
+        t("history.clearAll"),
+      )
+    ) {
+      await reporting(clearHistory())
+    }
+  }
+
+  return (
+    <View className="flex-1 bg-page">
+      <TabHeader title={t("tabs.history")}>
+        <Button kind="plain" label={t("history.clearAll")} onPress={clearAll} />
+      </TabHeader>
+      <SectionList
+        sections={sections}
+        renderItem={({ item }) => <HistoryRow entry={item} />}
+        renderSectionHeader={({ section }) => (
+          <Label variant="strong" role="heading" className="px-1 pt-1">
+            {dayName(section.date)}
+          </Label>
+        )}
+        ListHeaderComponent={
+          isPaid ? null : <Notice text={t("history.freeNote")} />
+        }
+        ListEmptyComponent={
+          entries && (
+            <EmptyState icon="time-outline" text={t("history.empty")} />
+          )
+        }
+        onEndReached={() => reporting(history.more())}
+        stickySectionHeadersEnabled={false}
+        windowSize={5}
+        contentContainerStyle={{ flexGrow: 1, gap: 8, padding: 12 }}
+      />
+    </View>
+  )
+}

@@ -1,0 +1,65 @@
+import type { ReactElement } from "react"
+import { ActivityIndicator } from "react-native"
+
+import { Icon, type IconName } from "@/components/icon"
+import { Label, type Tone } from "@/components/label"
+import { Touchable } from "@/components/touchable"
+import { palette } from "@/lib/palette"
+
+const KINDS = {
+  filled: { ground: "bg-indigo-600", tone: "white", ink: palette.white },
+  outline: {
+    ground: "border border-indigo-600 bg-white",
+    tone: "accent",
+    ink: palette.indigo[600],
+  },
+  soft: { ground: "bg-indigo-100", tone: "indigo", ink: palette.indigo[800] },
+  plain: { ground: "", tone: "accent", ink: palette.indigo[600] },
+} satisfies Record<string, { ground: string; tone: Tone; ink: string }>
+
+type ButtonProps = {
+  label: string
+  onPress(): void
+  kind?: keyof typeof KINDS
+  icon?: IconName
+  /** For a screen reader, where the label alone is not enough. */
+  spokenLabel?: string
+  disabled?: boolean
+  busy?: boolean
+  className?: string
+}
+
+export function Button({
+  label,
+  onPress,
+  kind = "filled",
+  icon,
+  spokenLabel = label,
+  disabled,
+  busy,
+  className = "",
+}: ButtonProps): ReactElement {
+  const { ground, tone, ink } = KINDS[kind]
+  return (
+    <Touchable
+      aria-label={spokenLabel}
+      aria-busy={busy}
+      disabled={disabled || busy}
+      onPress={() => onPress()}
+      className={`max-w-full flex-row items-center justify-center gap-2 rounded-lg px-3 py-2 ${ground} ${className}`}
+    >
+      {busy ? (
+        <ActivityIndicator color={ink} aria-hidden />
+      ) : (
+        icon && <Icon name={icon} color={ink} />
+      )}
+      <Label
+        variant={kind === "filled" ? "strong" : "control"}
+        tone={tone}
+        className="shrink text-center"
+      >
+        {label}
+      </Label>
+    </Touchable>
+  )
+}

@@ -1,0 +1,81 @@
+import { type ReactElement, useMemo } from "react"
+import { useTranslation } from "react-i18next"
+import { View } from "react-native"
+
+import { Badge } from "@/components/badge"
+import { Button } from "@/components/button"
+import { IconButton } from "@/components/icon-button"
+import { Label } from "@/components/label"
+import { ListCard } from "@/components/list-card"
+import { render } from "@/lib/commands/render"
+import { reviewCommand } from "@/lib/commands/review"
+import type { CodePage } from "@/lib/print/code-pages"
+import type { CustomCommand } from "@/lib/types"
+
+const SUMMED_UP = 12
+
+type CommandCardProps = {
+  command: CustomCommand
+  codePage: CodePage
+  onEdit(): void
+  onMenu(): void
+  onRun(): void
+}
+
+export function CommandCard({
+  command,
+  codePage,
+  onEdit,
+  onMenu,
+  onRun,
+}: CommandCardProps): ReactElement {
+  const { t } = useTranslation()
+  const { name, value, pinned, attachment } = command
+  const { meanings } = useMemo(
+    () => reviewCommand(value, codePage),
+    [value, codePage],
+  )
+  const summary = meanings
+    .slice(0, SUMMED_UP)
+    .map(({ message }) => render(message, t))
+    .join(" · ")
+  return (
+    <ListCard
+      label={`${name}, ${summary}`}
+      onPress={onEdit}
+      onLongPress={onMenu}
+      end={
+        <IconButton
+          icon="ellipsis-vertical-outline"
+          label={t("common.actionsFor", { name })}
+          onPress={onMenu}
+        />
+      }
+      footer={
+        <Button
+          kind="soft"
+          icon="play-outline"
+          label={t("commands.run")}
+          spokenLabel={t("commands.runNamed", { name })}
+          onPress={onRun}
+        />
+      }
+    >
+      <View className="flex-1 gap-1">
+        <Label variant="strong">{name}</Label>
+        <Label variant="mono" tone="accent" numberOfLines={2}>
+          {value}
+        </Label>
+        <Label tone="soft" numberOfLines={3}>
+          {summary}
+        </Label>
+        <View className="flex-row flex-wrap gap-2">
+          {pinned && <Badge hue="indigo" label={t("commands.pinned")} />}
+          {attachment !== "none" && (
+            <Badge hue="green" label={t(`commands.attachment.${attachment}`)} />
+          )}
+        </View>
+      </View>
+    </ListCard>
+  )
+}

@@ -1,0 +1,69 @@
+import type { ReactElement } from "react"
+import { useTranslation } from "react-i18next"
+import { Image, View } from "react-native"
+
+import { Badge } from "@/components/badge"
+import { IconHolder } from "@/components/icon-holder"
+import { Label } from "@/components/label"
+import { ListCard } from "@/components/list-card"
+import { firstLine } from "@/lib/text"
+import type { HistoryEntry } from "@/lib/types"
+
+const KIND_ICONS = {
+  text: "document-text-outline",
+  image: "image-outline",
+  qr: "qr-code-outline",
+} as const
+const RESULT_HUES = { sent: "green", printing: "amber", failed: "red" } as const
+
+type HistoryCardProps = {
+  entry: HistoryEntry
+  time: string
+  thumbnail: string | null
+  isPrinting: boolean
+  onPress(): void
+}
+
+export function HistoryCard({
+  entry,
+  time,
+  thumbnail,
+  isPrinting,
+  onPress,
+}: HistoryCardProps): ReactElement {
+  const { t } = useTranslation()
+  const result = isPrinting ? "printing" : entry.status
+  const snippet = firstLine(entry.content) || t(`kind.${entry.kind}`)
+  const detail = `${time} · ${t("common.copies", { count: entry.copies })}`
+  const error = !isPrinting && entry.error && t(`failure.${entry.error}`)
+  const label = [snippet, detail, t(`history.${result}`), error]
+    .filter(Boolean)
+    .join(", ")
+  return (
+    <ListCard label={label} onPress={onPress}>
+      <IconHolder icon={KIND_ICONS[entry.kind]} />
+      <View className="flex-1 gap-0.5">
+        {thumbnail ? (
+          <Image
+            source={{ uri: thumbnail }}
+            alt=""
+            resizeMethod="resize"
+            className="rounded bg-gray-100"
+            style={{ width: 96, height: 56 }}
+          />
+        ) : (
+          <Label variant="strong" numberOfLines={1}>
+            {snippet}
+          </Label>
+        )}
+        <View className="flex-row flex-wrap items-center justify-between gap-1">
+          <Label tone="soft" className="shrink">
+            {detail}
+          </Label>
+          <Badge hue={RESULT_HUES[result]} label={t(`history.${result}`)} />
+        </View>
+        {!!error && <Label tone="danger">{error}</Label>}
+      </View>
+    </ListCard>
+  )
+}

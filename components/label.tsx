@@ -1,0 +1,44 @@
+import type { ReactElement } from "react"
+import { Text, type TextProps } from "react-native"
+
+const VARIANTS = {
+  title: "font-bold text-2xl",
+  heading: "font-semibold text-lg",
+  strong: "font-semibold text-base",
+  medium: "font-medium text-base",
+  body: "font-regular text-sm",
+  control: "font-medium text-sm",
+  small: "font-medium text-xs",
+  mono: "font-mono text-sm",
+}
+
+const TONES = {
+  ink: "text-gray-900",
+  soft: "text-gray-500",
+  white: "text-white",
+  accent: "text-indigo-600",
+  danger: "text-red-600",
+  gray: "text-gray-800",
+  indigo: "text-indigo-800",
+  green: "text-green-800",
+  amber: "text-amber-800",
+  red: "text-red-800",
+}
+
+export type Tone = keyof typeof TONES
+
+type LabelProps = TextProps & { variant?: keyof typeof VARIANTS; tone?: Tone }
+
+export function Label({
+  variant = "body",
+  tone = "ink",
+  className = "",
+  ...text
+}: LabelProps): ReactElement {
+  return (
+    <Text
+      className={`${VARIANTS[variant]} ${TONES[tone]} ${className}`}
+      {...text}
+    />
+  )
+}

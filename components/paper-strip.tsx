@@ -1,0 +1,49 @@
+import type { ReactElement } from "react"
+import { useTranslation } from "react-i18next"
+import { Image, View } from "react-native"
+
+import { Icon } from "@/components/icon"
+import { palette } from "@/lib/palette"
+import { type Roll, STRIP_ROWS, stripRows } from "@/lib/preview"
+
+/** Either paper's dots are shown this many dp across. */
+const PRINTED_WIDTH = 288
+
+type PaperStripProps = { roll: Roll; strip: number }
+
+/** One picture's worth of paper, and any cut that falls within it. */
+export function PaperStrip({ roll, strip }: PaperStripProps): ReactElement {
+  const { t } = useTranslation()
+  const { paper } = roll
+  const scale = PRINTED_WIDTH / paper.widthDots
+  const rows = stripRows(paper, strip)
+  const cuts = paper.cuts
+    .map((row) => Math.max(0, row) - strip * STRIP_ROWS)
+    .filter((row) => row >= 0 && row < rows)
+  return (
+    <View
+      className="self-center bg-white px-2.5"
+      style={{ zIndex: cuts.length }}
+    >
+      <Image
+        source={{ uri: roll.uriOf(strip) }}
+        alt=""
+        fadeDuration={0}
+        resizeMode="stretch"
+        style={{ width: PRINTED_WIDTH, height: rows * scale }}
+      />
+      {cuts.map((row, index) => (
+        <View
+          key={index}
+          role="img"
+          aria-label={t("preview.cut")}
+          className="absolute inset-x-0 h-4 flex-row items-center"
+          style={{ top: row * scale - 8 }}
+        >
+          <View className="h-px flex-1 bg-red-500" />
+          <Icon name="cut-outline" size={16} color={palette.red[600]} />
+        </View>
+      ))}
+    </View>
+  )
+}

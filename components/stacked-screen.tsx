@@ -1,0 +1,27 @@
+import { useHeaderHeight } from "@react-navigation/elements"
+import type { ReactElement, ReactNode } from "react"
+import { View } from "react-native"
+import { useSafeAreaInsets } from "react-native-safe-area-context"
+
+import { FormScreen } from "@/components/form-screen"
+
+type StackedScreenProps = { buttons?: ReactNode; children: ReactNode }
+
+/** A screen under the stack's native header, with its buttons at the bottom. */
+export function StackedScreen({
+  buttons,
+  children,
+}: StackedScreenProps): ReactElement {
+  const footer = buttons && (
+    <View className="flex-row flex-wrap gap-2 p-3">{buttons}</View>
+  )
+  return (
+    <FormScreen
+      footer={footer}
+      topOffset={useHeaderHeight()}
+      bottomInset={useSafeAreaInsets().bottom}
+    >
+      {children}
+    </FormScreen>
+  )
+}

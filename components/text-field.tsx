@@ -1,0 +1,91 @@
+import { type ReactElement, useState } from "react"
+import { useTranslation } from "react-i18next"
+import { TextInput, type TextInputProps, View } from "react-native"
+
+import { Label } from "@/components/label"
+import { palette } from "@/lib/palette"
+import { isBlank } from "@/lib/print/clean-text"
+import { countCodePoints } from "@/lib/print/limits"
+import { isFlood, type Selection } from "@/lib/text"
+
+type TextFieldProps = Omit<TextInputProps, "onChange" | "value"> & {
+  label: string
+  value: string
+  onChange(value: string): void
+  onSelect?(selection: Selection): void
+  /** Shows a counter, and an error past it. Longer text is kept, never cut. */
+  limit?: number
+  /** Shows an error while the field is blank. */
+  required?: boolean
+  error?: string | null
+  hint?: string
+  /** The height of a field of several lines, which is set in a monospace font. */
+  lines?: number
+}
+
+export function TextField({
+  label,
+  value,
+  onChange,
+  onSelect,
+  limit,
+  required,
+  error,
+  hint,
+  lines,
+  ...input
+}: TextFieldProps): ReactElement {
+  const { t } = useTranslation()
+  const [wasFlooded, setWasFlooded] = useState(false)
+  const count = countCodePoints(value)
+  const isOver = limit !== undefined && count > limit
+  const problem =
+    (wasFlooded && t("common.flood")) ||
+    (isOver && t("common.tooLong", { limit })) ||
+    (required && isBlank(value) && t("common.required")) ||
+    error
+
+  const change = (text: string): void => {
+    setWasFlooded(isFlood(text))
+    if (!isFlood(text)) onChange(text)
+  }
+
+  return (
+    <View className="gap-1">
+      <View className="flex-row items-end justify-between gap-2">
+        <Label variant="control" className="shrink" aria-hidden>
+          {label}
+        </Label>
+        {limit !== undefined && (
+          <Label
+            variant="small"
+            tone={isOver ? "danger" : "soft"}
+          >{`${count}/${limit}`}</Label>
+        )}
+      </View>
+      <TextInput
+        aria-label={label}
+        aria-invalid={!!problem}
+        value={value}
+        onChangeText={change}
+        onSelectionChange={
+          onSelect && ((event) => onSelect(event.nativeEvent.selection))
+        }
+        placeholderTextColor={palette.gray[500]}
+        multiline={lines !== undefined}
+        numberOfLines={lines}
+        textAlignVertical={lines ? "top" : "center"}
+        style={lines ? { minHeight: 20 * lines + 16 } : undefined}
+        className={`min-h-12 rounded-lg border bg-white px-2 py-2 text-gray-900 ${lines ? "font-mono text-sm" : "font-regular text-base"} ${problem ? "border-red-600" : "border-gray-300"}`}
+        {...input}
+      />
+      {problem ? (
+        <Label role="alert" aria-live="polite" tone="danger">
+          {problem}
+        </Label>
+      ) : (
+        hint !== undefined && <Label tone="soft">{hint}</Label>
+      )}
+    </View>
+  )
+}

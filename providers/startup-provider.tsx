@@ -1,0 +1,95 @@
+import { Inter_400Regular } from "@expo-google-fonts/inter/400Regular"
+import { Inter_500Medium } from "@expo-google-fonts/inter/500Medium"
+import { Inter_600SemiBold } from "@expo-google-fonts/inter/600SemiBold"
+import { Inter_700Bold } from "@expo-google-fonts/inter/700Bold"
+import Ionicons from "@expo/vector-icons/Ionicons"
+import { loadAsync } from "expo-font"
+import { hideAsync, preventAutoHideAsync } from "expo-splash-screen"
+import { type ReactElement, type ReactNode, useEffect, useState } from "react"
+import { useTranslation } from "react-i18next"
+import { View } from "react-native"
+
+import { Button } from "@/components/button"
+import { EmptyState } from "@/components/empty-state"
+import { reporting } from "@/providers/toast-provider"
+import { deviceIsRightToLeft } from "@/services/device-locale"
+import { applyDirection } from "@/services/direction"
+import { loadPress } from "@/services/press"
+import { noteStorageFault } from "@/store/activity"
+import { restoreCommands } from "@/store/commands"
+import { restoreDraft } from "@/store/draft"
+import { recheckEntitlement, restoreEntitlement } from "@/store/entitlement"
+import { purgeHistory } from "@/store/history"
+import { pickImage } from "@/store/images"
+import { restoreLastPrinter } from "@/store/printer"
+import { restoreSettings } from "@/store/settings"
+
+const FONTS = {
+  Inter_400Regular,
+  Inter_500Medium,
+  Inter_600SemiBold,
+  Inter_700Bold,
+  ...Ionicons.font,
+}
+
+void preventAutoHideAsync()
+
+/** Rejects only if going on would write defaults over the user's settings. */
+async function loadFirstScreen(): Promise<void> {
+  await Promise.all([
+    Promise.allSettled([
+      loadAsync(FONTS),
+      applyDirection(deviceIsRightToLeft()),
+    ]),
+    Promise.all([restoreCommands(), restoreLastPrinter()]).catch(
+      noteStorageFault,
+    ),
+    restoreSettings(),
+    restoreDraft(),
+    restoreEntitlement(),
+  ])
+}
+
+function startChores(): void {
+  for (const chore of [
+    loadPress(),
+    pickImage("interrupted"),
+    purgeHistory(),
+    recheckEntitlement(),
+  ]) {
+    void reporting(chore)
+  }
+}
+
+type StartupProviderProps = { children: ReactNode }
+
+/** Holds the splash screen until the stored data is ready. */
+export function StartupProvider({
+  children,
+}: StartupProviderProps): ReactElement | null {
+  const { t } = useTranslation()
+  const [stage, setStage] = useState<"loading" | "ready" | "failed">("loading")
+
+  useEffect(() => {
+    if (stage === "loading") {
+      loadFirstScreen().then(
+        () => setStage("ready"),
+        () => setStage("failed"),
+      )
+      return
+    }
+    void hideAsync()
+    if (stage === "ready") startChores()
+  }, [stage])
+
+  if (stage === "loading") return null
+  if (stage === "ready") return <>{children}</>
+  return (
+    <View className="flex-1 justify-center bg-page p-6">
+      <View>
+        <EmptyState icon="alert-circle-outline" text={t("failure.storage")} />
+        <Button label={t("common.retry")} onPress={() => setStage("loading")} />
+      </View>
+    </View>
+  )
+}

@@ -1,0 +1,22 @@
+import type { Config } from "tailwindcss"
+
+import { palette } from "./lib/palette"
+
+export default {
+  content: ["./{app,components,providers}/**/*.tsx", "./lib/palette.ts"],
+  // eslint-disable-next-line @typescript-eslint/no-require-imports -- its types are not a module
+  presets: [require("nativewind/preset")],
+  darkMode: "class",
+  theme: {
+    colors: { ...palette, transparent: "transparent" },
+    fontFamily: {
+      regular: ["Inter_400Regular"],
+      medium: ["Inter_500Medium"],
+      semibold: ["Inter_600SemiBold"],
+      bold: ["Inter_700Bold"],
+      mono: ["monospace"],
+    },
+    // Each weight is a font file of its own, named above.
+    fontWeight: {},
+  },
+} satisfies Config
