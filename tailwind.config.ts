@@ -18,5 +18,9 @@ export default {
     },
     // Each weight is a font file of its own, named above.
     fontWeight: {},
+    boxShadow: {
+      sm: "0 1px 2px rgba(17, 24, 39, 0.12)",
+      lg: "0 4px 12px rgba(17, 24, 39, 0.25)",
+    },
   },
 } satisfies Config

@@ -8,8 +8,8 @@ import { runNow } from "@/app/actions/run-command"
 import { useBusy } from "@/app/hooks/use-busy"
 import { useLeaveGuard } from "@/app/hooks/use-leave-guard"
 import type { ScreenProps } from "@/app/routes"
+import { ActionRow } from "@/components/action-row"
 import { Button } from "@/components/button"
-import { ChipGroup } from "@/components/chip-group"
 import { CommandReview } from "@/components/command-review"
 import { Label } from "@/components/label"
 import { SectionCard } from "@/components/section-card"
@@ -135,22 +135,23 @@ export default function CommandEditorScreen({
           value={pinned}
           onChange={(on) => change({ pinned: on })}
         />
-        <View className="gap-2 border-t border-gray-100 p-3">
-          <ChipGroup
-            label={t("commands.attach")}
-            chips={ATTACHMENTS.map((each) => ({
-              value: each,
-              label: t(`commands.attachment.${each}`),
-            }))}
-            value={attachment}
-            onChange={(each) => change({ attachment: each })}
-          />
-          {cannotAttach && (
-            <Label role="alert" tone="danger">
-              {t("commands.cannotAttach")}
-            </Label>
-          )}
+      </SectionCard>
+      <SectionCard title={t("commands.attach")}>
+        <View role="radiogroup" aria-label={t("commands.attach")}>
+          {ATTACHMENTS.map((each) => (
+            <ActionRow
+              key={each}
+              title={t(`commands.attachment.${each}`)}
+              chosen={each === attachment}
+              onPress={() => change({ attachment: each })}
+            />
+          ))}
         </View>
+        {cannotAttach && (
+          <Label role="alert" tone="danger" className="px-4 pb-3">
+            {t("commands.cannotAttach")}
+          </Label>
+        )}
       </SectionCard>
     </StackedScreen>
   )

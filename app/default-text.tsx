@@ -96,16 +96,18 @@ export default function DefaultTextScreen(): ReactElement {
   )
   return (
     <StackedScreen buttons={buttons}>
-      {textCard("defaultText", firstEnd)}
-      <SlipPreview content={sample} />
-      {lookCard("defaultTextLook")}
       <SectionCard>
         <SwitchRow
           title={t("defaultText.enabled")}
           value={settings.defaultTextEnabled}
           onChange={(defaultTextEnabled) => setSettings({ defaultTextEnabled })}
         />
-        <View className="border-t border-gray-100 p-3">
+      </SectionCard>
+      {textCard("defaultText", firstEnd)}
+      <SlipPreview content={sample} />
+      {lookCard("defaultTextLook")}
+      <SectionCard>
+        <View className="p-3">
           <ChipGroup
             label={t("defaultText.position")}
             chips={ENDS.map((value) => ({

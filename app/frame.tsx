@@ -10,3 +10,6 @@ export function Frame({ children }: FrameProps): ReactElement {
 export function FrameButton(): null {
   return null
 }
+
+/** The phone's own header has its own back button. */
+export const backButton: (() => ReactElement) | undefined = undefined

@@ -5,8 +5,10 @@ import { useTranslation } from "react-i18next"
 import { Modal, useWindowDimensions, View } from "react-native"
 import { create } from "zustand"
 
+import { navigation } from "@/app/routes"
 import { VirtualPrinterPanel } from "@/app/virtual-printer-panel"
 import { IconButton } from "@/components/icon-button"
+import { isMirrored } from "@/services/direction"
 
 const SIDE_BY_SIDE_WIDTH = 780
 
@@ -60,3 +62,18 @@ export function FrameButton(): ReactElement | null {
     />
   )
 }
+
+function BackButton(): ReactElement {
+  const { t } = useTranslation()
+  const icon = isMirrored() ? "arrow-forward-outline" : "arrow-back-outline"
+  return (
+    <IconButton
+      icon={icon}
+      label={t("common.back")}
+      onPress={navigation.goBack}
+    />
+  )
+}
+
+/** The browser header's own is small, and labelled in English alone. */
+export const backButton = (): ReactElement => <BackButton />

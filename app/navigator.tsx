@@ -15,6 +15,7 @@ import { useSafeAreaInsets } from "react-native-safe-area-context"
 import CommandEditorScreen from "@/app/command-editor"
 import CommandsScreen from "@/app/commands"
 import DefaultTextScreen from "@/app/default-text"
+import { backButton } from "@/app/frame"
 import PrinterPickerScreen from "@/app/printer-picker"
 import { navigation, type StackRoutes, type TabRoutes } from "@/app/routes"
 import SavedEditorScreen from "@/app/saved-editor"
@@ -110,6 +111,7 @@ export function Navigator(): ReactElement {
     >
       <Stack.Navigator
         screenOptions={{
+          headerLeft: backButton,
           headerTitleStyle: { fontFamily: "Inter_600SemiBold", fontSize: 18 },
         }}
       >

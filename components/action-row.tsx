@@ -1,5 +1,6 @@
 import type { ReactElement, ReactNode } from "react"
 
+import { Icon } from "@/components/icon"
 import { RowText, type RowTextProps, spokenRow } from "@/components/row-text"
 import { Touchable } from "@/components/touchable"
 
@@ -30,6 +31,7 @@ export function ActionRow({
     >
       <RowText {...text} />
       {children}
+      {chosen && <Icon name="checkmark-outline" size={24} />}
     </Touchable>
   )
 }

@@ -12,7 +12,7 @@ export function Notice({ text, action }: NoticeProps): ReactElement {
   return (
     <View
       role="status"
-      className="min-h-12 flex-row flex-wrap items-center justify-end rounded-lg border border-amber-500 bg-amber-50"
+      className="min-h-12 flex-row flex-wrap content-center items-center justify-end rounded-lg border border-amber-500 bg-amber-50"
     >
       <View className="grow basis-48 flex-row items-center gap-2 px-3 py-2">
         <Icon name="alert-circle-outline" color={palette.amber[600]} />

@@ -21,7 +21,9 @@ export function SectionCard({
   return (
     <View className="overflow-hidden rounded-xl bg-white shadow-sm">
       {title !== undefined && (
-        <View className="flex-row flex-wrap items-center justify-between gap-2 px-4 pt-3">
+        <View
+          className={`flex-row flex-wrap items-center justify-between gap-2 pt-3 ${padded ? "px-3" : "px-4"}`}
+        >
           <Label variant="heading" role="heading" className="shrink">
             {title}
           </Label>

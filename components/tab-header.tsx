@@ -13,7 +13,7 @@ export function TabHeader({ title, children }: TabHeaderProps): ReactElement {
       className="border-b border-gray-200 bg-white"
       style={{ paddingTop: top }}
     >
-      <View className="min-h-14 flex-row flex-wrap items-center gap-x-3 pe-2 ps-4">
+      <View className="min-h-14 flex-row flex-wrap content-center items-center gap-x-3 pe-2 ps-4">
         <Label
           variant="title"
           role="heading"

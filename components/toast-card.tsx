@@ -24,7 +24,7 @@ export function ToastCard({
 }: ToastCardProps): ReactElement {
   return (
     <View className="w-11/12 max-w-md overflow-hidden rounded-xl border border-gray-200 bg-white shadow-lg">
-      <View className="min-h-12 flex-row flex-wrap items-center justify-end">
+      <View className="min-h-12 flex-row flex-wrap content-center items-center justify-end">
         <View className="grow basis-48 flex-row items-center gap-2 px-3 py-2">
           <Icon name={icon} size={24} color={palette[hue][600]} />
           <Label

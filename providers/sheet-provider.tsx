@@ -3,7 +3,6 @@ import { Keyboard } from "react-native"
 import { create } from "zustand"
 
 import { ActionRow } from "@/components/action-row"
-import { Icon } from "@/components/icon"
 import { Label } from "@/components/label"
 import type { RowTextProps } from "@/components/row-text"
 import { Sheet } from "@/components/sheet"
@@ -84,9 +83,7 @@ export function SheetProvider(): ReactElement | null {
           key={index}
           {...option}
           onPress={() => answer(option.onPress)}
-        >
-          {option.chosen && <Icon name="checkmark-outline" size={24} />}
-        </ActionRow>
+        />
       ))}
     </Sheet>
   )

@@ -1,6 +1,6 @@
 import { type ReactElement, useEffect } from "react"
 import { useTranslation } from "react-i18next"
-import { AccessibilityInfo, View } from "react-native"
+import { AccessibilityInfo, StyleSheet, View } from "react-native"
 import { useSafeAreaInsets } from "react-native-safe-area-context"
 import Toast, { type ToastConfig } from "react-native-toast-message"
 import { create } from "zustand"
@@ -8,19 +8,25 @@ import { create } from "zustand"
 import { Button } from "@/components/button"
 import { ToastCard } from "@/components/toast-card"
 import { codeOf } from "@/lib/print/failure"
+import { useKeyboardHeight } from "@/providers/use-keyboard-height"
 import { useActivity } from "@/store/activity"
 import { translator } from "@/store/language"
 import { spooler } from "@/store/printing"
 
 /** Clears the tab bar, or a stacked screen's buttons. */
-const BAR_HEIGHT = 80
-const PROGRESS_HEIGHT = 64
+const BAR_HEIGHT = 72
 
 const LOOKS = {
   success: { icon: "checkmark-circle-outline", hue: "green" },
   error: { icon: "alert-circle-outline", hue: "red" },
   info: { icon: "information-circle-outline", hue: "indigo" },
 } as const
+
+// CSS has no `box-none`, so this cannot be a class.
+const layer = StyleSheet.create({
+  seeThrough: { pointerEvents: "box-none", alignItems: "center" },
+  messages: { flex: 1, width: "100%" },
+})
 
 type Kind = keyof typeof LOOKS
 type Notification = { kind: Kind; text: string; undo?: () => Promise<unknown> }
@@ -100,7 +106,10 @@ function ProgressToast(): ReactElement | null {
 
 /** Progress has a place of its own, so that no message hides its Cancel. */
 export function ToastProvider(): ReactElement {
-  const bottom = useSafeAreaInsets().bottom + BAR_HEIGHT + useFooterHeight()
+  const bottom =
+    useSafeAreaInsets().bottom +
+    Math.max(BAR_HEIGHT, useKeyboardHeight()) +
+    useFooterHeight()
   const isPrinting = useActivity((state) => state.progress !== null)
   const storageFaults = useActivity((state) => state.storageFaults)
 
@@ -113,18 +122,11 @@ export function ToastProvider(): ReactElement {
   }, [storageFaults])
 
   return (
-    <>
-      <View
-        className="absolute inset-x-0 items-center"
-        style={{ bottom, pointerEvents: "box-none" }}
-      >
-        <ProgressToast />
+    <View style={[StyleSheet.absoluteFill, layer.seeThrough, { bottom }]}>
+      <View style={[layer.seeThrough, layer.messages]}>
+        <Toast config={CONFIG} position="bottom" bottomOffset={8} />
       </View>
-      <Toast
-        config={CONFIG}
-        position="bottom"
-        bottomOffset={bottom + (isPrinting ? PROGRESS_HEIGHT : 0)}
-      />
-    </>
+      <ProgressToast />
+    </View>
   )
 }
