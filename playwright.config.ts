@@ -1,18 +1,8 @@
-import { existsSync } from "node:fs"
-import path from "node:path"
-
 import { defineConfig } from "@playwright/test"
 
-const PORT = 8765
+import { findChromium } from "./scripts/browser/chromium"
 
-/** `CHROMIUM`, or the one on the PATH, or else Playwright's own. */
-function findChromium(): string | undefined {
-  const folders = (process.env.PATH ?? "").split(path.delimiter)
-  const candidates = folders.flatMap((folder) =>
-    ["chromium", "chromium-browser", "google-chrome"].map((name) => path.join(folder, name)),
-  )
-  return process.env.CHROMIUM ?? candidates.find((file) => existsSync(file))
-}
+const PORT = 8765
 
 export default defineConfig({
   testDir: "tests/e2e",

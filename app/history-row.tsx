@@ -67,13 +67,15 @@ export const HistoryRow = memo(function HistoryRow({
 
   return (
     <SwipeToDelete enabled={!isPrinting} onDelete={remove}>
-      <HistoryCard
-        entry={entry}
-        time={time}
-        thumbnail={thumbnail}
-        isPrinting={isPrinting}
-        onPress={showMenu}
-      />
+      {(isSwiped) => (
+        <HistoryCard
+          entry={entry}
+          time={time}
+          thumbnail={thumbnail}
+          isPrinting={isPrinting}
+          onPress={() => isSwiped || showMenu()}
+        />
+      )}
     </SwipeToDelete>
   )
 })

@@ -39,9 +39,24 @@ export function CommandCard({
     .slice(0, SUMMED_UP)
     .map(({ message }) => render(message, t))
     .join(" · ")
+  const badges = [
+    ...(pinned
+      ? [{ hue: "indigo", label: t("commands.pinned") } as const]
+      : []),
+    ...(attachment === "none"
+      ? []
+      : [
+          {
+            hue: "green",
+            label: t(`commands.attachment.${attachment}`),
+          } as const,
+        ]),
+  ]
   return (
     <ListCard
-      label={`${name}, ${summary}`}
+      label={[name, value, summary, ...badges.map(({ label }) => label)].join(
+        ", ",
+      )}
       onPress={onEdit}
       onLongPress={onMenu}
       end={
@@ -70,10 +85,9 @@ export function CommandCard({
           {summary}
         </Label>
         <View className="flex-row flex-wrap gap-2">
-          {pinned && <Badge hue="indigo" label={t("commands.pinned")} />}
-          {attachment !== "none" && (
-            <Badge hue="green" label={t(`commands.attachment.${attachment}`)} />
-          )}
+          {badges.map((badge) => (
+            <Badge key={badge.hue} {...badge} />
+          ))}
         </View>
       </View>
     </ListCard>

@@ -1,4 +1,4 @@
-import { type ReactElement, type ReactNode, useRef } from "react"
+import { type ReactElement, type ReactNode, useRef, useState } from "react"
 import { View } from "react-native"
 import Swipeable, {
   type SwipeableMethods,
@@ -12,7 +12,8 @@ const THRESHOLD = 110
 type SwipeToDeleteProps = {
   enabled: boolean
   onDelete(): Promise<void>
-  children: ReactNode
+  /** In a browser, letting go of a swipe also taps the row. */
+  children(isSwiped: boolean): ReactNode
 }
 
 function Bin(): ReactElement {
@@ -31,10 +32,13 @@ export function SwipeToDelete({
   children,
 }: SwipeToDeleteProps): ReactElement {
   const swipeable = useRef<SwipeableMethods>(null)
+  const [isSwiped, setIsSwiped] = useState(false)
   return (
     <Swipeable
       ref={swipeable}
       enabled={enabled}
+      onSwipeableOpenStartDrag={() => setIsSwiped(true)}
+      onSwipeableClose={() => setIsSwiped(false)}
       leftThreshold={THRESHOLD}
       rightThreshold={THRESHOLD}
       renderLeftActions={() => <Bin />}
@@ -44,7 +48,7 @@ export function SwipeToDelete({
         void onDelete().then(() => swipeable.current?.close())
       }
     >
-      {children}
+      {children(isSwiped)}
     </Swipeable>
   )
 }

@@ -6,7 +6,7 @@ import { Label } from "@/components/label"
 import { palette } from "@/lib/palette"
 import { isBlank } from "@/lib/print/clean-text"
 import { countCodePoints } from "@/lib/print/limits"
-import { isFlood, type Selection } from "@/lib/text"
+import { FLOOD_LENGTH, isFlood, type Selection } from "@/lib/text"
 
 type TextFieldProps = Omit<TextInputProps, "onChange" | "value"> & {
   label: string
@@ -68,6 +68,8 @@ export function TextField({
         aria-invalid={!!problem}
         value={value}
         onChangeText={change}
+        // The platform cuts a flood short, which spares it the layout too.
+        maxLength={FLOOD_LENGTH}
         onSelectionChange={
           onSelect && ((event) => onSelect(event.nativeEvent.selection))
         }

@@ -49,6 +49,9 @@ export function insertAt(
  * Far more than any field holds: a paste made by mistake. Taking it in would
  * freeze the screen, and Android cannot read back a stored value of 2 MB.
  */
+export const FLOOD_LENGTH = 100_000
+
 export function isFlood(text: string): boolean {
-  return text.length > 100_000
+  // A platform that cuts text at the limit stops short of half an emoji.
+  return text.length >= FLOOD_LENGTH - 1
 }

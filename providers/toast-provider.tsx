@@ -40,7 +40,7 @@ export function notify(
   undo?: Notification["undo"],
 ): void {
   const visibilityTime = undo || kind === "error" ? 8000 : 3000
-  Toast.show({ type: "card", props: { kind, text, undo }, visibilityTime })
+  Toast.show({ props: { kind, text, undo }, visibilityTime })
   AccessibilityInfo.announceForAccessibility(text)
 }
 
@@ -124,7 +124,7 @@ export function ToastProvider(): ReactElement {
   return (
     <View style={[StyleSheet.absoluteFill, layer.seeThrough, { bottom }]}>
       <View style={[layer.seeThrough, layer.messages]}>
-        <Toast config={CONFIG} position="bottom" bottomOffset={8} />
+        <Toast config={CONFIG} type="card" position="bottom" bottomOffset={8} />
       </View>
       <ProgressToast />
     </View>

@@ -1,0 +1,158 @@
+import { expect, test } from "./shop"
+
+const DRAWER = "1b700019fa"
+
+async function startCommand(shop, name, value) {
+  await shop.tap(/^Commands/)
+  await shop.tap("Add command")
+  await shop.fill("Name", name)
+  await shop.fill("Bytes", value)
+}
+
+async function saveAndReturn(shop) {
+  await shop.tap("Save")
+  await expect(shop.control("Add command")).toBeVisible()
+  await shop.tap("Back")
+}
+
+test("a pasted C array is rewritten, saved and run as exactly its five bytes", async ({
+  shop,
+}) => {
+  await shop.connect()
+  await startCommand(shop, "Drawer", "0x1B,0x70,0x00,0x19,0xFA")
+  await shop.sees("Invalid byte at position 1")
+  await shop.sees("Open drawer, pin 2, 50 ms")
+  await shop.tap(/^Use this/)
+  await expect(shop.control("Bytes", "textbox")).toHaveValue("1B 70 00 19 FA")
+  await shop.tap("Save")
+  await shop.tap("Run now: Drawer")
+  await shop.sees("Sent 5 bytes")
+  await shop.tap("Back")
+  expect((await shop.received()).toString("hex")).toBe(DRAWER)
+  await shop.tap("History", "tab")
+  await shop.sees("Nothing printed yet.")
+})
+
+test("Run now in the editor opens the picker, resumes and explains the reply", async ({
+  shop,
+}) => {
+  await startCommand(shop, "", "10 04 04")
+  await shop.tap("Run now")
+  await shop.pick()
+  await shop.sees("Sent 3 bytes")
+  await shop.sees(/The printer replied: 12\s+\S/)
+})
+
+test("field case 26: missing bytes warn, and such a command cannot be attached", async ({
+  shop,
+}) => {
+  await startCommand(shop, "Short", "1B 70 00")
+  await shop.sees(/^2 bytes are missing/)
+  await shop.tap("Once after the job", "radio")
+  await shop.tap("Save")
+  await shop.sees("An unfinished command cannot be attached to prints.")
+  await shop.tap("Never", "radio")
+  await shop.tap("Save")
+  await expect(shop.control("Run now: Short")).toBeVisible()
+})
+
+test("field case 27: hex that reads better as decimal gets the offer", async ({
+  shop,
+}) => {
+  await startCommand(shop, "Reset", "27 64")
+  await shop.sees("Text “'d”")
+  await shop.tap("Use this: Read as decimal")
+  await expect(shop.control("Bytes", "textbox")).toHaveValue("1B 40")
+  await shop.sees("Initialise")
+})
+
+test("a placeholder, an empty value, a long one and a flood each have their message", async ({
+  shop,
+}) => {
+  await startCommand(shop, "Manual", "ESC p m 25 250")
+  await shop.sees("The manual's m is a placeholder. Put a number in its place.")
+  await shop.fill("Bytes", "")
+  await shop.tap("Save")
+  await shop.sees("Enter at least one byte")
+  await shop.fill("Bytes", "0A ".repeat(1025))
+  await shop.sees("Too long: a command holds up to 1024 bytes")
+  await shop.fill("Bytes", "0A ".repeat(350_000))
+  await shop.sees("That was far too long to paste. Nothing was changed.")
+})
+
+test("writing permanent memory asks first, and Cancel sends nothing", async ({
+  shop,
+}) => {
+  await shop.connect()
+  await startCommand(
+    shop,
+    "Logo",
+    "1C 71 01 01 00 01 00 FF FF FF FF FF FF FF FF",
+  )
+  await shop.tap("Run now")
+  await shop.sees("Change the printer's memory?")
+  await shop.tap("Cancel")
+  await saveAndReturn(shop)
+  expect(await shop.received()).toHaveLength(0)
+})
+
+test("attached commands go with each print, and Reprint leaves the drawer shut", async ({
+  shop,
+}) => {
+  await shop.launchWith({ copies: 2 })
+  await shop.connect()
+  await startCommand(shop, "Wide lines", "1B 33 50")
+  await shop.tap("Attach it")
+  await saveAndReturn(shop)
+  await shop.tap(/^Commands/)
+  await shop.tap("Start from a preset")
+  await shop.tap(/^Open cash drawer/)
+  await shop.tap("Once after the job", "radio")
+  await shop.tap("Show as a button on Print", "switch")
+  await saveAndReturn(shop)
+
+  await shop.fill("Text to print", "Bill")
+  await shop.sees("50 mm")
+  await shop.print()
+  const printed = (await shop.received()).toString("hex")
+  expect(printed.match(/1b401b74001b3350/g)).toHaveLength(2)
+  expect(printed.indexOf(DRAWER)).toBe(printed.length - DRAWER.length)
+
+  await shop.tap("History", "tab")
+  await shop.tap(/^Bill/)
+  await shop.tap(/^Reprint/)
+  await expect(
+    shop.page.getByRole("button", { name: /^Bill.*Sent$/ }),
+  ).toHaveCount(2)
+  await shop.tap("Print", "tab")
+  expect((await shop.received()).toString("hex") + DRAWER).toBe(printed)
+
+  await shop.tap("Run now: Open cash drawer")
+  await shop.sees("Sent 5 bytes")
+  expect((await shop.received()).toString("hex")).toBe(DRAWER)
+})
+
+test("a command is duplicated, deleted and brought back", async ({ shop }) => {
+  await startCommand(shop, "Reset", "\\x1b\\x40")
+  await shop.tap("Save")
+  await shop.tap("Actions for Reset")
+  await shop.tap("Duplicate")
+  await expect(shop.control(/^Reset \(copy\), .*Initialise/)).toContainText(
+    "\\x1b\\x40",
+  )
+  await shop.tap("Actions for Reset")
+  await shop.tap("Delete")
+  await expect(shop.control(/^Reset, /)).toHaveCount(0)
+  await shop.tap("Undo")
+  await expect(shop.control(/^Reset, /)).toBeVisible()
+})
+
+test("leaving with unsaved changes asks first", async ({ shop }) => {
+  await startCommand(shop, "Half", "1B")
+  await shop.tap("Back")
+  await shop.tap("Cancel")
+  await expect(shop.control("Name", "textbox")).toHaveValue("Half")
+  await shop.tap("Back")
+  await shop.tap("Discard changes")
+  await shop.sees(/^No commands yet/)
+})

@@ -1,0 +1,139 @@
+import { gradient } from "./pictures"
+import { expect, test } from "./shop"
+
+async function saveDraft(shop, body) {
+  await shop.tap("Print", "tab")
+  await shop.fill("Text to print", body)
+  await shop.tap("Save")
+  await expect(shop.control("Title", "textbox")).toHaveValue(
+    body.split("\n")[0],
+  )
+  await shop.tap("Save")
+  await expect(shop.control("Saved", "tab")).toHaveAttribute(
+    "aria-selected",
+    "true",
+  )
+}
+
+test("texts saved from Print are found in any letter case, and load with an undo", async ({
+  shop,
+  page,
+}) => {
+  await saveDraft(shop, "СКИДКА 10%")
+  await saveDraft(shop, "Menu 100")
+  const cards = page.getByRole("button", { name: /^Actions for/ })
+  for (const search of ["скидка", "10%", "%"]) {
+    await shop.control("Search saved texts", "searchbox").fill(search)
+    await expect(cards).toHaveCount(1)
+    await expect(cards).toHaveAccessibleName("Actions for СКИДКА 10%")
+  }
+  await shop.control("Search saved texts", "searchbox").fill("_")
+  await shop.sees("No saved text matches your search.")
+  await shop.tap("Clear search")
+  await shop.tap(/^СКИДКА/)
+  await expect(shop.control("Text to print", "textbox")).toHaveValue(
+    "СКИДКА 10%",
+  )
+  await shop.tap("Undo")
+  await expect(shop.control("Text to print", "textbox")).toHaveValue("Menu 100")
+})
+
+test("the saved editor names what is missing or too long", async ({
+  shop,
+  page,
+}) => {
+  await shop.tap("Saved", "tab")
+  await shop.tap("Add a saved text")
+  await shop.tap("Save")
+  await expect(page.getByText("This cannot be empty")).toHaveCount(2)
+  await shop.fill("Title", "t".repeat(61))
+  await shop.fill("Text", "Body")
+  await shop.tap("Save")
+  await shop.sees("Too long: the limit is 60 characters")
+})
+
+test("an entry is copied to Print, swiped away, and the rest cleared after a question", async ({
+  shop,
+  page,
+}) => {
+  await shop.connect()
+  await shop.printText("First")
+  await shop.printText("Second")
+  await shop.tap("History", "tab")
+  await shop.tap(/^First/)
+  await shop.tap("Copy to Print")
+  await expect(shop.control("Text to print", "textbox")).toHaveValue("First")
+
+  await shop.tap("History", "tab")
+  const { y } = await shop.control(/^First/).boundingBox()
+  await page.mouse.move(320, y + 30)
+  await page.mouse.down()
+  await page.mouse.move(40, y + 30, { steps: 15 })
+  await page.mouse.up()
+  await expect(shop.control(/^First/)).toHaveCount(0)
+  await expect(page.getByRole("dialog")).toHaveCount(0)
+
+  await shop.tap("Clear all")
+  await shop.tap("Cancel")
+  await expect(shop.control(/^Second/)).toBeVisible()
+  await shop.tap("Clear all")
+  await shop.sees("Clear all history?")
+  await shop.tap("Clear all")
+  await shop.sees("Nothing printed yet.")
+})
+
+test("a day's use asks no other host, and Clear all data keeps only the purchase", async ({
+  shop,
+  page,
+  context,
+  baseURL,
+}) => {
+  const origins = new Set()
+  context.on("request", (request) => {
+    if (!request.url().startsWith("data:"))
+      origins.add(new URL(request.url()).origin)
+  })
+  page.on("websocket", (socket) => origins.add(socket.url()))
+  await shop.launchWith({ defaultText: "கடை {no}", dateEnabled: true })
+  await shop.connect(80)
+  await shop.printText("Rice ₹450\n合計 ¥500\nسكر 12.50 🙏")
+  await saveDraft(shop, "Menu")
+  await shop.tap("Print", "tab")
+  await shop.tap("QR", "radio")
+  await shop.fill("QR content", "https://example.com/pay")
+  await shop.print()
+  await shop.pickImage(gradient(600, 200))
+  await shop.print()
+  await shop.tap(/^Commands/)
+  await shop.tap("Start from a preset")
+  await shop.tap(/^Open cash drawer/)
+  await shop.tap("Save")
+  await shop.tap("Run now: Open cash drawer")
+  await shop.sees("Sent 5 bytes")
+  await shop.tap("Back")
+  await shop.tap("History", "tab")
+  await expect(page.getByRole("button", { name: /Sent$/ })).toHaveCount(3)
+  await shop.tap("Settings", "tab")
+  await shop.tap(/^Upgrade,/)
+  await shop.tap("Clear all data")
+  await shop.sees("Clear all data?")
+  await shop.tap("Clear all data")
+  await shop.sees("All data was cleared")
+
+  await shop.launch()
+  await shop.sees("Disconnected")
+  await shop.sees("Add your shop's name or a thank-you")
+  await shop.seesNo("Upgrade to remove ads")
+  await shop.tap("Saved", "tab")
+  await shop.sees(/^No saved texts yet/)
+  await shop.tap("History", "tab")
+  await shop.sees("Nothing printed yet.")
+  const files = await page.evaluate(async () => {
+    const folder = await (
+      await navigator.storage.getDirectory()
+    ).getDirectoryHandle("images")
+    return Array.fromAsync(folder.keys())
+  })
+  expect(files).toEqual([])
+  expect([...origins]).toEqual([baseURL])
+})

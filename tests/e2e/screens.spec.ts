@@ -1,0 +1,145 @@
+import { expect, test } from "./shop"
+import { tour } from "./tour"
+
+/** Android scales text and nothing else, and a few labels cap their scale. */
+const DOUBLED_TEXT = `
+  .text-xs { font-size: 24px !important; line-height: 32px !important }
+  .text-sm { font-size: 28px !important; line-height: 40px !important }
+  .text-base { font-size: 32px !important; line-height: 48px !important }
+  .text-lg { font-size: 36px !important; line-height: 56px !important }
+  .text-2xl { font-size: 33.6px !important; line-height: 45px !important }
+  [role=tab] .text-xs { font-size: 14.4px !important; line-height: 19px !important }
+  [role=button] [aria-live].text-xs { font-size: 16.8px !important; line-height: 22px !important }`
+
+/** Runs in the page. Lists controls that are small or unnamed, and clipped text. */
+function layoutFaults() {
+  const faults = []
+  const isShown = (element) =>
+    element.checkVisibility() && !element.closest("[aria-hidden=true], [inert]")
+  const controls =
+    "[role=button], [role=radio], [role=switch], [role=tab], input, textarea"
+  for (const control of [...document.querySelectorAll(controls)].filter(
+    isShown,
+  )) {
+    const { width, height } = control.getBoundingClientRect()
+    const name = control.getAttribute("aria-label")
+    if (!name) faults.push(`no label: ${control.outerHTML.slice(0, 80)}`)
+    if (Math.min(width, height) < 47.9) faults.push(`small: ${name}`)
+  }
+  for (const label of [
+    ...document.querySelectorAll("[dir=auto]:not(input, textarea)"),
+  ].filter(isShown)) {
+    const { left, right, bottom } = label.getBoundingClientRect()
+    const holder = (
+      label.closest(controls) ?? label.parentElement
+    ).getBoundingClientRect()
+    const isSnippet =
+      getComputedStyle(label).textOverflow === "ellipsis" &&
+      !label.closest("[role=tab]")
+    const spills =
+      left < -1 ||
+      right > innerWidth + 1 ||
+      right > holder.right + 1 ||
+      bottom > holder.bottom + 1
+    if (spills || (!isSnippet && label.scrollWidth > label.clientWidth + 1))
+      faults.push(`clipped: ${label.textContent}`)
+  }
+  return faults
+}
+
+async function checkEveryScreen(
+  shop,
+  language,
+  testInfo,
+  more = async () => [],
+) {
+  const faults = []
+  await tour(shop, language, async (screen) => {
+    await shop.page.screenshot({ path: testInfo.outputPath(`${screen}.png`) })
+    const found = [
+      ...(await shop.page.evaluate(layoutFaults)),
+      ...(await more()),
+    ]
+    faults.push(...found.map((fault) => `${screen}: ${fault}`))
+  })
+  expect(faults).toEqual([])
+}
+
+test("axe finds nothing serious on any screen", async ({
+  shop,
+  page,
+}, testInfo) => {
+  await page.addInitScript({ path: require.resolve("axe-core/axe.min.js") })
+  await checkEveryScreen(shop, "en", testInfo, async () => {
+    const { violations } = await page.evaluate(() => window.axe.run())
+    return violations
+      .filter(({ impact }) => impact === "serious" || impact === "critical")
+      .flatMap(({ id, nodes }) =>
+        nodes.map((node) => `${id} ${node.html.slice(0, 160)}`),
+      )
+  })
+})
+
+test("every screen works at 200% font size", async ({
+  shop,
+  page,
+}, testInfo) => {
+  await page.addInitScript((css) => {
+    const sheet = new CSSStyleSheet()
+    sheet.replaceSync(css)
+    document.adoptedStyleSheets = [sheet]
+  }, DOUBLED_TEXT)
+  await checkEveryScreen(shop, "en", testInfo)
+})
+
+for (const language of ["ta", "ru", "ja", "fr"]) {
+  test(`nothing is clipped in ${language}`, async ({ shop }, testInfo) => {
+    await checkEveryScreen(shop, language, testInfo)
+  })
+}
+
+test("a chosen language applies at once, to stored errors too", async ({
+  shop,
+}) => {
+  await shop.connect()
+  await shop.atPrinter(() => shop.tap("Paper out", "switch"))
+  await shop.fill("Text to print", "Bill")
+  await shop.tap("Print 1 copy")
+  await shop.sees("The printer is out of paper")
+  await shop.tap("Close")
+  await shop.tap("Settings", "tab")
+  await shop.tap(/^Language/)
+  await shop.tap("Русский", "radio")
+  await shop.tap("История", "tab")
+  await expect(shop.control(/^Bill.*1 копия.*бумаг/)).toBeVisible()
+})
+
+test.describe("on a Japanese device", () => {
+  test.use({ locale: "ja-JP" })
+  test("the app speaks the device's language", async ({ shop }) => {
+    await expect(shop.control("設定", "tab")).toBeVisible()
+  })
+})
+
+test.describe("on an Arabic device", () => {
+  test.use({ locale: "ar-SA" })
+
+  test("the interface mirrors, and the paper's sides do not", async ({
+    shop,
+  }) => {
+    const x = async (name, role) =>
+      (await shop.control(name, role).boundingBox()).x
+    expect(await x("Print", "tab")).toBeGreaterThan(await x("Settings", "tab"))
+    expect(await x("Left", "radio")).toBeLessThan(await x("Right", "radio"))
+    await expect(shop.control("Right", "radio")).toBeChecked()
+    await shop.connect()
+    await shop.printText("Total 12.50")
+    expect((await shop.paper()).marks).toMatchObject([
+      { text: "Total 12.50", x: 384 - 11 * 12 },
+    ])
+  })
+
+  test("nothing is clipped", async ({ shop }, testInfo) => {
+    await checkEveryScreen(shop, "en", testInfo)
+  })
+})

@@ -1,0 +1,138 @@
+import { readFile } from "node:fs/promises"
+
+import { test as base, expect, type Page } from "@playwright/test"
+
+import { layPaper } from "@/lib/print/paper"
+
+/** The app as its user meets it: by the roles and names of its controls. */
+export class Shop {
+  constructor(readonly page: Page) {}
+
+  control(name, role = "button") {
+    const exact = typeof name === "string"
+    return this.page
+      .getByRole(role, { name, exact })
+      .filter({ visible: true })
+      .last()
+  }
+
+  text(text) {
+    const exact = typeof text === "string"
+    return this.page.getByText(text, { exact }).filter({ visible: true }).last()
+  }
+
+  tap(name, role = "button") {
+    return this.control(name, role).click()
+  }
+
+  fill(name, value) {
+    return this.control(name, "textbox").fill(value)
+  }
+
+  sees(text) {
+    return expect(this.text(text)).toBeVisible()
+  }
+
+  seesNo(text) {
+    return expect(this.text(text)).toHaveCount(0)
+  }
+
+  async launch() {
+    await this.page.goto("/")
+    await this.page.getByRole("tablist").waitFor()
+  }
+
+  /** Launches with these settings stored, as if set on an earlier day. */
+  async launchWith(settings) {
+    await this.page.evaluate(
+      (json) => localStorage.setItem("settings", json),
+      JSON.stringify(settings),
+    )
+    await this.launch()
+  }
+
+  async connect(paper = 58) {
+    await this.tap(/^(Disconnected|Connected: )/)
+    await this.pick(paper)
+    await expect(this.control(`Connected: Virtual ${paper} mm`)).toBeVisible()
+    await this.tearOff()
+  }
+
+  pick(paper = 58) {
+    return this.tap(new RegExp(`^Virtual ${paper} mm`))
+  }
+
+  /** Waits out the moment in which a second tap would count as a double tap. */
+  async print() {
+    await this.page.waitForTimeout(550)
+    await this.tap(/^Print \d+ cop/)
+    await this.sees(/^Printed \d+ cop/)
+  }
+
+  async printText(text) {
+    await this.fill("Text to print", text)
+    await this.print()
+  }
+
+  async pickImage(buffer, name = "picture.png") {
+    await this.tap("Image", "radio")
+    const chooser = this.page.waitForEvent("filechooser")
+    await this.tap("Gallery")
+    await (
+      await chooser
+    ).setFiles({
+      name,
+      mimeType: name.endsWith("png") ? "image/png" : "image/jpeg",
+      buffer,
+    })
+  }
+
+  async atPrinter(work) {
+    await this.tap("Virtual printer")
+    const result = await work()
+    await this.tap("Close")
+    return result
+  }
+
+  tearOff() {
+    return this.atPrinter(() => this.tap("Tear off"))
+  }
+
+  /** Downloads what the virtual printer received, and tears the paper off. */
+  received() {
+    return this.atPrinter(async () => {
+      const download = this.page.waitForEvent("download")
+      await this.tap("Download bytes")
+      const bytes = await readFile(await (await download).path())
+      await this.tap("Tear off")
+      return bytes
+    })
+  }
+
+  async paper(widthDots = 384) {
+    const paper = layPaper(await this.received(), { widthDots })
+    expect(paper.leftover).toBe(0)
+    return paper
+  }
+
+  async printedLines() {
+    return (await this.paper()).lines.filter(Boolean)
+  }
+
+  preview() {
+    return this.control(/^The slip as it will print/, "img")
+  }
+}
+
+export const test = base.extend<{ shop: Shop }>({
+  shop: async ({ page }, provide) => {
+    const errors = []
+    page.on("pageerror", (error) => errors.push(error.message))
+    const shop = new Shop(page)
+    await shop.launch()
+    await provide(shop)
+    expect(errors).toEqual([])
+  },
+})
+
+export { expect }
