@@ -1,0 +1,109 @@
+import type { Browser, CDPSession, Locator, Page } from "@playwright/test"
+
+import type { Settings } from "@/lib/settings"
+
+/** What the probe below leaves on the page. */
+export type Probed = typeof window & {
+  runSql(source: string): Promise<void>
+  wasmBytes(): number
+}
+
+// Reaches the app's SQLite worker and CanvasKit's heap without the app's help.
+const PROBE = `
+  const post = Worker.prototype.postMessage
+  Worker.prototype.postMessage = function (message) {
+    const { nativeDatabaseId } = message.data ?? {}
+    window.runSql = (source) => new Promise((resolve, reject) => {
+      const id = -Math.random()
+      this.addEventListener("message", ({ data }) => {
+        if (data.id === id) data.error ? reject(data.error) : resolve()
+      })
+      post.call(this, { id, type: "exec", data: { nativeDatabaseId, source } })
+    })
+    post.call(this, message)
+  }
+  const instantiate = WebAssembly.instantiateStreaming
+  WebAssembly.instantiateStreaming = async (...values) => {
+    const result = await instantiate(...values)
+    const heap = Object.values(result.instance.exports).find((each) => each instanceof WebAssembly.Memory)
+    window.wasmBytes = () => heap.buffer.byteLength
+    return result
+  }`
+
+/** The web build in a fresh profile, at phone size. */
+export type AppPage = {
+  page: Page
+  cdp: CDPSession
+  control(
+    role: Parameters<Page["getByRole"]>[0],
+    name: string | RegExp,
+  ): Locator
+  launch(settings?: Partial<Settings>): Promise<void>
+  connect(): Promise<void>
+  pickImage(buffer: Buffer): Promise<void>
+  runSql(source: string): Promise<void>
+  metric(name: string): Promise<number>
+}
+
+export async function openApp(
+  browser: Browser,
+  url: string,
+  slowdown: number,
+): Promise<AppPage> {
+  const context = await browser.newContext({
+    viewport: { width: 360, height: 640 },
+  })
+  const page = await context.newPage()
+  page.setDefaultTimeout(120_000)
+  // tsx wraps named functions in this helper, also those sent to the page.
+  await page.addInitScript(`window.__name = (value) => value; ${PROBE}`)
+  const cdp = await context.newCDPSession(page)
+  await cdp.send("Performance.enable")
+  await cdp.send("Emulation.setCPUThrottlingRate", { rate: slowdown })
+
+  const app: AppPage = {
+    page,
+    cdp,
+    control: (role, name) =>
+      page
+        .getByRole(role, { name, exact: true })
+        .filter({ visible: true })
+        .last(),
+    async launch(settings) {
+      if (settings) {
+        await page.evaluate((change) => {
+          const stored: object = JSON.parse(localStorage.settings ?? "{}")
+          localStorage.settings = JSON.stringify({ ...stored, ...change })
+        }, settings)
+      }
+      await page.goto(url)
+      await page.waitForFunction(() => "wasmBytes" in window)
+      await page.waitForLoadState("networkidle")
+    },
+    async connect() {
+      await app.control("button", "Disconnected").click()
+      await app.control("button", /^Virtual 80/).click()
+      await app.control("button", /^Connected: /).waitFor()
+    },
+    async pickImage(buffer) {
+      await app.control("radio", "Image").click()
+      const chooser = page.waitForEvent("filechooser")
+      await app.control("button", "Gallery").click()
+      await (
+        await chooser
+      ).setFiles({ name: "photo.png", mimeType: "image/png", buffer })
+      await app
+        .control("button", "Gallery")
+        .and(page.locator(":enabled"))
+        .waitFor()
+    },
+    runSql: (source) =>
+      page.evaluate((sql) => (window as Probed).runSql(sql), source),
+    async metric(name) {
+      const { metrics } = await cdp.send("Performance.getMetrics")
+      return metrics.find((metric) => metric.name === name)!.value
+    },
+  }
+  await app.launch()
+  return app
+}
