@@ -8,12 +8,20 @@ import {
 /** Older paper is torn off once this much has come out. */
 const ROLL_BYTES = 2_000_000
 
+// What each fault sets in the answers to `DLE EOT 1` to `DLE EOT 4`.
+const PAPER_OUT_BITS = [0x08, 0x20, 0, 0x6c]
+const COVER_OPEN_BITS = [0x08, 0x04, 0, 0]
+
 export type VirtualModel = Reference & {
   widthDots: 384 | 576
   hasCutter: boolean
 }
 
-export type Faults = { isOff: boolean; isOutOfPaper: boolean }
+export type Faults = {
+  isOff: boolean
+  isOutOfPaper: boolean
+  isCoverOpen: boolean
+}
 
 /** A printer that knows nothing of a job but its bytes. */
 export type VirtualPrinter = {
@@ -34,7 +42,7 @@ export function createVirtualPrinter(
   clock: Clock,
 ): VirtualPrinter {
   let engine = createReferencePrinter(model)
-  let faults: Faults = { isOff: false, isOutOfPaper: false }
+  let faults: Faults = { isOff: false, isOutOfPaper: false, isCoverOpen: false }
   let chunks: Uint8Array[] = []
   let count = 0
   let replies: number[] = []
@@ -44,8 +52,9 @@ export function createVirtualPrinter(
   function answerQueries(bytes: Uint8Array): void {
     for (const byte of bytes) {
       if (lastTwo === 0x1004 && byte >= 1 && byte <= 4) {
-        const paperBits = [0x08, 0x20, 0, 0x6c][byte - 1]
-        replies.push(0x12 | (faults.isOutOfPaper ? paperBits : 0))
+        const paper = faults.isOutOfPaper ? PAPER_OUT_BITS[byte - 1] : 0
+        const cover = faults.isCoverOpen ? COVER_OPEN_BITS[byte - 1] : 0
+        replies.push(0x12 | paper | cover)
       }
       lastTwo = ((lastTwo << 8) | byte) & 0xffff
     }
@@ -66,7 +75,7 @@ export function createVirtualPrinter(
     },
     async write(bytes) {
       answerQueries(bytes)
-      if (faults.isOutOfPaper) return
+      if (faults.isOutOfPaper || faults.isCoverOpen) return
       const wait = engine.acceptsAt(bytes.length) - clock.now()
       if (wait > 0) await sleep(clock, wait)
       if (
