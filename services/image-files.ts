@@ -11,11 +11,19 @@ export async function keepImage(
   await new File(temporaryUri).copy(new File(folder(), path))
 }
 
-/** Deletes a copy in the cache, and never a file of the user's. */
+/**
+ * Deletes a copy in the cache, and never a file of the user's. Those beside it
+ * go too: a capture during which Android closed the app leaves a second one.
+ */
 export function discardTemporary(uri: string): void {
-  if (!uri.startsWith(Paths.cache.uri)) return
-  const file = new File(uri)
-  if (file.exists) file.delete()
+  try {
+    const copies = new File(uri).parentDirectory
+    const cache = Paths.cache.uri
+    if (copies.uri === cache || !copies.uri.startsWith(cache)) return
+    for (const copy of copies.list()) copy.delete()
+  } catch {
+    // Android empties the cache when it needs the room.
+  }
 }
 
 export function readImage(path: string): Promise<Uint8Array> {

@@ -12,7 +12,7 @@ import {
   requestCameraPermissionsAsync,
 } from "expo-image-picker"
 
-import { Failure, failingAs } from "@/lib/print/failure"
+import { Failure, type FailureCode, failingAs } from "@/lib/print/failure"
 import { PAPER_WIDTHS } from "@/lib/print/geometry"
 import { printedRows, scaledRows } from "@/lib/print/picture"
 import { discardTemporary, keepImage } from "@/services/image-files"
@@ -22,6 +22,15 @@ export type ImageSource = "gallery" | "camera" | "interrupted"
 
 /** Kept at the widest paper's width, so that it can be reprinted on either. */
 const KEPT_WIDTH = Math.max(...PAPER_WIDTHS)
+
+/** The picker's errors that are no fault of the picture. */
+const PICKER_FAILURES: Record<string, FailureCode> = {
+  // Before Android 10 the camera also asks for the storage permission.
+  ERR_USER_REJECTED_PERMISSIONS: "cameraDenied",
+  ERR_MISSING_ACTIVITY_TO_HANDLE_INTENT: "unexpected",
+  ERR_FAILED_TO_CREATE_FILE: "storage",
+  ERR_FAILED_TO_WRITE_FILE: "storage",
+}
 
 async function open(source: ImageSource): Promise<ImagePickerResult | null> {
   if (source === "interrupted") {
@@ -36,11 +45,14 @@ async function open(source: ImageSource): Promise<ImagePickerResult | null> {
 }
 
 /** Resolves with a temporary file, or with null if the user chose nothing. */
-export function chooseImage(source: ImageSource): Promise<string | null> {
-  return failingAs(
-    "imageUnreadable",
-    async () => (await open(source))?.assets?.[0]?.uri ?? null,
-  )
+export async function chooseImage(source: ImageSource): Promise<string | null> {
+  try {
+    return (await open(source))?.assets?.[0]?.uri ?? null
+  } catch (error) {
+    if (error instanceof Failure) throw error
+    const { code = "" } = error as { code?: string }
+    throw new Failure(PICKER_FAILURES[code] ?? "imageUnreadable", error)
+  }
 }
 
 async function shrink(uri: string, paperWidthDots: number): Promise<string> {
@@ -62,7 +74,11 @@ async function shrink(uri: string, paperWidthDots: number): Promise<string> {
         height: scaledRows({ width, height }, step),
       })
     }
-    return (await (await render()).saveAsync({ format: SaveFormat.PNG })).uri
+    const small = await render()
+    const saved = await failingAs("storage", () =>
+      small.saveAsync({ format: SaveFormat.PNG }),
+    )
+    return saved.uri
   } finally {
     for (const image of images) image.release()
     context.release()
