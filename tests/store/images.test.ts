@@ -1,0 +1,170 @@
+import { PNG } from "pngjs"
+
+import { halfBlack } from "@/tests/support/fake-images"
+import { load, phone } from "@/tests/support/phone"
+import {
+  cachedFiles,
+  DAY_MS,
+  IMAGES,
+  keptImages,
+  pastEntry,
+} from "@/tests/support/stored-data"
+
+const draftImage = () => load("@/store/draft").useDraft.getState().imagePath
+const history = () => load("@/store/history")
+
+async function pick(photo, source = "gallery") {
+  phone.images.next = photo
+  await load("@/store/images").pickImage(source)
+  return draftImage()
+}
+
+const kept = (path: string) =>
+  PNG.sync.read(Buffer.from(phone.files.read(IMAGES + path)))
+
+afterEach(() => {
+  expect(phone.images.heldBitmaps()).toBe(0)
+  if (!phone.faults.has("files.delete")) expect(cachedFiles()).toEqual([])
+})
+
+describe("importing", () => {
+  test.each([
+    ["a photo is shrunk to the widest paper", 4000, 3000, 576, 432],
+    ["a small picture is not enlarged", 100, 50, 100, 50],
+    ["a thin strip keeps one row", 9000, 2, 576, 1],
+    ["the longest that prints is taken", 48, 500, 48, 500],
+  ])("%s", async (_, width, height, keptWidth, keptHeight) => {
+    const png = kept(await pick(halfBlack(width, height)))
+    expect([png.width, png.height]).toEqual([keptWidth, keptHeight])
+  })
+
+  test("a sideways photo is turned upright", async () => {
+    const png = kept(await pick({ ...halfBlack(800, 600), isSideways: true }))
+    expect([png.width, png.height]).toEqual([576, 768])
+    expect([png.data[575 * 4], png.data.at(-4)]).toEqual([0, 255])
+  })
+
+  test("transparency is kept", async () => {
+    const png = kept(await pick(halfBlack(100, 50, 0)))
+    expect([png.data[3], png.data.at(-1)]).toEqual([255, 0])
+  })
+
+  test("backing out changes nothing", async () => {
+    const before = await pick(halfBlack(10, 10))
+    expect(await pick(null)).toBe(before)
+    expect(keptImages()).toEqual([before])
+  })
+
+  test("a capture that Android cut short leaves neither copy behind", async () => {
+    phone.images.pending = halfBlack(10, 10)
+    const path = await pick(null, "interrupted")
+    expect(keptImages()).toEqual([path])
+  })
+
+  test("a copy that cannot be deleted does not undo the import", async () => {
+    phone.faults.add("files.delete")
+    const path = await pick(halfBlack(10, 10))
+    expect(keptImages()).toEqual([path])
+  })
+
+  test("a file outside the picker's folders is never deleted", () => {
+    const { discardTemporary } = load("@/services/image-files")
+    const font = `${load("expo-file-system").Paths.cache.uri}font.ttf`
+    for (const uri of ["file:///storage/emulated/0/DCIM/bill.jpg", font]) {
+      phone.files.write(uri, Uint8Array.of(1))
+      discardTemporary(uri)
+      expect(phone.files.remove(uri)).toBe(true)
+    }
+  })
+})
+
+describe("a refused picture keeps the one before", () => {
+  const small = halfBlack(10, 10)
+
+  test.each([
+    ["too long", "imageTooLong", { next: halfBlack(48, 501) }],
+    [
+      "too long once upright",
+      "imageTooLong",
+      { next: { ...halfBlack(5000, 100), isSideways: true } },
+    ],
+    ["damaged", "imageUnreadable", { next: "damaged" }],
+    ["camera refused", "cameraDenied", { allowsCamera: false }],
+    ["storage refused on Android 9", "cameraDenied", { allowsStorage: false }],
+    ["no camera app", "unexpected", { hasCameraApp: false }],
+  ])("%s", async (_, code, situation) => {
+    const before = await pick(small)
+    Object.assign(phone.images, situation)
+    await expect(pick(phone.images.next, "camera")).rejects.toMatchObject({
+      code,
+    })
+    expect([draftImage(), keptImages()]).toEqual([before, [before]])
+  })
+
+  test("the phone is full before the picker's copy", async () => {
+    const before = await pick(small)
+    phone.faults.add("files.write")
+    await expect(pick(small)).rejects.toMatchObject({ code: "storage" })
+    expect([draftImage(), keptImages()]).toEqual([before, [before]])
+  })
+
+  test("the phone is full after it", async () => {
+    const { chooseImage, importImage } = load("@/services/image-import")
+    phone.images.next = small
+    const uri = await chooseImage("gallery")
+    phone.faults.add("files.write")
+    await expect(importImage(uri, 384)).rejects.toMatchObject({
+      code: "storage",
+    })
+    expect(keptImages()).toEqual([])
+  })
+})
+
+describe("an image file", () => {
+  async function printed(...ages: number[]) {
+    const imagePath = await pick(halfBlack(10, 10))
+    const entries = ages.map((age) =>
+      pastEntry(`${imagePath} ${age}`, age, { kind: "image", imagePath }),
+    )
+    for (const entry of entries) await history().saveEntry(entry)
+    await load("@/store/images").removeDraftImage()
+    return entries
+  }
+
+  test("goes when the draft's picture is replaced unprinted", async () => {
+    await pick(halfBlack(10, 10))
+    const second = await pick(halfBlack(20, 10))
+    expect(keptImages()).toEqual([second])
+  })
+
+  test("goes with its last entry", async () => {
+    const [first, second] = await printed(0, 1)
+    await history().deleteEntry(first)
+    expect(keptImages()).toEqual([second.imagePath])
+    await history().deleteEntry(second)
+    expect(keptImages()).toEqual([])
+  })
+
+  test("stays while the draft shows it", async () => {
+    const [{ imagePath }] = await printed(0)
+    await load("@/store/draft").changeDraft({ imagePath })
+    await history().clearHistory()
+    expect(keptImages()).toEqual([imagePath])
+  })
+
+  test("goes with Clear all, also if its entry was hidden", async () => {
+    await printed(10 * DAY_MS)
+    await history().clearHistory()
+    expect(keptImages()).toEqual([])
+  })
+
+  test("is purged after 30 days, unless reprinted since", async () => {
+    await printed(30 * DAY_MS + 1)
+    const [, reprint] = await printed(40 * DAY_MS, 30 * DAY_MS - 1)
+    await history().purgeHistory()
+    expect(keptImages()).toEqual([reprint.imagePath])
+    expect(phone.database.rows("SELECT id FROM history")).toEqual([
+      { id: reprint.id },
+    ])
+  })
+})

@@ -1,0 +1,71 @@
+import { defaultSettings } from "@/lib/settings"
+import { killApp, load, phone } from "@/tests/support/phone"
+import { storeValue } from "@/tests/support/stored-data"
+
+const store = () => load("@/store/settings")
+
+async function relaunch() {
+  killApp()
+  await store().restoreSettings()
+  return store().useSettings.getState()
+}
+
+test("damaged settings lose only their bad fields", async () => {
+  const sound = { defaultText: "Corner Store", cutAtEnd: true, codePage: 850 }
+  storeValue("settings", {
+    ...sound,
+    paperWidthDots: 500,
+    feedLines: "many",
+    language: "xx",
+    defaultTextLook: { size: "XXL", bold: true },
+    retired: 1,
+  })
+  const defaults = defaultSettings(false)
+  expect(await relaunch()).toEqual({
+    ...defaults,
+    ...sound,
+    defaultTextLook: { ...defaults.defaultTextLook, bold: true },
+  })
+})
+
+test.each(['{"copies": 3', "[]", "7", '"text"'])(
+  "%s in their place gives the defaults",
+  async (json) => {
+    phone.storage.values.set("settings", json)
+    expect(await relaunch()).toEqual(defaultSettings(false))
+  },
+)
+
+test("changes made at once all count, and outlive the app", async () => {
+  const addCopy = () =>
+    store().changeSettings(({ copies }) => ({ copies: copies + 1 }))
+  await Promise.all([addCopy(), addCopy(), addCopy()])
+  expect(await relaunch()).toMatchObject({ copies: 4 })
+})
+
+test("a failed change does not ride along with the next", async () => {
+  phone.faults.add("values.write")
+  await expect(store().changeSettings({ copies: 5 })).rejects.toMatchObject({
+    code: "storage",
+  })
+  phone.faults.clear()
+  await store().changeSettings({ cutAtEnd: true })
+  expect(await relaunch()).toMatchObject({ copies: 1, cutAtEnd: true })
+})
+
+test("no slip number is given twice, or before it is stored", async () => {
+  const take = () => store().takeSlipNumber()
+  expect(await Promise.all([take(), take()])).toEqual([1, 2])
+  phone.faults.add("values.write")
+  await expect(take()).rejects.toMatchObject({ code: "storage" })
+  phone.faults.clear()
+  await relaunch()
+  expect(await take()).toBe(3)
+})
+
+test("a new code page drops the old one's ESC t number", async () => {
+  await store().changeSettings({ codePage: 866, codeTable: 7 })
+  expect(await relaunch()).toMatchObject({ codePage: 866, codeTable: 7 })
+  await store().changeSettings({ codePage: 850 })
+  expect(await relaunch()).toMatchObject({ codePage: 850, codeTable: null })
+})

@@ -1,0 +1,143 @@
+import { randomUUID } from "node:crypto"
+
+import { PNG } from "pngjs"
+
+import { CACHE, type FakeFiles } from "@/tests/support/fake-files"
+import { codedError, failIf, type Faults } from "@/tests/support/faults"
+
+type Bitmap = {
+  width: number
+  height: number
+  /** A pixel as 0xRRGGBBAA. */
+  at(x: number, y: number): number
+}
+
+/** `isSideways` is EXIF's "turn a quarter clockwise to show". */
+export type Photo = (Bitmap & { isSideways?: boolean }) | "damaged"
+
+export const BLACK = 0x000000ff
+export const WHITE = 0xffffffff
+
+/** A picture whose left half is black. */
+export function halfBlack(width: number, height: number, right = WHITE) {
+  return { width, height, at: (x) => (x < width / 2 ? BLACK : right) }
+}
+
+function turned({ width, height, at }: Bitmap): Bitmap {
+  return { width: height, height: width, at: (x, y) => at(y, height - 1 - x) }
+}
+
+function scaled(from: Bitmap, { width, height }): Bitmap {
+  height ??= Math.floor((width * from.height) / from.width)
+  if (height < 1) throw codedError("ERR_UNEXPECTED")
+  const at = (x, y) =>
+    from.at(
+      Math.floor((x * from.width) / width),
+      Math.floor((y * from.height) / height),
+    )
+  return { width, height, at }
+}
+
+function encode({ width, height, at }: Bitmap, format: string): Uint8Array {
+  const png = new PNG({ width, height })
+  for (let pixel = 0; pixel < width * height; pixel++) {
+    const colour = at(pixel % width, Math.floor(pixel / width))
+    // JPEG has no transparency.
+    const stored = format === "png" ? colour : (colour | 0xff) >>> 0
+    png.data.writeUInt32BE(stored, pixel * 4)
+  }
+  return PNG.sync.write(png, { filterType: 0 })
+}
+
+/** The native modules of expo-image-picker and expo-image-manipulator. */
+export function createFakeImages(files: FakeFiles, faults: Faults) {
+  const photos = new WeakMap<Uint8Array, Photo>()
+  const unreleased = new Set()
+  const state = {
+    /** What the user picks or shoots next. Null backs out. */
+    next: null as Photo | null,
+    /** Shot while Android had closed the app. */
+    pending: null as Photo | null,
+    allowsCamera: true,
+    /** Asked for by the camera itself before Android 10. */
+    allowsStorage: true,
+    hasCameraApp: true,
+    cameraPrompts: 0,
+    heldBitmaps: () => unreleased.size,
+  }
+
+  function cacheCopy(photo: Photo): string {
+    const uri = `${CACHE}ImagePicker/${randomUUID()}.jpeg`
+    const bytes = Uint8Array.of(0xff, 0xd8)
+    photos.set(bytes, photo)
+    files.write(uri, bytes)
+    return uri
+  }
+
+  function resultOf(photo: Photo | null) {
+    if (!photo) return { canceled: true, assets: null }
+    failIf(faults, "files.write", "ERR_FAILED_TO_WRITE_FILE")
+    return { canceled: false, assets: [{ uri: cacheCopy(photo) }] }
+  }
+
+  const picker = {
+    async requestCameraPermissionsAsync() {
+      state.cameraPrompts++
+      return { granted: state.allowsCamera }
+    },
+    launchImageLibraryAsync: async () => resultOf(state.next),
+    async launchCameraAsync() {
+      if (!state.hasCameraApp)
+        throw codedError("ERR_MISSING_ACTIVITY_TO_HANDLE_INTENT")
+      if (!state.allowsCamera || !state.allowsStorage)
+        throw codedError("ERR_USER_REJECTED_PERMISSIONS")
+      return resultOf(state.next)
+    },
+    async getPendingResultAsync() {
+      const { pending } = state
+      state.pending = null
+      if (!pending) return null
+      // The camera's own output file: the call that would delete it was killed.
+      cacheCopy(pending)
+      return resultOf(pending)
+    },
+  }
+
+  function shared<T extends object>(members: T) {
+    const object = { ...members, release: () => unreleased.delete(object) }
+    unreleased.add(object)
+    return object
+  }
+
+  function decode(uri: string): Bitmap {
+    const photo = photos.get(files.read(uri))
+    if (!photo || photo === "damaged")
+      throw codedError("ERR_IMAGE_LOADING_FAILED")
+    return photo.isSideways ? turned(photo) : photo
+  }
+
+  function imageRef(bitmap: Bitmap) {
+    return shared({
+      width: bitmap.width,
+      height: bitmap.height,
+      async saveAsync({ format = "jpeg" } = {}) {
+        failIf(faults, "files.write", "ERR_IMAGE_WRITE_FAILED")
+        const uri = `${CACHE}ImageManipulator/${randomUUID()}.${format}`
+        files.write(uri, encode(bitmap, format))
+        return { uri }
+      },
+    })
+  }
+
+  const manipulator = {
+    manipulate(uri: string) {
+      const sizes = []
+      return shared({
+        resize: (size) => sizes.push(size),
+        renderAsync: async () => imageRef(sizes.reduce(scaled, decode(uri))),
+      })
+    },
+  }
+
+  return Object.assign(state, { picker, manipulator })
+}

@@ -1,0 +1,86 @@
+import { NativeModules } from "react-native"
+
+import { createFakeAsyncStorage } from "@/tests/support/fake-async-storage"
+import { createFakeFiles } from "@/tests/support/fake-files"
+import { createFakeImages } from "@/tests/support/fake-images"
+import { createFakeSkia, loadSystemFonts } from "@/tests/support/fake-skia"
+import { createFakeSqlite } from "@/tests/support/fake-sqlite"
+import { createFakeSystem } from "@/tests/support/fake-system"
+import type { Faults } from "@/tests/support/faults"
+
+// Importing this gives each test of the file a new phone. The libraries' own
+// JavaScript runs on it, and only their native halves are fakes.
+
+export const START = new Date(2025, 2, 3, 14, 5)
+
+let engines
+let systemFonts
+
+function createPhone() {
+  const { canvasKit, sqlJs } = engines
+  const faults: Faults = new Set()
+  const files = createFakeFiles(faults)
+  return {
+    faults,
+    files,
+    canvasKit,
+    database: createFakeSqlite(sqlJs, faults),
+    storage: createFakeAsyncStorage(faults),
+    images: createFakeImages(files, faults),
+    skia: createFakeSkia(canvasKit, systemFonts, faults),
+    system: createFakeSystem(faults),
+  }
+}
+
+export let phone: ReturnType<typeof createPhone>
+
+/** Ends the app's process: its modules and timers go, and its storage stays. */
+export function killApp(): void {
+  jest.clearAllTimers()
+  jest.resetModules()
+  const { database, files, images, storage, system } = phone
+  Object.assign(globalThis.expo.modules, system.expoModules(), {
+    ExpoSQLite: database.module,
+    FileSystem: files.module,
+    ExponentImagePicker: images.picker,
+    ExpoImageManipulator: images.manipulator,
+  })
+  globalThis.expo.reloadAppAsync = async () => void system.reloads++
+  Object.assign(NativeModules, system.reactNativeModules, {
+    RNCAsyncStorage: storage.module,
+  })
+}
+
+/** A module of the running app. */
+export function load(path: string) {
+  return jest.requireActual(path)
+}
+
+// Expo then finds its native modules as it does on a phone.
+jest.dontMock("expo-modules-core")
+jest.doMock("@shopify/react-native-skia", () => ({ Skia: phone.skia.api }))
+// In a development build this would look for Metro on the network.
+jest.doMock("expo/devtools", () => ({
+  getDevToolsPluginClientAsync: async () => ({ addMessageListener() {} }),
+}))
+
+beforeAll(async () => {
+  engines = await globalThis.loadEngines()
+  systemFonts = await loadSystemFonts(engines.canvasKit)
+})
+
+beforeEach(() => {
+  jest.useFakeTimers({
+    now: START,
+    doNotFake: ["setImmediate", "nextTick", "queueMicrotask"],
+  })
+  phone = createPhone()
+  killApp()
+})
+
+afterEach(() => {
+  jest.clearAllTimers()
+  phone.database.close()
+})
+
+afterAll(() => systemFonts.dispose())
