@@ -8,7 +8,7 @@ type BadgeProps = { label: string; hue: Hue }
 
 export function Badge({ label, hue }: BadgeProps): ReactElement {
   return (
-    <View className={`max-w-full shrink rounded-xl px-2.5 py-1 ${PASTEL[hue]}`}>
+    <View className={`max-w-full rounded-xl px-2.5 py-1 ${PASTEL[hue]}`}>
       <Label variant="small" tone={hue}>
         {label}
       </Label>

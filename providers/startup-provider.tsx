@@ -15,6 +15,7 @@ import { reporting } from "@/providers/toast-provider"
 import { deviceIsRightToLeft } from "@/services/device-locale"
 import { applyDirection } from "@/services/direction"
 import { loadPress } from "@/services/press"
+import { addScriptFonts } from "@/services/script-fonts"
 import { noteStorageFault } from "@/store/activity"
 import { restoreCommands } from "@/store/commands"
 import { restoreDraft } from "@/store/draft"
@@ -24,13 +25,14 @@ import { pickImage } from "@/store/images"
 import { restoreLastPrinter } from "@/store/printer"
 import { restoreSettings } from "@/store/settings"
 
-const FONTS = {
+const INTER = {
   Inter_400Regular,
   Inter_500Medium,
   Inter_600SemiBold,
   Inter_700Bold,
-  ...Ionicons.font,
 }
+
+addScriptFonts(Object.keys(INTER))
 
 void preventAutoHideAsync()
 
@@ -38,7 +40,7 @@ void preventAutoHideAsync()
 async function loadFirstScreen(): Promise<void> {
   await Promise.all([
     Promise.allSettled([
-      loadAsync(FONTS),
+      loadAsync({ ...INTER, ...Ionicons.font }),
       applyDirection(deviceIsRightToLeft()),
     ]),
     Promise.all([restoreCommands(), restoreLastPrinter()]).catch(

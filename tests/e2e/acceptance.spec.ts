@@ -127,9 +127,10 @@ test.describe("acceptance checks", () => {
     // The browser sets each candidate itself. The share of dots that the slip
     // has in common with it tells which one was printed.
     const [same, ...others] = await page.evaluate(
-      ({ dots, candidates }) => {
+      async ({ dots, candidates }) => {
+        await document.fonts.load("24px Inter_400Regular", candidates[0])
         const context = new OffscreenCanvas(400, 60).getContext("2d")
-        context.font = '24px "Noto Sans Tamil"'
+        context.font = "24px Inter_400Regular"
         return candidates.map((text) => {
           context.clearRect(0, 0, 400, 60)
           context.fillText(text, 0, 19)

@@ -98,6 +98,36 @@ for (const language of ["ta", "ru", "ja", "fr"]) {
   })
 }
 
+test("Tamil, Bengali and Japanese labels need no system font, so none is a box", async ({
+  shop,
+  page,
+  context,
+}) => {
+  const cdp = await context.newCDPSession(page)
+  await cdp.send("DOM.enable")
+  await cdp.send("CSS.enable")
+  const systemFontsUsed = async () => {
+    const { root } = await cdp.send("DOM.getDocument")
+    const { nodeIds } = await cdp.send("DOM.querySelectorAll", {
+      nodeId: root.nodeId,
+      selector: "div[dir=auto]",
+    })
+    const used = await Promise.all(
+      nodeIds.map((nodeId) =>
+        cdp.send("CSS.getPlatformFontsForNode", { nodeId }),
+      ),
+    )
+    expect(used.length).toBeGreaterThan(20)
+    return used.flatMap(({ fonts }) =>
+      fonts.filter((font) => !font.isCustomFont),
+    )
+  }
+  for (const language of ["ta", "bn", "ja"]) {
+    await shop.launchWith({ language })
+    await expect.poll(systemFontsUsed).toEqual([])
+  }
+})
+
 test("a chosen language applies at once, to stored errors too", async ({
   shop,
 }) => {
