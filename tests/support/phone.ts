@@ -36,8 +36,6 @@ export let phone: ReturnType<typeof createPhone>
 
 /** Ends the app's process: its modules and timers go, and its storage stays. */
 export function killApp(): void {
-  jest.clearAllTimers()
-  jest.resetModules()
   const { database, files, images, storage, system } = phone
   Object.assign(globalThis.expo.modules, system.expoModules(), {
     ExpoSQLite: database.module,
@@ -49,6 +47,8 @@ export function killApp(): void {
   Object.assign(NativeModules, system.reactNativeModules, {
     RNCAsyncStorage: storage.module,
   })
+  jest.clearAllTimers()
+  jest.resetModules()
 }
 
 /** A module of the running app. */
@@ -62,6 +62,10 @@ jest.doMock("@shopify/react-native-skia", () => ({ Skia: phone.skia.api }))
 // In a development build this would look for Metro on the network.
 jest.doMock("expo/devtools", () => ({
   getDevToolsPluginClientAsync: async () => ({ addMessageListener() {} }),
+}))
+// Simulated timers never stop, so the worklet behind them has nothing to add.
+jest.doMock("@/services/clock", () => ({
+  clock: load("@/lib/clock").timerClock,
 }))
 
 beforeAll(async () => {
