@@ -56,6 +56,9 @@ export function load(path: string) {
   return jest.requireActual(path)
 }
 
+// With an empty cache, a file's first test waits for Babel to compile the app.
+jest.setTimeout(300_000)
+
 // Expo then finds its native modules as it does on a phone.
 jest.dontMock("expo-modules-core")
 jest.doMock("@shopify/react-native-skia", () => ({ Skia: phone.skia.api }))
