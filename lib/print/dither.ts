@@ -7,8 +7,9 @@ export function freshErrors(width: number): Int16Array {
 
 /**
  * Sierra Lite error diffusion: half of a pixel's error goes right, and a
- * quarter each below and below left. Pass the same `errors` for each strip of a
- * picture, and no seam shows between them.
+ * quarter each below and below left. Pure white and pure black take in no error
+ * and hand on none, so that margins stay clean and solid shapes solid. Pass the
+ * same `errors` for each strip of a picture, and no seam shows between them.
  */
 export function dither(
   { width, height, data }: Pixels,
@@ -25,7 +26,8 @@ export function dither(
     for (let x = 0; x < width;) {
       let dots = 0
       for (const end = x + 8; x < end; at += 4) {
-        let error = data[at] + right + errors[x + 1]
+        let error = data[at]
+        if (error > 0 && error < 255) error += right + errors[x + 1]
         dots += dots
         if (error < 128) dots++
         else error -= 255
@@ -36,9 +38,8 @@ export function dither(
       }
       bits[byte++] = dots
     }
-    // What would fall off the sides stays in the picture.
-    errors[1] += errors[0]
-    errors[width] = below + right
+    // What falls off the sides is dropped. Kept, it would pile up at an edge.
+    errors[width] = below
   }
   return bitmap
 }
