@@ -5,28 +5,34 @@ export const BAND_HEADER_BYTES = 8
 
 type Band = { top: number; rows: number; width: number }
 
-/** Inked rows and blank rows in bands of their own, each as narrow as it can be. */
+/**
+ * The bands that take the fewest bytes, given each row's width. A band is as
+ * wide as its widest row, so a header pays off where narrower rows follow.
+ */
 function planBands(widths: number[]): Band[] {
-  const bands: Band[] = []
-  for (let top = 0; top < widths.length;) {
-    const limit = Math.min(widths.length, top + MAX_BAND_ROWS)
-    let width = widths[top]
-    let end = top + 1
-    while (end < limit) {
-      if (widths[end] > 0) {
-        if (width === 0) break
-        width = Math.max(width, widths[end++])
-        continue
-      }
-      let blankEnd = end
-      while (widths[blankEnd] === 0 && blankEnd < limit) blankEnd++
-      // Leaving the band for a few blank rows costs up to two more headers.
-      if ((blankEnd - end) * (width - 1) > 2 * BAND_HEADER_BYTES) break
-      end = blankEnd
+  const rows = widths.length
+  // From the bottom up: the best band to start at a row, and the bytes from there on.
+  const bandAt = new Array<Band>(rows)
+  const bytesFrom = new Array<number>(rows + 1).fill(0)
+  for (let top = rows - 1; top >= 0; top--) {
+    const best = { top, rows: 0, width: 0 }
+    let fewest = Infinity
+    let width = 1
+    const limit = Math.min(rows, top + MAX_BAND_ROWS)
+    for (let end = top + 1; end <= limit; end++) {
+      if (widths[end - 1] > width) width = widths[end - 1]
+      const bytes = (end - top) * width + bytesFrom[end]
+      if (bytes > fewest) continue
+      fewest = bytes
+      best.rows = end - top
+      best.width = width
     }
-    bands.push({ top, rows: end - top, width: Math.max(1, width) })
-    top = end
+    bandAt[top] = best
+    bytesFrom[top] = BAND_HEADER_BYTES + fewest
   }
+
+  const bands: Band[] = []
+  for (let top = 0; top < rows; top += bandAt[top].rows) bands.push(bandAt[top])
   return bands
 }
 
