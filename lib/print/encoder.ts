@@ -11,11 +11,26 @@ const ESC = 0x1b
 const FS = 0x1c
 const GS = 0x1d
 const LF = 0x0a
+const SPACE = 0x20
 
 const SIZE_BITS: Record<FontSize, number> = { S: 0x00, M: 0x01, L: 0x11 }
 
 /** A part of a slip. It sets every style that it needs, and leaves bold off. */
 export type Section = { parts: ArrayLike<number>[]; hasHighBytes: boolean }
+
+function encodeLines(lines: string[], byteFor: Uint8Array): Section {
+  const text = `${lines.join("\n")}\n`
+  const length = text.length
+  // Padding is half of a bill, and filling it in at once is the cheapest way.
+  const bytes = new Uint8Array(length).fill(SPACE)
+  let allBits = 0
+  for (let at = 0; at < length; at++) {
+    const unit = text.charCodeAt(at)
+    // The line feed is the one character here that the page has no byte for.
+    if (unit !== SPACE) allBits |= bytes[at] = byteFor[unit] || LF
+  }
+  return { parts: [bytes], hasHighBytes: allBits > 0x7f }
+}
 
 export function encodeSection(
   blocks: Block[],
@@ -24,7 +39,7 @@ export function encodeSection(
 ): Section {
   const byteFor = charsetOf(setup.codePage).bytes
   const parts: Section["parts"] = []
-  let allBits = 0
+  let hasHighBytes = false
   const current: Partial<TextStyle> = { bold: false }
 
   const restyle = ({ align, size, bold }: Partial<TextStyle>): void => {
@@ -39,23 +54,12 @@ export function encodeSection(
     }
   }
 
-  const addText = (lines: string[]): void => {
-    const text = `${lines.join("\n")}\n`
-    const length = text.length
-    const bytes = new Uint8Array(length)
-    let bits = 0
-    for (let at = 0; at < length; at++) {
-      // The line feed is the one character here that the page has no byte for.
-      bits |= bytes[at] = byteFor[text.charCodeAt(at)] || LF
-    }
-    allBits |= bits
-    parts.push(bytes)
-  }
-
   for (const block of blocks) {
     if (block.kind === "text") {
       restyle(block.style)
-      addText(block.lines)
+      const text = encodeLines(block.lines, byteFor)
+      parts.push(...text.parts)
+      hasHighBytes ||= text.hasHighBytes
     } else if (block.kind === "codeTable") {
       parts.push([ESC, 0x74, block.table])
     } else {
@@ -67,7 +71,7 @@ export function encodeSection(
     }
   }
   restyle({ bold: false })
-  return { parts, hasHighBytes: allBits > 0x7f }
+  return { parts, hasHighBytes }
 }
 
 export function codeTableOf({
