@@ -14,8 +14,9 @@ export default {
       medium: ["Inter_500Medium"],
       semibold: ["Inter_600SemiBold"],
       bold: ["Inter_700Bold"],
-      mono: ["monospace"],
     },
+    // NativeWind's preset extends this with a name that Android does not know.
+    extend: { fontFamily: { mono: ["monospace"] } },
     // Each weight is a font file of its own, named above.
     fontWeight: {},
     boxShadow: {

@@ -1,10 +1,15 @@
 import type { ReactElement, ReactNode } from "react"
+import { SafeAreaView } from "react-native-safe-area-context"
 
 type FrameProps = { children: ReactNode }
 
-/** On a phone the app has the window to itself. The web twin adds a printer. */
+/** Keeps clear of side bars on a turned tablet. The web twin adds a printer. */
 export function Frame({ children }: FrameProps): ReactElement {
-  return <>{children}</>
+  return (
+    <SafeAreaView edges={["left", "right"]} style={{ flex: 1 }}>
+      {children}
+    </SafeAreaView>
+  )
 }
 
 export function FrameButton(): null {

@@ -4,6 +4,7 @@ import { Inter_600SemiBold } from "@expo-google-fonts/inter/600SemiBold"
 import { Inter_700Bold } from "@expo-google-fonts/inter/700Bold"
 import Ionicons from "@expo/vector-icons/Ionicons"
 import { loadAsync } from "expo-font"
+import { useLocales } from "expo-localization"
 import { hideAsync, preventAutoHideAsync } from "expo-splash-screen"
 import { type ReactElement, type ReactNode, useEffect, useState } from "react"
 import { useTranslation } from "react-i18next"
@@ -13,10 +14,10 @@ import { Button } from "@/components/button"
 import { EmptyState } from "@/components/empty-state"
 import { reporting } from "@/providers/toast-provider"
 import { deviceIsRightToLeft } from "@/services/device-locale"
-import { applyDirection } from "@/services/direction"
+import { applyDirection, isMirrored } from "@/services/direction"
 import { loadPress } from "@/services/press"
 import { addScriptFonts } from "@/services/script-fonts"
-import { noteStorageFault } from "@/store/activity"
+import { noteStorageFault, useActivity } from "@/store/activity"
 import { restoreCommands } from "@/store/commands"
 import { restoreDraft } from "@/store/draft"
 import { recheckEntitlement, restoreEntitlement } from "@/store/entitlement"
@@ -83,6 +84,16 @@ export function StartupProvider({
     void hideAsync()
     if (stage === "ready") startChores()
   }, [stage])
+
+  // Android keeps the app running when the phone's language changes. Mirroring
+  // reloads it, so that waits for a print to end.
+  const isRightToLeft = useLocales()[0].textDirection === "rtl"
+  const mayReload =
+    useActivity((state) => state.progress === null) && stage === "ready"
+  useEffect(() => {
+    if (mayReload && isRightToLeft !== isMirrored())
+      void reporting(applyDirection(isRightToLeft))
+  }, [mayReload, isRightToLeft])
 
   if (stage === "loading") return null
   if (stage === "ready") return <>{children}</>

@@ -15,6 +15,8 @@ const open = loadOnce(async () => {
   const database = await openDatabaseAsync("quickslip.db")
   // Deleted bills are overwritten, and do not linger in the file.
   await database.execAsync("PRAGMA secure_delete = ON")
+  // A search reads every saved text, and 2 MB of cache holds too few of them.
+  await database.execAsync("PRAGMA cache_size = -16000")
   await migrate(database, MIGRATIONS)
   return database
 })
