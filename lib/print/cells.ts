@@ -13,16 +13,23 @@ export type Cell = { text: string; width: number; face: Face }
 export type Measure = (word: string) => number
 
 const TAB_COLUMNS = 8
-const SCRIPT_SPACE_COLUMNS = 0.67
+const SCRIPT_SPACE_COLUMNS = 0.5
+
+const LONGEST_GRAPHEME = 16
+const GRAPHEME_PARTS = new RegExp(`[^]{1,${LONGEST_GRAPHEME}}`, "gu")
 
 const EMOJI = /\p{Emoji_Presentation}|\ufe0f/u
 const MONO = /^[\0-\u058f\u1d00-\u2bff\uff61-\uffdf]/
 const WIDE =
   /^[\u1100-\u11ff\u2e80-\ua4cf\uac00-\ud7af\uf900-\ufaff\ufe30-\ufe6f\uff00-\uff60\uffe0-\uffe6\ud840-\ud8bf]/
+// Half-width katakana, whose voicing mark takes a column of its own.
+const VOICED_KANA = /^[\uff66-\uff9d][\uff9e\uff9f]$/
 const LETTER = /^[\p{L}\p{M}]/u
+const PUNCTUATION = /^[.,:;!?]$/
 const DIGIT = /^\p{Nd}/u
 
-export const RIGHT_TO_LEFT = /[\u0590-\u08ff\ufb1d-\ufdff\ufe70-\ufefc]/
+export const RIGHT_TO_LEFT =
+  /[\u0590-\u08ff\ufb1d-\ufdff\ufe70-\ufefc\ud802\ud803\ud83a\ud83b]/
 
 export function isGap(cell: Cell | undefined): boolean {
   return cell?.face === "space" || cell?.face === "tab"
@@ -32,6 +39,27 @@ export function widthOf(cells: Cell[]): number {
   return cells.reduce((sum, cell) => sum + cell.width, 0)
 }
 
+export function textOf(cells: Cell[]): string {
+  return cells.map((cell) => cell.text).join("")
+}
+
+/** Whether each character has one column to itself, as in printer text. */
+export function isOnGrid(cells: Cell[]): boolean {
+  return cells.every(
+    ({ text, width, face }) =>
+      width === 1 && text.length === 1 && face !== "script",
+  )
+}
+
+/** An endless chain of joined letters is cut, or it could never be wrapped. */
+function graphemesOf(line: string): string[] {
+  return [...splitGraphemes(line)].flatMap((grapheme) =>
+    grapheme.length > LONGEST_GRAPHEME
+      ? grapheme.match(GRAPHEME_PARTS)!
+      : grapheme,
+  )
+}
+
 function faceOf(grapheme: string, isPrinterText: boolean): Face {
   if (grapheme === " ") return "space"
   if (grapheme === "\t") return "tab"
@@ -39,6 +67,7 @@ function faceOf(grapheme: string, isPrinterText: boolean): Face {
     return "mono"
   }
   if (EMOJI.test(grapheme)) return "emoji"
+  if (VOICED_KANA.test(grapheme)) return "wide"
   if (MONO.test(grapheme)) return "mono"
   return WIDE.test(grapheme) ? "wide" : "script"
 }
@@ -60,7 +89,10 @@ function wordCells(word: string[], columns: number, measure: Measure): Cell[] {
   for (let start = 0; start < word.length;) {
     const textTo = (end: number): string => word.slice(start, end).join("")
     let fits = start + 1
-    let tooWide = Math.min(word.length, start + longest) + 1
+    let tooWide = start
+    for (let length = 0; length <= longest && tooWide <= word.length;) {
+      length += word[tooWide++]?.length ?? 0
+    }
     for (let end = tooWide - 1; end > fits; end = (fits + tooWide) >> 1) {
       if (measure(textTo(end)) <= columns) fits = end
       else tooWide = end
@@ -74,6 +106,14 @@ function wordCells(word: string[], columns: number, measure: Measure): Cell[] {
     start = fits
   }
   return cells
+}
+
+/** A whole column is too wide a gap between two drawn words. */
+function narrowLastSpace(cells: Cell[]): void {
+  const [space, previous, earlier] = cells.slice(-3).reverse()
+  if (space?.face !== "space" || !previous) return
+  const word = PUNCTUATION.test(previous.text) ? earlier : previous
+  if (word?.face === "script") space.width = SCRIPT_SPACE_COLUMNS
 }
 
 function expandTabs(cells: Cell[]): Cell[] {
@@ -100,15 +140,12 @@ export function toCells(
   let word: string[] = []
   const endWord = (): void => {
     if (word.length === 0) return
-    const last = cells.length - 1
-    if (cells[last]?.face === "space" && cells[last - 1]?.face === "script") {
-      cells[last].width = SCRIPT_SPACE_COLUMNS
-    }
+    narrowLastSpace(cells)
     cells.push(...wordCells(word, columns, measure))
     word = []
   }
 
-  for (const text of isPrinterText ? line.split("") : splitGraphemes(line)) {
+  for (const text of isPrinterText ? line.split("") : graphemesOf(line)) {
     const face = faceOf(text, isPrinterText)
     if (face === "script") {
       if (word.length > 0 && !continuesWord(word[0], text)) endWord()

@@ -1,8 +1,10 @@
 import type { Block, DrawnLine, Finish, TextStyle } from "@/lib/print/blocks"
 import {
   type Cell,
+  isOnGrid,
   type Measure,
   RIGHT_TO_LEFT,
+  textOf,
   toCells,
   widthOf,
 } from "@/lib/print/cells"
@@ -17,7 +19,7 @@ import {
 import { alignPriceColumns } from "@/lib/print/price-columns"
 import { toRuns } from "@/lib/print/runs"
 import { directionOf, inVisualOrder } from "@/lib/print/visual-order"
-import { wrapCells, wrapText } from "@/lib/print/wrap"
+import { TOLERANCE, wrapCells, wrapText } from "@/lib/print/wrap"
 
 /** What text is set on. */
 export type Page = {
@@ -41,7 +43,7 @@ export function toLines(text: string): string[] {
 function drawn(cells: Cell[], style: TextStyle, page: Page): DrawnLine {
   const scale = SCALES[style.size]
   const columnDots = CELL_WIDTH * scale.x
-  const width = Math.round(widthOf(cells) * columnDots)
+  const width = Math.ceil((widthOf(cells) - TOLERANCE) * columnDots)
   const left = alignedLeft(style.align, width, page.widthDots)
   // A phone's emoji are in colour, and the pale ones vanish under a threshold.
   const hasEmoji = cells.some((cell) => cell.face === "emoji")
@@ -81,11 +83,8 @@ export function textBlocks(
     const direction = directionOf(cells)
     for (const wrapped of wrapCells(cells, columns)) {
       const row = direction ? inVisualOrder(wrapped, direction) : wrapped
-      const text = row.map((cell) => cell.text).join("")
-      const onGrid = row.every(
-        (cell) => cell.width === 1 && cell.face !== "script",
-      )
-      if (onGrid && fitsPage(text)) {
+      const text = textOf(row)
+      if (isOnGrid(row) && fitsPage(text)) {
         pending.push(text)
       } else {
         endText()

@@ -6,19 +6,23 @@ export type Span = [number, number]
 const SPACE = 0x20
 
 // Stand-ins for cells: Japanese and Chinese break between any two characters,
-// but not before a closing mark.
+// but not after an opening mark or before a closing one.
 const IDEOGRAPH = 1
 const CLOSING_MARK = 2
-const CLOSING_MARKS = /[、。，．）」』】！？ー・]/
+const OPENING_MARK = 3
+const CLOSING_MARKS =
+  /[、。，．）」』】！？：ー・々ぁぃぅぇぉっゃゅょァィゥェォッャュョ]/
+const OPENING_MARKS = /[（「『【￥]/
 
 /** Fractions of a column add up with rounding errors. */
-const TOLERANCE = 0.001
+export const TOLERANCE = 0.001
 
 function mayBreakBefore(line: string, index: number): boolean {
   const before = line.charCodeAt(index - 1)
   const after = line.charCodeAt(index)
   if (before === SPACE || after === SPACE) return true
-  return after === IDEOGRAPH || (before <= CLOSING_MARK && after > SPACE)
+  if (before === OPENING_MARK || after === CLOSING_MARK) return false
+  return before < SPACE || after < SPACE
 }
 
 /** `reach` gives the index of the first character that no longer fits. */
@@ -53,6 +57,7 @@ export function wrapText(line: string, columns: number): string[] {
 function standIn(cell: Cell): number {
   if (isGap(cell)) return SPACE
   if (cell.face !== "wide") return 0x61
+  if (OPENING_MARKS.test(cell.text)) return OPENING_MARK
   return CLOSING_MARKS.test(cell.text) ? CLOSING_MARK : IDEOGRAPH
 }
 
