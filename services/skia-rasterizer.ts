@@ -38,6 +38,9 @@ const TO_GREY = [...LUMINANCE, ...LUMINANCE, ...LUMINANCE, 0, 0, 0, 1, 0]
 // letter again a dot to the right. Drawn text is struck at these offsets.
 const STRIKES = { regular: [-0.2, 0.2], bold: [-0.2, 0.4, 1.1] }
 
+/** Vowel signs and the strikes reach this far past each end of a word. */
+const SIDE_DOTS = 1
+
 function using<Thing extends { dispose(): void }, Result>(
   thing: Thing | null,
   work: (thing: Thing) => Result,
@@ -110,10 +113,12 @@ export function createSkiaRasterizer(skia: SkiaApi, fonts: Fonts): Rasterizer {
     filter: FilterMode,
     paint: SkPaint,
   ): void {
-    const from = { x: 0, y: 0, width: image.width(), height: image.height() }
-    const mipmap =
-      from.width > 2 * to.width ? MipmapMode.Linear : MipmapMode.None
-    canvas.drawImageRectOptions(image, from, to, filter, mipmap, paint)
+    const scaleX = to.width / image.width()
+    const mipmap = scaleX < 0.5 ? MipmapMode.Linear : MipmapMode.None
+    // `drawImageRectOptions` ignores mipmaps, and so drops a photo's thin lines.
+    canvas.translate(to.x, to.y)
+    canvas.scale(scaleX, to.height / image.height())
+    canvas.drawImageOptions(image, 0, 0, filter, mipmap, paint)
   }
 
   function paintRuns(
@@ -163,8 +168,9 @@ export function createSkiaRasterizer(skia: SkiaApi, fonts: Fonts): Rasterizer {
   return {
     openPicture,
     measure: (word) =>
-      using(shape(word, false), (paragraph) =>
-        paragraph.getMaxIntrinsicWidth(),
+      using(
+        shape(word, false),
+        (paragraph) => paragraph.getMaxIntrinsicWidth() + 2 * SIDE_DOTS,
       ),
     drawLine(line, height, baseline) {
       const width = line.widthDots

@@ -1,3 +1,5 @@
+import { Buffer } from "buffer"
+
 import { type Bitmap, blankBitmap } from "@/lib/print/bitmap"
 import { dither, freshErrors } from "@/lib/print/dither"
 import { Failure } from "@/lib/print/failure"
@@ -5,6 +7,7 @@ import { MAX_IMAGE_ROWS } from "@/lib/print/limits"
 import type { Rasterizer } from "@/lib/print/rasterizer"
 
 const STRIP_ROWS = 256
+const JPEG_END = Buffer.from([0xff, 0xd9])
 
 type Size = { width: number; height: number }
 
@@ -19,6 +22,21 @@ export function printedRows(size: Size, widthDots: number): number {
   return rows
 }
 
+/** Skia opens a PNG or JPEG that is cut short, and leaves the rest blank. */
+function isCutShort({ buffer, byteOffset, length }: Uint8Array): boolean {
+  const file = Buffer.from(buffer, byteOffset, length)
+  if (file.toString("latin1", 1, 4) === "PNG") {
+    return file.lastIndexOf("IEND") < 0
+  }
+  if (file[0] !== 0xff || file[1] !== 0xd8) return false
+  // The metadata segments come first, and a thumbnail there has its own end.
+  let at = 2
+  while (at + 4 <= length && file[at] === 0xff && file[at + 1] >> 4 === 0xe) {
+    at += 2 + file.readUInt16BE(at + 2)
+  }
+  return !file.includes(JPEG_END, at)
+}
+
 /**
  * An image file as dots across the paper. `breathe` is awaited between strips,
  * so that a long picture does not hold up the screen.
@@ -29,7 +47,7 @@ export async function ditherPicture(
   rasterizer: Rasterizer,
   breathe?: () => Promise<void>,
 ): Promise<Bitmap> {
-  const picture = rasterizer.openPicture(file)
+  const picture = isCutShort(file) ? null : rasterizer.openPicture(file)
   if (!picture) throw new Failure("imageUnreadable")
   try {
     const size = { width: widthDots, height: printedRows(picture, widthDots) }

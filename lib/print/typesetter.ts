@@ -4,6 +4,7 @@ import {
   type Bitmap,
   blankBitmap,
   inkedBytes,
+  type Pixels,
   sliceRows,
 } from "@/lib/print/bitmap"
 import type { DrawnLine } from "@/lib/print/blocks"
@@ -19,6 +20,9 @@ const BASELINE_ROW = 19
 /** Room above and below a line for stacked vowel signs and accents. */
 const OVERHANG_ROWS = 12
 
+/** Keeps a tail or a vowel sign from touching the next line. */
+const CLEARANCE_ROWS = 2
+
 const STAYS_IN_CELL = /^[ -~]*$/
 const REMEMBERED = 1000
 
@@ -27,6 +31,20 @@ export type Typesetter = {
   rasterizer: Rasterizer
   measure: Measure
   draw(line: DrawnLine): Bitmap
+}
+
+/** Dithers, less the specks that carried errors leave on bare paper. */
+function ditherText(pixels: Pixels): Bitmap {
+  const bitmap = dither(pixels)
+  const { bits } = bitmap
+  for (let byte = 0; byte < bits.length; byte++) {
+    if (bits[byte] === 0) continue
+    for (let dot = 0; dot < 8; dot++) {
+      const green = pixels.data[(byte * 8 + dot) * 4 + 1]
+      if (green === 255) bits[byte] &= ~(0x80 >> dot)
+    }
+  }
+  return bitmap
 }
 
 /** As tall as the printer's own line, and taller only where ink needs it. */
@@ -38,13 +56,15 @@ function drawLine(line: DrawnLine, rasterizer: Rasterizer): Bitmap {
   const overhang = (isTame ? 1 : OVERHANG_ROWS) * line.scale.y
   const baseline = overhang + BASELINE_ROW * line.scale.y
   const pixels = rasterizer.drawLine(line, rows + 2 * overhang, baseline)
-  const bitmap = line.finish === "sharp" ? threshold(pixels) : dither(pixels)
+  const bitmap =
+    line.finish === "sharp" ? threshold(pixels) : ditherText(pixels)
 
   let top = 0
   while (top < overhang && inkedBytes(bitmap, top) === 0) top++
-  let bottom = bitmap.rows
-  while (bottom > top + rows && inkedBytes(bitmap, bottom - 1) === 0) bottom--
-  return sliceRows(bitmap, top, bottom)
+  let inkEnd = bitmap.rows
+  while (inkEnd > top && inkedBytes(bitmap, inkEnd - 1) === 0) inkEnd--
+  const bottom = Math.max(top + rows, inkEnd + (isTame ? 0 : CLEARANCE_ROWS))
+  return sliceRows(bitmap, top, Math.min(bitmap.rows, bottom))
 }
 
 function remembering<Input, Output>(
