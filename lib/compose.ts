@@ -1,6 +1,7 @@
 import { parseCommand } from "@/lib/commands/parse"
 import { type Moment, timePatternOf, writeMoment } from "@/lib/dates"
 import type { Language } from "@/lib/languages"
+import { fillFields } from "@/lib/print/banner"
 import { joinBytes } from "@/lib/print/bytes"
 import { cleanText, isBlank } from "@/lib/print/clean-text"
 import { charsetOf } from "@/lib/print/code-pages"
@@ -109,15 +110,13 @@ export function composeSetup(
 }
 
 /** Whether the Strict hint applies: the slip has text that the code page lacks. */
-export function outgrowsCodePage(
-  { kind, content, options }: Slip,
-  setup: Setup,
-): boolean {
+export function outgrowsCodePage(slip: Slip, setup: Setup): boolean {
+  const { kind, content, options } = slip
   const { top, bottom, dateEnabled, date, strictMode } = options
   const texts = [
     kind === "text" && content,
-    top?.text,
-    bottom?.text,
+    top && fillFields(top.text, slip, 0),
+    bottom && fillFields(bottom.text, slip, 0),
     dateEnabled && date,
   ]
   const { lacks } = charsetOf(setup.codePage)
