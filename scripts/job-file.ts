@@ -1,5 +1,8 @@
+import { readFile } from "node:fs/promises"
 import path from "node:path"
 
+import { isValid } from "date-fns/isValid"
+import { parseISO } from "date-fns/parseISO"
 import * as v from "valibot"
 
 import { composeSetup, composeSlip, withNumber } from "@/lib/compose"
@@ -7,57 +10,107 @@ import { deviceMoment, type Moment } from "@/lib/dates"
 import { type Language, languageFor } from "@/lib/languages"
 import { Failure } from "@/lib/print/failure"
 import { PACES } from "@/lib/print/pacer"
-import { type Setup, type Slip, SLIP_KINDS } from "@/lib/print/slip"
+import { type Look, type Setup, type Slip, SLIP_KINDS } from "@/lib/print/slip"
 import { defaultSettings, settingsSchema } from "@/lib/settings"
 
-const OFFSET = /(Z|[+-]\d\d:?\d\d)$/i
+// Only ISO 8601, since 03/04/2025 could be either of two days.
+const MOMENT =
+  /^\d{4}-\d\d-\d\d(?:[T ]\d\d:\d\d(?::\d\d(?:[.,]\d+)?)?(Z|[+-](?:0\d|1[0-4])(?::?\d\d)?)?)?$/
 
-const isMoment = (now: string): boolean => !Number.isNaN(Date.parse(now))
+const nowSchema = v.pipe(
+  v.string(),
+  v.trim(),
+  v.toUpperCase(),
+  v.transform((now) => now.replace(/ (?=[Z+-])/, "")),
+  v.check(
+    (now) => MOMENT.test(now) && isValid(parseISO(now)),
+    "Expected a time like 2025-03-03T14:05:00+05:30",
+  ),
+)
 
-const localeSchema = v.object({
-  locale: v.optional(v.string(), "en"),
-  settings: v.optional(v.object({ language: v.nullish(v.string()) }), {}),
+/** Also takes a shell's `pt_BR.UTF-8`. */
+const tagSchema = v.pipe(
+  v.string(),
+  v.transform((tag) => tag.trim().split(/[.@]/)[0].replaceAll("_", "-")),
+  v.regex(/^[a-z]{2,3}(-[a-z\d]+)*$/i, "Expected a language tag like en-US"),
+)
+
+const languageSchema = v.object({
+  locale: v.nullish(tagSchema, "en"),
+  settings: v.nullish(v.object({ language: v.nullish(tagSchema) }), {}),
 })
 
-const jobSchema = v.strictObject({
-  kind: v.optional(v.picklist(SLIP_KINDS), "text"),
+/** The app mends a stored look that is wrong. A job file is told instead. */
+const lookSchema: v.GenericSchema<unknown, Look> = v.pipe(
+  v.record(v.string(), v.unknown()),
+  v.rawTransform(({ dataset: { value: given }, addIssue }) => {
+    const look = v.parse(settingsSchema.entries.defaultTextLook, given)
+    for (const [key, value] of Object.entries(given)) {
+      if (value === look[key as keyof Look]) continue
+      addIssue({ message: `Cannot set ${key} to ${JSON.stringify(value)}` })
+    }
+    return look
+  }),
+)
+
+function fields<Entries extends v.ObjectEntries>(
+  entries: Entries,
+): v.StrictObjectSchema<Entries, v.ErrorMessage<v.StrictObjectIssue>> {
+  const known = Object.keys(entries).join(", ")
+  return v.strictObject(entries, ({ expected }) =>
+    expected === "never"
+      ? `Unknown field. The fields here are ${known}`
+      : "Expected an object",
+  )
+}
+
+const jobSchema = fields({
+  kind: v.nullish(v.picklist(SLIP_KINDS), "text"),
   content: v.nullish(v.string(), ""),
   imagePath: v.nullish(v.string(), null),
-  now: v.optional(
-    v.pipe(
-      v.string(),
-      v.check(isMoment, "Expected a time like 2025-03-03T14:05:00+05:30"),
-    ),
-  ),
-  locale: localeSchema.entries.locale,
-  pace: v.optional(v.picklist(PACES)),
-  settings: v.optional(
+  now: v.nullish(nowSchema),
+  locale: languageSchema.entries.locale,
+  pace: v.nullish(v.picklist(PACES)),
+  settings: v.nullish(
     v.partial(
-      v.strictObject({
+      fields({
         ...settingsSchema.entries,
-        language: v.nullable(v.string()),
+        defaultTextLook: lookSchema,
+        secondTextLook: lookSchema,
+        language: v.nullable(tagSchema),
       }),
     ),
     {},
   ),
 })
 
+/** Refuses other encodings than UTF-8, whose letters would print as boxes. */
+export async function readJson(file: string): Promise<unknown> {
+  const bytes = await readFile(file)
+  try {
+    return JSON.parse(new TextDecoder("utf-8", { fatal: true }).decode(bytes))
+  } catch (error) {
+    const { message } = error as Error
+    throw new Error(`${path.basename(file)} is not JSON in UTF-8: ${message}`)
+  }
+}
+
 export function languageOfJob(json: unknown): Language {
   const { locale, settings } = v.parse(
-    v.fallback(localeSchema, { locale: "en", settings: {} }),
+    v.fallback(languageSchema, { locale: "en", settings: {} }),
     json,
   )
   return languageFor([settings.language ?? locale])
 }
 
 function isRightToLeft(tag: string): boolean {
-  const { script } = new Intl.Locale(tag.replace("_", "-")).maximize()
+  const { script } = new Intl.Locale(tag).maximize()
   return ["Arab", "Hebr", "Thaa", "Syrc", "Nkoo", "Adlm"].includes(script ?? "")
 }
 
-function momentOf(now: string | undefined): Moment {
-  const date = now ? new Date(now) : new Date()
-  const offset = now?.match(OFFSET)?.[0].toUpperCase()
+function momentOf(now: string | null | undefined): Moment {
+  const date = now ? parseISO(now) : new Date()
+  const offset = now?.match(MOMENT)?.[1]
   if (!offset) return deviceMoment(date)
   // date-fns-tz goes through the local zone, whose skipped hour would shift it.
   process.env.TZ = "UTC"
@@ -69,6 +122,7 @@ export function readJob(
   json: unknown,
   folder: string,
 ): { slip: Slip; setup: Setup } {
+  if (Array.isArray(json)) throw new Error("job: Expected an object")
   const parsed = v.safeParse(jobSchema, json)
   if (!parsed.success) {
     const [issue] = parsed.issues

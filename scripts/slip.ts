@@ -9,7 +9,7 @@ import { layJob } from "@/lib/preview"
 import { joinBytes } from "@/lib/print/bytes"
 import { Failure } from "@/lib/print/failure"
 import { createPress } from "@/lib/print/press"
-import { languageOfJob, readJob } from "@/scripts/job-file"
+import { languageOfJob, readJob, readJson } from "@/scripts/job-file"
 import { loadNodeRasterizer } from "@/scripts/node-rasterizer"
 import { paperPng } from "@/scripts/paper-png"
 import { traceJob } from "@/scripts/trace"
@@ -34,9 +34,7 @@ async function jobOutput(
   png: string | undefined,
   trace: boolean,
 ): Promise<Uint8Array | string> {
-  const json: unknown = JSON.parse(
-    new TextDecoder().decode(await readFile(file)),
-  )
+  const json = await readJson(file)
   await translator.changeLanguage(languageOfJob(json))
   const { slip, setup } = readJob(json, path.dirname(file))
 
