@@ -1,0 +1,91 @@
+import path from "node:path"
+
+import { languageOfJob, readJob } from "@/scripts/job-file"
+
+const read = (job) => readJob(job, path.resolve("jobs"))
+
+test.each([
+  [{ content: "Hi" }],
+  [
+    {
+      content: "Hi",
+      kind: null,
+      imagePath: null,
+      now: null,
+      locale: null,
+      pace: null,
+      settings: null,
+    },
+  ],
+])("what %j leaves out takes its default", (job) => {
+  expect(read(job)).toMatchObject({
+    slip: { kind: "text", copies: 1, options: { align: "left", number: 1 } },
+    setup: { paperWidthDots: 384, codePage: 437, feedLines: 4, pace: "normal" },
+  })
+})
+
+test.each([
+  "2025-03-03T14:05:00+05:30",
+  "2025-03-03T14:05:00.123456-0800",
+  "2025-03-03 14:05:00+07",
+  "2025-03-03 14:05:00 -0330",
+  "2025-03-03t14:05z",
+  "2025-03-03T14:05",
+])("%s prints as it is written", (now) => {
+  expect(read({ now }).slip.options.date).toBe("03/03/2025 14:05")
+})
+
+test.each([
+  ["ar-EG", "right", "en"],
+  ["he_IL.UTF-8", "right", "en"],
+  ["iw", "right", "en"],
+  ["ur-PK", "right", "en"],
+  ["pt_BR", "left", "pt"],
+  ["TA-in", "left", "ta"],
+  ["in-ID", "left", "id"],
+])("a device in %s aligns %s and speaks %s", (locale, align, language) => {
+  expect(read({ locale }).slip.options.align).toBe(align)
+  expect(languageOfJob({ locale })).toBe(language)
+})
+
+test("the settings win over the device", () => {
+  const { options } = read({
+    locale: "ar",
+    now: "2025-03-03",
+    settings: { align: "left", language: "fr-FR", dateFormat: "MMM dd yyyy" },
+  }).slip
+  expect(options).toMatchObject({ align: "left", date: "mars 03 2025" })
+})
+
+test("a look may be given in part, and copies are clamped", () => {
+  const { slip } = read({
+    settings: {
+      copies: 99,
+      defaultText: "Shop",
+      defaultTextLook: { bold: true },
+    },
+  })
+  expect(slip.copies).toBe(10)
+  expect(slip.options.top).toMatchObject({ bold: true, size: "S", align: null })
+})
+
+test("a picture's path starts at the job's folder", () => {
+  const { slip } = read({ kind: "image", imagePath: "logo.png" })
+  expect(slip.imagePath).toBe(path.resolve("jobs", "logo.png"))
+})
+
+test.each([
+  [{ now: "03/04/2025 14:05" }, /^now: Expected a time like/],
+  [{ now: "2025-02-30T10:00Z" }, /^now: /],
+  [{ locale: "" }, /^locale: Expected a language tag/],
+  [{ copies: 3 }, /^copies: Unknown field.*settings/],
+  [{ settings: { cut: true } }, /^settings.cut: Unknown field.*cutAtEnd/],
+  [{ settings: { paperWidthDots: 58 } }, /^settings.paperWidthDots: .*384/],
+  [{ settings: { defaultTextLook: { size: "XL" } } }, /size to "XL"/],
+  [{ settings: { defaultText: "x".repeat(1001) } }, /^defaultTextTooLong$/],
+  ["Hello", /^job: Expected an object/],
+  [[{ content: "Hi" }], /^job: Expected an object/],
+  [[], /^job: Expected an object/],
+])("wrong job %# is refused by its field", (job, message) => {
+  expect(() => read(job)).toThrow(message)
+})

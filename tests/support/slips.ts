@@ -1,0 +1,156 @@
+import loadCanvasKit from "canvaskit-wasm/bin/full/canvaskit"
+import { PNG } from "pngjs"
+
+import { composeSetup, composeSlip, withNumber } from "@/lib/compose"
+import { loadOnce } from "@/lib/once"
+import { layJob } from "@/lib/preview"
+import { joinBytes } from "@/lib/print/bytes"
+import { decode } from "@/lib/print/decoder"
+import { pageOf } from "@/lib/print/job"
+import { paintPaper } from "@/lib/print/paint-paper"
+import { createPress } from "@/lib/print/press"
+import { textBlocks, toLines } from "@/lib/print/text-blocks"
+import { defaultSettings } from "@/lib/settings"
+import { readNotoFont } from "@/scripts/node-rasterizer"
+import { createCanvasKitRasterizer } from "@/services/canvaskit-rasterizer"
+
+/** 14:05 on 3 March 2025, in India. */
+export const NOW = { date: new Date("2025-03-03T08:35:00Z"), offset: "+05:30" }
+
+export const loadKit = loadOnce(() => loadCanvasKit())
+
+/** Code points that Skia has laid out as boxes. */
+export const boxes = new Set<number>()
+
+export const loadRasterizer = loadOnce(async () => {
+  const kit = await loadKit()
+  const { layout } = kit.Paragraph.prototype
+  kit.Paragraph.prototype.layout = function (width) {
+    layout.call(this, width)
+    for (const code of this.unresolvedCodepoints()) boxes.add(code)
+  }
+  return createCanvasKitRasterizer(kit, readNotoFont)
+})
+
+const files = new Map<string, Uint8Array>()
+
+/** A press that remembers nothing yet. `wrap` may spy on its rasterizer. */
+export async function freshPress(wrap = (rasterizer) => rasterizer) {
+  return createPress(wrap(await loadRasterizer()), async (path) => {
+    if (!files.has(path)) throw new Error(`No file ${path}`)
+    return files.get(path)
+  })
+}
+
+export const loadPress = loadOnce(freshPress)
+
+export const qr = (content: string) => ({ kind: "qr", content })
+
+export function image(file: Uint8Array) {
+  const imagePath = `${files.size}.png`
+  files.set(imagePath, file)
+  return { kind: "image", imagePath }
+}
+
+/** `colourAt` gives a grey level, or red, green, blue and alpha. */
+export function png(width: number, height: number, colourAt): Buffer {
+  const picture = new PNG({ width, height })
+  for (let y = 0, at = 0; y < height; y++) {
+    for (let x = 0; x < width; x++, at += 4) {
+      const colour = colourAt(x, y)
+      picture.data.set(
+        typeof colour === "number" ? [colour, colour, colour, 255] : colour,
+        at,
+      )
+    }
+  }
+  return PNG.sync.write(picture, { filterType: 0, deflateLevel: 1 })
+}
+
+/** `source` is text, `qr(…)` or `image(…)`. `changes` are to the settings. */
+export function compose(source, changes = {}, commands = []) {
+  const settings = { ...defaultSettings(false), ...changes }
+  const content = {
+    kind: "text",
+    content: "",
+    imagePath: null,
+    ...(typeof source === "string" ? { content: source } : source),
+  }
+  const slip = composeSlip(content, settings, NOW, settings.language ?? "en")
+  return {
+    slip: withNumber(slip, settings.nextSlipNumber),
+    setup: composeSetup(settings, commands),
+  }
+}
+
+export async function run({ slip, setup }, press?) {
+  press ??= await loadPress()
+  const { print, mayNotScan } = await press.prepare(slip, setup)
+  const job = print(slip)
+  const bytes = joinBytes(
+    Array.from({ length: job.copies }, (_, index) => job.copy(index)),
+  )
+  const paper = layJob(bytes, setup)
+  const dots = () => paintPaper(paper, 0, paper.rows, press.typesetter)
+  return { job, bytes, paper, dots, mayNotScan }
+}
+
+/** Prints with no feed, unless `changes` asks for one. */
+export function print(source, changes = {}, commands = []) {
+  return run(compose(source, { feedLines: 0, ...changes }, commands))
+}
+
+/** The blocks of a text: which lines are drawn, and from what runs. */
+export async function blocksOf(text: string, changes = {}) {
+  const { slip, setup } = compose(text, changes)
+  const { fontSize: size, align } = slip.options
+  const page = pageOf(setup, (await loadPress()).typesetter, slip.options)
+  return textBlocks(toLines(text), { size, align, bold: false }, page)
+}
+
+/** Each line from left to right: printer text, or a drawn line's runs. */
+export async function linesOf(text: string, changes = {}) {
+  return (await blocksOf(text, changes)).flatMap((block) =>
+    block.kind === "text"
+      ? block.lines
+      : [block.line.runs.map((run) => run.text)],
+  )
+}
+
+export const latin = (bytes: Uint8Array) =>
+  Buffer.from(bytes).toString("latin1")
+
+export const commandsIn = (bytes: Uint8Array) =>
+  decode(bytes).flatMap((token) => (token.kind === "command" ? token.id : []))
+
+export const marksOf = (paper, kind: "text" | "raster") =>
+  paper.marks.filter((mark) => mark.kind === kind)
+
+export const isInked = ({ bits, bytesPerRow }, x: number, y: number) =>
+  (bits[y * bytesPerRow + (x >> 3)] & (0x80 >> (x & 7))) !== 0
+
+/** The ink within an area: its dots, and its box with `right` and `bottom` past it. */
+export function inkOf(bitmap, area = {}) {
+  const { left = 0, right = bitmap.bytesPerRow * 8 } = area
+  const { top = 0, bottom = bitmap.rows } = area
+  const ink = { dots: 0, left: right, right: 0, top: bottom, bottom: 0 }
+  for (let y = top; y < bottom; y++) {
+    for (let x = left; x < right; x++) {
+      if (!isInked(bitmap, x, y)) continue
+      ink.dots++
+      if (x < ink.left) ink.left = x
+      if (x >= ink.right) ink.right = x + 1
+      if (y < ink.top) ink.top = y
+      ink.bottom = y + 1
+    }
+  }
+  return ink
+}
+
+export function rgbaOf(bitmap): Uint8ClampedArray {
+  const width = bitmap.bytesPerRow * 8
+  const pixels = new Uint32Array(width * bitmap.rows).map((_, at) =>
+    isInked(bitmap, at, 0) ? 0xff000000 : 0xffffffff,
+  )
+  return new Uint8ClampedArray(pixels.buffer)
+}
