@@ -1,4 +1,7 @@
-const NOT_PLAIN_ASCII = /[^\t\n -~]/
+// All but the Latin, Cyrillic and Hebrew letters and the signs of most bills,
+// which no step below changes.
+const MAY_NEED_CLEANING =
+  /[^\t\n -~\xa0-\xac\xae-\u02ff\u0400-\u0482\u05d0-\u05ea\u2010-\u2027\u20a0-\u20bf\u2500-\u25ff]/
 const LINE_BREAKS = /\r\n?|[\v\f\u0085\u2028\u2029]/g
 const NO_BREAK_SPACES = /[\u2007\u202f]/g
 const OTHER_SPACES = /[\u1680\u2000-\u200a\u205f]/g
@@ -23,7 +26,8 @@ export function dropLoneSurrogates(text: string): string {
  * spaces, no-break spaces, tabs and line feeds.
  */
 export function cleanText(text: string): string {
-  if (!NOT_PLAIN_ASCII.test(text)) return text
+  const unixText = text.split("\r\n").join("\n")
+  if (!MAY_NEED_CLEANING.test(unixText)) return unixText
   return dropLoneSurrogates(text)
     .replace(LINE_BREAKS, "\n")
     .replace(INVISIBLE, "")

@@ -42,12 +42,15 @@ function isCutShort({ buffer, byteOffset, length }: Uint8Array): boolean {
  * so that a long picture does not hold up the screen.
  */
 export async function ditherPicture(
-  file: Uint8Array,
+  read: () => Promise<Uint8Array>,
   widthDots: number,
   rasterizer: Rasterizer,
   breathe?: () => Promise<void>,
 ): Promise<Bitmap> {
-  const picture = isCutShort(file) ? null : rasterizer.openPicture(file)
+  // Skia copies the file, so nothing here may keep hold of it.
+  const picture = await read().then((file) =>
+    isCutShort(file) ? null : rasterizer.openPicture(file),
+  )
   if (!picture) throw new Failure("imageUnreadable")
   try {
     const size = { width: widthDots, height: printedRows(picture, widthDots) }

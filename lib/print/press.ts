@@ -39,10 +39,9 @@ export function createPress(
       const mayNotScan = grid.moduleDots < SAFE_MODULE_DOTS
       return { bitmap: drawQr(grid, width, rasterizer), mayNotScan }
     }
-    const file = await failingAs("imageMissing", () =>
-      readImage(slip.imagePath!),
-    )
-    const bitmap = await ditherPicture(file, width, rasterizer, breathe)
+    const read = (): Promise<Uint8Array> =>
+      failingAs("imageMissing", () => readImage(slip.imagePath!))
+    const bitmap = await ditherPicture(read, width, rasterizer, breathe)
     return { bitmap, mayNotScan: false }
   }
 

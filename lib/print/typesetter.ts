@@ -4,7 +4,6 @@ import {
   type Bitmap,
   blankBitmap,
   inkedBytes,
-  type Pixels,
   sliceRows,
 } from "@/lib/print/bitmap"
 import type { DrawnLine } from "@/lib/print/blocks"
@@ -33,20 +32,6 @@ export type Typesetter = {
   draw(line: DrawnLine): Bitmap
 }
 
-/** Dithers, less the specks that carried errors leave on bare paper. */
-function ditherText(pixels: Pixels): Bitmap {
-  const bitmap = dither(pixels)
-  const { bits } = bitmap
-  for (let byte = 0; byte < bits.length; byte++) {
-    if (bits[byte] === 0) continue
-    for (let dot = 0; dot < 8; dot++) {
-      const green = pixels.data[(byte * 8 + dot) * 4 + 1]
-      if (green === 255) bits[byte] &= ~(0x80 >> dot)
-    }
-  }
-  return bitmap
-}
-
 /** As tall as the printer's own line, and taller only where ink needs it. */
 function drawLine(line: DrawnLine, rasterizer: Rasterizer): Bitmap {
   const rows = Math.max(LINE_ROWS, CELL_HEIGHT * line.scale.y)
@@ -56,8 +41,7 @@ function drawLine(line: DrawnLine, rasterizer: Rasterizer): Bitmap {
   const overhang = (isTame ? 1 : OVERHANG_ROWS) * line.scale.y
   const baseline = overhang + BASELINE_ROW * line.scale.y
   const pixels = rasterizer.drawLine(line, rows + 2 * overhang, baseline)
-  const bitmap =
-    line.finish === "sharp" ? threshold(pixels) : ditherText(pixels)
+  const bitmap = line.finish === "sharp" ? threshold(pixels) : dither(pixels)
 
   let top = 0
   while (top < overhang && inkedBytes(bitmap, top) === 0) top++
