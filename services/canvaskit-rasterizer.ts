@@ -17,6 +17,20 @@ export const NOTO_FAMILIES = [
   "noto-sans-jp",
   "noto-emoji",
   "noto-sans-symbols-2",
+  "noto-sans-telugu",
+  "noto-sans-kannada",
+  "noto-sans-malayalam",
+  "noto-sans-gujarati",
+  "noto-sans-gurmukhi",
+  "noto-sans-oriya",
+  "noto-sans-sinhala",
+  "noto-sans-khmer",
+  "noto-sans-myanmar",
+  "noto-sans-lao",
+  "noto-sans-ethiopic",
+  "noto-sans-armenian",
+  "noto-sans-georgian",
+  "noto-sans-kr",
 ] as const
 
 export type NotoFamily = (typeof NOTO_FAMILIES)[number]

@@ -42,8 +42,8 @@ const hintShows = (text, changes?) => {
 beforeEach(() => boxes.clear())
 
 test("a character that no font has counts as a box", async () => {
-  await print("ሩ")
-  expect([...boxes]).toEqual([0x1229])
+  await print("Ꭰ")
+  expect([...boxes]).toEqual([0x13a0])
 })
 
 test.each([
