@@ -1,30 +1,63 @@
+import { getStringAsync } from "expo-clipboard"
+
 import { showTab } from "@/app/routes"
 import { isBlank } from "@/lib/print/clean-text"
 import type { Content } from "@/lib/print/slip"
+import { insertAt, isFlood, type Selection } from "@/lib/text"
 import { notify, reporting } from "@/providers/toast-provider"
-import { changeDraft, draftOf, useDraft } from "@/store/draft"
+import { changeDraft, type Draft, draftOf, useDraft } from "@/store/draft"
 import { translator } from "@/store/language"
 
-export function clearDraft(kind: "text" | "qr"): void {
-  const before = useDraft.getState()[kind]
-  notify("info", translator.t("print.cleared"), () =>
-    changeDraft({ kind, [kind]: before }),
-  )
-  void reporting(changeDraft({ [kind]: "" }))
+type TypedKind = "text" | "qr"
+
+const { t } = translator
+
+/** Where Paste puts its text. Null is at the end. */
+let selection: Selection | null = null
+
+/** What was last printed, until the user moves the caret in it. */
+let printed: string | null = null
+
+export function noteSelection(range: Selection | null): void {
+  selection = range
+  printed = null
 }
 
-/** Opens Print with this content. Whatever it replaces can be brought back. */
-export function loadIntoPrint(content: Content): void {
+export function notePrinted({ content }: Content): void {
+  printed = content
+}
+
+/** Whatever this replaces can be brought back. */
+function replaceDraft(change: Partial<Draft>, message: string | null): void {
   const before = useDraft.getState()
-  const lost =
-    content.kind === "image" ? before.imagePath : before[content.kind]
-  if (
-    lost &&
-    !isBlank(lost) &&
-    lost !== (content.imagePath ?? content.content)
-  ) {
-    notify("info", translator.t("print.replaced"), () => changeDraft(before))
-  }
-  void reporting(changeDraft(draftOf(content)))
+  if (message) notify("info", message, () => changeDraft(before))
+  noteSelection(null)
+  void reporting(changeDraft(change))
+}
+
+export function clearDraft(kind: TypedKind): void {
+  replaceDraft({ [kind]: "" }, t("print.cleared"))
+}
+
+/** Over a bill that was just printed, a paste is the next bill and not more of it. */
+export async function pasteIntoDraft(kind: TypedKind): Promise<void> {
+  const piece = await getStringAsync()
+  if (piece === "") return notify("info", t("print.clipboardEmpty"))
+  const current = useDraft.getState()[kind]
+  const { text, caret } = insertAt(current, selection, piece)
+  if (isFlood(text)) return notify("error", t("common.flood"))
+  if (current !== "" && current === printed)
+    return replaceDraft({ [kind]: piece }, t("print.replaced"))
+  noteSelection({ start: caret, end: caret })
+  await changeDraft({ [kind]: text })
+}
+
+/** Opens Print with this content. */
+export function loadIntoPrint(content: Content): void {
+  const draft = useDraft.getState()
+  const old = content.kind === "image" ? draft.imagePath : draft[content.kind]
+  const isLost =
+    old && !isBlank(old) && old !== (content.imagePath ?? content.content)
+  replaceDraft(draftOf(content), isLost ? t("print.replaced") : null)
   showTab("Print")
 }

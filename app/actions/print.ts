@@ -1,3 +1,4 @@
+import { notePrinted } from "@/app/actions/draft"
 import { withPrinter } from "@/app/actions/printer-gate"
 import { copiesLeft } from "@/lib/compose"
 import type { FailureCode } from "@/lib/print/failure"
@@ -75,7 +76,10 @@ function start(
 export const DRAFT_JOB = "draft"
 
 export function startPrint(content: Content): Promise<void> {
-  return start(DRAFT_JOB, () => printContent(content))
+  return start(DRAFT_JOB, () => {
+    notePrinted(content)
+    return printContent(content)
+  })
 }
 
 export function startTestPrint(print: () => Promise<void>): Promise<void> {

@@ -49,6 +49,30 @@ test("Paste lands at the caret, Clear can be undone, and the draft survives a re
   await expect(input).toHaveValue("Dal 120\nTotal")
 })
 
+test("a bill pasted from a chat replaces the one just printed, unless the caret was moved", async ({
+  shop,
+  page,
+  context,
+}) => {
+  await context.grantPermissions(["clipboard-read", "clipboard-write"])
+  const input = shop.control("Text to print", "textbox")
+  const paste = async (text) => {
+    await page.evaluate((copied) => navigator.clipboard.writeText(copied), text)
+    await shop.tap("Paste")
+  }
+  await shop.connect()
+  await paste("\u200eRice\u00a0450\n")
+  await shop.print()
+  await paste("Dal 120")
+  await expect(input).toHaveValue("Dal 120")
+  await shop.print()
+  expect(await shop.printedLines()).toEqual(["Rice 450", "Dal 120"])
+  await input.press("Home")
+  await input.press("End")
+  await paste(" paid")
+  await expect(input).toHaveValue("Dal 120 paid")
+})
+
 test("the preview shows the wraps, the length and the blade that then print", async ({
   shop,
 }) => {
