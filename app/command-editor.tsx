@@ -11,7 +11,7 @@ import type { ScreenProps } from "@/app/routes"
 import { ActionRow } from "@/components/action-row"
 import { Button } from "@/components/button"
 import { CommandReview } from "@/components/command-review"
-import { Label } from "@/components/label"
+import { Label, LEFT_TO_RIGHT } from "@/components/label"
 import { SectionCard } from "@/components/section-card"
 import { StackedScreen } from "@/components/stacked-screen"
 import { SwitchRow } from "@/components/switch-row"
@@ -118,6 +118,7 @@ export default function CommandEditorScreen({
           value={value}
           onChange={(text) => change({ value: text })}
           lines={3}
+          style={LEFT_TO_RIGHT}
           autoCapitalize="none"
           autoCorrect={false}
         />

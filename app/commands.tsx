@@ -49,7 +49,8 @@ export default function CommandsScreen(): ReactElement {
         const name = render(message, t)
         return {
           title: name,
-          hint: value,
+          // The mark keeps hex of digits alone in order on a right-to-left phone.
+          hint: `\u200e${value}`,
           badge: makerDependent
             ? { hue: "amber", label: t("commands.byMaker") }
             : undefined,

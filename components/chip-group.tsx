@@ -1,7 +1,7 @@
 import type { ReactElement, ReactNode } from "react"
 import { View } from "react-native"
 
-import { Label } from "@/components/label"
+import { Label, LEFT_TO_RIGHT } from "@/components/label"
 import { Touchable } from "@/components/touchable"
 import { palette } from "@/lib/palette"
 
@@ -42,7 +42,7 @@ export function ChipGroup<Value extends string>({
         role="radiogroup"
         aria-label={label}
         className="flex-row flex-wrap rounded-3xl bg-gray-100"
-        style={keepsSides && { direction: "ltr" }}
+        style={keepsSides && LEFT_TO_RIGHT}
       >
         {chips.map((chip) => {
           const isChosen = chip.value === value

@@ -27,6 +27,9 @@ const TONES = {
 
 export type Tone = keyof typeof TONES
 
+/** On a right-to-left phone, `10 04 01` would otherwise read `01 04 10`. */
+export const LEFT_TO_RIGHT = { direction: "ltr" } as const
+
 type LabelProps = TextProps & { variant?: keyof typeof VARIANTS; tone?: Tone }
 
 export function Label({
@@ -38,6 +41,7 @@ export function Label({
   return (
     <Text
       className={`${VARIANTS[variant]} ${TONES[tone]} ${className}`}
+      style={variant === "mono" && LEFT_TO_RIGHT}
       {...text}
     />
   )

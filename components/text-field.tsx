@@ -33,6 +33,7 @@ export function TextField({
   error,
   hint,
   lines,
+  style,
   ...input
 }: TextFieldProps): ReactElement {
   const { t } = useTranslation()
@@ -77,7 +78,7 @@ export function TextField({
         multiline={lines !== undefined}
         numberOfLines={lines}
         textAlignVertical={lines ? "top" : "center"}
-        style={lines ? { minHeight: 20 * lines + 16 } : undefined}
+        style={[lines ? { minHeight: 20 * lines + 16 } : null, style]}
         className={`min-h-12 rounded-lg border bg-white px-2 py-2 text-gray-900 ${lines ? "font-mono text-sm" : "font-regular text-base"} ${problem ? "border-red-600" : "border-gray-300"}`}
         {...input}
       />
