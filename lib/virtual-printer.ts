@@ -78,11 +78,8 @@ export function createVirtualPrinter(
       if (faults.isOutOfPaper || faults.isCoverOpen) return
       const wait = engine.acceptsAt(bytes.length) - clock.now()
       if (wait > 0) await sleep(clock, wait)
-      if (
-        count > ROLL_BYTES &&
-        engine.heldAt(clock.now()) === 0 &&
-        bytes[1] === 0x40
-      )
+      const startsSlip = bytes[0] === 0x1b && bytes[1] === 0x40
+      if (count > ROLL_BYTES && startsSlip && engine.heldAt(clock.now()) === 0)
         tearOff()
       const kept = engine.receive(bytes, clock.now()).slice()
       chunks.push(kept)

@@ -4,7 +4,7 @@ import Bluetooth from "react-native-bluetooth-classic"
 
 import { type Clock, within } from "@/lib/clock"
 import type { Access, Device, PrinterLink } from "@/lib/link/printer-link"
-import { Failure, failingAs } from "@/lib/print/failure"
+import { codeOf, Failure, failingAs } from "@/lib/print/failure"
 import { mayScan, mayUseBluetooth } from "@/services/bluetooth-permissions"
 
 /** Android ends a discovery after about 12 s, but the library may never say so. */
@@ -60,7 +60,10 @@ export function createBluetoothLink(clock: Clock): PrinterLink {
   return {
     access,
     disconnect,
-    turnOn: () => Bluetooth.requestBluetoothEnabled().then(ignore, ignore),
+    async turnOn() {
+      if (await mayUseBluetooth(true))
+        await Bluetooth.requestBluetoothEnabled().catch(ignore)
+    },
     openPairingSettings: () =>
       Linking.sendIntent("android.settings.BLUETOOTH_SETTINGS"),
     openAppSettings: () => Linking.openSettings(),
@@ -103,7 +106,8 @@ export function createBluetoothLink(clock: Clock): PrinterLink {
     isConnected: (address) =>
       requireAccess()
         .then(() => promptly(Bluetooth.isDeviceConnected(address)))
-        .catch(() => false),
+        // No answer means that a write is waiting for the printer, not a drop.
+        .catch((error: unknown) => codeOf(error) === "stalled"),
     async write(address, bytes) {
       await failingAs("disconnected", () =>
         Bluetooth.writeToDevice(address, Buffer.from(bytes)),

@@ -1,10 +1,17 @@
 import { type Clock, sleep, within } from "@/lib/clock"
 import type { PrinterLink } from "@/lib/link/printer-link"
+import { joinBytes, NO_BYTES } from "@/lib/print/bytes"
 import { decode } from "@/lib/print/decoder"
 import { codeOf, Failure } from "@/lib/print/failure"
 import { CHUNK_BYTES, createPacer, type Pace } from "@/lib/print/pacer"
 
 const STALL_MS = 10000
+
+/**
+ * Some printers chatter while they print, and the Bluetooth library closes a
+ * socket that has over 1,024 bytes unread.
+ */
+const WRITES_PER_READ = 32
 
 export type SendOptions = {
   /** Stops the sending after the line or band that is under way. */
@@ -43,6 +50,8 @@ export function createChannel(
   clock: Clock,
 ): Channel {
   const pacer = createPacer()
+  let writes = 0
+  let unread: Uint8Array = NO_BYTES
 
   async function call<T>(start: () => Promise<T>): Promise<T> {
     if (lost.aborted) throw new Failure("disconnected")
@@ -62,15 +71,26 @@ export function createChannel(
     if (ms > 0) await sleep(clock, Math.ceil(ms), lost)
   }
 
+  async function fetchReplies(): Promise<void> {
+    unread = joinBytes([unread, await call(() => link.read(address))])
+    writes = 0
+  }
+
   return {
     pause,
-    read: () => call(() => link.read(address)),
+    async read() {
+      await fetchReplies()
+      const replies = unread
+      unread = NO_BYTES
+      return replies
+    },
     drain: () => pause(pacer.idleAt() - clock.now()),
     async send(bytes, pace, { cancel, onProgress } = {}) {
       let sent = 0
       let end = bytes.length
       while (sent < end) {
         const size = Math.min(CHUNK_BYTES, end - sent)
+        if (++writes > WRITES_PER_READ) await fetchReplies()
         await pause(pacer.readyAt(size, pace) - clock.now())
         if (cancel?.aborted) end = safeStopFrom(bytes, sent)
         if (sent === end) break

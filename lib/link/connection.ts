@@ -60,6 +60,13 @@ export function createConnection(
     enter({ status: "disconnected" })
   }
 
+  async function verify(): Promise<void> {
+    const before = state
+    if (before.status !== "connected") return
+    const isAlive = await link.isConnected(before.device.address)
+    if (!isAlive && state === before) disconnect()
+  }
+
   function opened(device: Device): void {
     const { address } = device
     if (wanted !== address) return void link.disconnect(address)
@@ -72,6 +79,8 @@ export function createConnection(
       ended.abort()
       void link.disconnect(address)
     })
+    // A socket can break before there is anyone to hear of it.
+    void verify()
   }
 
   function connect(device: Device, timeoutMs: number): void {
@@ -88,16 +97,11 @@ export function createConnection(
   return {
     connect,
     disconnect,
+    verify,
     state: () => state,
     settled: () =>
       state.status === "connecting"
         ? new Promise((resolve) => waiting.push(resolve))
         : Promise.resolve(state),
-    async verify() {
-      const before = state
-      if (before.status !== "connected") return
-      const isAlive = await link.isConnected(before.device.address)
-      if (!isAlive && state === before) disconnect()
-    },
   }
 }

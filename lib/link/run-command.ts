@@ -21,8 +21,10 @@ export function runCommand(
     await session.setNeedsClearing(true)
     const reply = await session.exchange(bytes, pace(), waitMs)
     // A command short of its parameters would eat the start of the next slip.
-    const isWhole = decode(bytes).every((token) => token.kind !== "incomplete")
-    if (isWhole && wasClear) await session.setNeedsClearing(false)
+    const last = decode(bytes).at(-1)
+    if (last?.kind === "incomplete") session.owe(last.missing)
+    else if (wasClear && !session.lost.aborted)
+      await session.setNeedsClearing(false)
     return reply
   })
 }

@@ -15,7 +15,7 @@ export type JobWatcher = {
 /** Sends each copy once, and never again. Rejects with why it stopped short. */
 export async function sendJob(
   job: Job,
-  session: Pick<Session, "channel" | "checkStatus">,
+  session: Pick<Session, "channel" | "requireNoFault">,
   pace: Pace,
   watcher: JobWatcher,
 ): Promise<void> {
@@ -24,7 +24,7 @@ export async function sendJob(
   for (let index = 0; index < job.copies; index++) {
     if (index > 0) {
       await watcher.betweenCopies()
-      if (!cancel.aborted) await session.checkStatus(pace)
+      if (!cancel.aborted) await session.requireNoFault(pace)
     }
     const bytes = job.copy(index)
     const onProgress = (sent: number): void =>
@@ -32,10 +32,12 @@ export async function sendJob(
     onProgress(0)
 
     const sent = await channel.send(bytes, pace, { cancel, onProgress })
-    if (sent < bytes.length) {
+    if (sent < bytes.length - job.ending.length) {
       if (sent > 0) await channel.send(job.ending, pace)
       throw new Failure("cancelled")
     }
+    // Cancelled within its feed, a copy is whole, and must not be printed again.
+    await channel.send(bytes.subarray(sent), pace)
     watcher.onCopySent(index + 1)
   }
   await channel.send(job.afterJob, pace)

@@ -15,9 +15,10 @@ export type PrinterNotes = {
 }
 
 /** Fills whatever band was cut off. A printer ignores the zeros left over. */
-const CLEARING = new Uint8Array(
-  BAND_HEADER_BYTES + (MAX_BAND_ROWS * PAPER_WIDTHS[1]) / 8,
-)
+const CLEARING_BYTES = BAND_HEADER_BYTES + (MAX_BAND_ROWS * PAPER_WIDTHS[1]) / 8
+
+/** A command can announce gigabytes. Only switching off cures that. */
+const MOST_CLEARING_BYTES = 65536
 
 /** `DLE EOT 2`, why it is offline, and `DLE EOT 4`, the paper sensors. */
 const STATUS_QUERIES = Uint8Array.of(0x10, 0x04, 2, 0x10, 0x04, 4)
@@ -38,10 +39,17 @@ export type Session = {
   greet(pace: Pace): Promise<void>
   clear(pace: Pace): Promise<void>
   /** Rejects if the printer reports a fault. One that never answers costs no wait. */
-  checkStatus(pace: Pace): Promise<void>
+  requireNoFault(pace: Pace): Promise<void>
   needsClearing(): boolean
   /** Is kept across a restart, so set it before sending what could be cut off. */
   setNeedsClearing(needsClearing: boolean): Promise<void>
+  /** An unfinished command lacks this many bytes, perhaps more than a band has. */
+  owe(missingBytes: number): void
+  /**
+   * For a lost link or a fault of the printer. A write ends before its bytes
+   * arrive, so even a job that was sent whole may have been cut off.
+   */
+  doubt(): Promise<void>
   /** Sends bytes as they are, and collects a reply for up to `waitMs`. */
   exchange(bytes: Uint8Array, pace: Pace, waitMs: number): Promise<Uint8Array>
 }
@@ -52,9 +60,16 @@ export function createSession(
   notes: PrinterNotes,
   save: () => Promise<void>,
 ): Session {
+  let hasSent = false
+  let owedBytes = 0
+
   async function note(change: Partial<PrinterNotes>): Promise<void> {
     const before = JSON.stringify(notes)
     if (JSON.stringify(Object.assign(notes, change)) !== before) await save()
+  }
+
+  async function doubt(): Promise<void> {
+    if (hasSent) await note({ needsClearing: true })
   }
 
   async function collect(
@@ -97,18 +112,26 @@ export function createSession(
 
   async function clear(pace: Pace): Promise<void> {
     if (!notes.needsClearing) return
-    await channel.send(CLEARING, pace)
+    hasSent = true
+    const length = Math.min(MOST_CLEARING_BYTES, CLEARING_BYTES + owedBytes)
+    await channel.send(new Uint8Array(length), pace)
     // Until the zeros have arrived, another drop would leave it as it was.
     await channel.drain()
     await channel.read()
+    owedBytes = 0
     await note({ needsClearing: false })
   }
 
   return {
     channel,
     clear,
+    doubt,
     needsClearing: () => notes.needsClearing,
-    setNeedsClearing: (needsClearing) => note({ needsClearing }),
+    setNeedsClearing(needsClearing) {
+      hasSent ||= needsClearing
+      return note({ needsClearing })
+    },
+    owe: (missingBytes) => void (owedBytes += missingBytes),
     async greet(pace) {
       await clear(pace)
       if (notes.statusReplies === null)
@@ -116,12 +139,14 @@ export function createSession(
       else if (notes.statusReplies === 0)
         await channel.send(STATUS_QUERIES, pace)
     },
-    async checkStatus(pace) {
+    async requireNoFault(pace) {
       await readLateReplies()
       if (!notes.statusReplies) return
       const statuses = await askStatus(pace, notes.statusReplies, ANSWER_MS)
-      if (statuses.some(saysCoverOpen)) throw new Failure("coverOpen")
-      if (statuses.some(saysPaperOut)) throw new Failure("paperOut")
+      const isCoverOpen = statuses.some(saysCoverOpen)
+      if (!isCoverOpen && !statuses.some(saysPaperOut)) return
+      await doubt()
+      throw new Failure(isCoverOpen ? "coverOpen" : "paperOut")
     },
     async exchange(bytes, pace, waitMs) {
       await readLateReplies()

@@ -1,9 +1,14 @@
-import { breather, type Clock } from "@/lib/clock"
+import { breather, type Clock, within } from "@/lib/clock"
 import { withNumber } from "@/lib/compose"
 import { sendJob } from "@/lib/link/send-job"
-import { type Attended, required, type Station } from "@/lib/link/station"
+import {
+  type Attended,
+  required,
+  type Station,
+  STORAGE_WAIT_MS,
+} from "@/lib/link/station"
 import { usesField } from "@/lib/print/banner"
-import { codeOf, Failure } from "@/lib/print/failure"
+import { codeOf, Failure, failingAs } from "@/lib/print/failure"
 import type { Job } from "@/lib/print/job"
 import type { Press } from "@/lib/print/press"
 import type { Setup, Slip } from "@/lib/print/slip"
@@ -29,6 +34,7 @@ export type SpoolerPorts = {
   waitsBetweenCopies(): boolean
   /** Resolves only once the number can never be given out again. */
   takeNumber(): Promise<number>
+  /** Writes must land in the order of the calls. */
   saveEntry(entry: HistoryEntry): Promise<void>
   newId(): string
   onProgress(progress: Progress | null): void
@@ -78,13 +84,11 @@ export function createSpooler(ports: SpoolerPorts): Spooler {
     }
   }
 
-  async function waitForTap({ lost }: Attended): Promise<void> {
-    if (
-      !ports.waitsBetweenCopies() ||
-      lost.aborted ||
-      cancelling.signal.aborted
-    )
-      return
+  async function waitForTap({ channel, lost }: Attended): Promise<void> {
+    if (!ports.waitsBetweenCopies() || cancelling.signal.aborted) return
+    // Asked any sooner, the user would tear a copy that is still coming out.
+    await channel.drain()
+    if (lost.aborted || cancelling.signal.aborted) return
     report({ isPaused: true })
     await new Promise<void>((resolve) => {
       proceed = resolve
@@ -96,7 +100,7 @@ export function createSpooler(ports: SpoolerPorts): Spooler {
 
   async function makeReady(session: Attended, { pace }: Setup): Promise<void> {
     await session.clear(pace)
-    await session.checkStatus(pace)
+    await session.requireNoFault(pace)
     if (cancelling.signal.aborted) throw new Failure("cancelled")
   }
 
@@ -106,6 +110,9 @@ export function createSpooler(ports: SpoolerPorts): Spooler {
     { pace }: Setup,
     onCopySent: (copiesSent: number) => void,
   ): Promise<void> {
+    const stopCleanly = async (): Promise<void> => {
+      if (!session.lost.aborted) await session.setNeedsClearing(false)
+    }
     await session.setNeedsClearing(true)
     try {
       await sendJob(job, session, pace, {
@@ -115,10 +122,17 @@ export function createSpooler(ports: SpoolerPorts): Spooler {
         onCopySent,
         betweenCopies: () => waitForTap(session),
       })
-    } finally {
-      // With the link still up, sending has stopped between two commands.
-      if (!session.lost.aborted) await session.setNeedsClearing(false)
+    } catch (error) {
+      if (codeOf(error) === "cancelled") await stopCleanly()
+      throw error
     }
+    await stopCleanly()
+  }
+
+  function takeNumber(): Promise<number> {
+    return failingAs("storage", () =>
+      within(clock, STORAGE_WAIT_MS, "storage", ports.takeNumber()),
+    )
   }
 
   async function attempt(
@@ -132,13 +146,13 @@ export function createSpooler(ports: SpoolerPorts): Spooler {
     const plate = await (await ports.press()).prepare(entry, setup, breathe)
     await makeReady(session, setup)
     if (entry.options.number === null && usesField(entry.options, "no")) {
-      entry.options = withNumber(entry, await ports.takeNumber()).options
+      entry.options = withNumber(entry, await takeNumber()).options
     }
     const job = plate.print(entry)
     await save()
     await send(job, session, setup, (copiesSent) => {
       entry.copiesSent = copiesSent
-      if (copiesSent < entry.copies) void save()
+      if (copiesSent < entry.copies || job.afterJob.length > 0) void save()
     })
   }
 

@@ -18,6 +18,9 @@ const PICKED_CONNECT_MS = 60000
 
 const RECORD_WAIT_MS = 1500
 
+/** For storage that a slip depends on: its printer's profile, and its number. */
+export const STORAGE_WAIT_MS = 5000
+
 export type StationPorts = {
   link: PrinterLink
   clock: Clock
@@ -68,7 +71,12 @@ export function createStation(ports: StationPorts): Station {
 
   async function open(device: Device, lost: AbortSignal): Promise<Attended> {
     const { address } = device
-    const stored = await ports.adopt(device).catch(() => {
+    const stored = await within(
+      clock,
+      STORAGE_WAIT_MS,
+      "storage",
+      ports.adopt(device),
+    ).catch(() => {
       ports.onStorageFault()
       return { needsClearing: true, statusReplies: null }
     })
@@ -82,6 +90,7 @@ export function createStation(ports: StationPorts): Station {
     const session = createSession(channel, notes, () =>
       record(ports.saveNotes(address, notes)),
     )
+    lost.addEventListener("abort", session.doubt)
     // A greeting fails only by losing the link, which the next send reports.
     await session.greet(ports.pace()).catch(() => {})
     return { ...session, device, lost }
@@ -111,7 +120,9 @@ export function createStation(ports: StationPorts): Station {
     },
     async pick(device) {
       const turn = ++picks
-      await afterPrinting(() => connection.connect(device, PICKED_CONNECT_MS))
+      await afterPrinting(() => {
+        if (turn === picks) connection.connect(device, PICKED_CONNECT_MS)
+      })
       const state = await connection.settled()
       if (turn !== picks) return "replaced"
       return state.status === "connected" ? "connected" : "failed"
