@@ -11,34 +11,45 @@ import { type Clock, timerClock } from "@/lib/clock"
 // runtime's run on a thread of their own and do not, so each call is set on
 // both, and the first to fire makes it.
 
-const pending = new Map<number, () => void>()
+const pending = new Map<number, { dueAt: number; fire(): void }>()
 let runtime: WorkletRuntime | undefined
 let lastId = 0
 
-function fire(id: number): void {
-  pending.get(id)?.()
+// The runtime's timers go by the date, so setting it forward rings them early.
+function ring(id: number): void {
+  const timer = pending.get(id)
+  if (!timer) return
+  const leftMs = timer.dueAt - timerClock.now()
+  if (leftMs > 0) setAlarm(leftMs, id)
+  else timer.fire()
 }
 
-function fireAfter(ms: number, id: number): void {
+function ringAfter(ms: number, id: number): void {
   "worklet"
-  setTimeout(() => scheduleOnRN(fire, id), ms)
+  setTimeout(() => scheduleOnRN(ring, id), ms)
+}
+
+function setAlarm(ms: number, id: number): void {
+  runtime ??= createWorkletRuntime({ name: "clock" })
+  // It would round a fraction down.
+  scheduleOnRuntime(runtime, ringAfter, Math.ceil(ms), id)
 }
 
 export const clock: Clock = {
   now: timerClock.now,
   after(ms, call) {
     const id = ++lastId
-    const cancelTimer = timerClock.after(ms, () => fire(id))
     const cancel = (): void => {
       pending.delete(id)
       cancelTimer()
     }
-    pending.set(id, () => {
+    const fire = (): void => {
       cancel()
       call()
-    })
-    runtime ??= createWorkletRuntime({ name: "clock" })
-    scheduleOnRuntime(runtime, fireAfter, ms, id)
+    }
+    const cancelTimer = timerClock.after(ms, fire)
+    pending.set(id, { dueAt: timerClock.now() + ms, fire })
+    setAlarm(ms, id)
     return cancel
   },
 }

@@ -1,0 +1,60 @@
+import type { Pixels } from "@/lib/print/bitmap"
+import { layPaper, type Paper } from "@/lib/print/paper"
+import { createPress } from "@/lib/print/press"
+import type { Content } from "@/lib/print/slip"
+import type { FakePrinter } from "@/tests/support/fake-bluetooth"
+
+/** Uneven greys, so that bands are full and hold bytes of every kind. */
+function speckles(width: number, height: number, top = 0): Pixels {
+  const data = new Uint8Array(width * height * 4)
+  for (let at = 0; at < width * height; at++)
+    data[at * 4 + 1] = Math.imul(at + top * width, 0x9e3779b1) >>> 24
+  return { width, height, data }
+}
+
+/** The real press over a plain rasterizer. A picture's path is its height. */
+export const press = createPress(
+  {
+    measure: (word) => word.length * 12,
+    drawLine: (line, rows) => speckles(line.widthDots, rows),
+    drawModules: (_grid, width, rows) => speckles(width, rows),
+    openPicture: (file) => ({
+      width: 384,
+      height: file.length,
+      strip: ({ width }, top, rows) => speckles(width, rows, top),
+      close() {},
+    }),
+  },
+  async (path) => new Uint8Array(Number(path)),
+)
+
+export const text = (content: string): Content => ({
+  kind: "text",
+  content,
+  imagePath: null,
+})
+
+export const photo = (rows: number): Content => ({
+  kind: "image",
+  content: "",
+  imagePath: String(rows),
+})
+
+/** Numbered lines of 31 characters, each starting with `tag`. */
+export const billLines = (count: number, tag = "Item"): string[] =>
+  Array.from({ length: count }, (_, at) => `${tag} ${at + 1} `.padEnd(31, "."))
+
+export const bill = (count: number, tag?: string): Content =>
+  text(billLines(count, tag).join("\n"))
+
+export const paperOf = (printer: FakePrinter): Paper =>
+  layPaper(printer.printed(), { widthDots: 384 })
+
+/** The lines of text on the paper, less the blank ones. */
+export const linesOn = (printer: FakePrinter): string[] =>
+  paperOf(printer).lines.filter(Boolean)
+
+export const rasterRowsOn = (printer: FakePrinter): number =>
+  paperOf(printer)
+    .marks.filter((mark) => mark.kind === "raster")
+    .reduce((sum, mark) => sum + mark.rows, 0)
