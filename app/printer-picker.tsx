@@ -71,7 +71,7 @@ export default function PrinterPickerScreen({
         <Button
           className="grow"
           label={t("picker.openSettings")}
-          onPress={() => reporting(printerLink.openAppSettings())}
+          onPress={() => reporting(printerLink.showPermissionSettings())}
         />
       ) : (
         <Button className="grow" label={t("picker.turnOn")} onPress={turnOn} />

@@ -66,7 +66,7 @@ export function createBluetoothLink(clock: Clock): PrinterLink {
     },
     openPairingSettings: () =>
       Linking.sendIntent("android.settings.BLUETOOTH_SETTINGS"),
-    openAppSettings: () => Linking.openSettings(),
+    showPermissionSettings: () => Linking.openSettings(),
     list: () =>
       failingAs("bluetoothOff", async () => {
         await requireAccess()

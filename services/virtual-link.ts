@@ -46,7 +46,7 @@ export const virtualLink: PrinterLink = {
   access: async () => "ready",
   turnOn: nothingToDo,
   openPairingSettings: nothingToDo,
-  openAppSettings: nothingToDo,
+  showPermissionSettings: nothingToDo,
   list: async () => VIRTUAL_DEVICES,
   scan: (_onFound, stop) => sleep(clock, SCAN_MS, stop),
   async connect(address) {

@@ -14,7 +14,7 @@ export type PrinterLink = {
   /** Shows the system's prompt. A refusal is no error. */
   turnOn(): Promise<void>
   openPairingSettings(): Promise<void>
-  openAppSettings(): Promise<void>
+  showPermissionSettings(): Promise<void>
   list(): Promise<Device[]>
   scan(onFound: (device: Device) => void, stop: AbortSignal): Promise<void>
   /** Has no time limit. A second call joins an attempt that is under way. */

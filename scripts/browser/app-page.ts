@@ -30,6 +30,21 @@ const PROBE = `
     return result
   }`
 
+/** Playwright's own file chooser keeps every input alive, which reads as a leak. */
+function chooseNextFile(base64: string): void {
+  const choose = (event: Event): void => {
+    if (!(event.target instanceof HTMLInputElement)) return
+    removeEventListener("click", choose, true)
+    const bytes = Uint8Array.from(atob(base64), (byte) => byte.charCodeAt(0))
+    const chosen = new DataTransfer()
+    chosen.items.add(new File([bytes], "photo.png", { type: "image/png" }))
+    event.target.files = chosen.files
+    event.target.dispatchEvent(new Event("change"))
+    event.preventDefault()
+  }
+  addEventListener("click", choose, true)
+}
+
 /** The web build in a fresh profile, at phone size. */
 export type AppPage = {
   page: Page
@@ -87,11 +102,8 @@ export async function openApp(
     },
     async pickImage(buffer) {
       await app.control("radio", "Image").click()
-      const chooser = page.waitForEvent("filechooser")
+      await page.evaluate(chooseNextFile, buffer.toString("base64"))
       await app.control("button", "Gallery").click()
-      await (
-        await chooser
-      ).setFiles({ name: "photo.png", mimeType: "image/png", buffer })
       await app
         .control("button", "Gallery")
         .and(page.locator(":enabled"))
