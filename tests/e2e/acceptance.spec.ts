@@ -131,15 +131,19 @@ test.describe("acceptance checks", () => {
         await document.fonts.load("24px Inter_400Regular", candidates[0])
         const context = new OffscreenCanvas(400, 60).getContext("2d")
         context.font = "24px Inter_400Regular"
-        return candidates.map((text) => {
+        const shareAt = (text, left) => {
           context.clearRect(0, 0, 400, 60)
-          context.fillText(text, 0, 19)
+          context.fillText(text, left, 19)
           const { data } = context.getImageData(0, 0, 400, 60)
           return (
             dots.filter(([x, y]) => data[(y * 400 + x) * 4 + 3] > 0).length /
             dots.length
           )
-        })
+        }
+        // A word at the margin is set a dot or two in from it.
+        return candidates.map((text) =>
+          Math.max(...[0, 1, 2].map((left) => shareAt(text, left))),
+        )
       },
       { dots, candidates: ["கடல", "லகட", "???", "□□□"] },
     )

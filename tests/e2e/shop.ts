@@ -55,7 +55,11 @@ export class Shop {
     await this.tap(/^(Disconnected|Connected: )/)
     await this.pick(paper)
     await expect(this.control(`Connected: Virtual ${paper} mm`)).toBeVisible()
-    await this.tearOff()
+    // Connecting ends with a status query, which is no part of what a test sends.
+    await this.atPrinter(async () => {
+      await this.sees("Bytes received: 6")
+      await this.tap("Tear off")
+    })
   }
 
   pick(paper = 58) {
@@ -92,10 +96,6 @@ export class Shop {
     const result = await work()
     await this.tap("Close")
     return result
-  }
-
-  tearOff() {
-    return this.atPrinter(() => this.tap("Tear off"))
   }
 
   /** Downloads what the virtual printer received, and tears the paper off. */

@@ -55,8 +55,8 @@ test.each(["medium", "high"])(
 )
 
 test("a character that no font has is noticed", async () => {
-  await rastersOf("ሩ")
-  expect([...phone.skia.missingGlyphs]).toEqual(["ሩ".codePointAt(0)])
+  await rastersOf("Ꭰ")
+  expect([...phone.skia.missingGlyphs]).toEqual(["Ꭰ".codePointAt(0)])
 })
 
 test("a printed QR code scans", async () => {
