@@ -140,7 +140,7 @@ test.describe("acceptance checks", () => {
             dots.length
           )
         }
-        // A word at the margin is set a dot or two in from it.
+        // The two may start the word a dot or two apart.
         return candidates.map((text) =>
           Math.max(...[0, 1, 2].map((left) => shareAt(text, left))),
         )
