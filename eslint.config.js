@@ -4,20 +4,31 @@ const globals = require("globals")
 
 // A folder may import only those after it.
 const layers = ["app", "providers", "store", "services", "lib"]
+const libFolders = [
+  "sending",
+  "commands",
+  "emulator",
+  "slip",
+  "escpos",
+  "layout",
+  "raster",
+].map((folder) => `lib/${folder}`)
+
+const oneWay = (folders) =>
+  folders.slice(1).map((folder, index) => ({
+    target: `./${folder}`,
+    from: folders.slice(0, index + 1).map((above) => `./${above}`),
+  }))
 
 const zones = [
-  ...layers.slice(1).map((layer, index) => ({
-    target: `./${layer}`,
-    from: [...layers.slice(0, index + 1), "scripts"].map(
-      (above) => `./${above}`,
-    ),
-  })),
+  ...oneWay(["scripts", ...layers]),
+  ...oneWay([...libFolders, "lib/locales"]),
+  { target: "./lib/*.ts", from: libFolders.map((folder) => `./${folder}`) },
   {
     target: "./components",
     from: ["./app", "./providers", "./store", "./services", "./scripts"],
   },
   { target: ["./store", "./services", "./lib"], from: "./components" },
-  { target: "./lib/print", from: "./lib", except: ["./print"] },
 ]
 
 const platformPackages = [

@@ -2,7 +2,7 @@ import { defineConfig } from "@playwright/test"
 
 import { findChromium } from "./scripts/browser/chromium"
 
-const PORT = 8765
+const PORT = Number(process.env.E2E_PORT ?? 8765)
 
 export default defineConfig({
   testDir: "tests/e2e",

@@ -5,21 +5,23 @@ import { shallow } from "zustand/shallow"
 
 import { startTestPrint } from "@/app/actions/print"
 import { setSettings } from "@/app/actions/settings"
-import { useDefaultTexts } from "@/app/hooks/use-default-texts"
+import { SlipNumberCard } from "@/app/default-text/slip-number-card"
+import { useDefaultTexts } from "@/app/default-text/use-default-texts"
 import { useLeaveGuard } from "@/app/hooks/use-leave-guard"
-import { SlipNumberCard } from "@/app/slip-number-card"
-import { SlipPreview } from "@/app/slip-preview"
-import { BannerCard } from "@/components/banner-card"
+import { SlipPreview } from "@/app/preview/slip-preview"
 import { Button } from "@/components/button"
 import { ChipGroup } from "@/components/chip-group"
+import { DefaultTextCard } from "@/components/default-text-card"
 import { LookCard } from "@/components/look-card"
 import { Notice } from "@/components/notice"
 import { SectionCard } from "@/components/section-card"
 import { StackedScreen } from "@/components/stacked-screen"
 import { SwitchRow } from "@/components/switch-row"
-import type { Content } from "@/lib/print/slip"
-import { notify } from "@/providers/toast-provider"
-import { printSample } from "@/store/printing"
+import type { Content } from "@/lib/slip/slip"
+import { slipSource } from "@/lib/slip/slip-source"
+import { notify } from "@/providers/toast-host"
+import { sampleSlip } from "@/store/new-slip"
+import { printTest } from "@/store/printing"
 import { useSettings } from "@/store/settings"
 
 const ENDS = ["top", "bottom"] as const
@@ -52,7 +54,7 @@ export default function DefaultTextScreen(): ReactElement {
   }
 
   const textCard = (key: TextKey, end: "top" | "bottom"): ReactElement => (
-    <BannerCard
+    <DefaultTextCard
       end={end}
       text={texts[key]}
       onChange={(text) => change({ [key]: text })}
@@ -90,7 +92,11 @@ export default function DefaultTextScreen(): ReactElement {
         icon="print-outline"
         label={t("defaultText.testPrint")}
         disabled={problem !== null}
-        onPress={() => startTestPrint(() => printSample(sample))}
+        onPress={() =>
+          startTestPrint(() =>
+            printTest(() => ({ ...slipSource(sampleSlip(sample)), copies: 1 })),
+          )
+        }
       />
     </>
   )

@@ -3,13 +3,13 @@ import type { ReactElement } from "react"
 import { GestureHandlerRootView } from "react-native-gesture-handler"
 import { SafeAreaProvider } from "react-native-safe-area-context"
 
-import { Frame } from "@/app/frame"
+import { Frame } from "@/app/frame/frame"
 import { Navigator } from "@/app/navigator"
 import { LanguageProvider } from "@/providers/language-provider"
-import { LinkProvider } from "@/providers/link-provider"
-import { SheetProvider } from "@/providers/sheet-provider"
+import { LinkEvents } from "@/providers/link-events"
+import { SheetHost } from "@/providers/sheet-host"
 import { StartupProvider } from "@/providers/startup-provider"
-import { ToastProvider } from "@/providers/toast-provider"
+import { ToastHost } from "@/providers/toast-host"
 
 export default function Root(): ReactElement {
   return (
@@ -18,11 +18,11 @@ export default function Root(): ReactElement {
         <StatusBar style="dark" />
         <LanguageProvider>
           <StartupProvider>
-            <LinkProvider />
+            <LinkEvents />
             <Frame>
               <Navigator />
-              <ToastProvider />
-              <SheetProvider />
+              <ToastHost />
+              <SheetHost />
             </Frame>
           </StartupProvider>
         </LanguageProvider>

@@ -4,8 +4,9 @@ import {
 } from "@react-navigation/native"
 import type { NativeStackScreenProps } from "@react-navigation/native-stack"
 
-import type { Content } from "@/lib/print/slip"
-import type { CustomCommand, SavedText } from "@/lib/types"
+import type { CustomCommand } from "@/lib/commands/custom-command"
+import type { Content } from "@/lib/slip/slip"
+import type { SavedText } from "@/services/storage/saved-texts"
 
 export type TabRoutes = {
   Print: undefined

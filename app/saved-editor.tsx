@@ -8,9 +8,9 @@ import { Button } from "@/components/button"
 import { SectionCard } from "@/components/section-card"
 import { StackedScreen } from "@/components/stacked-screen"
 import { TextField } from "@/components/text-field"
-import { LIMITS } from "@/lib/print/limits"
+import { LIMITS } from "@/lib/limits"
 import { firstLine, isFilledWithin } from "@/lib/text"
-import { notify } from "@/providers/toast-provider"
+import { notify } from "@/providers/toast-host"
 import { saveText } from "@/store/saved-texts"
 
 export default function SavedEditorScreen({

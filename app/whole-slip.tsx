@@ -3,7 +3,7 @@ import { useTranslation } from "react-i18next"
 import { View } from "react-native"
 import { useSafeAreaInsets } from "react-native-safe-area-context"
 
-import { usePreview } from "@/app/hooks/use-preview"
+import { usePreview } from "@/app/preview/use-preview"
 import type { ScreenProps } from "@/app/routes"
 import { EmptyState } from "@/components/empty-state"
 import { PaperList } from "@/components/paper-list"

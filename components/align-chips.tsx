@@ -3,7 +3,7 @@ import { useTranslation } from "react-i18next"
 import { View } from "react-native"
 
 import { ChipGroup } from "@/components/chip-group"
-import { type Alignment, ALIGNMENTS } from "@/lib/print/geometry"
+import { type Alignment, ALIGNMENTS } from "@/lib/geometry"
 
 const SIDES = {
   left: "items-start",

@@ -7,10 +7,10 @@ import { Button } from "@/components/button"
 import { IconButton } from "@/components/icon-button"
 import { Label } from "@/components/label"
 import { ListCard } from "@/components/list-card"
-import { render } from "@/lib/commands/render"
+import type { CustomCommand } from "@/lib/commands/custom-command"
 import { reviewCommand } from "@/lib/commands/review"
-import type { CodePage } from "@/lib/print/code-pages"
-import type { CustomCommand } from "@/lib/types"
+import { render } from "@/lib/message"
+import type { CodePage } from "@/lib/settings"
 
 const SUMMED_UP = 12
 

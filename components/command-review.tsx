@@ -6,8 +6,8 @@ import { Label } from "@/components/label"
 import { MeaningList } from "@/components/meaning-list"
 import { Notice } from "@/components/notice"
 import { SectionCard } from "@/components/section-card"
-import { render } from "@/lib/commands/render"
 import type { Review } from "@/lib/commands/review"
+import { render } from "@/lib/message"
 
 const CONTEXT = 14
 

@@ -6,8 +6,8 @@ import { Badge } from "@/components/badge"
 import { IconHolder } from "@/components/icon-holder"
 import { Label } from "@/components/label"
 import { ListCard } from "@/components/list-card"
+import type { HistoryEntry } from "@/lib/sending/history-entry"
 import { firstLine } from "@/lib/text"
-import type { HistoryEntry } from "@/lib/types"
 
 const KIND_ICONS = {
   text: "document-text-outline",

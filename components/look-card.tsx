@@ -6,8 +6,8 @@ import { AlignChips } from "@/components/align-chips"
 import { SectionCard } from "@/components/section-card"
 import { SizeChips } from "@/components/size-chips"
 import { SwitchRow } from "@/components/switch-row"
-import type { Alignment } from "@/lib/print/geometry"
-import type { Look } from "@/lib/print/slip"
+import type { Alignment } from "@/lib/geometry"
+import type { Look } from "@/lib/settings"
 
 const SWITCHES = ["bold", "largeFirstLine", "divider"] as const
 

@@ -4,7 +4,7 @@ import { View } from "react-native"
 
 import { Label } from "@/components/label"
 import type { Meaning } from "@/lib/commands/explain"
-import { render } from "@/lib/commands/render"
+import { render } from "@/lib/message"
 
 const SHOWN = 40
 

@@ -2,7 +2,7 @@ import { type ReactElement, type Ref } from "react"
 import { FlatList, type FlatListProps } from "react-native"
 
 import { PaperStrip } from "@/components/paper-strip"
-import type { Roll } from "@/lib/preview"
+import type { Roll } from "@/lib/emulator/preview"
 
 type PaperListProps = Pick<
   FlatListProps<number>,

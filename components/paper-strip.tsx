@@ -3,8 +3,8 @@ import { useTranslation } from "react-i18next"
 import { Image, View } from "react-native"
 
 import { Icon } from "@/components/icon"
+import { type Roll, STRIP_ROWS, stripRows } from "@/lib/emulator/preview"
 import { palette } from "@/lib/palette"
-import { type Roll, STRIP_ROWS, stripRows } from "@/lib/preview"
 
 /** Either paper's dots are shown this many dp across. */
 const PRINTED_WIDTH = 288

@@ -6,12 +6,12 @@ import { Badge } from "@/components/badge"
 import { Button } from "@/components/button"
 import { PaperStrip } from "@/components/paper-strip"
 import { SectionCard } from "@/components/section-card"
-import { GLANCE_STRIPS, type Roll } from "@/lib/preview"
-import { DOTS_PER_MM } from "@/lib/print/geometry"
+import { GLANCE_STRIPS, type Preview } from "@/lib/emulator/preview"
+import { DOTS_PER_MM } from "@/lib/geometry"
 
 const SPOKEN_LINES = 24
 
-type PreviewCardProps = { roll: Roll; onShowAll(): void }
+type PreviewCardProps = { roll: Preview; onShowAll(): void }
 
 export const PreviewCard = memo(function PreviewCard({
   roll,
@@ -29,7 +29,7 @@ export const PreviewCard = memo(function PreviewCard({
   return (
     <SectionCard
       title={t("preview.title")}
-      aside={<Badge hue="gray" label={length} />}
+      aside={roll.isWhole && <Badge hue="gray" label={length} />}
     >
       <View
         role="img"

@@ -3,7 +3,7 @@ import { useTranslation } from "react-i18next"
 
 import { ChipGroup } from "@/components/chip-group"
 import { Label } from "@/components/label"
-import { FONT_SIZES, type FontSize } from "@/lib/print/geometry"
+import { FONT_SIZES, type FontSize } from "@/lib/geometry"
 
 type SizeChipsProps = { value: FontSize; onChange(size: FontSize): void }
 

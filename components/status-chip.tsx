@@ -5,8 +5,8 @@ import { View } from "react-native"
 import { Icon } from "@/components/icon"
 import { Label } from "@/components/label"
 import { Touchable } from "@/components/touchable"
-import type { ConnectionState } from "@/lib/link/connection"
 import { palette, PASTEL } from "@/lib/palette"
+import type { ConnectionState } from "@/lib/sending/connection"
 
 const HUES = {
   disconnected: "gray",

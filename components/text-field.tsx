@@ -3,10 +3,9 @@ import { useTranslation } from "react-i18next"
 import { TextInput, type TextInputProps, View } from "react-native"
 
 import { Label } from "@/components/label"
+import { countCodePoints } from "@/lib/limits"
 import { palette } from "@/lib/palette"
-import { isBlank } from "@/lib/print/clean-text"
-import { countCodePoints } from "@/lib/print/limits"
-import { FLOOD_LENGTH, isFlood, type Selection } from "@/lib/text"
+import { FLOOD_LENGTH, isBlank, isFlood, type Selection } from "@/lib/text"
 
 type TextFieldProps = Omit<TextInputProps, "onChange" | "value"> & {
   label: string

@@ -1,5 +1,4 @@
-import { Failure, type FailureCode } from "@/lib/print/failure"
-import type { Breathe } from "@/lib/print/press"
+import { Failure, type FailureCode } from "@/lib/failure"
 
 export type Clock = {
   /** Milliseconds that only go forward, whatever is done to the date. */
@@ -60,12 +59,15 @@ export function within<T>(
   })
 }
 
+/** Awaited between steps of long work. It may throw to abandon the work. */
+export type YieldToScreen = () => Promise<void>
+
 /** Lets the screen draw after each `sliceMs` of work, and ends it on `stop`. */
-export function breather(
+export function yieldingEvery(
   clock: Clock,
   sliceMs: number,
   stop: AbortSignal,
-): Breathe {
+): YieldToScreen {
   let since = clock.now()
   return async () => {
     if (clock.now() - since >= sliceMs) {

@@ -12,7 +12,7 @@ import { ru } from "date-fns/locale/ru"
 import { ta } from "date-fns/locale/ta"
 import { formatInTimeZone } from "date-fns-tz/formatInTimeZone"
 
-import type { Language } from "@/lib/languages"
+import type { Language } from "@/lib/locales/languages"
 
 export const DATE_FORMATS = [
   "dd-MM-yyyy hh:mm a",

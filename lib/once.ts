@@ -7,3 +7,37 @@ export function loadOnce<T>(load: () => Promise<T>): () => Promise<T> {
       throw error
     }))
 }
+
+/** Can be gone through many times, and makes each item once, when first needed. */
+export function makeEachOnce<T>(items: Iterable<T>): Iterable<T> {
+  const source = items[Symbol.iterator]()
+  const made: IteratorResult<T>[] = []
+  // A generator that has thrown goes on to say that it is done.
+  let failed: { error: unknown } | null = null
+  function make(): IteratorResult<T> {
+    if (failed) throw failed.error
+    try {
+      return source.next()
+    } catch (error) {
+      failed = { error }
+      throw error
+    }
+  }
+  return {
+    [Symbol.iterator]() {
+      let index = 0
+      return { next: () => (made[index++] ??= make()) }
+    },
+  }
+}
+
+/** Calls `make` once for each object, and keeps the result as long as it lives. */
+export function onceFor<Key extends object, T>(
+  make: (key: Key) => T,
+): (key: Key) => T {
+  const made = new WeakMap<Key, T>()
+  return (key) => {
+    if (!made.has(key)) made.set(key, make(key))
+    return made.get(key)!
+  }
+}

@@ -1,24 +1,41 @@
 import * as v from "valibot"
 
 import { DATE_FORMATS } from "@/lib/dates"
-import { LANGUAGES } from "@/lib/languages"
-import { CODE_PAGES } from "@/lib/print/code-pages"
 import {
+  type Alignment,
   ALIGNMENTS,
   BLADE_LINES,
   FONT_SIZES,
+  type FontSize,
   PAPER_WIDTHS,
-} from "@/lib/print/geometry"
-import { exceeds, LIMITS, MAX_COPIES, MAX_FEED_LINES } from "@/lib/print/limits"
-import { PACES } from "@/lib/print/pacer"
-import type { Look } from "@/lib/print/slip"
+} from "@/lib/geometry"
+import { exceeds, LIMITS, MAX_COPIES, MAX_FEED_LINES } from "@/lib/limits"
+import { LANGUAGES } from "@/lib/locales/languages"
 import { firstLine } from "@/lib/text"
+
+export const PACES = ["normal", "fast", "careful"] as const
+export type Pace = (typeof PACES)[number]
+
+export const CODE_PAGES = [
+  437, 850, 852, 858, 860, 862, 863, 865, 866, 1251, 1252, 1255,
+] as const
+export type CodePage = (typeof CODE_PAGES)[number]
+
+/** How a default text is set. */
+export type Look = {
+  size: FontSize
+  /** Null follows the print's alignment. */
+  align: Alignment | null
+  bold: boolean
+  largeFirstLine: boolean
+  divider: boolean
+}
 
 const integer = v.pipe(v.number(), v.integer())
 const between = (least: number, most: number): v.GenericSchema<number> =>
   v.pipe(integer, v.minValue(least), v.maxValue(most))
 
-const bannerText = v.pipe(
+const defaultText = v.pipe(
   v.string(),
   v.check((text) => !exceeds(text, LIMITS.defaultText)),
 )
@@ -54,9 +71,9 @@ export const settingsSchema = v.object({
   profileOf: v.nullable(v.string()),
   feedLines: between(0, MAX_FEED_LINES),
   waitBetweenCopies: v.boolean(),
-  defaultText: bannerText,
+  defaultText: defaultText,
   defaultTextLook: look,
-  secondText: bannerText,
+  secondText: defaultText,
   secondTextLook: look,
   defaultTextEnabled: v.boolean(),
   defaultTextPosition: v.picklist(["top", "bottom"]),
@@ -72,6 +89,8 @@ export const settingsSchema = v.object({
   ),
   strictMode: v.boolean(),
   strictQuality: v.picklist(["medium", "high"]),
+  tidyLayout: v.boolean(),
+  strictHintDismissed: v.boolean(),
   autoConnect: v.boolean(),
   language: v.nullable(v.picklist(LANGUAGES)),
 })
@@ -107,6 +126,8 @@ export function defaultSettings(isRightToLeft: boolean): Settings {
     copies: 1,
     strictMode: false,
     strictQuality: "medium",
+    tidyLayout: true,
+    strictHintDismissed: false,
     autoConnect: true,
     language: null,
   }

@@ -1,5 +1,17 @@
-import { dropLoneSurrogates, isBlank } from "@/lib/print/clean-text"
-import { exceeds } from "@/lib/print/limits"
+import { exceeds } from "@/lib/limits"
+
+const SURROGATES = /[\ud800-\udbff][\udc00-\udfff]|[\ud800-\udfff]/g
+
+export function dropLoneSurrogates(text: string): string {
+  return text.replace(SURROGATES, (found) => (found.length === 2 ? found : ""))
+}
+
+const VISIBLE =
+  /[^\s\p{Cc}\p{Cs}\p{Default_Ignorable_Code_Point}\ufff9-\ufffc]/u
+
+export function isBlank(text: string): boolean {
+  return !VISIBLE.test(text)
+}
 
 const SNIPPET_LENGTH = 60
 

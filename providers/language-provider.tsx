@@ -2,7 +2,7 @@ import { useLocales } from "expo-localization"
 import { type ReactElement, type ReactNode, useLayoutEffect } from "react"
 import { I18nextProvider } from "react-i18next"
 
-import { languageFor } from "@/lib/languages"
+import { languageFor } from "@/lib/locales/languages"
 import { translator } from "@/store/language"
 import { useSettings } from "@/store/settings"
 

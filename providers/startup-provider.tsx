@@ -12,17 +12,17 @@ import { View } from "react-native"
 
 import { Button } from "@/components/button"
 import { EmptyState } from "@/components/empty-state"
-import { reporting } from "@/providers/toast-provider"
+import { reporting } from "@/providers/toast-host"
 import { deviceIsRightToLeft } from "@/services/device-locale"
 import { applyDirection, isMirrored } from "@/services/direction"
-import { loadPress } from "@/services/press"
+import { loadJobBuilder } from "@/services/job-builder"
 import { addScriptFonts } from "@/services/script-fonts"
 import { noteStorageFault, useActivity } from "@/store/activity"
 import { restoreCommands } from "@/store/commands"
 import { restoreDraft } from "@/store/draft"
 import { recheckEntitlement, restoreEntitlement } from "@/store/entitlement"
 import { purgeHistory } from "@/store/history"
-import { pickImage } from "@/store/images"
+import { pickImage } from "@/store/picked-image"
 import { restoreLastPrinter } from "@/store/printer"
 import { restoreSettings } from "@/store/settings"
 
@@ -55,7 +55,7 @@ async function loadFirstScreen(): Promise<void> {
 
 function startChores(): void {
   for (const chore of [
-    loadPress(),
+    loadJobBuilder(),
     pickImage("interrupted"),
     purgeHistory(),
     recheckEntitlement(),

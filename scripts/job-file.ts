@@ -5,13 +5,20 @@ import { isValid } from "date-fns/isValid"
 import { parseISO } from "date-fns/parseISO"
 import * as v from "valibot"
 
-import { composeSetup, composeSlip, withNumber } from "@/lib/compose"
+import { composeSetup } from "@/lib/commands/attached"
 import { deviceMoment, type Moment } from "@/lib/dates"
-import { type Language, languageFor } from "@/lib/languages"
-import { Failure } from "@/lib/print/failure"
-import { PACES } from "@/lib/print/pacer"
-import { type Look, type Setup, type Slip, SLIP_KINDS } from "@/lib/print/slip"
-import { defaultSettings, settingsSchema } from "@/lib/settings"
+import type { Setup } from "@/lib/escpos/encoder"
+import { Failure } from "@/lib/failure"
+import { type Language, languageFor } from "@/lib/locales/languages"
+import { TREATMENTS } from "@/lib/raster/picture"
+import {
+  defaultSettings,
+  type Look,
+  PACES,
+  settingsSchema,
+} from "@/lib/settings"
+import { composeSlip, withNumber } from "@/lib/slip/compose"
+import { type Slip, SLIP_KINDS } from "@/lib/slip/slip"
 
 // Only ISO 8601, since 03/04/2025 could be either of two days.
 const MOMENT =
@@ -68,6 +75,7 @@ const jobSchema = fields({
   kind: v.nullish(v.picklist(SLIP_KINDS), "text"),
   content: v.nullish(v.string(), ""),
   imagePath: v.nullish(v.string(), null),
+  treatment: v.nullish(v.picklist(TREATMENTS), "auto"),
   now: v.nullish(nowSchema),
   locale: languageSchema.entries.locale,
   pace: v.nullish(v.picklist(PACES)),
@@ -132,7 +140,8 @@ export function readJob(
     throw new Error(`${field}: ${issue.message}`)
   }
 
-  const { kind, content, imagePath, now, locale, pace } = parsed.output
+  const { kind, content, imagePath, treatment, now, locale, pace } =
+    parsed.output
   const settings = {
     ...defaultSettings(isRightToLeft(locale)),
     ...parsed.output.settings,
@@ -142,6 +151,7 @@ export function readJob(
   const source = {
     kind,
     content,
+    treatment,
     imagePath: imagePath && path.resolve(folder, imagePath),
   }
   const slip = composeSlip(source, settings, momentOf(now), settings.language)

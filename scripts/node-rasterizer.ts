@@ -3,11 +3,11 @@ import path from "node:path"
 
 import loadCanvasKit from "canvaskit-wasm/bin/full/canvaskit"
 
-import type { Rasterizer } from "@/lib/print/rasterizer"
+import type { Rasterizer } from "@/lib/raster/rasterizer"
 import {
   createCanvasKitRasterizer,
   type NotoFamily,
-} from "@/services/canvaskit-rasterizer"
+} from "@/services/skia/canvaskit-rasterizer"
 
 export async function readNotoFont(family: NotoFamily): Promise<Uint8Array> {
   const root = path.dirname(

@@ -1,16 +1,16 @@
 import { PNG } from "pngjs"
 
-import { paintPaper } from "@/lib/print/paint-paper"
-import type { Paper } from "@/lib/print/paper"
-import type { Typesetter } from "@/lib/print/typesetter"
+import { paintPaper } from "@/lib/emulator/paint-paper"
+import type { Paper } from "@/lib/emulator/paper"
+import type { LineDrawer } from "@/lib/raster/line-drawer"
 
 const CUT_GREY = 160
 
 /** One pixel a dot. A grey dashed line shows where the blade falls. */
-export function paperPng(paper: Paper, typesetter: Typesetter): Buffer {
+export function paperPng(paper: Paper, lineDrawer: LineDrawer): Buffer {
   const { widthDots: width } = paper
   const height = Math.max(1, paper.rows)
-  const { bits } = paintPaper(paper, 0, height, typesetter)
+  const { bits } = paintPaper(paper, 0, height, lineDrawer)
   const png = new PNG({ width, height })
   png.data = Buffer.alloc(width * height)
   for (let dot = 0; dot < png.data.length; dot++) {

@@ -3,12 +3,14 @@ import path from "node:path"
 import { parseArgs } from "node:util"
 
 import { describeParseError, parseCommand } from "@/lib/commands/parse"
-import { render } from "@/lib/commands/render"
-import { createTranslator } from "@/lib/i18n"
-import { layJob } from "@/lib/preview"
-import { joinBytes } from "@/lib/print/bytes"
-import { Failure } from "@/lib/print/failure"
-import { createPress } from "@/lib/print/press"
+import { layJob } from "@/lib/emulator/preview"
+import { bytesOf } from "@/lib/escpos/segment"
+import { Failure } from "@/lib/failure"
+import { createTranslator } from "@/lib/locales/translator"
+import { render } from "@/lib/message"
+import { allCopies } from "@/lib/slip/job"
+import { createJobBuilder } from "@/lib/slip/job-builder"
+import { slipSource } from "@/lib/slip/slip-source"
 import { languageOfJob, readJob, readJson } from "@/scripts/job-file"
 import { loadNodeRasterizer } from "@/scripts/node-rasterizer"
 import { paperPng } from "@/scripts/paper-png"
@@ -38,19 +40,16 @@ async function jobOutput(
   await translator.changeLanguage(languageOfJob(json))
   const { slip, setup } = readJob(json, path.dirname(file))
 
-  const press = createPress(await loadNodeRasterizer(), (image) =>
+  const builder = createJobBuilder(await loadNodeRasterizer(), (image) =>
     readFile(image),
   )
-  const plate = await press.prepare(slip, setup)
-  const job = plate.print(slip)
-  const bytes = joinBytes(
-    Array.from({ length: job.copies }, (_, index) => job.copy(index)),
-  )
-  if (plate.mayNotScan) console.error(translator.t("print.mayNotScan"))
+  const job = await builder.build(slipSource(slip), setup)
+  const bytes = bytesOf(allCopies(job))
+  if (job.mayNotScan) console.error(translator.t("print.mayNotScan"))
   if (png)
     await writeFile(
       fromCaller(png),
-      paperPng(layJob(bytes, setup), press.typesetter),
+      paperPng(layJob(bytes, setup), builder.lineDrawer),
     )
   if (!trace) return bytes
 

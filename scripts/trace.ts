@@ -1,11 +1,11 @@
+import { NO_BYTES } from "@/lib/bytes"
 import { sleep } from "@/lib/clock"
-import { createChannel } from "@/lib/link/channel"
-import { sendJob } from "@/lib/link/send-job"
-import { createSession } from "@/lib/link/session"
-import { NO_BYTES } from "@/lib/print/bytes"
-import type { Job } from "@/lib/print/job"
-import type { Pace } from "@/lib/print/pacer"
-import type { ReferencePrinter } from "@/lib/print/reference-printer"
+import type { ReferencePrinter } from "@/lib/emulator/model-printer"
+import { createChannel } from "@/lib/sending/channel"
+import { sendJob } from "@/lib/sending/send-job"
+import { createSession } from "@/lib/sending/session"
+import type { Pace } from "@/lib/settings"
+import type { Job } from "@/lib/slip/job"
 import { createSimulatedClock } from "@/scripts/simulated-clock"
 
 export type Write = { ms: number; bytes: Uint8Array; lostBytes: number }

@@ -3,8 +3,8 @@ import { DeviceEventEmitter, Linking } from "react-native"
 import Bluetooth from "react-native-bluetooth-classic"
 
 import { type Clock, within } from "@/lib/clock"
-import type { Access, Device, PrinterLink } from "@/lib/link/printer-link"
-import { codeOf, Failure, failingAs } from "@/lib/print/failure"
+import { codeOf, failingAs, Failure } from "@/lib/failure"
+import type { Access, Device, PrinterLink } from "@/lib/sending/printer-link"
 import { mayScan, mayUseBluetooth } from "@/services/bluetooth-permissions"
 
 /** Android ends a discovery after about 12 s, but the library may never say so. */

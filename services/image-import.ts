@@ -12,9 +12,9 @@ import {
   requestCameraPermissionsAsync,
 } from "expo-image-picker"
 
-import { Failure, type FailureCode, failingAs } from "@/lib/print/failure"
-import { PAPER_WIDTHS } from "@/lib/print/geometry"
-import { printedRows, scaledRows } from "@/lib/print/picture"
+import { failingAs, Failure, type FailureCode } from "@/lib/failure"
+import { PAPER_WIDTHS } from "@/lib/geometry"
+import { printedRows, scaledRows } from "@/lib/raster/picture"
 import { discardTemporary, keepImage } from "@/services/image-files"
 
 /** `interrupted` is a capture during which Android closed the app. */

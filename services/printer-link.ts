@@ -1,4 +1,4 @@
-import type { PrinterLink } from "@/lib/link/printer-link"
+import type { PrinterLink } from "@/lib/sending/printer-link"
 import { createBluetoothLink } from "@/services/bluetooth-link"
 import { clock } from "@/services/clock"
 

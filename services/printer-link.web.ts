@@ -1,4 +1,4 @@
-import type { PrinterLink } from "@/lib/link/printer-link"
+import type { PrinterLink } from "@/lib/sending/printer-link"
 import { virtualLink } from "@/services/virtual-link"
 
 /** Each write is also an event on the page, which the browser benchmark times. */

@@ -1,5 +1,5 @@
-import type { NotoFamily } from "@/services/canvaskit-rasterizer"
-import { notoUri } from "@/services/noto-files"
+import type { NotoFamily } from "@/services/skia/canvaskit-rasterizer"
+import { notoUri } from "@/services/skia/noto-fonts"
 
 const RANGES: [NotoFamily, string][] = [
   ["noto-sans-tamil", "U+0B80-0BFF, U+200C-200D"],

@@ -1,7 +1,7 @@
 import type { ComponentType } from "react"
 import { Platform } from "react-native"
 
-import { type Billing, createLocalBilling, noBilling } from "@/lib/billing"
+import { type Billing, createLocalBilling, noBilling } from "@/services/billing"
 
 /** Renders a banner or nothing. It calls `onFail` if the banner cannot load. */
 export type AdSlot = ComponentType<{ onFail(): void }>

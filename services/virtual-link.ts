@@ -1,11 +1,11 @@
 import { sleep } from "@/lib/clock"
-import type { Device, PrinterLink } from "@/lib/link/printer-link"
-import { Failure } from "@/lib/print/failure"
-import { REFERENCE_PRINTERS } from "@/lib/print/reference-printer"
+import { REFERENCE_PRINTERS } from "@/lib/emulator/model-printer"
 import {
   createVirtualPrinter,
   type VirtualPrinter,
-} from "@/lib/virtual-printer"
+} from "@/lib/emulator/virtual-printer"
+import { Failure } from "@/lib/failure"
+import type { Device, PrinterLink } from "@/lib/sending/printer-link"
 import { clock } from "@/services/clock"
 
 const CONNECT_MS = 300

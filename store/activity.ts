@@ -1,8 +1,8 @@
 import { create } from "zustand"
 
-import type { ConnectionState } from "@/lib/link/connection"
-import type { Progress } from "@/lib/link/spooler"
-import type { Printer } from "@/lib/types"
+import type { ConnectionState } from "@/lib/sending/connection"
+import type { Printer } from "@/lib/sending/printer"
+import type { Progress } from "@/lib/sending/spooler"
 
 type Activity = {
   connection: ConnectionState

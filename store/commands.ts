@@ -1,7 +1,7 @@
 import { randomUUID } from "expo-crypto"
 import { create } from "zustand"
 
-import type { CustomCommand } from "@/lib/types"
+import type { CustomCommand } from "@/lib/commands/custom-command"
 import { allCommands } from "@/services/storage/commands"
 import { put, remove } from "@/services/storage/database"
 

@@ -1,9 +1,10 @@
 import * as v from "valibot"
 import { create } from "zustand"
 
-import { type Content, SLIP_KINDS } from "@/lib/print/slip"
 import { savingLatest } from "@/lib/queue"
-import { salvage } from "@/lib/salvage"
+import { TREATMENTS } from "@/lib/raster/picture"
+import { type Content, SLIP_KINDS } from "@/lib/slip/slip"
+import { withValidFields } from "@/lib/valid-fields"
 import { readValue, writeValue } from "@/services/storage/values"
 
 const draftSchema = v.object({
@@ -11,6 +12,7 @@ const draftSchema = v.object({
   text: v.string(),
   qr: v.string(),
   imagePath: v.nullable(v.string()),
+  treatment: v.picklist(TREATMENTS),
 })
 
 /** What is on the Print screen. Each mode keeps its own content. */
@@ -21,6 +23,7 @@ export const EMPTY_DRAFT: Draft = {
   text: "",
   qr: "",
   imagePath: null,
+  treatment: "auto",
 }
 
 export const useDraft = create<Draft>(() => EMPTY_DRAFT)
@@ -28,7 +31,9 @@ export const useDraft = create<Draft>(() => EMPTY_DRAFT)
 const store = savingLatest((draft: Draft) => writeValue("draft", draft))
 
 export async function restoreDraft(): Promise<void> {
-  useDraft.setState(salvage(draftSchema, await readValue("draft"), EMPTY_DRAFT))
+  useDraft.setState(
+    withValidFields(draftSchema, await readValue("draft"), EMPTY_DRAFT),
+  )
 }
 
 /** Changes the screen first: typing must not wait, nor be lost to a failed write. */
@@ -37,12 +42,24 @@ export async function changeDraft(change: Partial<Draft>): Promise<void> {
   await store(useDraft.getState())
 }
 
-export function contentOf({ kind, imagePath, ...texts }: Draft): Content {
+export function contentOf({
+  kind,
+  imagePath,
+  treatment,
+  ...texts
+}: Draft): Content {
   return kind === "image"
-    ? { kind, content: "", imagePath }
+    ? { kind, content: "", imagePath, treatment }
     : { kind, content: texts[kind], imagePath: null }
 }
 
-export function draftOf({ kind, content, imagePath }: Content): Partial<Draft> {
-  return kind === "image" ? { kind, imagePath } : { kind, [kind]: content }
+export function draftOf({
+  kind,
+  content,
+  imagePath,
+  treatment = "auto",
+}: Content): Partial<Draft> {
+  return kind === "image"
+    ? { kind, imagePath, treatment }
+    : { kind, [kind]: content }
 }

@@ -1,10 +1,13 @@
 import * as v from "valibot"
 import { create } from "zustand"
 
-import { FREE_TIER, UPGRADE_PRODUCT_ID } from "@/lib/billing"
-import { Failure, failingAs } from "@/lib/print/failure"
-import { salvage } from "@/lib/salvage"
-import type { Entitlement } from "@/lib/types"
+import { failingAs, Failure } from "@/lib/failure"
+import { withValidFields } from "@/lib/valid-fields"
+import {
+  type Entitlement,
+  FREE_TIER,
+  UPGRADE_PRODUCT_ID,
+} from "@/services/billing"
 import { readValue, writeValue } from "@/services/storage/values"
 import { storefront } from "@/services/storefront"
 
@@ -24,7 +27,11 @@ async function keep(entitlement: Entitlement): Promise<void> {
 
 export async function restoreEntitlement(): Promise<void> {
   useEntitlement.setState(
-    salvage(entitlementSchema, await readValue("entitlement"), FREE_TIER),
+    withValidFields(
+      entitlementSchema,
+      await readValue("entitlement"),
+      FREE_TIER,
+    ),
   )
 }
 

@@ -1,5 +1,5 @@
-import { daysAgo, FREE_DAYS, KEPT_DAYS } from "@/lib/history-window"
-import type { HistoryEntry } from "@/lib/types"
+import { daysAgo, FREE_DAYS, KEPT_DAYS } from "@/lib/days"
+import type { HistoryEntry } from "@/lib/sending/history-entry"
 import { remove } from "@/services/storage/database"
 import {
   entriesPage,
@@ -8,7 +8,7 @@ import {
   removeEntriesBefore,
 } from "@/services/storage/history"
 import { useEntitlement } from "@/store/entitlement"
-import { sweepImages } from "@/store/images"
+import { sweepImages } from "@/store/image-sweep"
 import { createPagedList } from "@/store/paged-list"
 
 export const history = createPagedList<HistoryEntry>((after, limit) => {

@@ -1,7 +1,7 @@
 import type { i18n } from "i18next"
 
-import { createTranslator } from "@/lib/i18n"
-import type { Language } from "@/lib/languages"
+import type { Language } from "@/lib/locales/languages"
+import { createTranslator } from "@/lib/locales/translator"
 
 export const translator: i18n = createTranslator()
 

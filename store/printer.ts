@@ -1,9 +1,9 @@
-import type { Device } from "@/lib/link/printer-link"
-import type { PrinterNotes } from "@/lib/link/session"
-import { createStation, type Station } from "@/lib/link/station"
-import { salvage } from "@/lib/salvage"
+import type { Printer } from "@/lib/sending/printer"
+import type { Device } from "@/lib/sending/printer-link"
+import type { PrinterNotes } from "@/lib/sending/session"
+import { createStation, type Station } from "@/lib/sending/station"
 import { DEFAULT_PROFILE, profileSchema } from "@/lib/settings"
-import type { Printer } from "@/lib/types"
+import { withValidFields } from "@/lib/valid-fields"
 import { clock } from "@/services/clock"
 import { printerLink } from "@/services/printer-link"
 import {
@@ -29,7 +29,7 @@ async function switchProfile(
   if (settings.profileOf) {
     await putProfile(
       settings.profileOf,
-      salvage(profileSchema, settings, DEFAULT_PROFILE),
+      withValidFields(profileSchema, settings, DEFAULT_PROFILE),
     )
   }
   const fresh = {

@@ -1,50 +1,29 @@
 import { randomUUID } from "expo-crypto"
 
+import type { Setup } from "@/lib/escpos/encoder"
 import {
-  composeSetup,
-  composeSlip,
+  type HistoryEntry,
   reprintOf,
   restOf,
-  withNumber,
-} from "@/lib/compose"
-import { deviceMoment } from "@/lib/dates"
-import { runCommand } from "@/lib/link/run-command"
-import { createSpooler, type Spooler } from "@/lib/link/spooler"
-import type { Content, Setup, Slip } from "@/lib/print/slip"
-import { testSlipJob, type TestSlipWords } from "@/lib/print/test-slip"
-import type { HistoryEntry } from "@/lib/types"
+} from "@/lib/sending/history-entry"
+import { runCommand } from "@/lib/sending/run-command"
+import { createSpooler, type Spooler } from "@/lib/sending/spooler"
+import type { JobSource } from "@/lib/slip/document"
+import type { Content } from "@/lib/slip/slip"
 import { clock } from "@/services/clock"
-import { loadPress } from "@/services/press"
+import { loadJobBuilder } from "@/services/job-builder"
 import { useActivity } from "@/store/activity"
-import { useCommands } from "@/store/commands"
 import { saveEntry } from "@/store/history"
-import { currentLanguage } from "@/store/language"
+import { currentSetup, newSlip } from "@/store/new-slip"
 import { station } from "@/store/printer"
-import { takeSlipNumber, useSettings } from "@/store/settings"
-
-export function currentSetup(): Setup {
-  return composeSetup(useSettings.getState(), useCommands.getState().commands)
-}
-
-function newSlip(content: Content): Slip {
-  return composeSlip(
-    content,
-    useSettings.getState(),
-    deviceMoment(),
-    currentLanguage(),
-  )
-}
-
-/** The slip as it would print now. It shows the next number without taking it. */
-export function sampleSlip(content: Content): Slip {
-  return withNumber(newSlip(content), useSettings.getState().nextSlipNumber)
-}
+import { useSettings } from "@/store/settings"
+import { takeSlipNumber } from "@/store/slip-numbers"
 
 export const spooler: Spooler = createSpooler({
   station,
   clock,
   saveEntry,
-  press: loadPress,
+  builder: loadJobBuilder,
   setup: currentSetup,
   takeNumber: takeSlipNumber,
   newId: randomUUID,
@@ -66,19 +45,14 @@ export async function printRest(entry: HistoryEntry): Promise<HistoryEntry> {
   return spooler.print(() => restOf(entry))
 }
 
-/** One copy, with no after-job commands. */
-export function printSample(content: Content): Promise<void> {
-  return spooler.printTest(async (press, setup) => {
-    const slip = sampleSlip(content)
-    const job = (await press.prepare(slip, setup)).print(reprintOf(slip))
-    return { ...job, copies: 1 }
-  })
-}
-
-export function printTestSlip(words: TestSlipWords): Promise<void> {
-  return spooler.printTest(async (press, setup) =>
-    testSlipJob(setup, words, press.typesetter),
-  )
+/** Writes no entry, and sends no after-job commands. */
+export function printTest(
+  sourceFor: (setup: Setup) => JobSource,
+): Promise<void> {
+  return spooler.printTest(async ({ build }, setup) => ({
+    ...(await build(sourceFor(setup), setup)),
+    afterJob: [],
+  }))
 }
 
 export function sendCommand(

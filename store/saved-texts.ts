@@ -1,8 +1,11 @@
 import { randomUUID } from "expo-crypto"
 
-import type { SavedText } from "@/lib/types"
 import { remove } from "@/services/storage/database"
-import { putSavedText, savedTextsPage } from "@/services/storage/saved-texts"
+import {
+  putSavedText,
+  type SavedText,
+  savedTextsPage,
+} from "@/services/storage/saved-texts"
 import { createPagedList } from "@/store/paged-list"
 
 let search = ""

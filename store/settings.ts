@@ -1,8 +1,8 @@
 import { create } from "zustand"
 
 import { createQueue } from "@/lib/queue"
-import { salvage } from "@/lib/salvage"
 import { defaultSettings, type Settings, settingsSchema } from "@/lib/settings"
+import { withValidFields } from "@/lib/valid-fields"
 import { deviceIsRightToLeft } from "@/services/device-locale"
 import { readValue, writeValue } from "@/services/storage/values"
 
@@ -13,7 +13,7 @@ const inTurn = createQueue()
 export async function restoreSettings(): Promise<void> {
   const defaults = defaultSettings(deviceIsRightToLeft())
   useSettings.setState(
-    salvage(settingsSchema, await readValue("settings"), defaults),
+    withValidFields(settingsSchema, await readValue("settings"), defaults),
   )
 }
 
@@ -27,7 +27,7 @@ export function changeSettings(
     // An `ESC t` number belongs to the code page that it was chosen for.
     const keepsPage =
       (changed.codePage ?? current.codePage) === current.codePage
-    const next = salvage(
+    const next = withValidFields(
       settingsSchema,
       changed,
       keepsPage ? current : { ...current, codeTable: null },
@@ -39,13 +39,4 @@ export function changeSettings(
 
 export function resetSettings(): Promise<void> {
   return changeSettings(defaultSettings(deviceIsRightToLeft()))
-}
-
-/** Resolves once the next number is stored, so none is given out twice. */
-export async function takeSlipNumber(): Promise<number> {
-  let taken = 0
-  await changeSettings(({ nextSlipNumber }) => ({
-    nextSlipNumber: (taken = nextSlipNumber) + 1,
-  }))
-  return taken
 }

@@ -1,10 +1,9 @@
 import { getStringAsync } from "expo-clipboard"
 
 import { showTab } from "@/app/routes"
-import { isBlank } from "@/lib/print/clean-text"
-import type { Content } from "@/lib/print/slip"
-import { insertAt, isFlood, type Selection } from "@/lib/text"
-import { notify, reporting } from "@/providers/toast-provider"
+import type { Content } from "@/lib/slip/slip"
+import { insertAt, isBlank, isFlood, type Selection } from "@/lib/text"
+import { notify, reporting } from "@/providers/toast-host"
 import { changeDraft, type Draft, draftOf, useDraft } from "@/store/draft"
 import { translator } from "@/store/language"
 

@@ -1,6 +1,6 @@
-import { exceeds } from "@/lib/print/limits"
-import { ask } from "@/providers/sheet-provider"
-import { notify, reporting } from "@/providers/toast-provider"
+import { exceeds } from "@/lib/limits"
+import { ask } from "@/providers/sheet-host"
+import { notify, reporting } from "@/providers/toast-host"
 import { translator } from "@/store/language"
 
 const { t } = translator

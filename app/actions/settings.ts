@@ -5,8 +5,8 @@ import {
   writeMoment,
 } from "@/lib/dates"
 import type { Settings } from "@/lib/settings"
-import { ask } from "@/providers/sheet-provider"
-import { reporting } from "@/providers/toast-provider"
+import { ask } from "@/providers/sheet-host"
+import { reporting } from "@/providers/toast-host"
 import { currentLanguage, translator } from "@/store/language"
 import { changeSettings, useSettings } from "@/store/settings"
 

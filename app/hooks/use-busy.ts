@@ -1,6 +1,6 @@
 import { useRef, useState } from "react"
 
-import { reporting } from "@/providers/toast-provider"
+import { reporting } from "@/providers/toast-host"
 
 type Run = (work: () => Promise<unknown>) => Promise<boolean>
 

@@ -2,7 +2,7 @@ import { useNavigation, usePreventRemove } from "@react-navigation/native"
 import { useRef } from "react"
 import { useTranslation } from "react-i18next"
 
-import { confirm } from "@/providers/sheet-provider"
+import { confirm } from "@/providers/sheet-host"
 
 /**
  * Asks before the screen is left with unsaved text. Returns the function that

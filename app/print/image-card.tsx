@@ -9,7 +9,7 @@ import { IconButton } from "@/components/icon-button"
 import { SectionCard } from "@/components/section-card"
 import { Spinner } from "@/components/spinner"
 import { useDraft } from "@/store/draft"
-import { pickImage, removeDraftImage } from "@/store/images"
+import { pickImage, removeDraftImage } from "@/store/picked-image"
 
 export function ImageCard(): ReactElement {
   const { t } = useTranslation()

@@ -7,8 +7,8 @@ import { navigation } from "@/app/routes"
 import { Button } from "@/components/button"
 import { SectionCard } from "@/components/section-card"
 import { TextField } from "@/components/text-field"
-import { LIMITS } from "@/lib/print/limits"
-import { reporting } from "@/providers/toast-provider"
+import { LIMITS } from "@/lib/limits"
+import { reporting } from "@/providers/toast-host"
 import { changeDraft, useDraft } from "@/store/draft"
 
 type TextInputCardProps = { kind: "text" | "qr" }

@@ -6,9 +6,13 @@ import { useBusy } from "@/app/hooks/use-busy"
 import { ActionRow } from "@/components/action-row"
 import { LinkRow } from "@/components/link-row"
 import { SectionCard } from "@/components/section-card"
-import { type Language, LANGUAGE_NAMES, LANGUAGES } from "@/lib/languages"
-import { confirm } from "@/providers/sheet-provider"
-import { notify } from "@/providers/toast-provider"
+import {
+  type Language,
+  LANGUAGE_NAMES,
+  LANGUAGES,
+} from "@/lib/locales/languages"
+import { confirm } from "@/providers/sheet-host"
+import { notify } from "@/providers/toast-host"
 import {
   buyUpgrade,
   restorePurchase,

@@ -9,12 +9,13 @@ import { Button } from "@/components/button"
 import { LinkRow } from "@/components/link-row"
 import { SectionCard } from "@/components/section-card"
 import { SwitchRow } from "@/components/switch-row"
-import { CODE_PAGES, sampleOf, tablesOf } from "@/lib/print/code-pages"
-import { codeTableOf } from "@/lib/print/encoder"
-import { PAPER_WIDTHS, type PaperWidth } from "@/lib/print/geometry"
-import { PACES } from "@/lib/print/pacer"
+import { codeTableOf, sampleOf, tablesOf } from "@/lib/escpos/code-pages"
+import { PAPER_WIDTHS, type PaperWidth } from "@/lib/geometry"
+import { CODE_PAGES, PACES } from "@/lib/settings"
+import { testSlipSource } from "@/lib/slip/test-slip"
 import { useActivity } from "@/store/activity"
-import { printTestSlip } from "@/store/printing"
+import { currentLanguage } from "@/store/language"
+import { printTest } from "@/store/printing"
 import { useSettings } from "@/store/settings"
 
 const ROLL_MM: Record<PaperWidth, number> = { 384: 58, 576: 80 }
@@ -68,12 +69,18 @@ export function PrinterCard(): ReactElement {
       })),
     )
 
-  const printTest = (): Promise<void> =>
-    printTestSlip({
-      ruler: t("settings.testRuler"),
-      sizes: t("settings.testSizes"),
-      tables: t("settings.testTables"),
-    })
+  const printTestSlip = (): Promise<void> =>
+    printTest((setup) =>
+      testSlipSource(
+        setup,
+        {
+          ruler: t("settings.testRuler"),
+          sizes: t("settings.testSizes"),
+          tables: t("settings.testTables"),
+        },
+        currentLanguage(),
+      ),
+    )
 
   return (
     <SectionCard title={t("settings.printer")}>
@@ -121,7 +128,7 @@ export function PrinterCard(): ReactElement {
         <Button
           kind="outline"
           label={t("settings.testSlip")}
-          onPress={() => startTestPrint(printTest)}
+          onPress={() => startTestPrint(printTestSlip)}
         />
       </View>
     </SectionCard>

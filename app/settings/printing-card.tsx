@@ -15,7 +15,7 @@ import { RowText } from "@/components/row-text"
 import { SectionCard } from "@/components/section-card"
 import { Stepper } from "@/components/stepper"
 import { SwitchRow } from "@/components/switch-row"
-import { MAX_FEED_LINES } from "@/lib/print/limits"
+import { MAX_FEED_LINES } from "@/lib/limits"
 import { cutsIntoSlip, defaultTextSummary } from "@/lib/settings"
 import { useSettings } from "@/store/settings"
 

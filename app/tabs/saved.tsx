@@ -11,10 +11,10 @@ import { Label } from "@/components/label"
 import { ListCard } from "@/components/list-card"
 import { SearchField } from "@/components/search-field"
 import { TabHeader } from "@/components/tab-header"
-import { LIMITS } from "@/lib/print/limits"
+import { LIMITS } from "@/lib/limits"
 import { firstLine } from "@/lib/text"
-import type { SavedText } from "@/lib/types"
-import { reporting } from "@/providers/toast-provider"
+import { reporting } from "@/providers/toast-host"
+import type { SavedText } from "@/services/storage/saved-texts"
 import {
   deleteSavedText,
   keepSavedText,

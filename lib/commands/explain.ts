@@ -1,9 +1,10 @@
 import { toHex } from "@/lib/commands/parse"
-import { decodeText, pageOfTable, type CodePage } from "@/lib/print/code-pages"
-import { COMMANDS, meaningOf } from "@/lib/print/command-table"
-import { spellingOf } from "@/lib/print/control-codes"
-import { decode, type Token } from "@/lib/print/decoder"
-import { say, type Message } from "@/lib/print/message"
+import { decodeText, pageOfTable } from "@/lib/escpos/code-pages"
+import { COMMANDS, meaningOf } from "@/lib/escpos/command-table"
+import { spellingOf } from "@/lib/escpos/control-codes"
+import { decode, type Token } from "@/lib/escpos/decoder"
+import { type Message, say } from "@/lib/message"
+import type { CodePage } from "@/lib/settings"
 
 export type Meaning = { hex: string; message: Message }
 

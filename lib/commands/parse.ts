@@ -1,4 +1,4 @@
-import { say, type Message } from "@/lib/print/message"
+import { type Message, say } from "@/lib/message"
 
 export const MAX_COMMAND_BYTES = 1024
 

@@ -1,4 +1,4 @@
-import { say, type Message } from "@/lib/print/message"
+import { type Message, say } from "@/lib/message"
 
 export type Preset = {
   /** Its key, such as `escpos.preset.drawer`, takes no values. */

@@ -1,5 +1,6 @@
 import { matchAt } from "@/lib/commands/parse"
-import { charsetOf, type CodePage } from "@/lib/print/code-pages"
+import { charsetOf } from "@/lib/escpos/code-pages"
+import type { CodePage } from "@/lib/settings"
 
 const ESCAPE =
   /\\\\?(?:[xX]([\da-fA-F]{2})|u00([\da-fA-F]{2})|([0-7]{1,3})|([aefnrt"']))|\\\\/y

@@ -1,7 +1,7 @@
 import { matchAt, skip } from "@/lib/commands/parse"
 import { readString } from "@/lib/commands/read-string"
-import type { CodePage } from "@/lib/print/code-pages"
-import { controlByte } from "@/lib/print/control-codes"
+import { controlByte } from "@/lib/escpos/control-codes"
+import type { CodePage } from "@/lib/settings"
 
 /** How to read a number that does not say what it is. */
 export type Base = 10 | 16

@@ -1,17 +1,17 @@
 import { MAX_COMMAND_BYTES } from "@/lib/commands/parse"
 import {
-  readWord,
   type Base,
   type Context,
+  readWord,
   type Word,
 } from "@/lib/commands/read-word"
-import type { CodePage } from "@/lib/print/code-pages"
 import {
   COMMANDS,
   PREFIX_TREE,
   type PrefixNode,
-} from "@/lib/print/command-table"
-import { readToken } from "@/lib/print/decoder"
+} from "@/lib/escpos/command-table"
+import { readToken } from "@/lib/escpos/decoder"
+import type { CodePage } from "@/lib/settings"
 
 export type WordReading = {
   /** Null if a word is unreadable or a placeholder, or there are too many. */

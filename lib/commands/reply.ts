@@ -1,10 +1,10 @@
 import { toHex } from "@/lib/commands/parse"
 import { isCommand } from "@/lib/commands/warnings"
-import { decodeText } from "@/lib/print/code-pages"
-import { choiceOf } from "@/lib/print/command-spec"
-import { hasFlag, type Command } from "@/lib/print/command-table"
-import { decode } from "@/lib/print/decoder"
-import { say, type Message } from "@/lib/print/message"
+import { decodeText } from "@/lib/escpos/code-pages"
+import { choiceOf } from "@/lib/escpos/command-spec"
+import { type Command, hasFlag } from "@/lib/escpos/command-table"
+import { decode } from "@/lib/escpos/decoder"
+import { type Message, say } from "@/lib/message"
 
 /** What the start of a reply says, and how many bytes that took. */
 type Answer = { messages: Message[]; length: number }

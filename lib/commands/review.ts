@@ -1,10 +1,10 @@
 import { explainBytes, type Meaning } from "@/lib/commands/explain"
-import { parseCommand, toHex, type Parsed } from "@/lib/commands/parse"
+import { parseCommand, type Parsed, toHex } from "@/lib/commands/parse"
 import { queriesIn } from "@/lib/commands/reply"
 import { findRewrites } from "@/lib/commands/rewrite"
 import { findWarnings, type Warning } from "@/lib/commands/warnings"
-import type { CodePage } from "@/lib/print/code-pages"
-import type { Message } from "@/lib/print/message"
+import type { Message } from "@/lib/message"
+import type { CodePage } from "@/lib/settings"
 
 /** A value to put in place of the typed one, if the user agrees. */
 export type Offer = { hex: string; notation: Message; meanings: Meaning[] }

@@ -2,9 +2,9 @@ import { MAX_COMMAND_BYTES, parseCommand, toHex } from "@/lib/commands/parse"
 import { readString } from "@/lib/commands/read-string"
 import { readWords, type WordReading } from "@/lib/commands/read-words"
 import { unprintedBytes } from "@/lib/commands/warnings"
-import type { CodePage } from "@/lib/print/code-pages"
-import { decode } from "@/lib/print/decoder"
-import { say, type Message } from "@/lib/print/message"
+import { decode } from "@/lib/escpos/decoder"
+import { type Message, say } from "@/lib/message"
+import type { CodePage } from "@/lib/settings"
 
 /** One way to understand a value that is not in the app's own notation. */
 export type Reading = {

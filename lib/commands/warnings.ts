@@ -1,10 +1,10 @@
-import { COMMANDS, hasFlag } from "@/lib/print/command-table"
-import { decode, type CommandToken, type Token } from "@/lib/print/decoder"
-import { DEVICE_COMMANDS } from "@/lib/print/device-commands"
-import { PAPER_WIDTHS } from "@/lib/print/geometry"
-import { say, type Message } from "@/lib/print/message"
-import { createPrintHead } from "@/lib/print/paper"
-import { PICTURE_COMMANDS } from "@/lib/print/picture-commands"
+import { createPrintHead } from "@/lib/emulator/paper"
+import { COMMANDS, hasFlag } from "@/lib/escpos/command-table"
+import { type CommandToken, decode, type Token } from "@/lib/escpos/decoder"
+import { DEVICE_COMMANDS } from "@/lib/escpos/device-commands"
+import { PICTURE_COMMANDS } from "@/lib/escpos/picture-commands"
+import { PAPER_WIDTHS } from "@/lib/geometry"
+import { type Message, say } from "@/lib/message"
 
 export type Warning = {
   code: "missingBytes" | "noLineFeed" | "undoneByNextPrint" | "permanent"

@@ -1,4 +1,4 @@
-import type { CustomCommand } from "@/lib/types"
+import type { CustomCommand } from "@/lib/commands/custom-command"
 import { query } from "@/services/storage/database"
 
 type Row = Omit<CustomCommand, "pinned"> & { pinned: number }

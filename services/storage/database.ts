@@ -4,10 +4,10 @@ import {
   type SQLiteDatabase,
 } from "expo-sqlite"
 
+import { failingAs } from "@/lib/failure"
 import { loadOnce } from "@/lib/once"
-import { failingAs } from "@/lib/print/failure"
 import { createQueue } from "@/lib/queue"
-import { migrate, MIGRATIONS } from "@/services/storage/migrations"
+import { migrate, MIGRATIONS } from "@/services/storage/migrate"
 
 type Table = "printers" | "savedTexts" | "commands" | "history"
 

@@ -1,4 +1,4 @@
-import type { HistoryEntry } from "@/lib/types"
+import type { HistoryEntry } from "@/lib/sending/history-entry"
 import { execute, put, query } from "@/services/storage/database"
 
 type Row = Omit<HistoryEntry, "options" | "restTaken"> & {
@@ -39,11 +39,4 @@ export async function removeEntriesBefore(time: string): Promise<void> {
   const sql = `DELETE FROM history WHERE id IN
     (SELECT id FROM history WHERE createdAt < ? LIMIT ${PURGE_BATCH})`
   while ((await execute(sql, time)) === PURGE_BATCH);
-}
-
-export async function imagesInHistory(): Promise<string[]> {
-  const rows = await query<{ imagePath: string }>(
-    "SELECT DISTINCT imagePath FROM history WHERE imagePath IS NOT NULL",
-  )
-  return rows.map((row) => row.imagePath)
 }

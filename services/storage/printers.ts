@@ -1,10 +1,10 @@
 import { randomUUID } from "expo-crypto"
 
-import type { Device } from "@/lib/link/printer-link"
-import type { PrinterNotes } from "@/lib/link/session"
-import { salvage } from "@/lib/salvage"
+import type { Printer } from "@/lib/sending/printer"
+import type { Device } from "@/lib/sending/printer-link"
+import type { PrinterNotes } from "@/lib/sending/session"
 import { DEFAULT_PROFILE, type Profile, profileSchema } from "@/lib/settings"
-import type { Printer } from "@/lib/types"
+import { withValidFields } from "@/lib/valid-fields"
 import { execute, query } from "@/services/storage/database"
 
 type Row = Omit<Printer, "isLast" | "needsClearing" | "profile"> & {
@@ -21,7 +21,7 @@ export async function readLastPrinter(): Promise<Printer | null> {
     isLast: true,
     needsClearing: row.needsClearing === 1,
     profile: row.profile
-      ? salvage(profileSchema, JSON.parse(row.profile), DEFAULT_PROFILE)
+      ? withValidFields(profileSchema, JSON.parse(row.profile), DEFAULT_PROFILE)
       : null,
   }
 }

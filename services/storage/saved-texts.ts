@@ -1,6 +1,13 @@
 import { foldCase } from "@/lib/text"
-import type { SavedText } from "@/lib/types"
 import { put, query } from "@/services/storage/database"
+
+export type SavedText = {
+  id: string
+  title: string
+  body: string
+  createdAt: string
+  updatedAt: string
+}
 
 export function putSavedText(text: SavedText): Promise<void> {
   return put("savedTexts", {

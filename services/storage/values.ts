@@ -1,6 +1,6 @@
 import AsyncStorage from "@react-native-async-storage/async-storage"
 
-import { failingAs } from "@/lib/print/failure"
+import { failingAs } from "@/lib/failure"
 
 type Key = "settings" | "entitlement" | "draft"
 

@@ -1,4 +1,4 @@
-import { FREE_TIER } from "@/lib/billing"
+import { FREE_TIER } from "@/services/billing"
 import { halfBlack } from "@/tests/support/fake-images"
 import { load, phone } from "@/tests/support/phone"
 import {
@@ -69,7 +69,8 @@ test("a store that cannot be reached leaves the tier paid", async () => {
 
 test("a failed purchase shows an error and changes nothing", async () => {
   await launch(() => {
-    storefront().billing = load("@/lib/billing").createLocalBilling("refused")
+    storefront().billing =
+      load("@/services/billing").createLocalBilling("refused")
   })
   await tap("Settings", /^Upgrade,/, "Print")
   expectText("The purchase did not go through")

@@ -2,7 +2,7 @@ import { readFile } from "node:fs/promises"
 
 import { test as base, expect, type Page } from "@playwright/test"
 
-import { layPaper } from "@/lib/print/paper"
+import { layPaper } from "@/lib/emulator/paper"
 
 /** The app as its user meets it: by the roles and names of its controls. */
 export class Shop {

@@ -1,4 +1,4 @@
-import { createTranslator } from "@/lib/i18n"
+import { createTranslator } from "@/lib/locales/translator"
 
 import { gradient } from "./pictures"
 import { expect } from "./shop"

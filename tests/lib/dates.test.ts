@@ -1,5 +1,5 @@
 import { DATE_FORMATS, deviceMoment, writeMoment } from "@/lib/dates"
-import { LANGUAGES } from "@/lib/languages"
+import { LANGUAGES } from "@/lib/locales/languages"
 
 const at = (iso, offset = "+00:00") => ({ date: new Date(iso), offset })
 const AFTERNOON = at("2025-03-04T14:05:00Z")

@@ -6,7 +6,7 @@ import path from "node:path"
 import jsQR from "jsqr"
 import { PNG } from "pngjs"
 
-import { layPaper } from "@/lib/print/paper"
+import { layPaper } from "@/lib/emulator/paper"
 import { latin, png } from "@/tests/support/slips"
 
 const ROOT = path.resolve(__dirname, "../..")

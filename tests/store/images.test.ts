@@ -15,7 +15,7 @@ const history = () => load("@/store/history")
 
 async function pick(photo, source = "gallery") {
   phone.images.next = photo
-  await load("@/store/images").pickImage(source)
+  await load("@/store/picked-image").pickImage(source)
   return draftImage()
 }
 
@@ -127,7 +127,7 @@ describe("an image file", () => {
       pastEntry(`${imagePath} ${age}`, age, { kind: "image", imagePath }),
     )
     for (const entry of entries) await history().saveEntry(entry)
-    await load("@/store/images").removeDraftImage()
+    await load("@/store/picked-image").removeDraftImage()
     return entries
   }
 

@@ -54,7 +54,7 @@ test("a failed change does not ride along with the next", async () => {
 })
 
 test("no slip number is given twice, or before it is stored", async () => {
-  const take = () => store().takeSlipNumber()
+  const take = () => load("@/store/slip-numbers").takeSlipNumber()
   expect(await Promise.all([take(), take()])).toEqual([1, 2])
   phone.faults.add("values.write")
   await expect(take()).rejects.toMatchObject({ code: "storage" })

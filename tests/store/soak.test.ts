@@ -65,7 +65,7 @@ test("1,000 mixed prints leave Skia objects, listeners, timers and files level",
     await changeDraft(draftFor(turn))
     if (useDraft.getState().kind === "image") {
       phone.images.next = halfBlack(96, 8 + (turn % 7))
-      await load("@/store/images").pickImage("gallery")
+      await load("@/store/picked-image").pickImage("gallery")
     }
     await station.pick(printer)
     if (turn % 50 === 21) printer.dropAfter(20)

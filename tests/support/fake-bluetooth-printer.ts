@@ -1,7 +1,7 @@
+import { joinBytes } from "@/lib/bytes"
 import type { Clock } from "@/lib/clock"
-import { joinBytes } from "@/lib/print/bytes"
-import { REFERENCE_PRINTERS } from "@/lib/print/reference-printer"
-import { createVirtualPrinter } from "@/lib/virtual-printer"
+import { REFERENCE_PRINTERS } from "@/lib/emulator/model-printer"
+import { createVirtualPrinter } from "@/lib/emulator/virtual-printer"
 
 /** All but `address` and `model` can be changed on the printer at any time. */
 export type PrinterTraits = {

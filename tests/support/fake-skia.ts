@@ -1,7 +1,7 @@
 import { JsiSkApi } from "@shopify/react-native-skia/lib/commonjs/skia/web"
 
 import { readNotoFont } from "@/scripts/node-rasterizer"
-import { NOTO_FAMILIES } from "@/services/canvaskit-rasterizer"
+import { NOTO_FAMILIES } from "@/services/skia/canvaskit-rasterizer"
 import type { Faults } from "@/tests/support/faults"
 
 /** Android's family names. Every installed font stands behind each. */

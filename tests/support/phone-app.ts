@@ -1,9 +1,9 @@
-import { layPaper } from "@/lib/print/paper"
+import { layPaper } from "@/lib/emulator/paper"
 import {
   type FakeBluetooth,
-  type FakePrinter,
   installFakeBluetooth,
 } from "@/tests/support/fake-bluetooth"
+import type { FakePrinter } from "@/tests/support/fake-bluetooth-printer"
 import { killApp, load, phone } from "@/tests/support/phone"
 
 // Runs the whole app on the fake phone, in simulated time. Anything that it

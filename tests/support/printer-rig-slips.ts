@@ -1,8 +1,8 @@
-import type { Pixels } from "@/lib/print/bitmap"
-import { layPaper, type Paper } from "@/lib/print/paper"
-import { createPress } from "@/lib/print/press"
-import type { Content } from "@/lib/print/slip"
-import type { FakePrinter } from "@/tests/support/fake-bluetooth"
+import { layPaper, type Paper } from "@/lib/emulator/paper"
+import type { Pixels } from "@/lib/raster/bitmap"
+import { createJobBuilder } from "@/lib/slip/job-builder"
+import type { Content } from "@/lib/slip/slip"
+import type { FakePrinter } from "@/tests/support/fake-bluetooth-printer"
 
 /** Uneven greys, so that bands are full and hold bytes of every kind. */
 function speckles(width: number, height: number, top = 0): Pixels {
@@ -12,8 +12,8 @@ function speckles(width: number, height: number, top = 0): Pixels {
   return { width, height, data }
 }
 
-/** The real press over a plain rasterizer. A picture's path is its height. */
-export const press = createPress(
+/** The real builder over a plain rasterizer. A picture's path is its height. */
+export const builder = createJobBuilder(
   {
     measure: (word) => word.length * 12,
     drawLine: (line, rows) => speckles(line.widthDots, rows),

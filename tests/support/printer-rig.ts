@@ -1,24 +1,28 @@
 import { type Clock, sleep } from "@/lib/clock"
-import { composeSetup, composeSlip } from "@/lib/compose"
-import type { ConnectionState } from "@/lib/link/connection"
-import type { Device } from "@/lib/link/printer-link"
-import { runCommand } from "@/lib/link/run-command"
-import type { PrinterNotes } from "@/lib/link/session"
-import { createSpooler, type Progress } from "@/lib/link/spooler"
-import { createStation } from "@/lib/link/station"
-import { Failure } from "@/lib/print/failure"
-import type { Content, Slip } from "@/lib/print/slip"
+import { composeSetup } from "@/lib/commands/attached"
+import type { CustomCommand } from "@/lib/commands/custom-command"
+import { bytesOf } from "@/lib/escpos/segment"
+import { Failure } from "@/lib/failure"
 import { createQueue } from "@/lib/queue"
+import type { ConnectionState } from "@/lib/sending/connection"
+import type { HistoryEntry } from "@/lib/sending/history-entry"
+import type { Device } from "@/lib/sending/printer-link"
+import { runCommand } from "@/lib/sending/run-command"
+import type { PrinterNotes } from "@/lib/sending/session"
+import { createSpooler, type Progress } from "@/lib/sending/spooler"
+import { createStation } from "@/lib/sending/station"
 import { defaultSettings, type Settings } from "@/lib/settings"
-import type { CustomCommand, HistoryEntry } from "@/lib/types"
+import { composeSlip } from "@/lib/slip/compose"
+import type { Content, Slip } from "@/lib/slip/slip"
+import { slipSource } from "@/lib/slip/slip-source"
 import { createSimulatedClock } from "@/scripts/simulated-clock"
 import { createBluetoothLink } from "@/services/bluetooth-link"
-import {
-  type FakePrinter,
-  installFakeBluetooth,
-} from "@/tests/support/fake-bluetooth"
-import type { PrinterTraits } from "@/tests/support/fake-bluetooth-printer"
-import { press } from "@/tests/support/printer-rig-slips"
+import { installFakeBluetooth } from "@/tests/support/fake-bluetooth"
+import type {
+  FakePrinter,
+  PrinterTraits,
+} from "@/tests/support/fake-bluetooth-printer"
+import { builder } from "@/tests/support/printer-rig-slips"
 
 const STORAGE_MS = 2
 const MOMENT = { date: new Date("2025-03-03T14:05:00Z"), offset: "+00:00" }
@@ -95,7 +99,7 @@ function launch(base: Clock, disk: Disk) {
   const spooler = createSpooler({
     station,
     clock,
-    press: async () => press,
+    builder: async () => builder,
     setup: () => composeSetup(disk.settings, disk.commands),
     waitsBetweenCopies: () => disk.settings.waitBetweenCopies,
     takeNumber: () => store("numbers", () => disk.settings.nextSlipNumber++),
@@ -181,10 +185,10 @@ export function createRig(options: RigOptions = {}) {
         () => disk.settings.pace,
         expectsReply,
       ),
-    /** The bytes of one copy, as the press makes them. */
+    /** The bytes of one copy, as the builder makes them. */
     async copyOf(slip: Slip, index = 0) {
       const setup = composeSetup(disk.settings, disk.commands)
-      return (await press.prepare(slip, setup)).print(slip).copy(index)
+      return bytesOf((await builder.build(slipSource(slip), setup)).copy(index))
     },
     /** Calls `act` as the printer takes its `count`th write from now. */
     atWrite(count: number, act: () => void) {

@@ -1,18 +1,20 @@
 import loadCanvasKit from "canvaskit-wasm/bin/full/canvaskit"
 import { PNG } from "pngjs"
 
-import { composeSetup, composeSlip, withNumber } from "@/lib/compose"
+import { composeSetup } from "@/lib/commands/attached"
+import { paintPaper } from "@/lib/emulator/paint-paper"
+import { layJob } from "@/lib/emulator/preview"
+import { decode } from "@/lib/escpos/decoder"
+import { bytesOf } from "@/lib/escpos/segment"
+import { placePart } from "@/lib/layout/place"
 import { loadOnce } from "@/lib/once"
-import { layJob } from "@/lib/preview"
-import { joinBytes } from "@/lib/print/bytes"
-import { decode } from "@/lib/print/decoder"
-import { pageOf } from "@/lib/print/job"
-import { paintPaper } from "@/lib/print/paint-paper"
-import { createPress } from "@/lib/print/press"
-import { textBlocks, toLines } from "@/lib/print/text-blocks"
 import { defaultSettings } from "@/lib/settings"
+import { composeSlip, withNumber } from "@/lib/slip/compose"
+import { allCopies } from "@/lib/slip/job"
+import { createJobBuilder, pageOf } from "@/lib/slip/job-builder"
+import { slipSource } from "@/lib/slip/slip-source"
 import { readNotoFont } from "@/scripts/node-rasterizer"
-import { createCanvasKitRasterizer } from "@/services/canvaskit-rasterizer"
+import { createCanvasKitRasterizer } from "@/services/skia/canvaskit-rasterizer"
 
 /** 14:05 on 3 March 2025, in India. */
 export const NOW = { date: new Date("2025-03-03T08:35:00Z"), offset: "+05:30" }
@@ -34,15 +36,15 @@ export const loadRasterizer = loadOnce(async () => {
 
 const files = new Map<string, Uint8Array>()
 
-/** A press that remembers nothing yet. `wrap` may spy on its rasterizer. */
-export async function freshPress(wrap = (rasterizer) => rasterizer) {
-  return createPress(wrap(await loadRasterizer()), async (path) => {
+/** A builder that remembers nothing yet. `wrap` may spy on its rasterizer. */
+export async function freshBuilder(wrap = (rasterizer) => rasterizer) {
+  return createJobBuilder(wrap(await loadRasterizer()), async (path) => {
     if (!files.has(path)) throw new Error(`No file ${path}`)
     return files.get(path)
   })
 }
 
-export const loadPress = loadOnce(freshPress)
+export const loadJobBuilder = loadOnce(freshBuilder)
 
 export const qr = (content: string) => ({ kind: "qr", content })
 
@@ -83,16 +85,13 @@ export function compose(source, changes = {}, commands = []) {
   }
 }
 
-export async function run({ slip, setup }, press?) {
-  press ??= await loadPress()
-  const { print, mayNotScan } = await press.prepare(slip, setup)
-  const job = print(slip)
-  const bytes = joinBytes(
-    Array.from({ length: job.copies }, (_, index) => job.copy(index)),
-  )
+export async function run({ slip, setup }, builder?) {
+  builder ??= await loadJobBuilder()
+  const job = await builder.build(slipSource(slip), setup)
+  const bytes = bytesOf(allCopies(job))
   const paper = layJob(bytes, setup)
-  const dots = () => paintPaper(paper, 0, paper.rows, press.typesetter)
-  return { job, bytes, paper, dots, mayNotScan }
+  const dots = () => paintPaper(paper, 0, paper.rows, builder.lineDrawer)
+  return { job, bytes, paper, dots, mayNotScan: job.mayNotScan }
 }
 
 /** Prints with no feed, unless `changes` asks for one. */
@@ -103,9 +102,10 @@ export function print(source, changes = {}, commands = []) {
 /** The blocks of a text: which lines are drawn, and from what runs. */
 export async function blocksOf(text: string, changes = {}) {
   const { slip, setup } = compose(text, changes)
-  const { fontSize: size, align } = slip.options
-  const page = pageOf(setup, (await loadPress()).typesetter, slip.options)
-  return textBlocks(toLines(text), { size, align, bold: false }, page)
+  const source = slipSource(slip)
+  const page = pageOf(source, setup, (await loadJobBuilder()).lineDrawer)
+  const [, body] = source.document(0)
+  return body.flatMap((part) => [...placePart(part, page)])
 }
 
 /** Each line from left to right: printer text, or a drawn line's runs. */

@@ -1,7 +1,7 @@
-import { composeSlip } from "@/lib/compose"
 import { deviceMoment } from "@/lib/dates"
+import type { HistoryEntry } from "@/lib/sending/history-entry"
 import { defaultSettings } from "@/lib/settings"
-import type { HistoryEntry } from "@/lib/types"
+import { composeSlip } from "@/lib/slip/compose"
 import { CACHE, DOCUMENTS } from "@/tests/support/fake-files"
 import { phone, START } from "@/tests/support/phone"
 

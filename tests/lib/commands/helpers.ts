@@ -1,5 +1,5 @@
 import { createInstance } from "i18next"
-import { render } from "@/lib/commands/render"
+import { render } from "@/lib/message"
 import en from "@/lib/locales/en.json"
 
 const i18n = createInstance()

@@ -3,7 +3,7 @@ import { parseCommand, toHex } from "@/lib/commands/parse"
 import { PRESETS } from "@/lib/commands/presets"
 import { reviewCommand } from "@/lib/commands/review"
 import { english } from "@/tests/lib/commands/helpers"
-import { commandBytes } from "@/tests/lib/print/command-bytes"
+import { commandBytes } from "@/tests/support/command-bytes"
 
 const review = (value) => reviewCommand(value, 437)
 const texts = (items) => items.map(({ message }) => english(message))

@@ -2,11 +2,11 @@ import { readdirSync, readFileSync } from "fs"
 import path from "path"
 import en from "@/lib/locales/en.json"
 
-const source = ["print", "commands"]
+const source = ["escpos", "emulator", "commands"]
   .map((folder) => path.join(__dirname, "../../../lib", folder))
   .flatMap((folder) =>
     readdirSync(folder, { recursive: true })
-      .filter((file) => file.endsWith(".ts") && file !== "message.ts")
+      .filter((file) => file.endsWith(".ts"))
       .map((file) => readFileSync(path.join(folder, file), "utf8")),
   )
   .join("\n")

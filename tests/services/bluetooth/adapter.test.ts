@@ -1,7 +1,7 @@
 import { Buffer } from "buffer"
 import { Linking } from "react-native"
 
-import type { Device } from "@/lib/link/printer-link"
+import type { Device } from "@/lib/sending/printer-link"
 import { createRig, type RigOptions } from "@/tests/support/printer-rig"
 
 function setUp(options?: RigOptions) {

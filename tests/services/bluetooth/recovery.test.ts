@@ -1,17 +1,14 @@
-import {
-  composeSetup,
-  copiesLeft,
-  reprintOf,
-  restOf,
-  withNumber,
-} from "@/lib/compose"
-import { joinBytes } from "@/lib/print/bytes"
+import { joinBytes } from "@/lib/bytes"
+import { composeSetup } from "@/lib/commands/attached"
+import { copiesLeft, reprintOf, restOf } from "@/lib/sending/history-entry"
+import { withNumber } from "@/lib/slip/compose"
+import { slipSource } from "@/lib/slip/slip-source"
 import { connectedRig, createRig, type Rig } from "@/tests/support/printer-rig"
 import {
   bill,
+  builder,
   linesOn,
   photo,
-  press,
   text,
 } from "@/tests/support/printer-rig-slips"
 
@@ -218,7 +215,7 @@ describe("the slip number", () => {
     const rig = await numbered()
     const slip = withNumber(rig.slip(text("A")), 7)
     const setup = composeSetup(rig.disk.settings, [])
-    const job = (await press.prepare(slip, setup)).print(slip)
+    const job = await builder.build(slipSource(slip), setup)
     await rig.run(rig.app.spooler.printTest(async () => job))
     expect(rig.entries()).toEqual([])
     await rig.print(text("B"))

@@ -1,5 +1,5 @@
-import { joinBytes } from "@/lib/print/bytes"
-import { PACES } from "@/lib/print/pacer"
+import { joinBytes } from "@/lib/bytes"
+import { PACES } from "@/lib/settings"
 import { connectedRig, createRig } from "@/tests/support/printer-rig"
 import {
   bill,

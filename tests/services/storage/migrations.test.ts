@@ -16,16 +16,14 @@ const saveCommand = () =>
   load("@/services/storage/database").put("commands", COMMAND)
 
 async function upgrade(...added: string[]) {
-  const { migrate, MIGRATIONS } = load("@/services/storage/migrations")
+  const { migrate, MIGRATIONS } = load("@/services/storage/migrate")
   const database = await load("expo-sqlite").openDatabaseAsync("quickslip.db")
   return migrate(database, [...MIGRATIONS, ...added])
 }
 
 test("a new install gets every migration, and a relaunch none", async () => {
   await saveCommand()
-  expect(version()).toBe(
-    load("@/services/storage/migrations").MIGRATIONS.length,
-  )
+  expect(version()).toBe(load("@/services/storage/migrate").MIGRATIONS.length)
 
   killApp()
   phone.faults.add("database.write")

@@ -113,7 +113,7 @@ describe("query plans", () => {
   })
 
   test("the list of images in use reads only their index", async () => {
-    await history().imagesInHistory()
+    await load("@/services/storage/named-images").imagesInHistory()
     expect(lastPlan()).toContain("COVERING INDEX historyByImage")
   })
 })

@@ -1,0 +1,11 @@
+export const ATTACHMENTS = ["none", "beforeCopy", "afterJob"] as const
+export type Attachment = (typeof ATTACHMENTS)[number]
+
+export type CustomCommand = {
+  id: string
+  name: string
+  value: string
+  pinned: boolean
+  attachment: Attachment
+  createdAt: string
+}

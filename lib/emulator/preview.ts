@@ -1,0 +1,91 @@
+import type { YieldToScreen } from "@/lib/clock"
+import { paintPaper } from "@/lib/emulator/paint-paper"
+import { layPaper, type Paper } from "@/lib/emulator/paper"
+import { codeTableOf } from "@/lib/escpos/code-pages"
+import type { Setup } from "@/lib/escpos/encoder"
+import { bytesOf, type Segment } from "@/lib/escpos/segment"
+import { bitmapUri } from "@/lib/raster/bmp"
+import type { LineDrawer } from "@/lib/raster/line-drawer"
+import type { BuiltJob } from "@/lib/slip/job-builder"
+
+export const STRIP_ROWS = 240
+
+/** How many strips a preview shows before it is opened in full. */
+export const GLANCE_STRIPS = 3
+
+/** Paper as a column of pictures, each painted when it is first asked for. */
+export type Roll = {
+  paper: Paper
+  strips: number
+  uriOf(strip: number): string
+}
+
+export type Preview = Roll & {
+  /** False while the paper below the first strips is still being drawn. */
+  isWhole: boolean
+  mayNotScan: boolean
+}
+
+export function stripRows(paper: Paper, strip: number): number {
+  return Math.min(STRIP_ROWS, paper.rows - strip * STRIP_ROWS)
+}
+
+export function rollOf(paper: Paper, lineDrawer: LineDrawer): Roll {
+  const uris: string[] = []
+  const paint = (strip: number): string =>
+    bitmapUri(
+      paintPaper(
+        paper,
+        strip * STRIP_ROWS,
+        stripRows(paper, strip),
+        lineDrawer,
+      ),
+    )
+  return {
+    paper,
+    strips: Math.ceil(paper.rows / STRIP_ROWS),
+    uriOf: (strip) => (uris[strip] ??= paint(strip)),
+  }
+}
+
+/** The paper that a printer set up like this would make of the bytes. */
+export function layJob(bytes: Uint8Array, setup: Setup): Paper {
+  const codeTables = { [codeTableOf(setup)]: setup.codePage }
+  return layPaper(bytes, { widthDots: setup.paperWidthDots, codeTables })
+}
+
+/**
+ * The first copy and the after-job commands, decoded from their bytes. `show`
+ * gets the strips in view as soon as they are drawn, and then the whole.
+ */
+export async function makePreview(
+  job: BuiltJob,
+  setup: Setup,
+  lineDrawer: LineDrawer,
+  yieldToScreen: YieldToScreen,
+  show: (preview: Preview) => void,
+): Promise<void> {
+  const segments: Segment[] = []
+  const showSoFar = async (isWhole: boolean): Promise<void> => {
+    const roll = rollOf(layJob(bytesOf(segments), setup), lineDrawer)
+    for (let strip = 0; strip < Math.min(GLANCE_STRIPS, roll.strips); strip++) {
+      await yieldToScreen()
+      roll.uriOf(strip)
+    }
+    show({ ...roll, isWhole, mayNotScan: job.mayNotScan })
+  }
+
+  let rowsToGlance = GLANCE_STRIPS * STRIP_ROWS
+  for (const segment of job.copy(0)) {
+    segments.push(segment)
+    rowsToGlance -= segment.rows
+    // Printer text is no work, so only a drawn line is worth not waiting for.
+    if (rowsToGlance < 0 && segment.kind === "band") {
+      rowsToGlance = Infinity
+      await showSoFar(false)
+    }
+    await yieldToScreen()
+  }
+  segments.push(...job.afterJob)
+  await showSoFar(true)
+}

@@ -1,0 +1,23 @@
+import type { Segment } from "@/lib/escpos/segment"
+
+/** How the printer sets text once the commands before a copy have run. */
+export type TextModes = {
+  /** The width between the margins. */
+  areaDots: number
+  /** A character at size S, with its spacing. */
+  cell: { width: number; height: number }
+  lineRows: number
+  bold: boolean
+  underline: boolean
+}
+
+/** The user's commands that go with each print. */
+export type Attached = {
+  beforeCopy: Segment[]
+  /** Before the feed. */
+  afterCopy: Segment[]
+  afterJob: Segment[]
+  /** Whether `beforeCopy` leaves the printer on another code page. */
+  changesCodeTable: boolean
+  modes: TextModes
+}

@@ -1,0 +1,90 @@
+import type { TextModes } from "@/lib/escpos/attached"
+import type { Charset } from "@/lib/escpos/code-pages"
+import { ESC, GS, LF } from "@/lib/escpos/control-codes"
+import { type Segment, setupSegment } from "@/lib/escpos/segment"
+import { ALIGNMENTS, type FontSize, SCALES } from "@/lib/geometry"
+import type { TextStyle } from "@/lib/layout/parts"
+import type { Placed } from "@/lib/layout/place"
+
+type PrinterText = Extract<Placed, { kind: "text" }>
+
+const SPACE = 0x20
+
+/** Few enough that Cancel acts soon, and progress moves smoothly. */
+const SEGMENT_LINES = 4
+
+export const SIZE_BITS: Record<FontSize, number> = { S: 0x00, M: 0x01, L: 0x11 }
+
+/** Knows the styles that it has set, and sets none twice. */
+export type TextEncoder = {
+  encode(text: PrinterText): Segment[]
+  /** Clones ignore alignment for rasters, so a bitmap carries its own. */
+  alignLeft(): Segment[]
+  /** Ends the emphasis that it began. */
+  finish(): Segment[]
+}
+
+export function hasHighBytes(placed: Placed, { high }: Charset): boolean {
+  return placed.kind === "text" && high.test(placed.lines.join(""))
+}
+
+export function lineRowsOf(
+  { lineRows, cell }: TextModes,
+  size: FontSize,
+): number {
+  return Math.max(lineRows, cell.height * SCALES[size].y)
+}
+
+function encodeLines(lines: string[], byteFor: Uint8Array): Uint8Array {
+  const text = `${lines.join("\n")}\n`
+  const length = text.length
+  // Padding is half of a bill, and filling it in at once is the cheapest way.
+  const bytes = new Uint8Array(length).fill(SPACE)
+  for (let at = 0; at < length; at++) {
+    const unit = text.charCodeAt(at)
+    // The line feed is the one character here that the page has no byte for.
+    if (unit !== SPACE) bytes[at] = byteFor[unit] || LF
+  }
+  return bytes
+}
+
+export function createTextEncoder(
+  charset: Charset,
+  modes: TextModes,
+): TextEncoder {
+  const current: Partial<TextStyle> = { bold: modes.bold }
+
+  function restyle({ align, size, bold }: Partial<TextStyle>): Segment[] {
+    const bytes: number[] = []
+    if (align && align !== current.align) {
+      bytes.push(ESC, 0x61, ALIGNMENTS.indexOf((current.align = align)))
+    }
+    if (size && size !== current.size) {
+      bytes.push(GS, 0x21, SIZE_BITS[(current.size = size)])
+    }
+    if (bold !== undefined && bold !== current.bold) {
+      bytes.push(ESC, 0x45, Number((current.bold = bold)))
+    }
+    return bytes.length > 0 ? [setupSegment(bytes)] : []
+  }
+
+  return {
+    alignLeft: () => restyle({ align: "left" }),
+    finish: () => restyle({ bold: modes.bold }),
+    encode({ lines, style }) {
+      const segments = restyle({ ...style, bold: style.bold || modes.bold })
+      const lineRows = lineRowsOf(modes, style.size)
+      for (let from = 0; from < lines.length; from += SEGMENT_LINES) {
+        const some = lines.slice(from, from + SEGMENT_LINES)
+        const bytes = encodeLines(some, charset.bytes)
+        segments.push({
+          kind: "text",
+          bytes,
+          rows: some.length * lineRows,
+          cuts: 0,
+        })
+      }
+      return segments
+    },
+  }
+}

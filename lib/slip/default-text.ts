@@ -1,0 +1,67 @@
+import type { FontSize } from "@/lib/geometry"
+import { cleanText } from "@/lib/layout/clean-text"
+import { readText } from "@/lib/layout/read-text"
+import type { Look } from "@/lib/settings"
+import type { Part } from "@/lib/slip/document"
+import type { Slip, SlipOptions } from "@/lib/slip/slip"
+
+export const FIELDS = ["date", "time", "no", "copy", "copies"] as const
+export type Field = (typeof FIELDS)[number]
+
+const FIELD = new RegExp(`\\{(${FIELDS.join("|")})\\}`, "g")
+
+const RULE: Part = { kind: "rule", character: "-" }
+
+/** With any blank lines above it. */
+const FIRST_LINE = /^\s*[^\n]*\n?/
+
+// Nothing is larger than L, so there the first line stands out in bold alone.
+const LARGER: Record<FontSize, FontSize> = { S: "M", M: "L", L: "L" }
+
+export function usesField({ top, bottom }: SlipOptions, field: Field): boolean {
+  return [top, bottom].some((defaultText) =>
+    defaultText?.text.includes(`{${field}}`),
+  )
+}
+
+/** `index` counts this job's copies from 0. */
+export function fillFields(text: string, slip: Slip, index: number): string {
+  const { date, time, number, firstCopy } = slip.options
+  const values: Record<Field, string | number> = {
+    date,
+    time,
+    no: number ?? "",
+    copy: firstCopy + index,
+    copies: firstCopy + slip.copies - 1,
+  }
+  return text.replace(FIELD, (_, field: Field) => String(values[field]))
+}
+
+function textParts(text: string, look: Look, options: SlipOptions): Part[] {
+  const { size, bold } = look
+  const style = { size, bold, align: look.align ?? options.align }
+  const reading = { tidy: options.tidyLayout, findsPriceLists: false }
+  if (!look.largeFirstLine) return readText(text, style, reading)
+
+  const [first] = text.match(FIRST_LINE)!
+  const rest = text.slice(first.length)
+  const large = { ...style, size: LARGER[size], bold: bold || size === "L" }
+  return [
+    ...readText(first, large, reading),
+    ...(rest ? readText(rest, style, reading) : []),
+  ]
+}
+
+/** The default text at one end of a copy, with its rule towards the body. */
+export function defaultTextParts(
+  end: "top" | "bottom",
+  slip: Slip,
+  index: number,
+): Part[] {
+  const defaultText = slip.options[end]
+  if (!defaultText) return []
+  const text = cleanText(fillFields(defaultText.text, slip, index))
+  const parts = textParts(text, defaultText, slip.options)
+  if (!defaultText.divider) return parts
+  return end === "top" ? [...parts, RULE] : [RULE, ...parts]
+}

@@ -1,0 +1,33 @@
+import type { TextualPart } from "@/lib/layout/parts"
+import type { Language } from "@/lib/locales/languages"
+import type { Treatment } from "@/lib/raster/picture"
+import type { Finish } from "@/lib/raster/text-rasterizer"
+
+export type PicturePart = {
+  kind: "picture"
+  path: string
+  treatment: Treatment
+}
+
+export type Part =
+  | TextualPart
+  | PicturePart
+  | { kind: "qr"; content: string }
+  /** The text after it is printed under this `ESC t` number. */
+  | { kind: "codeTable"; table: number }
+
+/** Parts that are encoded together. Copies that share one share its bytes. */
+export type Section = Part[]
+
+/** The parts of one copy, from top to bottom. */
+export type Document = Section[]
+
+/** What a job prints, on whatever paper. */
+export type JobSource = {
+  copies: number
+  /** `index` counts from 0. Every copy has the same pictures. */
+  document(index: number): Document
+  /** Strict mode: all text is drawn, with this finish. */
+  strict: Finish | null
+  language: Language
+}

@@ -1,0 +1,137 @@
+import type { YieldToScreen } from "@/lib/clock"
+import { charsetOf } from "@/lib/escpos/code-pages"
+import {
+  encodeEnding,
+  encodeOpening,
+  encodeSection,
+  type Printable,
+  type Setup,
+} from "@/lib/escpos/encoder"
+import type { Segment } from "@/lib/escpos/segment"
+import { hasHighBytes } from "@/lib/escpos/text-encoder"
+import type { Page } from "@/lib/layout/page"
+import { contains, type TextualPart } from "@/lib/layout/parts"
+import { type Placed, placePart } from "@/lib/layout/place"
+import { makeEachOnce, onceFor } from "@/lib/once"
+import type { Bitmap } from "@/lib/raster/bitmap"
+import { createLineDrawer, type LineDrawer } from "@/lib/raster/line-drawer"
+import type { Rasterizer } from "@/lib/raster/rasterizer"
+import { type Artwork, createArtwork, type ReadImage } from "@/lib/slip/artwork"
+import type { JobSource, Part, Section } from "@/lib/slip/document"
+import type { Job } from "@/lib/slip/job"
+
+export type BuiltJob = Job & {
+  /** A QR code on it is too dense for the paper. */
+  mayNotScan: boolean
+}
+
+/** The one path from a document to bytes, for the printer and the preview alike. */
+export type JobBuilder = {
+  lineDrawer: LineDrawer
+  artwork: Artwork
+  /** Draws the pictures. Text is laid out and drawn as the job is read. */
+  build(
+    source: JobSource,
+    setup: Setup,
+    yieldToScreen?: YieldToScreen,
+  ): Promise<BuiltJob>
+}
+
+export function pageOf(
+  { strict, language }: JobSource,
+  { attached, codePage }: Setup,
+  { measure }: LineDrawer,
+): Page {
+  const { areaDots: widthDots, ...modes } = attached.modes
+  const { lacks } = charsetOf(codePage)
+  return { ...modes, widthDots, lacks, strict, language, measure }
+}
+
+/** A raster is whole bytes wide. */
+export function rasterWidthOf({ attached }: Setup): number {
+  return attached.modes.areaDots & ~7
+}
+
+function isTextual(part: Part): part is TextualPart {
+  return !["picture", "qr", "codeTable"].includes(part.kind)
+}
+
+export function createJobBuilder(
+  rasterizer: Rasterizer,
+  readImage: ReadImage,
+): JobBuilder {
+  const lineDrawer = createLineDrawer(rasterizer)
+  const artwork = createArtwork(rasterizer, readImage)
+
+  async function build(
+    source: JobSource,
+    setup: Setup,
+    yieldToScreen?: YieldToScreen,
+  ): Promise<BuiltJob> {
+    const page = pageOf(source, setup, lineDrawer)
+    const charset = charsetOf(setup.codePage)
+    const width = rasterWidthOf(setup)
+    const placed = onceFor((part: TextualPart): Iterable<Placed> =>
+      makeEachOnce(placePart(part, page)),
+    )
+
+    const first = source.document(0)
+    const pictures = new Map<string, Bitmap>()
+    let mayNotScan = false
+    let sendsHighBytes = false
+    for (const part of first.flat()) {
+      if (part.kind === "picture") {
+        const { bitmap } = await artwork.picture(part, width, yieldToScreen)
+        pictures.set(JSON.stringify(part), bitmap)
+      } else if (part.kind === "qr") {
+        mayNotScan ||= artwork.qr(part.content, width).mayNotScan
+      } else if (
+        isTextual(part) &&
+        !sendsHighBytes &&
+        !page.strict &&
+        contains(part, charset.high)
+      ) {
+        // Only its layout tells whether such a letter is set or drawn.
+        for (const item of placed(part)) {
+          if ((sendsHighBytes = hasHighBytes(item, charset))) break
+          await yieldToScreen?.()
+        }
+      }
+    }
+
+    function* printables(section: Section): Generator<Printable> {
+      for (const part of section) {
+        if (isTextual(part)) yield* placed(part)
+        else if (part.kind === "codeTable") yield part
+        else if (part.kind === "qr")
+          yield {
+            kind: "bitmap",
+            bitmap: artwork.qr(part.content, width).bitmap,
+          }
+        else
+          yield { kind: "bitmap", bitmap: pictures.get(JSON.stringify(part))! }
+      }
+    }
+    const encoded = onceFor((section: Section): Iterable<Segment> =>
+      makeEachOnce(encodeSection(printables(section), setup, lineDrawer)),
+    )
+    const opening = encodeOpening(setup, sendsHighBytes)
+    const ending = encodeEnding(setup)
+    return {
+      copies: source.copies,
+      *copy(index) {
+        yield* opening
+        for (const section of index === 0 ? first : source.document(index)) {
+          if (section.length > 0) yield* encoded(section)
+        }
+        yield* setup.attached.afterCopy
+        yield* ending
+      },
+      ending,
+      afterJob: setup.attached.afterJob,
+      mayNotScan,
+    }
+  }
+
+  return { lineDrawer, artwork, build }
+}

@@ -1,0 +1,18 @@
+import * as v from "valibot"
+
+/** Takes each field of `stored` that is sound, and the rest from `defaults`. */
+export function withValidFields<T extends object>(
+  schema: { entries: Record<keyof T, v.GenericSchema> },
+  stored: unknown,
+  defaults: T,
+): T {
+  const value = { ...defaults }
+  for (const key of Object.keys(schema.entries) as (keyof T)[]) {
+    const field = v.safeParse(
+      schema.entries[key],
+      (stored as Partial<T> | null)?.[key],
+    )
+    if (field.success) value[key] = field.output as T[keyof T]
+  }
+  return value
+}

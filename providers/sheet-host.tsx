@@ -1,0 +1,90 @@
+import type { ReactElement } from "react"
+import { Keyboard } from "react-native"
+import { create } from "zustand"
+
+import { ActionRow } from "@/components/action-row"
+import { Label } from "@/components/label"
+import type { RowTextProps } from "@/components/row-text"
+import { Sheet } from "@/components/sheet"
+import { translator } from "@/store/language"
+
+export type Option = RowTextProps & {
+  /** Makes the options a set of choices, with a tick on the current one. */
+  chosen?: boolean
+  onPress(): unknown
+}
+
+type Question = {
+  title: string
+  message?: string
+  options: Option[]
+  /** Closed with no option taken. */
+  onDismiss?(): void
+}
+
+/** A question waits until those before it are answered. */
+const useQuestions = create<{ waiting: Question[] }>(() => ({ waiting: [] }))
+
+export function ask(question: Question): void {
+  Keyboard.dismiss()
+  const { waiting } = useQuestions.getState()
+  // A double tap asks twice.
+  if (waiting.some(({ title }) => title === question.title))
+    question.onDismiss?.()
+  else useQuestions.setState({ waiting: [...waiting, question] })
+}
+
+/** Resolves with whether the user took the dangerous `action`. */
+export function confirm(
+  title: string,
+  message: string,
+  action: string,
+): Promise<boolean> {
+  return new Promise((resolve) => {
+    const decline = (): void => resolve(false)
+    const options: Option[] = [
+      {
+        title: action,
+        icon: "warning-outline",
+        hue: "red",
+        onPress: () => resolve(true),
+      },
+      {
+        title: translator.t("common.cancel"),
+        icon: "arrow-undo-outline",
+        hue: "gray",
+        onPress: decline,
+      },
+    ]
+    ask({ title, message, options, onDismiss: decline })
+  })
+}
+
+export function SheetHost(): ReactElement | null {
+  const question = useQuestions((state) => state.waiting[0])
+  if (!question) return null
+
+  const answer = (then: (() => unknown) | undefined): void => {
+    const { waiting } = useQuestions.getState()
+    if (waiting[0] !== question) return
+    useQuestions.setState({ waiting: waiting.slice(1) })
+    then?.()
+  }
+
+  return (
+    <Sheet title={question.title} onClose={() => answer(question.onDismiss)}>
+      {!!question.message && (
+        <Label tone="gray" className="px-4 pb-3">
+          {question.message}
+        </Label>
+      )}
+      {question.options.map((option, index) => (
+        <ActionRow
+          key={index}
+          {...option}
+          onPress={() => answer(option.onPress)}
+        />
+      ))}
+    </Sheet>
+  )
+}

@@ -1,0 +1,42 @@
+import { failingAs } from "@/lib/failure"
+import { createQueue } from "@/lib/queue"
+import { listImages, removeImage } from "@/services/image-files"
+import { imagesInHistory } from "@/services/storage/named-images"
+import { useActivity } from "@/store/activity"
+import { useDraft } from "@/store/draft"
+
+/** A sweep must not come between a file's arrival and something naming it. */
+export const betweenSweeps = createQueue()
+
+const held = new Set<{ path: string }>()
+
+/** Keeps a file that nothing names, for an Undo. Returns what lets go of it. */
+export function holdImage(path: string): () => void {
+  const hold = { path }
+  held.add(hold)
+  return () => void held.delete(hold)
+}
+
+function imagesInUse(): (string | null | undefined)[] {
+  return [
+    ...Array.from(held, ({ path }) => path),
+    useDraft.getState().imagePath,
+    useActivity.getState().progress?.entry?.imagePath,
+  ]
+}
+
+/** Deletes each image file that nothing names or holds. */
+export function sweepImages(): Promise<void> {
+  return betweenSweeps(() =>
+    failingAs("storage", async () => {
+      const paths = await listImages()
+      // A name can move to or from History while that is being read.
+      const named = new Set([
+        ...imagesInUse(),
+        ...(await imagesInHistory()),
+        ...imagesInUse(),
+      ])
+      for (const path of paths) if (!named.has(path)) await removeImage(path)
+    }),
+  )
+}

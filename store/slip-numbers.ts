@@ -1,0 +1,19 @@
+import { withNumber } from "@/lib/slip/compose"
+import { usesField } from "@/lib/slip/default-text"
+import type { Slip } from "@/lib/slip/slip"
+import { changeSettings } from "@/store/settings"
+
+/** Resolves once the next number is stored, so none is given out twice. */
+export async function takeSlipNumber(): Promise<number> {
+  let taken = 0
+  await changeSettings(({ nextSlipNumber }) => ({
+    nextSlipNumber: (taken = nextSlipNumber) + 1,
+  }))
+  return taken
+}
+
+/** Gives the slip its number, if it shows one and has none yet. */
+export async function numberSlip(slip: Slip): Promise<Slip> {
+  const needsOne = slip.options.number === null && usesField(slip.options, "no")
+  return needsOne ? withNumber(slip, await takeSlipNumber()) : slip
+}
