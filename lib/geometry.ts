@@ -1,5 +1,7 @@
-export const PAPER_WIDTHS = [384, 576] as const
+export const PAPER_WIDTHS = [384, 512, 576] as const
 export type PaperWidth = (typeof PAPER_WIDTHS)[number]
+
+export const WIDEST_PAPER: PaperWidth = 576
 
 export const FONT_SIZES = ["S", "M", "L"] as const
 export type FontSize = (typeof FONT_SIZES)[number]

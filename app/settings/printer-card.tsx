@@ -18,7 +18,7 @@ import { currentLanguage } from "@/store/language"
 import { printTest } from "@/store/printing"
 import { useSettings } from "@/store/settings"
 
-const ROLL_MM: Record<PaperWidth, number> = { 384: 58, 576: 80 }
+const ROLL_MM: Record<PaperWidth, number> = { 384: 58, 512: 80, 576: 80 }
 
 /** The current printer's own settings. */
 export function PrinterCard(): ReactElement {

@@ -3,7 +3,7 @@ import { createPrintHead } from "@/lib/emulator/paper"
 import { BAND_HEADER_BYTES } from "@/lib/escpos/bands"
 import { wordAt } from "@/lib/escpos/command-spec"
 import { readToken, type Token } from "@/lib/escpos/decoder"
-import { PAPER_WIDTHS } from "@/lib/geometry"
+import { WIDEST_PAPER } from "@/lib/geometry"
 
 /** What a printer takes out of its buffer at once: a command, a line or a row. */
 export type Piece = { bytes: number; rows: number; cuts: boolean }
@@ -21,7 +21,7 @@ function startsRaster(token: Token): boolean {
 /** Returns a function that gives the pieces which each next chunk completes. */
 export function createPieceReader(): (chunk: Uint8Array) => Piece[] {
   const head = createPrintHead({
-    widthDots: PAPER_WIDTHS[1],
+    widthDots: WIDEST_PAPER,
     measureOnly: true,
   })
   let unread: Uint8Array = NO_BYTES

@@ -2,6 +2,8 @@ import type { Alignment, FontSize } from "@/lib/geometry"
 
 export type TextStyle = { size: FontSize; align: Alignment; bold: boolean }
 
+export const PLAIN: TextStyle = { size: "S", align: "left", bold: false }
+
 /** The parts of a document that are set in characters. */
 export type TextualPart =
   /** Clean lines, not yet wrapped. */

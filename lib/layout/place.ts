@@ -8,7 +8,7 @@ import {
   widthOf,
 } from "@/lib/layout/cells"
 import { columnsOf, type Page } from "@/lib/layout/page"
-import type { TextStyle, TextualPart } from "@/lib/layout/parts"
+import { PLAIN, type TextStyle, type TextualPart } from "@/lib/layout/parts"
 import { alignPriceColumns } from "@/lib/layout/price-columns"
 import { toRuns } from "@/lib/layout/runs"
 import { directionOf, inVisualOrder } from "@/lib/layout/visual-order"
@@ -19,8 +19,6 @@ export type Placed =
   /** Wrapped lines in visual order, all in the code page. */
   | { kind: "text"; lines: string[]; style: TextStyle }
   | { kind: "drawn"; line: DrawnLine }
-
-const RULE_STYLE: TextStyle = { size: "S", align: "left", bold: false }
 
 function drawn(cells: Cell[], style: TextStyle, page: Page): DrawnLine {
   const scale = SCALES[style.size]
@@ -86,5 +84,5 @@ function placeLines(lines: string[], style: TextStyle, page: Page): Placed[] {
 export function placePart(part: TextualPart, page: Page): Iterable<Placed> {
   if (part.kind === "text") return placeLines(part.lines, part.style, page)
   const rule = part.character.repeat(columnsOf(page.widthDots, "S"))
-  return placeLines([rule], RULE_STYLE, page)
+  return placeLines([rule], PLAIN, page)
 }

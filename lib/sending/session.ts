@@ -2,7 +2,7 @@ import { joinBytes } from "@/lib/bytes"
 import { isStatusByte } from "@/lib/commands/reply"
 import { BAND_HEADER_BYTES, MAX_BAND_ROWS } from "@/lib/escpos/bands"
 import { Failure } from "@/lib/failure"
-import { PAPER_WIDTHS } from "@/lib/geometry"
+import { WIDEST_PAPER } from "@/lib/geometry"
 import type { Channel } from "@/lib/sending/channel"
 import type { Pace } from "@/lib/settings"
 
@@ -15,7 +15,7 @@ export type PrinterNotes = {
 }
 
 /** Fills whatever band was cut off. A printer ignores the zeros left over. */
-const CLEARING_BYTES = BAND_HEADER_BYTES + (MAX_BAND_ROWS * PAPER_WIDTHS[1]) / 8
+const CLEARING_BYTES = BAND_HEADER_BYTES + (MAX_BAND_ROWS * WIDEST_PAPER) / 8
 
 /** A command can announce gigabytes. Only switching off cures that. */
 const MOST_CLEARING_BYTES = 65536

@@ -13,6 +13,8 @@ export type Part =
   | TextualPart
   | PicturePart
   | { kind: "qr"; content: string }
+  /** ASCII that is left for the printer to wrap. */
+  | { kind: "ruler"; line: string }
   /** The text after it is printed under this `ESC t` number. */
   | { kind: "codeTable"; table: number }
 

@@ -10,7 +10,7 @@ import {
 import type { Segment } from "@/lib/escpos/segment"
 import { hasHighBytes } from "@/lib/escpos/text-encoder"
 import type { Page } from "@/lib/layout/page"
-import { contains, type TextualPart } from "@/lib/layout/parts"
+import { contains, PLAIN, type TextualPart } from "@/lib/layout/parts"
 import { type Placed, placePart } from "@/lib/layout/place"
 import { makeEachOnce, onceFor } from "@/lib/once"
 import type { Bitmap } from "@/lib/raster/bitmap"
@@ -53,7 +53,7 @@ export function rasterWidthOf({ attached }: Setup): number {
 }
 
 function isTextual(part: Part): part is TextualPart {
-  return !["picture", "qr", "codeTable"].includes(part.kind)
+  return !["picture", "qr", "ruler", "codeTable"].includes(part.kind)
 }
 
 export function createJobBuilder(
@@ -103,6 +103,8 @@ export function createJobBuilder(
       for (const part of section) {
         if (isTextual(part)) yield* placed(part)
         else if (part.kind === "codeTable") yield part
+        else if (part.kind === "ruler")
+          yield { kind: "text", lines: [part.line], style: PLAIN }
         else if (part.kind === "qr")
           yield {
             kind: "bitmap",

@@ -2,7 +2,7 @@ import AsyncStorage from "@react-native-async-storage/async-storage"
 
 import { failingAs } from "@/lib/failure"
 
-type Key = "settings" | "entitlement" | "draft"
+type Key = "settings" | "entitlement" | "draft" | "clockCheck"
 
 /** Null where nothing is stored, or where it is no longer JSON. */
 export async function readValue(key: Key): Promise<unknown> {
