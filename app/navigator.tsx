@@ -5,10 +5,11 @@ import {
 import {
   DefaultTheme,
   NavigationContainer,
+  type NavigationState,
   type Theme,
 } from "@react-navigation/native"
 import { createNativeStackNavigator } from "@react-navigation/native-stack"
-import type { ReactElement } from "react"
+import { type ReactElement, useRef } from "react"
 import { useTranslation } from "react-i18next"
 import { useSafeAreaInsets } from "react-native-safe-area-context"
 
@@ -19,6 +20,7 @@ import { backButton } from "@/app/frame/frame"
 import { navigation, type StackRoutes, type TabRoutes } from "@/app/routes"
 import { Icon, type IconName } from "@/components/icon"
 import { Label } from "@/components/label"
+import { shieldTaps } from "@/components/tap-shield"
 import { palette } from "@/lib/palette"
 import { isMirrored } from "@/services/direction"
 import PrinterPickerScreen from "@/app/printer-picker"
@@ -102,10 +104,17 @@ function TabScreens(): ReactElement {
 
 export function Navigator(): ReactElement {
   const { t } = useTranslation()
+  const stackIndex = useRef(0)
+  const shieldIfStackMoved = (stack?: NavigationState): void => {
+    if (!stack || stack.index === stackIndex.current) return
+    stackIndex.current = stack.index
+    shieldTaps()
+  }
   return (
     <NavigationContainer
       ref={navigation}
       theme={THEME}
+      onStateChange={shieldIfStackMoved}
       direction={isMirrored() ? "rtl" : "ltr"}
       documentTitle={{ enabled: false }}
     >

@@ -5,6 +5,7 @@ import { SafeAreaProvider } from "react-native-safe-area-context"
 
 import { Frame } from "@/app/frame/frame"
 import { Navigator } from "@/app/navigator"
+import { TapShield } from "@/components/tap-shield"
 import { LanguageProvider } from "@/providers/language-provider"
 import { LinkEvents } from "@/providers/link-events"
 import { SheetHost } from "@/providers/sheet-host"
@@ -23,6 +24,7 @@ export default function Root(): ReactElement {
               <Navigator />
               <ToastHost />
               <SheetHost />
+              <TapShield />
             </Frame>
           </StartupProvider>
         </LanguageProvider>

@@ -4,6 +4,7 @@ import {
 } from "@react-navigation/native"
 import type { NativeStackScreenProps } from "@react-navigation/native-stack"
 
+import { shieldTaps } from "@/components/tap-shield"
 import type { CustomCommand } from "@/lib/commands/custom-command"
 import type { Content } from "@/lib/slip/slip"
 import type { SavedText } from "@/services/storage/saved-texts"
@@ -35,5 +36,6 @@ export type ScreenProps<Route extends keyof StackRoutes> =
 export const navigation = createNavigationContainerRef<StackRoutes>()
 
 export function showTab(screen: keyof TabRoutes): void {
+  shieldTaps()
   navigation.navigate("Tabs", { screen }, { pop: true })
 }

@@ -1,41 +1,43 @@
-import type { ReactElement, ReactNode } from "react"
+import { type ReactElement, type ReactNode, useLayoutEffect } from "react"
 import { useTranslation } from "react-i18next"
 import { Modal, Pressable, ScrollView, View } from "react-native"
-import Animated, { SlideInDown } from "react-native-reanimated"
 import { useSafeAreaInsets } from "react-native-safe-area-context"
 
 import { IconButton } from "@/components/icon-button"
 import { Label } from "@/components/label"
+import { shieldTaps, TapShield } from "@/components/tap-shield"
 
 type SheetProps = { title: string; onClose(): void; children: ReactNode }
 
-/** Shown for as long as it is mounted. */
+/** Shown for as long as it is mounted, in a parent that fills the screen. */
 export function Sheet({ title, onClose, children }: SheetProps): ReactElement {
   const { t } = useTranslation()
   const { top, bottom } = useSafeAreaInsets()
+
+  useLayoutEffect(() => {
+    shieldTaps()
+    return shieldTaps
+  }, [])
+
+  // The dimming is outside the Modal, which would slide it up too.
   return (
-    <Modal
-      transparent
-      statusBarTranslucent
-      navigationBarTranslucent
-      aria-label={title}
-      onRequestClose={onClose}
-    >
-      <View
-        className="flex-1 justify-end bg-black/50"
-        style={{ paddingTop: top }}
+    <View className="absolute inset-0 bg-black/50">
+      <Modal
+        transparent
+        animationType="slide"
+        statusBarTranslucent
+        navigationBarTranslucent
+        aria-label={title}
+        onRequestClose={onClose}
       >
-        <Pressable
-          testID="scrim"
-          aria-hidden
-          tabIndex={-1}
-          onPress={onClose}
-          className="min-h-12 grow"
-        />
-        <Animated.View
-          entering={SlideInDown.duration(180)}
-          style={{ flexShrink: 1 }}
-        >
+        <View className="flex-1 justify-end" style={{ paddingTop: top }}>
+          <Pressable
+            testID="scrim"
+            aria-hidden
+            tabIndex={-1}
+            onPress={onClose}
+            className="min-h-12 grow"
+          />
           <View
             className="w-full max-w-lg shrink self-center rounded-t-2xl bg-white"
             style={{ paddingBottom: bottom + 8 }}
@@ -57,8 +59,9 @@ export function Sheet({ title, onClose, children }: SheetProps): ReactElement {
             </View>
             <ScrollView>{children}</ScrollView>
           </View>
-        </Animated.View>
-      </View>
-    </Modal>
+          <TapShield />
+        </View>
+      </Modal>
+    </View>
   )
 }

@@ -72,7 +72,11 @@ export function SheetHost(): ReactElement | null {
   }
 
   return (
-    <Sheet title={question.title} onClose={() => answer(question.onDismiss)}>
+    <Sheet
+      key={question.title}
+      title={question.title}
+      onClose={() => answer(question.onDismiss)}
+    >
       {!!question.message && (
         <Label tone="gray" className="px-4 pb-3">
           {question.message}

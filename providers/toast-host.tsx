@@ -6,6 +6,7 @@ import Toast, { type ToastConfig } from "react-native-toast-message"
 import { create } from "zustand"
 
 import { Button } from "@/components/button"
+import { shieldTaps } from "@/components/tap-shield"
 import { ToastCard } from "@/components/toast-card"
 import { codeOf } from "@/lib/failure"
 import { ProgressToast } from "@/providers/progress-toast"
@@ -29,7 +30,30 @@ const layer = StyleSheet.create({
 })
 
 type Kind = keyof typeof LOOKS
-type Notification = { kind: Kind; text: string; undo?: () => Promise<unknown> }
+type Notification = {
+  kind: Kind
+  text: string
+  undo?: () => Promise<unknown>
+  /** Called once, when `undo` has ended or can no longer be tapped. */
+  onGone?: () => void
+}
+
+let shown: Notification | null = null
+
+function endShown(): void {
+  const ended = shown
+  shown = null
+  ended?.onGone?.()
+}
+
+function undoShown(): void {
+  if (!shown?.undo) return
+  const { undo, onGone } = shown
+  shown = null
+  Toast.hide()
+  shieldTaps()
+  void reporting(undo()).then(onGone)
+}
 
 /** The height of what the screen in view has above the tab bar. */
 export const useFooterHeight = create<number>(() => 0)
@@ -38,9 +62,12 @@ export function notify(
   kind: Kind,
   text: string,
   undo?: Notification["undo"],
+  onGone?: Notification["onGone"],
 ): void {
+  endShown()
+  shown = { kind, text, undo, onGone }
   const visibilityTime = undo || kind === "error" ? 8000 : 3000
-  Toast.show({ props: { kind, text, undo }, visibilityTime })
+  Toast.show({ props: shown, visibilityTime, onHide: endShown })
   AccessibilityInfo.announceForAccessibility(text)
 }
 
@@ -61,14 +88,10 @@ export function reporting(work: Promise<unknown>): Promise<boolean> {
 
 function Message({ kind, text, undo }: Notification): ReactElement {
   const { t } = useTranslation()
-  const onUndo = (): void => {
-    Toast.hide()
-    void reporting(undo!())
-  }
   return (
     <ToastCard {...LOOKS[kind]} text={text}>
       {undo && (
-        <Button kind="plain" label={t("common.undo")} onPress={onUndo} />
+        <Button kind="plain" label={t("common.undo")} onPress={undoShown} />
       )}
     </ToastCard>
   )
