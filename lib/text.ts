@@ -57,6 +57,12 @@ export function insertAt(
   }
 }
 
+/** Puts `piece` at the end of `text`, starting on a line of its own. */
+export function appendLines(text: string, piece: string): string {
+  const isParted = text === "" || /[\r\n]$/.test(text) || /^[\r\n]/.test(piece)
+  return isParted ? text + piece : `${text}\n${piece}`
+}
+
 /**
  * Far more than any field holds: a paste made by mistake. Taking it in would
  * freeze the screen, and Android cannot read back a stored value of 2 MB.

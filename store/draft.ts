@@ -3,14 +3,16 @@ import { create } from "zustand"
 
 import { savingLatest } from "@/lib/queue"
 import { TREATMENTS } from "@/lib/raster/picture"
-import { type Content, SLIP_KINDS } from "@/lib/slip/slip"
+import { type Content, SLIP_KINDS, type SlipKind } from "@/lib/slip/slip"
 import { withValidFields } from "@/lib/valid-fields"
 import { readValue, writeValue } from "@/services/storage/values"
 
 const draftSchema = v.object({
   kind: v.picklist(SLIP_KINDS),
   text: v.string(),
+  textIsPrinted: v.boolean(),
   qr: v.string(),
+  qrIsPrinted: v.boolean(),
   imagePath: v.nullable(v.string()),
   treatment: v.picklist(TREATMENTS),
 })
@@ -18,10 +20,14 @@ const draftSchema = v.object({
 /** What is on the Print screen. Each mode keeps its own content. */
 export type Draft = v.InferOutput<typeof draftSchema>
 
+export type TypedKind = Exclude<SlipKind, "image">
+
 export const EMPTY_DRAFT: Draft = {
   kind: "text",
   text: "",
+  textIsPrinted: false,
   qr: "",
+  qrIsPrinted: false,
   imagePath: null,
   treatment: "auto",
 }
@@ -38,8 +44,31 @@ export async function restoreDraft(): Promise<void> {
 
 /** Changes the screen first: typing must not wait, nor be lost to a failed write. */
 export async function changeDraft(change: Partial<Draft>): Promise<void> {
-  useDraft.setState(change)
+  useDraft.setState(({ text, textIsPrinted, qr, qrIsPrinted }) => ({
+    textIsPrinted: textIsPrinted && (change.text ?? text) === text,
+    qrIsPrinted: qrIsPrinted && (change.qr ?? qr) === qr,
+    ...change,
+  }))
   await store(useDraft.getState())
+}
+
+/** The mark stays, through a restart too, until the text is changed. */
+export async function markPrinted(
+  kind: TypedKind,
+  printed: string,
+): Promise<void> {
+  if (useDraft.getState()[kind] === printed)
+    await changeDraft({ [`${kind}IsPrinted`]: true })
+}
+
+/** The fields that belong to one mode. */
+export function partOf(draft: Draft, kind: SlipKind): Partial<Draft> {
+  const { text, textIsPrinted, qr, qrIsPrinted, imagePath, treatment } = draft
+  return {
+    text: { text, textIsPrinted },
+    qr: { qr, qrIsPrinted },
+    image: { imagePath, treatment },
+  }[kind]
 }
 
 export function contentOf({

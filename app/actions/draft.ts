@@ -1,62 +1,96 @@
-import { getStringAsync } from "expo-clipboard"
-
+import { forgetCaret } from "@/app/print/caret"
 import { showTab } from "@/app/routes"
-import type { Content } from "@/lib/slip/slip"
-import { insertAt, isBlank, isFlood, type Selection } from "@/lib/text"
+import type { Content, SlipKind } from "@/lib/slip/slip"
+import { isBlank } from "@/lib/text"
 import { notify, reporting } from "@/providers/toast-host"
-import { changeDraft, type Draft, draftOf, useDraft } from "@/store/draft"
+import {
+  changeDraft,
+  type Draft,
+  draftOf,
+  markPrinted,
+  partOf,
+  type TypedKind,
+  useDraft,
+} from "@/store/draft"
+import { holdImage, sweepImages } from "@/store/image-sweep"
 import { translator } from "@/store/language"
-
-type TypedKind = "text" | "qr"
 
 const { t } = translator
 
-/** Where Paste puts its text. Null is at the end. */
-let selection: Selection | null = null
-
-/** What was last printed, until the user moves the caret in it. */
-let printed: string | null = null
-
-export function noteSelection(range: Selection | null): void {
-  selection = range
-  printed = null
+/** The text, or the picture's path, that one mode holds. */
+function heldIn(draft: Draft, kind: SlipKind): string {
+  return kind === "image" ? (draft.imagePath ?? "") : draft[kind]
 }
 
-export function notePrinted({ content }: Content): void {
-  printed = content
+/** Keeps the file until the returned function is called. */
+function holdUntilSwept(path: string): () => void {
+  const release = holdImage(path)
+  return () => {
+    release()
+    void reporting(sweepImages())
+  }
 }
 
-/** Whatever this replaces can be brought back. */
-function replaceDraft(change: Partial<Draft>, message: string | null): void {
+/** Puts back what one mode held, and the mode too if the change had left it. */
+function undo(kind: SlipKind, before: Draft, after: Draft): Promise<void> {
+  const now = useDraft.getState()
+  const mode = now.kind === after.kind ? before.kind : now.kind
+  const change = { ...partOf(before, kind), kind: mode }
+  forgetCaret()
+  // What was entered since is not lost either.
+  const isUntouched = heldIn(now, kind) === heldIn(after, kind)
+  return isUntouched ? changeDraft(change) : changeWithUndo(kind, change)
+}
+
+/**
+ * Changes what one mode holds, and offers Undo if anything is lost by it. With
+ * `otherwise`, it offers Undo in those words if nothing is.
+ */
+function changeWithUndo(
+  kind: SlipKind,
+  change: Partial<Draft>,
+  otherwise?: string,
+): Promise<void> {
   const before = useDraft.getState()
-  if (message) notify("info", message, () => changeDraft(before))
-  noteSelection(null)
-  void reporting(changeDraft(change))
+  const after = { ...before, ...change }
+  const [old, fresh] = [heldIn(before, kind), heldIn(after, kind)]
+  const loss = t(fresh === "" ? "print.cleared" : "print.replaced")
+  const message = old !== fresh && !isBlank(old) ? loss : otherwise
+  if (message) {
+    const release = kind === "image" && old ? holdUntilSwept(old) : undefined
+    notify("info", message, () => undo(kind, before, after), release)
+  }
+  forgetCaret()
+  return changeDraft(change)
+}
+
+/** Puts this content in its mode, in place of what that held. */
+export function replaceDraft(
+  content: Content,
+  otherwise?: string,
+): Promise<void> {
+  return changeWithUndo(content.kind, draftOf(content), otherwise)
+}
+
+export function replaceImage(
+  change: Partial<Draft>,
+  otherwise?: string,
+): Promise<void> {
+  return changeWithUndo("image", change, otherwise)
 }
 
 export function clearDraft(kind: TypedKind): void {
-  replaceDraft({ [kind]: "" }, t("print.cleared"))
-}
-
-/** Over a bill that was just printed, a paste is the next bill and not more of it. */
-export async function pasteIntoDraft(kind: TypedKind): Promise<void> {
-  const piece = await getStringAsync()
-  if (piece === "") return notify("info", t("print.clipboardEmpty"))
-  const current = useDraft.getState()[kind]
-  const { text, caret } = insertAt(current, selection, piece)
-  if (isFlood(text)) return notify("error", t("common.flood"))
-  if (current !== "" && current === printed)
-    return replaceDraft({ [kind]: piece }, t("print.replaced"))
-  noteSelection({ start: caret, end: caret })
-  await changeDraft({ [kind]: text })
+  void reporting(replaceDraft({ kind, content: "", imagePath: null }))
 }
 
 /** Opens Print with this content. */
 export function loadIntoPrint(content: Content): void {
-  const draft = useDraft.getState()
-  const old = content.kind === "image" ? draft.imagePath : draft[content.kind]
-  const isLost =
-    old && !isBlank(old) && old !== (content.imagePath ?? content.content)
-  replaceDraft(draftOf(content), isLost ? t("print.replaced") : null)
+  void reporting(replaceDraft(content))
   showTab("Print")
+}
+
+/** After a print that succeeded. The next Paste is then the next bill. */
+export function notePrinted({ kind, content }: Content): void {
+  // The mark holds in memory, and a storage error must not hide "Printed".
+  if (kind !== "image") markPrinted(kind, content).catch(() => {})
 }

@@ -7,6 +7,7 @@ import { DRAFT_JOB, startPrint } from "@/app/actions/print"
 import { useUnderWay } from "@/app/actions/printer-gate"
 import { setSettings } from "@/app/actions/settings"
 import { AdBanner } from "@/app/print/ad-banner"
+import { forgetCaret } from "@/app/print/caret"
 import { Button } from "@/components/button"
 import { Stepper } from "@/components/stepper"
 import { MAX_COPIES } from "@/lib/limits"
@@ -15,6 +16,11 @@ import { useFooterHeight } from "@/providers/toast-host"
 import { contentOf, useDraft } from "@/store/draft"
 import { useEntitlement } from "@/store/entitlement"
 import { useSettings } from "@/store/settings"
+
+function printDraft(): void {
+  forgetCaret()
+  void startPrint(contentOf(useDraft.getState()))
+}
 
 export function PrintBar(): ReactElement {
   const { t } = useTranslation()
@@ -48,7 +54,7 @@ export function PrintBar(): ReactElement {
           icon="print-outline"
           disabled={isRefused}
           busy={isPrinting}
-          onPress={() => startPrint(contentOf(useDraft.getState()))}
+          onPress={printDraft}
           className="flex-1"
         />
       </View>

@@ -2,7 +2,9 @@ import { memo, type ReactElement, useEffect } from "react"
 import { useTranslation } from "react-i18next"
 import { View } from "react-native"
 
-import { clearDraft, noteSelection, pasteIntoDraft } from "@/app/actions/draft"
+import { clearDraft } from "@/app/actions/draft"
+import { pasteIntoDraft } from "@/app/actions/paste"
+import { forgetCaret, noteCaret, useCaret } from "@/app/print/caret"
 import { navigation } from "@/app/routes"
 import { Button } from "@/components/button"
 import { SectionCard } from "@/components/section-card"
@@ -56,7 +58,8 @@ const Buttons = memo(function Buttons({
 export function TextInputCard({ kind }: TextInputCardProps): ReactElement {
   const { t } = useTranslation()
   const value = useDraft((draft) => draft[kind])
-  useEffect(() => noteSelection(null), [kind])
+  const placed = useCaret(({ selection, isPlaced }) => isPlaced && selection)
+  useEffect(forgetCaret, [kind])
   return (
     <SectionCard padded>
       <TextField
@@ -64,7 +67,8 @@ export function TextInputCard({ kind }: TextInputCardProps): ReactElement {
         placeholder={t(`print.${kind}Placeholder`)}
         value={value}
         onChange={(text) => void reporting(changeDraft({ [kind]: text }))}
-        onSelect={noteSelection}
+        selection={placed || undefined}
+        onSelect={noteCaret}
         limit={LIMITS[kind]}
         lines={kind === "text" ? 6 : 2}
         autoCapitalize={kind === "text" ? "sentences" : "none"}
