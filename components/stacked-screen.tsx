@@ -5,10 +5,16 @@ import { useSafeAreaInsets } from "react-native-safe-area-context"
 
 import { FormScreen } from "@/components/form-screen"
 
-type StackedScreenProps = { buttons?: ReactNode; children: ReactNode }
+type StackedScreenProps = {
+  /** Stays in place above what scrolls. */
+  header?: ReactNode
+  buttons?: ReactNode
+  children: ReactNode
+}
 
 /** A screen under the stack's native header, with its buttons at the bottom. */
 export function StackedScreen({
+  header,
   buttons,
   children,
 }: StackedScreenProps): ReactElement {
@@ -17,6 +23,7 @@ export function StackedScreen({
   )
   return (
     <FormScreen
+      header={header}
       footer={footer}
       topOffset={useHeaderHeight()}
       bottomInset={useSafeAreaInsets().bottom}

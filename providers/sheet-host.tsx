@@ -15,12 +15,16 @@ export type Option = RowTextProps & {
 }
 
 type Question = {
+  /** Tells it from others that wait. The title does, if this is left out. */
+  key?: string
   title: string
   message?: string
   options: Option[]
   /** Closed with no option taken. */
   onDismiss?(): void
 }
+
+const keyOf = ({ key, title }: Question): string => key ?? title
 
 /** A question waits until those before it are answered. */
 const useQuestions = create<{ waiting: Question[] }>(() => ({ waiting: [] }))
@@ -29,7 +33,7 @@ export function ask(question: Question): void {
   Keyboard.dismiss()
   const { waiting } = useQuestions.getState()
   // A double tap asks twice.
-  if (waiting.some(({ title }) => title === question.title))
+  if (waiting.some((other) => keyOf(other) === keyOf(question)))
     question.onDismiss?.()
   else useQuestions.setState({ waiting: [...waiting, question] })
 }
@@ -73,7 +77,7 @@ export function SheetHost(): ReactElement | null {
 
   return (
     <Sheet
-      key={question.title}
+      key={keyOf(question)}
       title={question.title}
       onClose={() => answer(question.onDismiss)}
     >
