@@ -55,8 +55,10 @@ export function reprintOptions(entry: HistoryEntry): Option[] {
 }
 
 function announce(entry: HistoryEntry): void {
-  if (!entry.error)
+  if (!entry.error) {
+    notePrinted(entry)
     return notify("success", t("job.printed", { count: entry.copies }))
+  }
   const title = t(`failure.${entry.error}`)
   if (PRINTER_FAULTS.includes(entry.error)) {
     ask({ title, message: progressNote(entry), options: reprintOptions(entry) })
@@ -75,10 +77,7 @@ function start(
 export const DRAFT_JOB = "draft"
 
 export function startPrint(content: Content): Promise<void> {
-  return start(DRAFT_JOB, () => {
-    notePrinted(content)
-    return printContent(content)
-  })
+  return start(DRAFT_JOB, () => printContent(content))
 }
 
 export function startTestPrint(print: () => Promise<void>): Promise<void> {
