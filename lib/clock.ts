@@ -45,7 +45,13 @@ export function sleep(
   return new Promise((resolve) => void watch(clock, ms, stop, resolve))
 }
 
-/** Rejects with `code` if `work` has not settled in time, or on `stop`. */
+/** A timer that is this late shows that Android had frozen the app. */
+const FROZEN_MS = 1000
+
+/**
+ * Rejects with `code` if `work` has not settled in time, or on `stop`. What was
+ * frozen with the app had no chance to settle, so its time then starts again.
+ */
 export function within<T>(
   clock: Clock,
   ms: number,
@@ -54,8 +60,16 @@ export function within<T>(
   stop?: AbortSignal,
 ): Promise<T> {
   return new Promise((resolve, reject) => {
-    const cancel = watch(clock, ms, stop, () => reject(new Failure(code)))
-    work.finally(cancel).then(resolve, reject)
+    let cancel: () => void
+    const start = (): void => {
+      const dueAt = clock.now() + ms
+      cancel = watch(clock, ms, stop, () => {
+        if (!stop?.aborted && clock.now() - dueAt > FROZEN_MS) start()
+        else reject(new Failure(code))
+      })
+    }
+    start()
+    work.finally(() => cancel()).then(resolve, reject)
   })
 }
 
@@ -66,7 +80,7 @@ export type YieldToScreen = () => Promise<void>
 export function yieldingEvery(
   clock: Clock,
   sliceMs: number,
-  stop: AbortSignal,
+  stop?: AbortSignal,
 ): YieldToScreen {
   let since = clock.now()
   return async () => {
@@ -74,6 +88,6 @@ export function yieldingEvery(
       await sleep(clock, 0)
       since = clock.now()
     }
-    if (stop.aborted) throw new Failure("cancelled")
+    if (stop?.aborted) throw new Failure("cancelled")
   }
 }
