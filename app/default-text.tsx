@@ -5,36 +5,39 @@ import { shallow } from "zustand/shallow"
 
 import { startTestPrint } from "@/app/actions/print"
 import { setSettings } from "@/app/actions/settings"
+import { ContentCard } from "@/app/default-text/content-card"
+import { SamplePaper, SHOWN } from "@/app/default-text/sample-paper"
 import { SlipNumberCard } from "@/app/default-text/slip-number-card"
 import { useDefaultTexts } from "@/app/default-text/use-default-texts"
 import { useLeaveGuard } from "@/app/hooks/use-leave-guard"
-import { SlipPreview } from "@/app/preview/slip-preview"
 import { Button } from "@/components/button"
 import { ChipGroup } from "@/components/chip-group"
-import { DefaultTextCard } from "@/components/default-text-card"
 import { LookCard } from "@/components/look-card"
 import { Notice } from "@/components/notice"
 import { SectionCard } from "@/components/section-card"
 import { StackedScreen } from "@/components/stacked-screen"
 import { SwitchRow } from "@/components/switch-row"
+import type { DefaultTextKey } from "@/lib/settings"
 import type { Content } from "@/lib/slip/slip"
-import { slipSource } from "@/lib/slip/slip-source"
+import { markedAsTest, slipSource } from "@/lib/slip/slip-source"
 import { notify } from "@/providers/toast-host"
+import { useKeyboardHeight } from "@/providers/use-keyboard-height"
 import { sampleSlip } from "@/store/new-slip"
 import { printTest } from "@/store/printing"
 import { useSettings } from "@/store/settings"
 
 const ENDS = ["top", "bottom"] as const
 
-type TextKey = "defaultText" | "secondText"
-
 export default function DefaultTextScreen(): ReactElement {
   const { t } = useTranslation()
   const settings = useSettings()
   const { texts, problem, change } = useDefaultTexts()
   const [opened] = useState(texts)
-  const [showsSecond, setShowsSecond] = useState(texts.secondText !== "")
-  useLeaveGuard(problem !== null)
+  const [showsSecond, setShowsSecond] = useState(
+    !!(texts.secondText || texts.secondTextQr || settings.secondTextPicture),
+  )
+  const [typedNumber, setTypedNumber] = useState<string | null>(null)
+  const isTyping = useKeyboardHeight() > 0
 
   const sample = useMemo<Content>(
     () => ({
@@ -48,19 +51,28 @@ export default function DefaultTextScreen(): ReactElement {
   const secondEnd = firstEnd === "top" ? "bottom" : "top"
   const usesNumber = Object.values(texts).some((text) => text.includes("{no}"))
 
+  useLeaveGuard(problem !== null || (usesNumber && typedNumber !== null))
+
   const revert = (): void => {
     change(opened)
     notify("info", t("defaultText.reverted"), async () => change(texts))
   }
 
-  const textCard = (key: TextKey, end: "top" | "bottom"): ReactElement => (
-    <DefaultTextCard
-      end={end}
-      text={texts[key]}
-      onChange={(text) => change({ [key]: text })}
-    />
+  const printSample = (): Promise<void> =>
+    printTest(() =>
+      markedAsTest(
+        slipSource(sampleSlip(sample, SHOWN)),
+        t("defaultText.testMark"),
+      ),
+    )
+
+  const contentCard = (
+    key: DefaultTextKey,
+    end: "top" | "bottom",
+  ): ReactElement => (
+    <ContentCard textKey={key} end={end} texts={texts} onChange={change} />
   )
-  const lookCard = (key: `${TextKey}Look`): ReactElement => (
+  const lookCard = (key: `${DefaultTextKey}Look`): ReactElement => (
     <LookCard
       look={settings[key]}
       printAlign={settings.align}
@@ -92,28 +104,27 @@ export default function DefaultTextScreen(): ReactElement {
         icon="print-outline"
         label={t("defaultText.testPrint")}
         disabled={problem !== null}
-        onPress={() =>
-          startTestPrint(() =>
-            printTest(() => ({ ...slipSource(sampleSlip(sample)), copies: 1 })),
-          )
-        }
+        onPress={() => startTestPrint(printSample)}
       />
     </>
   )
   return (
-    <StackedScreen buttons={buttons}>
+    <StackedScreen
+      buttons={(!isTyping || problem === "writeFailed") && buttons}
+    >
+      <SamplePaper sample={sample} isShort={isTyping} />
+      {contentCard("defaultText", firstEnd)}
+      {usesNumber && (
+        <SlipNumberCard typed={typedNumber} onType={setTypedNumber} />
+      )}
       <SectionCard>
         <SwitchRow
           title={t("defaultText.enabled")}
+          hint={t("defaultText.autosave")}
           value={settings.defaultTextEnabled}
           onChange={(defaultTextEnabled) => setSettings({ defaultTextEnabled })}
         />
-      </SectionCard>
-      {textCard("defaultText", firstEnd)}
-      <SlipPreview content={sample} />
-      {lookCard("defaultTextLook")}
-      <SectionCard>
-        <View className="p-3">
+        <View className="border-t border-gray-100 p-3">
           <ChipGroup
             label={t("defaultText.position")}
             chips={ENDS.map((value) => ({
@@ -127,10 +138,10 @@ export default function DefaultTextScreen(): ReactElement {
           />
         </View>
       </SectionCard>
-      {usesNumber && <SlipNumberCard />}
+      {lookCard("defaultTextLook")}
       {showsSecond ? (
         <>
-          {textCard("secondText", secondEnd)}
+          {contentCard("secondText", secondEnd)}
           {lookCard("secondTextLook")}
         </>
       ) : (

@@ -9,6 +9,7 @@ export const LIMITS = {
 
 export const MAX_COPIES = 10
 export const MAX_FEED_LINES = 10
+export const MAX_NUMBER_DIGITS = 9
 export const MAX_IMAGE_ROWS = 4000
 
 const SURROGATE_PAIRS = /[\ud800-\udbff][\udc00-\udfff]/g

@@ -16,3 +16,14 @@ export function withValidFields<T extends object>(
   }
   return value
 }
+
+/** Whether `kept` lacks a value that `stored` had under one of its own keys. */
+export function lostAValue(stored: unknown, kept: unknown): boolean {
+  if (stored === undefined) return false
+  if (typeof kept !== "object" || kept === null) return stored !== kept
+  if (typeof stored !== "object" || !stored || Array.isArray(stored))
+    return true
+  return Object.entries(kept).some(([key, value]) =>
+    lostAValue((stored as Record<string, unknown>)[key], value),
+  )
+}

@@ -6,10 +6,14 @@ import { parseISO } from "date-fns/parseISO"
 import * as v from "valibot"
 
 import { composeSetup } from "@/lib/commands/attached"
+import { ATTACHMENTS } from "@/lib/commands/custom-command"
+import { describeParseError, parseCommand } from "@/lib/commands/parse"
 import { deviceMoment, type Moment } from "@/lib/dates"
 import type { Setup } from "@/lib/escpos/encoder"
 import { Failure } from "@/lib/failure"
 import { type Language, languageFor } from "@/lib/locales/languages"
+import { createTranslator } from "@/lib/locales/translator"
+import { render } from "@/lib/message"
 import { TREATMENTS } from "@/lib/raster/picture"
 import {
   defaultSettings,
@@ -71,6 +75,23 @@ function fields<Entries extends v.ObjectEntries>(
   )
 }
 
+const commandSchema = fields({
+  value: v.pipe(
+    v.string(),
+    v.rawCheck(({ dataset, addIssue }) => {
+      const parsed = dataset.typed && parseCommand(dataset.value)
+      if (parsed && !parsed.ok)
+        addIssue({
+          message: render(
+            describeParseError(parsed.error),
+            createTranslator().t,
+          ),
+        })
+    }),
+  ),
+  attachment: v.picklist(ATTACHMENTS),
+})
+
 const jobSchema = fields({
   kind: v.nullish(v.picklist(SLIP_KINDS), "text"),
   content: v.nullish(v.string(), ""),
@@ -79,6 +100,7 @@ const jobSchema = fields({
   now: v.nullish(nowSchema),
   locale: languageSchema.entries.locale,
   pace: v.nullish(v.picklist(PACES)),
+  commands: v.nullish(v.array(commandSchema), []),
   settings: v.nullish(
     v.partial(
       fields({
@@ -125,7 +147,7 @@ function momentOf(now: string | null | undefined): Moment {
   return { date, offset }
 }
 
-/** A relative `imagePath` starts at `folder`. Throws for a field that is wrong. */
+/** A relative path starts at `folder`. Throws for a field that is wrong. */
 export function readJob(
   json: unknown,
   folder: string,
@@ -135,6 +157,8 @@ export function readJob(
   if (!parsed.success) {
     const [issue] = parsed.issues
     const field = v.getDotPath(issue) ?? "job"
+    if (issue.type === "check" && field.endsWith("Qr"))
+      throw new Failure("qrTooLong")
     if (issue.type === "check" && field.endsWith("Text"))
       throw new Failure("defaultTextTooLong")
     throw new Error(`${field}: ${issue.message}`)
@@ -142,9 +166,14 @@ export function readJob(
 
   const { kind, content, imagePath, treatment, now, locale, pace } =
     parsed.output
+  const given = parsed.output.settings
+  const resolve = (file?: string | null): string | null =>
+    file ? path.resolve(folder, file) : null
   const settings = {
     ...defaultSettings(isRightToLeft(locale)),
-    ...parsed.output.settings,
+    ...given,
+    defaultTextPicture: resolve(given.defaultTextPicture),
+    secondTextPicture: resolve(given.secondTextPicture),
     ...(pace && { pace }),
     language: languageOfJob(json),
   }
@@ -152,11 +181,11 @@ export function readJob(
     kind,
     content,
     treatment,
-    imagePath: imagePath && path.resolve(folder, imagePath),
+    imagePath: resolve(imagePath),
   }
   const slip = composeSlip(source, settings, momentOf(now), settings.language)
   return {
     slip: withNumber(slip, settings.nextSlipNumber),
-    setup: composeSetup(settings, []),
+    setup: composeSetup(settings, parsed.output.commands),
   }
 }

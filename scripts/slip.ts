@@ -44,7 +44,7 @@ async function jobOutput(
     readFile(image),
   )
   const job = await builder.build(slipSource(slip), setup)
-  const bytes = bytesOf(allCopies(job))
+  const bytes = bytesOf([...allCopies(job), ...job.afterJob])
   if (job.mayNotScan) console.error(translator.t("print.mayNotScan"))
   if (png)
     await writeFile(

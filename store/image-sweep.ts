@@ -1,9 +1,11 @@
 import { failingAs } from "@/lib/failure"
 import { createQueue } from "@/lib/queue"
+import { DEFAULT_TEXTS } from "@/lib/settings"
 import { listImages, removeImage } from "@/services/image-files"
 import { imagesInHistory } from "@/services/storage/named-images"
 import { useActivity } from "@/store/activity"
 import { useDraft } from "@/store/draft"
+import { useSettings } from "@/store/settings"
 
 /** A sweep must not come between a file's arrival and something naming it. */
 export const betweenSweeps = createQueue()
@@ -21,6 +23,7 @@ function imagesInUse(): (string | null | undefined)[] {
   return [
     ...Array.from(held, ({ path }) => path),
     useDraft.getState().imagePath,
+    ...DEFAULT_TEXTS.map((key) => useSettings.getState()[`${key}Picture`]),
     useActivity.getState().progress?.entry?.imagePath,
   ]
 }

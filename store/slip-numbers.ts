@@ -1,19 +1,22 @@
 import { withNumber } from "@/lib/slip/compose"
 import { usesField } from "@/lib/slip/default-text"
 import type { Slip } from "@/lib/slip/slip"
+import { numbersNeeded } from "@/lib/slip/slip-number"
 import { changeSettings } from "@/store/settings"
 
 /** Resolves once the next number is stored, so none is given out twice. */
-export async function takeSlipNumber(): Promise<number> {
+export async function takeSlipNumber(count = 1): Promise<number> {
   let taken = 0
   await changeSettings(({ nextSlipNumber }) => ({
-    nextSlipNumber: (taken = nextSlipNumber) + 1,
+    nextSlipNumber: (taken = nextSlipNumber) + count,
   }))
   return taken
 }
 
 /** Gives the slip its number, if it shows one and has none yet. */
-export async function numberSlip(slip: Slip): Promise<Slip> {
+export async function numberSlip<Some extends Slip>(slip: Some): Promise<Some> {
   const needsOne = slip.options.number === null && usesField(slip.options, "no")
-  return needsOne ? withNumber(slip, await takeSlipNumber()) : slip
+  return needsOne
+    ? withNumber(slip, await takeSlipNumber(numbersNeeded(slip)))
+    : slip
 }

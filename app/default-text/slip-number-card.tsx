@@ -1,36 +1,84 @@
-import { type ReactElement, useState } from "react"
+import type { ReactElement } from "react"
 import { useTranslation } from "react-i18next"
+import { View } from "react-native"
 
 import { setSettings } from "@/app/actions/settings"
+import { useBusy } from "@/app/hooks/use-busy"
+import { Button } from "@/components/button"
 import { SectionCard } from "@/components/section-card"
+import { SwitchRow } from "@/components/switch-row"
 import { TextField } from "@/components/text-field"
-import { useSettings } from "@/store/settings"
+import { readCounter, writeNumber } from "@/lib/slip/slip-number"
+import { confirm } from "@/providers/sheet-host"
+import { notify } from "@/providers/toast-host"
+import { changeSettings, useSettings } from "@/store/settings"
 
-const SLIP_NUMBER = /^\s*\d{1,9}\s*$/
+type SlipNumberCardProps = {
+  /** An edit that has not been confirmed, and counts for nothing yet. */
+  typed: string | null
+  onType(typed: string | null): void
+}
 
-export function SlipNumberCard(): ReactElement {
+export function SlipNumberCard({
+  typed,
+  onType,
+}: SlipNumberCardProps): ReactElement {
   const { t } = useTranslation()
-  const stored = useSettings((settings) => settings.nextSlipNumber)
-  const [typed, setTyped] = useState<string | null>(null)
+  const { nextSlipNumber, slipNumberDigits, numberEachCopy } = useSettings()
+  const [isBusy, run] = useBusy()
+  const stored = writeNumber(nextSlipNumber, slipNumberDigits)
+  const counter = typed === null ? null : readCounter(typed)
 
-  const change = (text: string): void => {
-    setTyped(text)
-    if (SLIP_NUMBER.test(text)) setSettings({ nextSlipNumber: Number(text) })
+  const setCounter = async (): Promise<void> => {
+    if (!counter) return
+    const number = writeNumber(counter.nextSlipNumber, counter.slipNumberDigits)
+    const isAgreed =
+      counter.nextSlipNumber >= nextSlipNumber ||
+      (await confirm(
+        t("defaultText.goBackTitle", { number }),
+        t("defaultText.goBackMessage", { number: stored }),
+        t("defaultText.goBack"),
+      ))
+    if (isAgreed) {
+      await changeSettings(counter)
+      notify("success", t("defaultText.numberSet", { number }))
+    }
+    onType(null)
   }
 
   return (
-    <SectionCard padded>
-      <TextField
-        label={t("defaultText.nextNumber")}
-        value={typed ?? String(stored)}
-        onChange={change}
-        onBlur={() => setTyped(null)}
-        error={
-          typed !== null && !SLIP_NUMBER.test(typed)
-            ? t("defaultText.badNumber")
-            : null
-        }
-        inputMode="numeric"
+    <SectionCard>
+      <View className="gap-2 p-3">
+        <TextField
+          label={t("defaultText.nextNumber")}
+          value={typed ?? stored}
+          onChange={(text) => onType(text === stored ? null : text)}
+          onSubmitEditing={() => run(setCounter)}
+          error={typed && !counter ? t("defaultText.badNumber") : null}
+          inputMode="numeric"
+        />
+        {typed !== null && (
+          <View className="flex-row flex-wrap gap-2">
+            <Button
+              kind="outline"
+              className="grow"
+              label={t("common.cancel")}
+              onPress={() => onType(null)}
+            />
+            <Button
+              className="grow"
+              label={t("defaultText.setNumber")}
+              disabled={!counter || isBusy}
+              onPress={() => run(setCounter)}
+            />
+          </View>
+        )}
+      </View>
+      <SwitchRow
+        title={t("defaultText.numberEachCopy")}
+        hint={t("defaultText.numberEachCopyHint")}
+        value={numberEachCopy}
+        onChange={(value) => setSettings({ numberEachCopy: value })}
       />
     </SectionCard>
   )

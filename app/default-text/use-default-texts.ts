@@ -2,10 +2,14 @@ import { useState } from "react"
 
 import { exceeds, LIMITS } from "@/lib/limits"
 import { savingLatest } from "@/lib/queue"
-import type { Settings } from "@/lib/settings"
+import {
+  DEFAULT_TEXTS,
+  type DefaultTextKey,
+  type Settings,
+} from "@/lib/settings"
 import { changeSettings, useSettings } from "@/store/settings"
 
-type Texts = Pick<Settings, "defaultText" | "secondText">
+export type Texts = Pick<Settings, DefaultTextKey | `${DefaultTextKey}Qr`>
 
 type DefaultTexts = {
   /** As typed, which is ahead of what is stored. */
@@ -14,8 +18,9 @@ type DefaultTexts = {
   change(change: Partial<Texts>): void
 }
 
-function textsOf({ defaultText, secondText }: Texts): Texts {
-  return { defaultText, secondText }
+function textsOf(settings: Settings): Texts {
+  const { defaultText, defaultTextQr, secondText, secondTextQr } = settings
+  return { defaultText, defaultTextQr, secondText, secondTextQr }
 }
 
 /** Stores each keystroke at once, so there is nothing for a kill to lose. */
@@ -23,8 +28,10 @@ export function useDefaultTexts(): DefaultTexts {
   const [texts, setTexts] = useState(() => textsOf(useSettings.getState()))
   const [hasFailed, setHasFailed] = useState(false)
   const [store] = useState(() => savingLatest<Texts>(changeSettings))
-  const isTooLong = Object.values(texts).some((text) =>
-    exceeds(text, LIMITS.defaultText),
+  const isTooLong = DEFAULT_TEXTS.some(
+    (key) =>
+      exceeds(texts[key], LIMITS.defaultText) ||
+      exceeds(texts[`${key}Qr`], LIMITS.qr),
   )
   return {
     texts,

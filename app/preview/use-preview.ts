@@ -6,6 +6,7 @@ import { useMinute } from "@/app/hooks/use-minute"
 import { yieldingEvery } from "@/lib/clock"
 import { makePreview, type Preview } from "@/lib/emulator/preview"
 import { codeOf, type FailureCode } from "@/lib/failure"
+import type { Settings } from "@/lib/settings"
 import { outgrowsCodePage } from "@/lib/slip/compose"
 import type { Content, SlipKind } from "@/lib/slip/slip"
 import { slipSource } from "@/lib/slip/slip-source"
@@ -28,12 +29,13 @@ type PreviewState = {
 
 async function drawPreview(
   content: Content,
+  changes: Partial<Settings> | undefined,
   stop: AbortSignal,
   show: (result: Omit<PreviewState, "kind">) => void,
 ): Promise<void> {
   try {
     const { build, lineDrawer } = await loadJobBuilder()
-    const [slip, setup] = [sampleSlip(content), currentSetup()]
+    const [slip, setup] = [sampleSlip(content, changes), currentSetup()]
     const yieldToScreen = yieldingEvery(clock, SLICE_MS, stop)
     const job = await build(slipSource(slip), setup, yieldToScreen)
     const suggestsStrict = outgrowsCodePage(slip, setup)
@@ -47,14 +49,13 @@ async function drawPreview(
 
 /**
  * Works in short slices once typing pauses, and gives way to the next key and
- * to a print. Null until there is a result for this kind of content.
+ * to a print. Null until there is a result for this kind of content. `changes`
+ * are to the settings, and must keep their identity between renders.
  */
-export function usePreview({
-  kind,
-  content,
-  imagePath,
-  treatment,
-}: Content): PreviewState | null {
+export function usePreview(
+  { kind, content, imagePath, treatment }: Content,
+  changes?: Partial<Settings>,
+): PreviewState | null {
   const [state, setState] = useState<PreviewState | null>(null)
   const settings = useSettings()
   const commands = useCommands()
@@ -70,6 +71,7 @@ export function usePreview({
       () =>
         drawPreview(
           { kind, content, imagePath, treatment },
+          changes,
           stale.signal,
           (result) => {
             if (!stale.signal.aborted) setState({ kind, ...result })
@@ -86,6 +88,7 @@ export function usePreview({
     content,
     imagePath,
     treatment,
+    changes,
     settings,
     commands,
     language,

@@ -34,3 +34,13 @@ export function inkedBytes({ bits, bytesPerRow }: Bitmap, row: number): number {
   while (end > start && bits[end - 1] === 0) end--
   return end - start
 }
+
+/** Copies `ink` onto `sheet`, `left` dots in, which is a multiple of 8. */
+export function copyOnto(sheet: Bitmap, ink: Bitmap, left: number): void {
+  for (let row = 0; row < ink.rows; row++) {
+    sheet.bits.set(
+      sliceRows(ink, row, row + 1).bits,
+      row * sheet.bytesPerRow + left / 8,
+    )
+  }
+}

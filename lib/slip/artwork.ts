@@ -1,15 +1,26 @@
 import QuickLRU from "quick-lru"
 
 import type { YieldToScreen } from "@/lib/clock"
-import { failingAs } from "@/lib/failure"
-import type { Bitmap } from "@/lib/raster/bitmap"
+import { codeOf, failingAs, Failure } from "@/lib/failure"
+import { alignedLeft } from "@/lib/geometry"
+import { type Bitmap, blankBitmap, copyOnto } from "@/lib/raster/bitmap"
 import { type DrawnPicture, drawPicture } from "@/lib/raster/picture"
 import { drawQr, planQr, SAFE_MODULE_DOTS } from "@/lib/raster/qr-code"
 import type { Rasterizer } from "@/lib/raster/rasterizer"
+import type { PictureSize } from "@/lib/settings"
 import type { PicturePart } from "@/lib/slip/document"
 
 /** The most that one slip has: its body, and one in each default text. */
 const REMEMBERED = 3
+
+const LOGO_SHARES: Record<PictureSize, number> = {
+  small: 1 / 3,
+  medium: 2 / 3,
+  full: 1,
+}
+
+/** Keeps a logo from touching the text under it. */
+const LOGO_GAP_ROWS = 8
 
 export type DrawnQr = { bitmap: Bitmap; mayNotScan: boolean }
 
@@ -31,17 +42,53 @@ export function createArtwork(
 ): Artwork {
   const pictures = new QuickLRU<string, DrawnPicture>({ maxSize: REMEMBERED })
   const codes = new QuickLRU<string, DrawnQr>({ maxSize: REMEMBERED })
+  const draw: Artwork["picture"] = (
+    { path, treatment },
+    widthDots,
+    yieldToScreen,
+  ) =>
+    drawPicture(
+      () => failingAs("imageMissing", () => readImage(path)),
+      { widthDots, treatment },
+      rasterizer,
+      yieldToScreen,
+    )
+
+  const drawLogo: Artwork["picture"] = async (
+    part,
+    widthDots,
+    yieldToScreen,
+  ) => {
+    const { size, align } = part.logo!
+    // What is left over is whole bytes, on both sides of a centred logo too.
+    const spare = 16 * Math.round((widthDots * (1 - LOGO_SHARES[size])) / 16)
+    const { bitmap, treatment } = await draw(
+      part,
+      widthDots - spare,
+      yieldToScreen,
+    ).catch((error: unknown) => {
+      // Under a bill, "image too long" would not say which image.
+      const isFileFault = codeOf(error).startsWith("image")
+      throw isFileFault ? new Failure("defaultTextPicture", error) : error
+    })
+    const sheet = blankBitmap(widthDots, bitmap.rows + LOGO_GAP_ROWS)
+    copyOnto(sheet, bitmap, alignedLeft(align, widthDots - spare, widthDots))
+    return { bitmap: sheet, treatment }
+  }
+
   return {
-    async picture({ path, treatment }, widthDots, yieldToScreen) {
-      const key = JSON.stringify([path, treatment, widthDots])
+    async picture(part, widthDots, yieldToScreen) {
+      const key = JSON.stringify([
+        part.path,
+        part.treatment,
+        part.logo,
+        widthDots,
+      ])
       let drawn = pictures.get(key)
       if (!drawn) {
-        const read = (): Promise<Uint8Array> =>
-          failingAs("imageMissing", () => readImage(path))
-        drawn = await drawPicture(
-          read,
-          { widthDots, treatment },
-          rasterizer,
+        drawn = await (part.logo ? drawLogo : draw)(
+          part,
+          widthDots,
           yieldToScreen,
         )
         pictures.set(key, drawn)

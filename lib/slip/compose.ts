@@ -3,18 +3,28 @@ import { charsetOf } from "@/lib/escpos/code-pages"
 import type { Setup } from "@/lib/escpos/encoder"
 import { cleanText } from "@/lib/layout/clean-text"
 import type { Language } from "@/lib/locales/languages"
-import type { Look, Settings } from "@/lib/settings"
+import type { DefaultTextKey, Settings } from "@/lib/settings"
 import { fillFields } from "@/lib/slip/default-text"
 import type { Content, DefaultText, Slip } from "@/lib/slip/slip"
 import { isBlank } from "@/lib/text"
 
 type DefaultTexts = { top: DefaultText | null; bottom: DefaultText | null }
 
+function defaultTextOf(
+  settings: Settings,
+  key: DefaultTextKey,
+): DefaultText | null {
+  const text = settings[key]
+  const picture = settings[`${key}Picture`]
+  const qr = settings[`${key}Qr`]
+  const isEmpty = !picture && isBlank(text) && isBlank(qr)
+  if (isEmpty || !settings.defaultTextEnabled) return null
+  return { ...settings[`${key}Look`], picture, text, qr }
+}
+
 function defaultTextsOf(settings: Settings): DefaultTexts {
-  const withLook = (text: string, look: Look): DefaultText | null =>
-    settings.defaultTextEnabled && !isBlank(text) ? { ...look, text } : null
-  const first = withLook(settings.defaultText, settings.defaultTextLook)
-  const second = withLook(settings.secondText, settings.secondTextLook)
+  const first = defaultTextOf(settings, "defaultText")
+  const second = defaultTextOf(settings, "secondText")
   return settings.defaultTextPosition === "top"
     ? { top: first, bottom: second }
     : { top: second, bottom: first }
@@ -45,13 +55,18 @@ export function composeSlip(
       date: writeMoment(now, dateFormat, language),
       time: writeMoment(now, timePatternOf(dateFormat), language),
       number: null,
+      numberDigits: settings.slipNumberDigits,
+      numberEachCopy: settings.numberEachCopy,
       firstCopy: 1,
       isReprint: false,
     },
   }
 }
 
-export function withNumber(slip: Slip, number: number): Slip {
+export function withNumber<Some extends Slip>(
+  slip: Some,
+  number: number,
+): Some {
   return { ...slip, options: { ...slip.options, number } }
 }
 

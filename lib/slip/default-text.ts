@@ -4,6 +4,8 @@ import { readText } from "@/lib/layout/read-text"
 import type { Look } from "@/lib/settings"
 import type { Part } from "@/lib/slip/document"
 import type { Slip, SlipOptions } from "@/lib/slip/slip"
+import { copyNumberText } from "@/lib/slip/slip-number"
+import { isBlank } from "@/lib/text"
 
 export const FIELDS = ["date", "time", "no", "copy", "copies"] as const
 export type Field = (typeof FIELDS)[number]
@@ -19,18 +21,18 @@ const FIRST_LINE = /^\s*[^\n]*\n?/
 const LARGER: Record<FontSize, FontSize> = { S: "M", M: "L", L: "L" }
 
 export function usesField({ top, bottom }: SlipOptions, field: Field): boolean {
-  return [top, bottom].some((defaultText) =>
-    defaultText?.text.includes(`{${field}}`),
+  return [top, bottom].some((end) =>
+    [end?.text, end?.qr].some((text) => text?.includes(`{${field}}`)),
   )
 }
 
 /** `index` counts this job's copies from 0. */
 export function fillFields(text: string, slip: Slip, index: number): string {
-  const { date, time, number, firstCopy } = slip.options
+  const { date, time, firstCopy } = slip.options
   const values: Record<Field, string | number> = {
     date,
     time,
-    no: number ?? "",
+    no: copyNumberText(slip, index),
     copy: firstCopy + index,
     copies: firstCopy + slip.copies - 1,
   }
@@ -60,8 +62,20 @@ export function defaultTextParts(
 ): Part[] {
   const defaultText = slip.options[end]
   if (!defaultText) return []
-  const text = cleanText(fillFields(defaultText.text, slip, index))
-  const parts = textParts(text, defaultText, slip.options)
+  const { picture: path, pictureSize: size, text, qr } = defaultText
+  const align = defaultText.align ?? slip.options.align
+  const filled = (some: string): string => fillFields(some, slip, index)
+  const parts: Part[] = []
+  if (path)
+    parts.push({
+      kind: "picture",
+      path,
+      treatment: "auto",
+      logo: { size, align },
+    })
+  if (!isBlank(text))
+    parts.push(...textParts(cleanText(filled(text)), defaultText, slip.options))
+  if (!isBlank(qr)) parts.push({ kind: "qr", content: filled(qr) })
   if (!defaultText.divider) return parts
   return end === "top" ? [...parts, RULE] : [RULE, ...parts]
 }

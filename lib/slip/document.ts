@@ -1,12 +1,16 @@
+import type { Alignment } from "@/lib/geometry"
 import type { TextualPart } from "@/lib/layout/parts"
 import type { Language } from "@/lib/locales/languages"
 import type { Treatment } from "@/lib/raster/picture"
 import type { Finish } from "@/lib/raster/text-rasterizer"
+import type { PictureSize } from "@/lib/settings"
 
 export type PicturePart = {
   kind: "picture"
   path: string
   treatment: Treatment
+  /** For a default text's picture. Any other fills the width. */
+  logo?: { size: PictureSize; align: Alignment }
 }
 
 export type Part =

@@ -18,7 +18,13 @@ export type Content = {
 }
 
 /** A default text at one end of a slip, its fields not yet filled in. */
-export type DefaultText = Look & { text: string }
+export type DefaultText = Look & {
+  /** The path of the picture above the text. */
+  picture: string | null
+  text: string
+  /** The content of the QR code below the text. */
+  qr: string
+}
 
 export type SlipOptions = {
   fontSize: FontSize
@@ -37,6 +43,9 @@ export type SlipOptions = {
   bottom: DefaultText | null
   /** `{no}`. Null until a number is given out. */
   number: number | null
+  numberDigits: number
+  /** `number` is then that of copy 1, and each later copy has the next. */
+  numberEachCopy: boolean
   /** `{copy}` of the first copy: above 1 on the rest of an interrupted job. */
   firstCopy: number
   /** Set on a reprint, which skips the after-job commands. */
@@ -58,4 +67,11 @@ export function refusalOf({
   if (kind === "image") return imagePath ? null : "empty"
   if (exceeds(content, LIMITS[kind])) return `${kind}TooLong`
   return isBlank(content) ? "empty" : null
+}
+
+/** The image files that the slip prints. */
+export function imagesOf({ imagePath, options }: Slip): string[] {
+  return [imagePath, options.top?.picture, options.bottom?.picture].filter(
+    (path) => typeof path === "string",
+  )
 }

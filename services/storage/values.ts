@@ -2,13 +2,14 @@ import AsyncStorage from "@react-native-async-storage/async-storage"
 
 import { failingAs } from "@/lib/failure"
 
-type Key = "settings" | "entitlement" | "draft" | "clockCheck"
+type Key =
+  "settings" | "entitlement" | "draft" | "clockCheck" | "unsavedOutcomes"
 
-/** Null where nothing is stored, or where it is no longer JSON. */
+/** Undefined where nothing is stored, and null where it is no longer JSON. */
 export async function readValue(key: Key): Promise<unknown> {
   const json = await failingAs("storage", () => AsyncStorage.getItem(key))
   try {
-    return JSON.parse(json ?? "null")
+    return json === null ? undefined : JSON.parse(json)
   } catch {
     return null
   }

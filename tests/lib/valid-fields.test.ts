@@ -8,6 +8,7 @@ const LOOK = {
   bold: true,
   largeFirstLine: true,
   divider: true,
+  pictureSize: "full",
 }
 const STORED = {
   ...DEFAULTS,

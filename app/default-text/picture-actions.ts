@@ -1,0 +1,71 @@
+import type { DefaultTextKey } from "@/lib/settings"
+import { ask } from "@/providers/sheet-host"
+import { notify } from "@/providers/toast-host"
+import type { ImageSource } from "@/services/image-import"
+import {
+  pickDefaultTextPicture,
+  setDefaultTextPicture,
+} from "@/store/default-text-picture"
+import { holdImage } from "@/store/image-sweep"
+import { translator } from "@/store/language"
+import { useSettings } from "@/store/settings"
+
+const { t } = translator
+
+/** Lets go of the picture that the last Undo could bring back. */
+let release = (): void => {}
+
+/** `change` resolves with whether it changed anything. */
+async function withUndo(
+  key: DefaultTextKey,
+  message: string,
+  change: () => Promise<boolean>,
+): Promise<void> {
+  const before = useSettings.getState()[`${key}Picture`]
+  if (!before) return void (await change())
+  const releaseThis = holdImage(before)
+  let isChanged = false
+  try {
+    isChanged = await change()
+  } finally {
+    if (!isChanged) releaseThis()
+  }
+  if (!isChanged) return
+  release()
+  release = releaseThis
+  notify("info", message, () => setDefaultTextPicture(key, before))
+}
+
+export function removePicture(key: DefaultTextKey): Promise<void> {
+  return withUndo(key, t("defaultText.pictureRemoved"), () =>
+    setDefaultTextPicture(key, null).then(() => true),
+  )
+}
+
+/** Asks where the picture is to come from. `run` is given the work of taking it. */
+export function choosePicture(
+  key: DefaultTextKey,
+  run: (work: () => Promise<void>) => unknown,
+): void {
+  const from = (source: ImageSource) => (): unknown =>
+    run(() =>
+      withUndo(key, t("defaultText.pictureReplaced"), () =>
+        pickDefaultTextPicture(key, source),
+      ),
+    )
+  ask({
+    title: t("defaultText.picture"),
+    options: [
+      {
+        title: t("print.gallery"),
+        icon: "images-outline",
+        onPress: from("gallery"),
+      },
+      {
+        title: t("print.camera"),
+        icon: "camera-outline",
+        onPress: from("camera"),
+      },
+    ],
+  })
+}

@@ -1,0 +1,18 @@
+import { Buffer } from "buffer"
+
+import type { Mark, Paper } from "@/lib/emulator/paper"
+
+function looksAlike(one: Mark, other: Mark | undefined): boolean {
+  if (one.kind !== "raster" || other?.kind !== "raster") {
+    return JSON.stringify(one) === JSON.stringify(other)
+  }
+  return Buffer.from(one.bitmap.bits).equals(Buffer.from(other.bitmap.bits))
+}
+
+/** The first row of `after` that differs from `before`, or null if no ink does. */
+export function firstChangedRow(before: Paper, after: Paper): number | null {
+  const changed =
+    after.marks.find((mark, index) => !looksAlike(mark, before.marks[index])) ??
+    before.marks[after.marks.length]
+  return changed?.y ?? null
+}

@@ -1,0 +1,76 @@
+import { reprintOf, restOf } from "@/lib/sending/history-entry"
+import { readCounter, slipNumberText } from "@/lib/slip/slip-number"
+import { compose, run } from "@/tests/support/slips"
+
+test.each([
+  ["1258", 1258, 1],
+  [" 7 ", 7, 1],
+  ["0", 0, 1],
+  ["0042", 42, 4],
+  ["1,000", 1000, 1],
+  ["1.000", 1000, 1],
+  ["1 000", 1000, 1],
+  ["1\u202f000", 1000, 1],
+  ["1'000'000", 1000000, 1],
+  ["1,00,000", 100000, 1],
+  ["১২৩", 123, 1],
+  ["௦௪௨", 42, 3],
+  ["\u200f١٬٢٥٩", 1259, 1],
+  ["۱۹", 19, 1],
+  ["１，２５０", 1250, 1],
+  ["𝟗𝟘", 90, 1],
+  ["999999999", 999999999, 1],
+])("%j is read as %i", (typed, nextSlipNumber, slipNumberDigits) => {
+  expect(readCounter(typed)).toEqual({ nextSlipNumber, slipNumberDigits })
+})
+
+test.each([
+  "",
+  " ",
+  "-1",
+  "1.5",
+  "12,50",
+  "1,000.000",
+  "1,",
+  "1e3",
+  "A12",
+  "1 2",
+  "1234567890",
+])("%j is refused", (typed) => {
+  expect(readCounter(typed)).toBeNull()
+})
+
+const TICKETS = {
+  defaultText: "No. {no}",
+  nextSlipNumber: 98,
+  slipNumberDigits: 4,
+  copies: 4,
+  numberEachCopy: true,
+}
+
+async function numbersOn(slip, setup) {
+  const { paper } = await run({ slip, setup })
+  return paper.lines.flatMap((line) => line.match(/^No\. (\d+)/)?.[1] ?? [])
+}
+
+test("each copy has its own number, which the rest and a reprint repeat", async () => {
+  const { slip, setup } = compose("Tea", TICKETS)
+  const all = ["0098", "0099", "0100", "0101"]
+  const rest = restOf({ ...slip, copiesSent: 2 })
+  expect(await numbersOn(slip, setup)).toEqual(all)
+  expect(await numbersOn(reprintOf(slip), setup)).toEqual(all)
+  expect(await numbersOn(rest, setup)).toEqual(["0100", "0101"])
+  expect(await numbersOn(reprintOf(rest), setup)).toEqual(["0100", "0101"])
+  expect([slip, rest].map(slipNumberText)).toEqual(["0098–0101", "0100–0101"])
+})
+
+test("otherwise all copies have one number", async () => {
+  const { slip, setup } = compose("Tea", { ...TICKETS, numberEachCopy: false })
+  expect(await numbersOn(slip, setup)).toEqual(Array(4).fill("0098"))
+  expect(slipNumberText(slip)).toBe("0098")
+})
+
+test("a number outgrows its zeros", async () => {
+  const { slip, setup } = compose("Tea", { ...TICKETS, slipNumberDigits: 2 })
+  expect(await numbersOn(slip, setup)).toEqual(["98", "99", "100", "101"])
+})
