@@ -12,6 +12,7 @@ import { View } from "react-native"
 
 import { Button } from "@/components/button"
 import { EmptyState } from "@/components/empty-state"
+import { tellOfDamagedSettings } from "@/providers/damaged-settings"
 import { reporting } from "@/providers/toast-host"
 import { deviceIsRightToLeft } from "@/services/device-locale"
 import { applyDirection, isMirrored } from "@/services/direction"
@@ -54,6 +55,7 @@ async function loadFirstScreen(): Promise<void> {
 }
 
 function startChores(): void {
+  tellOfDamagedSettings()
   for (const chore of [
     loadJobBuilder(),
     pickImage("interrupted"),
