@@ -6,31 +6,43 @@ import { Icon } from "@/components/icon"
 import { type Roll, STRIP_ROWS, stripRows } from "@/lib/emulator/preview"
 import { palette } from "@/lib/palette"
 
-/** Either paper's dots are shown this many dp across. */
-const PRINTED_WIDTH = 288
+/** The printed width over that of each blank margin. */
+const WIDTH_IN_MARGINS = 29
 
-type PaperStripProps = { roll: Roll; strip: number }
+type PaperStripProps = {
+  roll: Roll
+  strip: number
+  /** Any paper's dots are shown this many dp across. */
+  printedWidth?: number
+}
 
 /** One picture's worth of paper, and any cut that falls within it. */
-export function PaperStrip({ roll, strip }: PaperStripProps): ReactElement {
+export function PaperStrip({
+  roll,
+  strip,
+  printedWidth = 288,
+}: PaperStripProps): ReactElement {
   const { t } = useTranslation()
   const { paper } = roll
-  const scale = PRINTED_WIDTH / paper.widthDots
+  const scale = printedWidth / paper.widthDots
   const rows = stripRows(paper, strip)
   const cuts = paper.cuts
     .map((row) => Math.max(0, row) - strip * STRIP_ROWS)
     .filter((row) => row >= 0 && row < rows)
   return (
     <View
-      className="self-center bg-white px-2.5"
-      style={{ zIndex: cuts.length }}
+      className="self-center bg-white"
+      style={{
+        zIndex: cuts.length,
+        paddingHorizontal: printedWidth / WIDTH_IN_MARGINS,
+      }}
     >
       <Image
         source={{ uri: roll.uriOf(strip) }}
         alt=""
         fadeDuration={0}
         resizeMode="stretch"
-        style={{ width: PRINTED_WIDTH, height: rows * scale }}
+        style={{ width: printedWidth, height: rows * scale }}
       />
       {cuts.map((row, index) => (
         <View
