@@ -94,13 +94,13 @@ export default function DefaultTextScreen(): ReactElement {
       )}
       <Button
         kind="outline"
-        className="grow"
+        className="flex-1"
         label={t("defaultText.revert")}
         disabled={shallow(texts, opened)}
         onPress={revert}
       />
       <Button
-        className="grow"
+        className="flex-1"
         icon="print-outline"
         label={t("defaultText.testPrint")}
         disabled={problem !== null}

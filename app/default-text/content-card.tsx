@@ -60,18 +60,20 @@ export function ContentCard({
               }))
             }
           />
-          <IconButton
-            icon="image-outline"
-            label={t("defaultText.replacePicture")}
-            disabled={isBusy}
-            onPress={() => choosePicture(key, run)}
-          />
-          <IconButton
-            icon="trash-outline"
-            label={t("print.removeImage")}
-            disabled={isBusy}
-            onPress={() => run(() => removePicture(key))}
-          />
+          <View className="flex-row">
+            <IconButton
+              icon="image-outline"
+              label={t("defaultText.replacePicture")}
+              disabled={isBusy}
+              onPress={() => choosePicture(key, run)}
+            />
+            <IconButton
+              icon="trash-outline"
+              label={t("print.removeImage")}
+              disabled={isBusy}
+              onPress={() => run(() => removePicture(key))}
+            />
+          </View>
         </View>
       )}
       <FieldInput

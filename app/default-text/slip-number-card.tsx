@@ -5,6 +5,7 @@ import { View } from "react-native"
 import { setSettings } from "@/app/actions/settings"
 import { useBusy } from "@/app/hooks/use-busy"
 import { Button } from "@/components/button"
+import { Label } from "@/components/label"
 import { SectionCard } from "@/components/section-card"
 import { SwitchRow } from "@/components/switch-row"
 import { TextField } from "@/components/text-field"
@@ -48,30 +49,28 @@ export function SlipNumberCard({
 
   return (
     <SectionCard>
-      <View className="gap-2 p-3">
-        <TextField
-          label={t("defaultText.nextNumber")}
-          value={typed ?? stored}
-          onChange={(text) => onType(text === stored ? null : text)}
-          onSubmitEditing={() => run(setCounter)}
-          error={typed && !counter ? t("defaultText.badNumber") : null}
-          inputMode="numeric"
-        />
-        {typed !== null && (
-          <View className="flex-row flex-wrap gap-2">
-            <Button
-              kind="outline"
-              className="grow"
-              label={t("common.cancel")}
-              onPress={() => onType(null)}
-            />
-            <Button
-              className="grow"
-              label={t("defaultText.setNumber")}
-              disabled={!counter || isBusy}
-              onPress={() => run(setCounter)}
+      <View className="gap-1 p-3">
+        <View className="flex-row items-end gap-2">
+          <View className="flex-1">
+            <TextField
+              label={t("defaultText.nextNumber")}
+              value={typed ?? stored}
+              onChange={(text) => onType(text === stored ? null : text)}
+              onSubmitEditing={() => run(setCounter)}
+              inputMode="numeric"
             />
           </View>
+          <Button
+            className="max-w-36"
+            label={t("defaultText.setNumber")}
+            disabled={!counter || isBusy}
+            onPress={() => run(setCounter)}
+          />
+        </View>
+        {!!typed && !counter && (
+          <Label role="alert" aria-live="polite" tone="danger">
+            {t("defaultText.badNumber")}
+          </Label>
         )}
       </View>
       <SwitchRow

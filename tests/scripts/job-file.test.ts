@@ -35,6 +35,23 @@ test.each([
   expect(read({ now }).slip.options.date).toBe("03/03/2025 14:05")
 })
 
+test("a default text's picture is a path from the job's folder", () => {
+  const settings = { defaultTextPicture: "logo.png", secondTextQr: "pay {no}" }
+  expect(read({ settings }).slip.options).toMatchObject({
+    top: { picture: path.resolve("jobs/logo.png"), text: "" },
+    bottom: { picture: null, qr: "pay {no}" },
+  })
+})
+
+test("commands are attached, and one that does not parse is named", () => {
+  const job = (value) => ({ commands: [{ value, attachment: "afterJob" }] })
+  const [{ bytes }] = read(job("1B 70 00 19 FA")).setup.attached.afterJob
+  expect([...bytes]).toEqual([0x1b, 0x70, 0, 0x19, 0xfa])
+  expect(() => read(job("1B ZZ"))).toThrow(
+    "commands.0.value: Invalid byte at position 2",
+  )
+})
+
 test.each([
   ["ar-EG", "right", "en"],
   ["he_IL.UTF-8", "right", "en"],
