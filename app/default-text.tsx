@@ -112,7 +112,6 @@ export default function DefaultTextScreen(): ReactElement {
     <StackedScreen
       buttons={(!isTyping || problem === "writeFailed") && buttons}
     >
-      <SamplePaper sample={sample} isShort={isTyping} />
       {contentCard("defaultText", firstEnd)}
       {usesNumber && (
         <SlipNumberCard typed={typedNumber} onType={setTypedNumber} />
