@@ -28,3 +28,19 @@ export function toRuns(cells: Cell[], left: number, columnDots: number): Run[] {
   }
   return runs
 }
+
+/** The runs that imitate printer text, each character in its own column. */
+export function gridRuns(
+  text: string,
+  left: number,
+  columnDots: number,
+): Run[] {
+  const cells = text
+    .split("")
+    .map((one): Cell => ({
+      text: one,
+      width: 1,
+      face: one === " " ? "space" : "mono",
+    }))
+  return toRuns(cells, left, columnDots)
+}
