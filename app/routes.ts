@@ -24,6 +24,8 @@ export type StackRoutes = {
   CommandEditor: {
     original?: CustomCommand
     start?: Pick<CustomCommand, "name" | "value">
+    /** The id of a preset that asks for its content. */
+    preset?: string
   }
   SavedEditor: { original?: SavedText; body?: string }
   DefaultText: undefined
