@@ -15,10 +15,15 @@ const LINE_WIDTHS = [20, 11, 16]
 type AlignChipsProps = {
   value: Alignment | null
   onChange(align: Alignment): void
+  showsLabel?: boolean
 }
 
 /** Left and right are the paper's sides, so these never mirror. */
-export function AlignChips({ value, onChange }: AlignChipsProps): ReactElement {
+export function AlignChips({
+  value,
+  onChange,
+  showsLabel,
+}: AlignChipsProps): ReactElement {
   const { t } = useTranslation()
   const chips = ALIGNMENTS.map((align) => ({
     value: align,
@@ -37,6 +42,7 @@ export function AlignChips({ value, onChange }: AlignChipsProps): ReactElement {
       chips={chips}
       value={value}
       onChange={onChange}
+      showsLabel={showsLabel}
       keepsSides
     />
   )

@@ -24,6 +24,8 @@ type ButtonProps = {
   icon?: IconName
   /** For a screen reader, where the label alone is not enough. */
   spokenLabel?: string
+  /** For a label of the user's own, which may be long. */
+  mostLines?: number
   disabled?: boolean
   busy?: boolean
   className?: string
@@ -35,6 +37,7 @@ export function Button({
   kind = "filled",
   icon,
   spokenLabel = label,
+  mostLines,
   disabled,
   busy,
   className = "",
@@ -46,7 +49,7 @@ export function Button({
       aria-busy={busy}
       disabled={disabled || busy}
       onPress={() => onPress()}
-      className={`max-w-full flex-row items-center justify-center gap-2 rounded-lg px-3 py-2 ${ground} ${className}`}
+      className={`max-w-full flex-row items-center justify-center gap-2 rounded-lg px-3 ${mostLines ? "py-0.5" : "py-2"} ${ground} ${className}`}
     >
       {busy ? (
         <ActivityIndicator color={ink} aria-hidden />
@@ -56,6 +59,7 @@ export function Button({
       <Label
         variant={kind === "filled" ? "strong" : "control"}
         tone={tone}
+        numberOfLines={mostLines}
         className="shrink text-center"
       >
         {label}

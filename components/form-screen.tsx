@@ -1,8 +1,10 @@
-import type { ReactElement, ReactNode } from "react"
+import { type ReactElement, type ReactNode, useState } from "react"
 import { KeyboardAvoidingView, ScrollView, View } from "react-native"
 
 type FormScreenProps = {
   header?: ReactNode
+  /** Lies over the end of the content, so that its coming and going moves nothing. */
+  floating?: ReactNode
   footer?: ReactNode
   /** How far below the top of the window this screen starts. */
   topOffset?: number
@@ -14,11 +16,16 @@ type FormScreenProps = {
 /** Content that scrolls, over a footer that stays above the keyboard. */
 export function FormScreen({
   header,
+  floating,
   footer,
   topOffset = 0,
   bottomInset = 0,
   children,
 }: FormScreenProps): ReactElement {
+  const [floatingHeight, setFloatingHeight] = useState(0)
+  // Content that got shorter than this would slide down under the finger.
+  const [scrolledTo, setScrolledTo] = useState(0)
+
   // An edge-to-edge window does not shrink for the keyboard by itself.
   return (
     <KeyboardAvoidingView
@@ -28,12 +35,38 @@ export function FormScreen({
     >
       <View className="flex-1 bg-page">
         {header}
-        <ScrollView
-          keyboardShouldPersistTaps="handled"
-          contentContainerClassName="grow gap-3 p-3"
-        >
-          {children}
-        </ScrollView>
+        <View className="flex-1">
+          <ScrollView
+            keyboardShouldPersistTaps="handled"
+            scrollEventThrottle={16}
+            onScroll={({ nativeEvent: { contentOffset, layoutMeasurement } }) =>
+              setScrolledTo(
+                contentOffset.y > 0
+                  ? Math.floor(contentOffset.y + layoutMeasurement.height)
+                  : 0,
+              )
+            }
+            contentContainerClassName="grow"
+          >
+            <View
+              className="grow gap-3 p-3"
+              style={{
+                minHeight: scrolledTo,
+                paddingBottom: 12 + floatingHeight,
+              }}
+            >
+              {children}
+            </View>
+          </ScrollView>
+          <View
+            className="absolute inset-x-3 bottom-2"
+            onLayout={(event) =>
+              setFloatingHeight(event.nativeEvent.layout.height)
+            }
+          >
+            {floating}
+          </View>
+        </View>
         <View
           className={footer ? "border-t border-gray-200 bg-white" : ""}
           style={{ paddingBottom: bottomInset }}

@@ -3,24 +3,34 @@ import { View } from "react-native"
 
 import { Button } from "@/components/button"
 import { Icon } from "@/components/icon"
+import { IconButton } from "@/components/icon-button"
 import { Label } from "@/components/label"
 import { palette } from "@/lib/palette"
 
-type NoticeProps = { text: string; action?: { label: string; onPress(): void } }
+type Action = { label: string; onPress(): void }
 
-export function Notice({ text, action }: NoticeProps): ReactElement {
+type NoticeProps = { text: string; action?: Action; dismiss?: Action }
+
+export function Notice({ text, action, dismiss }: NoticeProps): ReactElement {
   return (
     <View
       role="status"
-      className="min-h-12 flex-row flex-wrap content-center items-center justify-end rounded-lg border border-amber-500 bg-amber-50"
+      className="flex-row items-center rounded-lg border border-amber-500 bg-amber-50"
     >
-      <View className="grow basis-48 flex-row items-center gap-2 px-3 py-2">
-        <Icon name="alert-circle-outline" color={palette.amber[600]} />
-        <Label tone="amber" className="flex-1">
-          {text}
-        </Label>
+      <View className="min-h-12 flex-1 flex-row flex-wrap content-center items-center justify-end">
+        <View
+          className={`grow flex-row items-center gap-2 ps-3 ${dismiss ? "basis-40 py-1" : "basis-48 py-2 pe-3"}`}
+        >
+          {!dismiss && (
+            <Icon name="alert-circle-outline" color={palette.amber[600]} />
+          )}
+          <Label tone="amber" className="flex-1">
+            {text}
+          </Label>
+        </View>
+        {action && <Button kind="plain" {...action} />}
       </View>
-      {action && <Button kind="plain" {...action} />}
+      {dismiss && <IconButton icon="close-outline" {...dismiss} />}
     </View>
   )
 }

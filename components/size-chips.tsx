@@ -5,9 +5,17 @@ import { ChipGroup } from "@/components/chip-group"
 import { Label } from "@/components/label"
 import { FONT_SIZES, type FontSize } from "@/lib/geometry"
 
-type SizeChipsProps = { value: FontSize; onChange(size: FontSize): void }
+type SizeChipsProps = {
+  value: FontSize
+  onChange(size: FontSize): void
+  showsLabel?: boolean
+}
 
-export function SizeChips({ value, onChange }: SizeChipsProps): ReactElement {
+export function SizeChips({
+  value,
+  onChange,
+  showsLabel,
+}: SizeChipsProps): ReactElement {
   const { t } = useTranslation()
   const chips = FONT_SIZES.map((size) => ({
     value: size,
@@ -24,6 +32,7 @@ export function SizeChips({ value, onChange }: SizeChipsProps): ReactElement {
       chips={chips}
       value={value}
       onChange={onChange}
+      showsLabel={showsLabel}
     />
   )
 }

@@ -1,11 +1,24 @@
 import { type ReactElement, useState } from "react"
 import { useTranslation } from "react-i18next"
-import { TextInput, type TextInputProps, View } from "react-native"
+import {
+  TextInput,
+  type TextInputProps,
+  useWindowDimensions,
+  View,
+} from "react-native"
 
 import { Label } from "@/components/label"
 import { countCodePoints } from "@/lib/limits"
 import { palette } from "@/lib/palette"
 import { FLOOD_LENGTH, isBlank, isFlood, type Selection } from "@/lib/text"
+
+/** A character of `font-mono text-sm`, in dp. */
+const MONO_WIDTH = 14 * 0.6
+const MONO_HEIGHT = 20
+const PADDING = 16
+
+/** The border shows the focus, in place of a browser's own ring. */
+const NO_OUTLINE = { outlineStyle: "solid", outlineWidth: 0 } as const
 
 type TextFieldProps = Omit<TextInputProps, "onChange" | "value"> & {
   label: string
@@ -20,6 +33,8 @@ type TextFieldProps = Omit<TextInputProps, "onChange" | "value"> & {
   hint?: string
   /** The height of a field of several lines, which is set in a monospace font. */
   lines?: number
+  /** Such a field wraps after this many characters, and is grey beyond them. */
+  columns?: number
 }
 
 export function TextField({
@@ -32,11 +47,14 @@ export function TextField({
   error,
   hint,
   lines,
+  columns,
   style,
   ...input
 }: TextFieldProps): ReactElement {
   const { t } = useTranslation()
   const [wasFlooded, setWasFlooded] = useState(false)
+  const [isFocused, setIsFocused] = useState(false)
+  const { fontScale } = useWindowDimensions()
   const count = countCodePoints(value)
   const isOver = limit !== undefined && count > limit
   const problem =
@@ -49,6 +67,9 @@ export function TextField({
     setWasFlooded(isFlood(text))
     if (!isFlood(text)) onChange(text)
   }
+
+  // Half a character more allows for rounding, and fits no other.
+  const maxWidth = columns && (columns + 0.5) * MONO_WIDTH * fontScale + PADDING
 
   return (
     <View className="gap-1">
@@ -63,24 +84,36 @@ export function TextField({
           >{`${count}/${limit}`}</Label>
         )}
       </View>
-      <TextInput
-        aria-label={label}
-        aria-invalid={!!problem}
-        value={value}
-        onChangeText={change}
-        // The platform cuts a flood short, which spares it the layout too.
-        maxLength={FLOOD_LENGTH}
-        onSelectionChange={
-          onSelect && ((event) => onSelect(event.nativeEvent.selection))
-        }
-        placeholderTextColor={palette.gray[500]}
-        multiline={lines !== undefined}
-        numberOfLines={lines}
-        textAlignVertical={lines ? "top" : "center"}
-        style={[lines ? { minHeight: 20 * lines + 16 } : null, style]}
-        className={`min-h-12 rounded-lg border bg-white px-2 py-2 text-gray-900 ${lines ? "font-mono text-sm" : "font-regular text-base"} ${problem ? "border-red-600" : "border-gray-300"}`}
-        {...input}
-      />
+      <View
+        className={`overflow-hidden rounded-lg border bg-gray-100 ${problem ? "border-red-600" : isFocused ? "border-indigo-600" : "border-gray-300"}`}
+      >
+        <TextInput
+          aria-label={label}
+          aria-invalid={!!problem}
+          value={value}
+          onChangeText={change}
+          // The platform cuts a flood short, which spares it the layout too.
+          maxLength={FLOOD_LENGTH}
+          onSelectionChange={
+            onSelect && ((event) => onSelect(event.nativeEvent.selection))
+          }
+          onFocus={() => setIsFocused(true)}
+          onBlur={() => setIsFocused(false)}
+          placeholderTextColor={palette.gray[500]}
+          multiline={lines !== undefined}
+          numberOfLines={lines}
+          textAlignVertical={lines ? "top" : "center"}
+          style={[
+            NO_OUTLINE,
+            lines
+              ? { minHeight: MONO_HEIGHT * lines + PADDING, maxWidth }
+              : null,
+            style,
+          ]}
+          className={`min-h-12 bg-white px-2 py-2 text-gray-900 ${lines ? "font-mono text-sm" : "font-regular text-base"}`}
+          {...input}
+        />
+      </View>
       {problem ? (
         <Label role="alert" aria-live="polite" tone="danger">
           {problem}

@@ -8,39 +8,30 @@ import {
   setSettings,
 } from "@/app/actions/settings"
 import { useMinute } from "@/app/hooks/use-minute"
+import { useOptionsInEffect } from "@/app/print/use-options-in-effect"
 import { navigation } from "@/app/routes"
 import { AlignChips } from "@/components/align-chips"
 import { ChipGroup } from "@/components/chip-group"
 import { IconButton } from "@/components/icon-button"
 import { LinkRow } from "@/components/link-row"
 import { SectionCard } from "@/components/section-card"
-import { SizeChips } from "@/components/size-chips"
 import { SwitchRow } from "@/components/switch-row"
 import { defaultTextSummary } from "@/lib/settings"
-import { useDraft } from "@/store/draft"
+import type { SlipKind } from "@/lib/slip/slip"
 import { useSettings } from "@/store/settings"
 
 const QUALITIES = ["medium", "high"] as const
 
-export function OptionsCard(): ReactElement {
+type OptionsCardProps = { kind: SlipKind }
+
+/** A switch shows or hides only rows below itself, so that it stays in place. */
+export function OptionsCard({ kind }: OptionsCardProps): ReactElement {
   const { t } = useTranslation()
   const settings = useSettings()
-  const kind = useDraft((draft) => draft.kind)
+  const inEffect = useOptionsInEffect(kind)
   useMinute()
   return (
     <SectionCard>
-      <View className="flex-row flex-wrap gap-3 p-3">
-        {kind === "text" && (
-          <SizeChips
-            value={settings.fontSize}
-            onChange={(fontSize) => setSettings({ fontSize })}
-          />
-        )}
-        <AlignChips
-          value={settings.align}
-          onChange={(align) => setSettings({ align })}
-        />
-      </View>
       <SwitchRow
         title={t("print.date")}
         hint={dateSample(settings.dateFormat)}
@@ -55,7 +46,7 @@ export function OptionsCard(): ReactElement {
       </SwitchRow>
       <SwitchRow
         title={t("defaultText.title")}
-        hint={defaultTextSummary(settings) || t("defaultText.invite")}
+        hint={defaultTextSummary(settings, t) || t("defaultText.invite")}
         value={settings.defaultTextEnabled}
         onChange={(defaultTextEnabled) => setSettings({ defaultTextEnabled })}
       >
@@ -65,13 +56,31 @@ export function OptionsCard(): ReactElement {
           onPress={() => navigation.navigate("DefaultText")}
         />
       </SwitchRow>
-      <SwitchRow
-        title={t("print.strict")}
-        hint={t("print.strictHint")}
-        value={settings.strictMode}
-        onChange={(strictMode) => setSettings({ strictMode })}
-      />
-      {settings.strictMode && (
+      {kind !== "text" && inEffect.align && (
+        <View className="border-t border-gray-100 px-4 py-3">
+          <AlignChips
+            value={settings.align}
+            onChange={(align) => setSettings({ align })}
+          />
+        </View>
+      )}
+      {inEffect.tidy && (
+        <SwitchRow
+          title={t("print.tidy")}
+          hint={t("print.tidyHint")}
+          value={settings.tidyLayout}
+          onChange={(tidyLayout) => setSettings({ tidyLayout })}
+        />
+      )}
+      {inEffect.strict && (
+        <SwitchRow
+          title={t("print.strict")}
+          hint={t("print.strictHint")}
+          value={settings.strictMode}
+          onChange={(strictMode) => setSettings({ strictMode })}
+        />
+      )}
+      {inEffect.strict && settings.strictMode && (
         <View className="px-3 pb-3">
           <ChipGroup
             label={t("print.quality")}

@@ -8,6 +8,7 @@ import { useUnderWay } from "@/app/actions/printer-gate"
 import { setSettings } from "@/app/actions/settings"
 import { AdBanner } from "@/app/print/ad-banner"
 import { forgetCaret } from "@/app/print/caret"
+import { PinnedCommands } from "@/app/print/pinned-commands"
 import { Button } from "@/components/button"
 import { Stepper } from "@/components/stepper"
 import { MAX_COPIES } from "@/lib/limits"
@@ -22,7 +23,12 @@ function printDraft(): void {
   void startPrint(contentOf(useDraft.getState()))
 }
 
-export function PrintBar(): ReactElement {
+type PrintBarProps = {
+  /** Leaves the room above the keyboard to the text. */
+  isCompact: boolean
+}
+
+export function PrintBar({ isCompact }: PrintBarProps): ReactElement {
   const { t } = useTranslation()
   const copies = useSettings((settings) => settings.copies)
   const isPaid = useEntitlement((entitlement) => entitlement.isPaid)
@@ -39,6 +45,7 @@ export function PrintBar(): ReactElement {
 
   return (
     <View onLayout={(event) => setHeight(event.nativeEvent.layout.height)}>
+      {!isCompact && <PinnedCommands />}
       <View className="flex-row items-center gap-2 px-3 py-2">
         <Stepper
           name={t("print.copies")}
@@ -58,7 +65,11 @@ export function PrintBar(): ReactElement {
           className="flex-1"
         />
       </View>
-      {!isPaid && <AdBanner />}
+      {!isPaid && (
+        <View className={isCompact ? "hidden" : "flex"}>
+          <AdBanner />
+        </View>
+      )}
     </View>
   )
 }

@@ -1,4 +1,4 @@
-import { memo, type ReactElement, useEffect } from "react"
+import { memo, type ReactElement, useEffect, useMemo } from "react"
 import { useTranslation } from "react-i18next"
 import { View } from "react-native"
 
@@ -6,47 +6,45 @@ import { clearDraft } from "@/app/actions/draft"
 import { pasteIntoDraft } from "@/app/actions/paste"
 import { forgetCaret, noteCaret, useCaret } from "@/app/print/caret"
 import { navigation } from "@/app/routes"
-import { Button } from "@/components/button"
 import { SectionCard } from "@/components/section-card"
 import { TextField } from "@/components/text-field"
+import { ToolButton } from "@/components/tool-button"
+import { composeSetup } from "@/lib/commands/attached"
+import { SCALES } from "@/lib/geometry"
 import { LIMITS } from "@/lib/limits"
 import { reporting } from "@/providers/toast-host"
-import { changeDraft, useDraft } from "@/store/draft"
-
-type TextInputCardProps = { kind: "text" | "qr" }
+import { useCommands } from "@/store/commands"
+import { changeDraft, type TypedKind, useDraft } from "@/store/draft"
+import { useSettings } from "@/store/settings"
 
 function saveDraft(): void {
   navigation.navigate("SavedEditor", { body: useDraft.getState().text })
 }
 
-const Buttons = memo(function Buttons({
-  kind,
-}: TextInputCardProps): ReactElement {
+type ToolsProps = { kind: TypedKind }
+
+/** Above the field, where neither a toast nor the keyboard reaches. */
+const Tools = memo(function Tools({ kind }: ToolsProps): ReactElement {
   const { t } = useTranslation()
   const isEmpty = useDraft((draft) => draft[kind] === "")
   return (
-    <View className="flex-row flex-wrap gap-2">
-      <Button
-        kind="soft"
-        className="grow"
-        icon="clipboard-outline"
+    <View className="flex-row flex-wrap p-1">
+      <ToolButton
+        isMain
+        face={{ icon: "clipboard-outline" }}
         label={t("print.paste")}
         onPress={() => reporting(pasteIntoDraft(kind))}
       />
       {kind === "text" && (
-        <Button
-          kind="soft"
-          className="grow"
-          icon="bookmark-outline"
+        <ToolButton
+          face={{ icon: "bookmark-outline" }}
           label={t("common.save")}
           disabled={isEmpty}
           onPress={saveDraft}
         />
       )}
-      <Button
-        kind="soft"
-        className="grow"
-        icon="backspace-outline"
+      <ToolButton
+        face={{ icon: "backspace-outline" }}
         label={t("print.clear")}
         disabled={isEmpty}
         onPress={() => clearDraft(kind)}
@@ -55,26 +53,46 @@ const Buttons = memo(function Buttons({
   )
 })
 
-export function TextInputCard({ kind }: TextInputCardProps): ReactElement {
+/** How many characters the printer fits on a line of the body. */
+function usePaperColumns(): number {
+  const settings = useSettings()
+  const commands = useCommands((state) => state.commands)
+  return useMemo(() => {
+    const { areaDots, cell } = composeSetup(settings, commands).attached.modes
+    return Math.floor(areaDots / cell.width / SCALES[settings.fontSize].x)
+  }, [settings, commands])
+}
+
+type TextInputCardProps = ToolsProps & { lines: number }
+
+export function TextInputCard({
+  kind,
+  lines,
+}: TextInputCardProps): ReactElement {
   const { t } = useTranslation()
   const value = useDraft((draft) => draft[kind])
   const placed = useCaret(({ selection, isPlaced }) => isPlaced && selection)
+  const columns = usePaperColumns()
+  const isText = kind === "text"
   useEffect(forgetCaret, [kind])
   return (
-    <SectionCard padded>
-      <TextField
-        label={t(`print.${kind}Label`)}
-        placeholder={t(`print.${kind}Placeholder`)}
-        value={value}
-        onChange={(text) => void reporting(changeDraft({ [kind]: text }))}
-        selection={placed || undefined}
-        onSelect={noteCaret}
-        limit={LIMITS[kind]}
-        lines={kind === "text" ? 6 : 2}
-        autoCapitalize={kind === "text" ? "sentences" : "none"}
-        autoCorrect={kind === "text"}
-      />
-      <Buttons kind={kind} />
+    <SectionCard>
+      <Tools kind={kind} />
+      <View className="px-3 pb-3">
+        <TextField
+          label={t(`print.${kind}Label`)}
+          placeholder={t(`print.${kind}Placeholder`)}
+          value={value}
+          onChange={(text) => void reporting(changeDraft({ [kind]: text }))}
+          selection={placed || undefined}
+          onSelect={noteCaret}
+          limit={LIMITS[kind]}
+          lines={lines}
+          columns={isText ? columns : undefined}
+          autoCapitalize={isText ? "sentences" : "none"}
+          autoCorrect={isText}
+        />
+      </View>
     </SectionCard>
   )
 }

@@ -1,26 +1,48 @@
 import type { ReactElement } from "react"
 import { useTranslation } from "react-i18next"
-import { View } from "react-native"
-import { useShallow } from "zustand/react/shallow"
+import { useWindowDimensions, View } from "react-native"
+import { useSafeAreaInsets } from "react-native-safe-area-context"
 
-import { runNow } from "@/app/actions/run-command"
 import { FrameButton } from "@/app/frame/frame"
-import { SlipPreview } from "@/app/preview/slip-preview"
+import { DraftPreviewProvider } from "@/app/print/draft-preview"
 import { ImageCard } from "@/app/print/image-card"
 import { OptionsCard } from "@/app/print/options-card"
+import { usePinnedCommands } from "@/app/print/pinned-commands"
+import { PreviewCard } from "@/app/print/preview-card"
 import { PrintBar } from "@/app/print/print-bar"
+import { PrintHint } from "@/app/print/print-hint"
 import { TextInputCard } from "@/app/print/text-input-card"
 import { navigation } from "@/app/routes"
-import { Button } from "@/components/button"
 import { ChipGroup } from "@/components/chip-group"
 import { FormScreen } from "@/components/form-screen"
+import { Notice } from "@/components/notice"
 import { StatusChip } from "@/components/status-chip"
 import { TabHeader } from "@/components/tab-header"
-import { SLIP_KINDS } from "@/lib/slip/slip"
+import { cutsIntoSlip } from "@/lib/settings"
+import { SLIP_KINDS, type SlipKind } from "@/lib/slip/slip"
 import { reporting } from "@/providers/toast-host"
+import { useKeyboardHeight } from "@/providers/use-keyboard-height"
 import { useActivity } from "@/store/activity"
-import { useCommands } from "@/store/commands"
-import { changeDraft, contentOf, useDraft } from "@/store/draft"
+import { changeDraft, useDraft } from "@/store/draft"
+import { useSettings } from "@/store/settings"
+
+const SMALL_PHONE_HEIGHT = 640
+const PINNED_ROW_HEIGHT = 56
+
+/** Shares the phone's height so that the preview starts in sight. */
+function useSizes(kind: SlipKind): {
+  fieldLines: number
+  previewHeight: number
+} {
+  const { top, bottom } = useSafeAreaInsets()
+  const pinned = usePinnedCommands().length > 0 ? PINNED_ROW_HEIGHT : 0
+  const spare =
+    useWindowDimensions().height - top - bottom - pinned - SMALL_PHONE_HEIGHT
+  return {
+    fieldLines: Math.max(3, 5 + Math.round(spare / 45)),
+    previewHeight: (kind === "text" ? 168 : 188) + Math.max(0, spare / 3),
+  }
+}
 
 function Header(): ReactElement {
   const { t } = useTranslation()
@@ -36,58 +58,44 @@ function Header(): ReactElement {
   )
 }
 
-function PinnedCommands(): ReactElement | null {
-  const { t } = useTranslation()
-  const pinned = useCommands(
-    useShallow(({ commands }) => commands.filter((command) => command.pinned)),
-  )
-  if (pinned.length === 0) return null
-  return (
-    <View className="flex-row flex-wrap gap-2">
-      {pinned.map(({ id, name, value }) => (
-        <Button
-          key={id}
-          kind="outline"
-          icon="flash-outline"
-          label={name}
-          spokenLabel={t("commands.runNamed", { name })}
-          onPress={() => runNow(value)}
-          className="grow"
-        />
-      ))}
-    </View>
-  )
-}
-
-function DraftPreview(): ReactElement {
-  return <SlipPreview content={useDraft(useShallow(contentOf))} />
-}
-
 export default function PrintScreen(): ReactElement {
   const { t } = useTranslation()
   const kind = useDraft((draft) => draft.kind)
+  const bladeIsInside = useSettings(cutsIntoSlip)
+  const isTyping = useKeyboardHeight() > 0
+  const { fieldLines, previewHeight } = useSizes(kind)
   return (
-    <FormScreen header={<Header />} footer={<PrintBar />}>
-      <View>
-        <ChipGroup
-          label={t("kind.label")}
-          showsLabel={false}
-          chips={SLIP_KINDS.map((value) => ({
-            value,
-            label: t(`kind.${value}`),
-          }))}
-          value={kind}
-          onChange={(chosen) => void reporting(changeDraft({ kind: chosen }))}
-        />
-      </View>
-      {kind === "image" ? (
-        <ImageCard />
-      ) : (
-        <TextInputCard key={kind} kind={kind} />
-      )}
-      <PinnedCommands />
-      <DraftPreview />
-      <OptionsCard />
-    </FormScreen>
+    <DraftPreviewProvider>
+      <FormScreen
+        header={<Header />}
+        floating={!isTyping && <PrintHint />}
+        footer={<PrintBar isCompact={isTyping} />}
+      >
+        <View>
+          <ChipGroup
+            label={t("kind.label")}
+            showsLabel={false}
+            chips={SLIP_KINDS.map((value) => ({
+              value,
+              label: t(`kind.${value}`),
+            }))}
+            value={kind}
+            onChange={(chosen) => void reporting(changeDraft({ kind: chosen }))}
+          />
+        </View>
+        {kind === "image" ? (
+          <ImageCard />
+        ) : (
+          <TextInputCard
+            key={kind}
+            kind={kind}
+            lines={kind === "text" ? fieldLines : 2}
+          />
+        )}
+        <PreviewCard kind={kind} height={previewHeight} />
+        {bladeIsInside && <Notice text={t("preview.bladeInside")} />}
+        <OptionsCard kind={kind} />
+      </FormScreen>
+    </DraftPreviewProvider>
   )
 }

@@ -9,8 +9,10 @@ import {
   SCREEN,
   screen,
   tap,
+  texts,
   type,
   views,
+  wait,
 } from "@/tests/support/phone-app"
 
 // There is no layout engine here. These tests give the app the frames and
@@ -94,6 +96,25 @@ test("a toast stays above the keyboard", async () => {
   )
 })
 
+test("the keyboard leaves the text room: the banner and the hint make way", async () => {
+  const hint = "Turn on Strict mode for this language"
+  const banner = "Upgrade to remove ads"
+  await launchStyled()
+  await type("Text to print", "Rice ₹450")
+  await wait()
+  expect([...texts(hint), ...texts(banner)]).toEqual([hint, banner])
+  await openKeyboard(SCREEN.height)
+  expect([...texts(hint), ...texts(banner)]).toEqual([])
+})
+
+test("a sheet slides in by the Modal's own animation", async () => {
+  await launch()
+  await tap("Settings", /^Language/)
+  const [modal] = views("Modal")
+  expect(modal.props.animationType).toBe("slide")
+  expect(modal.findAll((node) => "entering" in node.props)).toEqual([])
+})
+
 test("a sheet clears both system bars", async () => {
   await launchStyled()
   await tap("Settings", /^Language/)
@@ -137,8 +158,8 @@ test("classes reach the content of scroll views and lists", async () => {
   const contents = views("RCTScrollView").map(({ props }) =>
     StyleSheet.flatten(props.contentContainerStyle),
   )
-  const padded = { flexGrow: 1, rowGap: 12, padding: 12 }
-  expect(contents).toMatchObject([padded, padded, { paddingTop: 16 }])
+  const filling = { flexGrow: 1 }
+  expect(contents).toMatchObject([filling, filling, { paddingTop: 16 }])
   expect(styleOf(views("RCTScrollView")[2])).toMatchObject({
     flexGrow: 1,
     backgroundColor: "#e5e7eb",

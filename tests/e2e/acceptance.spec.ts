@@ -95,7 +95,7 @@ test.describe("acceptance checks", () => {
     await shop.connect()
     await shop.tap("Edit the default text")
     await shop.fill("Text at the top", "Corner Store")
-    await expect(shop.control("Add to every print", "switch")).toBeChecked()
+    await expect(shop.control(/^Add to every print/, "switch")).toBeChecked()
     await expect(shop.control("Top", "radio")).toBeChecked()
     await shop.tap("Back")
     await expect(
