@@ -110,6 +110,7 @@ export default function DefaultTextScreen(): ReactElement {
   )
   return (
     <StackedScreen
+      header={<SamplePaper sample={sample} isShort={isTyping} />}
       buttons={(!isTyping || problem === "writeFailed") && buttons}
     >
       {contentCard("defaultText", firstEnd)}

@@ -12,11 +12,15 @@ export const betweenSweeps = createQueue()
 
 const held = new Set<{ path: string }>()
 
-/** Keeps a file that nothing names, for an Undo. Returns what lets go of it. */
+/** Keeps a file that nothing names, for an Undo. Returns what lets it be deleted. */
 export function holdImage(path: string): () => void {
   const hold = { path }
   held.add(hold)
-  return () => void held.delete(hold)
+  return () => {
+    held.delete(hold)
+    // What this sweep fails to delete, the next one does.
+    sweepImages().catch(() => {})
+  }
 }
 
 function imagesInUse(): (string | null | undefined)[] {

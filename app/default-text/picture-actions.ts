@@ -12,9 +12,6 @@ import { useSettings } from "@/store/settings"
 
 const { t } = translator
 
-/** Lets go of the picture that the last Undo could bring back. */
-let release = (): void => {}
-
 /** `change` resolves with whether it changed anything. */
 async function withUndo(
   key: DefaultTextKey,
@@ -23,17 +20,15 @@ async function withUndo(
 ): Promise<void> {
   const before = useSettings.getState()[`${key}Picture`]
   if (!before) return void (await change())
-  const releaseThis = holdImage(before)
+  const release = holdImage(before)
   let isChanged = false
   try {
     isChanged = await change()
   } finally {
-    if (!isChanged) releaseThis()
+    const undo = (): Promise<void> => setDefaultTextPicture(key, before)
+    if (isChanged) notify("info", message, undo, release)
+    else release()
   }
-  if (!isChanged) return
-  release()
-  release = releaseThis
-  notify("info", message, () => setDefaultTextPicture(key, before))
 }
 
 export function removePicture(key: DefaultTextKey): Promise<void> {
