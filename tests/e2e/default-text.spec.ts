@@ -23,7 +23,8 @@ async function pickLogo(shop, button, buffer) {
   await expect(shop.control("Remove image")).toBeEnabled()
 }
 
-function codeOn(paper) {
+function codeOn({ rows, marks }) {
+  const paper = { rows, marks: marks.filter(({ kind }) => kind === "raster") }
   const pixels = new Uint32Array(384 * paper.rows).map((_, at) =>
     isInked(paper, at % 384, Math.floor(at / 384)) ? 0xff000000 : 0xffffffff,
   )
