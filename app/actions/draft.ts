@@ -12,7 +12,7 @@ import {
   type TypedKind,
   useDraft,
 } from "@/store/draft"
-import { holdImage, sweepImages } from "@/store/image-sweep"
+import { holdImage } from "@/store/image-sweep"
 import { translator } from "@/store/language"
 
 const { t } = translator
@@ -20,15 +20,6 @@ const { t } = translator
 /** The text, or the picture's path, that one mode holds. */
 function heldIn(draft: Draft, kind: SlipKind): string {
   return kind === "image" ? (draft.imagePath ?? "") : draft[kind]
-}
-
-/** Keeps the file until the returned function is called. */
-function holdUntilSwept(path: string): () => void {
-  const release = holdImage(path)
-  return () => {
-    release()
-    void reporting(sweepImages())
-  }
 }
 
 /** Puts back what one mode held, and the mode too if the change had left it. */
@@ -57,7 +48,7 @@ function changeWithUndo(
   const loss = t(fresh === "" ? "print.cleared" : "print.replaced")
   const message = old !== fresh && !isBlank(old) ? loss : otherwise
   if (message) {
-    const release = kind === "image" && old ? holdUntilSwept(old) : undefined
+    const release = kind === "image" && old ? holdImage(old) : undefined
     notify("info", message, () => undo(kind, before, after), release)
   }
   forgetCaret()

@@ -3,6 +3,7 @@ import { useTranslation } from "react-i18next"
 import { View } from "react-native"
 
 import { clearDraft } from "@/app/actions/draft"
+import { toggleDraftMark } from "@/app/actions/marks"
 import { pasteIntoDraft } from "@/app/actions/paste"
 import { forgetCaret, noteCaret, useCaret } from "@/app/print/caret"
 import { navigation } from "@/app/routes"
@@ -27,6 +28,7 @@ type ToolsProps = { kind: TypedKind }
 const Tools = memo(function Tools({ kind }: ToolsProps): ReactElement {
   const { t } = useTranslation()
   const isEmpty = useDraft((draft) => draft[kind] === "")
+  const readsMarks = useSettings((settings) => settings.tidyLayout)
   return (
     <View className="flex-row flex-wrap p-1">
       <ToolButton
@@ -35,6 +37,22 @@ const Tools = memo(function Tools({ kind }: ToolsProps): ReactElement {
         label={t("print.paste")}
         onPress={() => reporting(pasteIntoDraft(kind))}
       />
+      {kind === "text" && readsMarks && (
+        <>
+          <ToolButton
+            face={{ letter: "B" }}
+            label={t("print.bold")}
+            disabled={isEmpty}
+            onPress={() => reporting(toggleDraftMark("bold"))}
+          />
+          <ToolButton
+            face={{ icon: "text-outline" }}
+            label={t("print.large")}
+            disabled={isEmpty}
+            onPress={() => reporting(toggleDraftMark("large"))}
+          />
+        </>
+      )}
       {kind === "text" && (
         <ToolButton
           face={{ icon: "bookmark-outline" }}

@@ -7,6 +7,7 @@ import {
   happen,
   launch,
   launchConnected,
+  screen,
   tap,
   texts,
   type,
@@ -113,6 +114,42 @@ describe("Paste", () => {
     expect(valueOf(TEXT)).toBe("Tea 15")
     await tap("Paste")
     expect(valueOf(TEXT)).toBe("Tea 15\nTea 15")
+  })
+})
+
+describe("Bold and Large", () => {
+  // The size chip has the same name.
+  const tapLarge = () =>
+    fire(screen.getByRole("button", { name: "Large" }), "press")
+
+  test("take the last line when there is no caret, and come off again", async () => {
+    await launch()
+    await paste("Tea 15\nTotal 15\n")
+    await tap("Bold")
+    expect(valueOf(TEXT)).toBe("Tea 15\n*Total 15*\n")
+    await tap("Bold")
+    await tapLarge()
+    expect(valueOf(TEXT)).toBe("Tea 15\n^Total 15^\n")
+  })
+
+  test("keep the selection on its words", async () => {
+    await launch()
+    await type(TEXT, "Pay by Friday")
+    await select(TEXT, 4, 6)
+    await tap("Bold")
+    expect(control(TEXT).props).toMatchObject({
+      value: "Pay *by* Friday",
+      selection: { start: 4, end: 8 },
+    })
+  })
+
+  test("take the line just typed, and leave the caret on the next", async () => {
+    await launch()
+    await type(TEXT, "Token 41\n")
+    await select(TEXT, 9)
+    await tapLarge()
+    await paste("Wait here")
+    expect(valueOf(TEXT)).toBe("^Token 41^\nWait here")
   })
 })
 
