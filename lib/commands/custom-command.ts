@@ -1,4 +1,9 @@
-export const ATTACHMENTS = ["none", "beforeCopy", "afterJob"] as const
+export const ATTACHMENTS = [
+  "none",
+  "beforeCopy",
+  "afterCopy",
+  "afterJob",
+] as const
 export type Attachment = (typeof ATTACHMENTS)[number]
 
 export type CustomCommand = {

@@ -1,38 +1,7 @@
-import type { Mark, Paper } from "@/lib/emulator/paper"
-import { CELL_WIDTH } from "@/lib/geometry"
-import { toCells } from "@/lib/layout/cells"
-import { toRuns } from "@/lib/layout/runs"
+import { paintText } from "@/lib/emulator/paint-text"
+import type { Paper } from "@/lib/emulator/paper"
 import { type Bitmap, blankBitmap } from "@/lib/raster/bitmap"
 import type { LineDrawer } from "@/lib/raster/line-drawer"
-
-type TextMark = Extract<Mark, { kind: "text" }>
-
-function textBitmap(
-  mark: TextMark,
-  widthDots: number,
-  lineDrawer: LineDrawer,
-): Bitmap {
-  const { text, x, scaleX, scaleY, bold } = mark
-  const columnDots = CELL_WIDTH * scaleX
-  const cells = toCells(text, true, Infinity, lineDrawer.measure)
-  const glyphs = lineDrawer.draw({
-    runs: toRuns(cells, x, columnDots),
-    widthDots,
-    scale: { x: scaleX, y: scaleY },
-    bold,
-    finish: "sharp",
-  })
-  if (!mark.inverse && !mark.underline) return glyphs
-
-  const bits = glyphs.bits.slice()
-  const right = Math.min(widthDots, x + text.length * columnDots)
-  for (let row = mark.inverse ? 0 : mark.rows - 1; row < mark.rows; row++) {
-    for (let dot = x; dot < right; dot++) {
-      bits[row * glyphs.bytesPerRow + (dot >> 3)] ^= 0x80 >> (dot & 7)
-    }
-  }
-  return { ...glyphs, bits }
-}
 
 function stamp(sheet: Bitmap, ink: Bitmap, x: number, y: number): void {
   const shift = x & 7
@@ -52,7 +21,7 @@ function stamp(sheet: Bitmap, ink: Bitmap, x: number, y: number): void {
   }
 }
 
-/** The dots on `rows` rows of the paper. Printer text is set in a look-alike font. */
+/** The dots on `rows` rows of the paper. */
 export function paintPaper(
   paper: Paper,
   top: number,
@@ -67,7 +36,7 @@ export function paintPaper(
     } else if (mark.y + 2 * mark.rows > top) {
       stamp(
         sheet,
-        textBitmap(mark, paper.widthDots, lineDrawer),
+        paintText(mark, paper.widthDots, lineDrawer),
         0,
         mark.y - top,
       )

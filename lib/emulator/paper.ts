@@ -1,40 +1,28 @@
+import { type Mark, textMark } from "@/lib/emulator/marks"
+import { emptyLine, placeBlock, placeLine } from "@/lib/emulator/print-line"
 import {
   glyphRows,
-  glyphWidth,
   initialModes,
   modeChange,
+  type Modes,
   pitchOf,
+  printArea,
 } from "@/lib/emulator/printer-modes"
 import { readColumns, readRaster } from "@/lib/emulator/read-picture"
+import {
+  type Block,
+  readSymbol,
+  type SymbolFault,
+} from "@/lib/emulator/symbols/symbols"
 import { decodeText, pageOfTable } from "@/lib/escpos/code-pages"
 import { wordAt } from "@/lib/escpos/command-spec"
 import { type CommandId, hasFlag } from "@/lib/escpos/command-table"
 import { type CommandToken, decode, type Token } from "@/lib/escpos/decoder"
 import { cutFeeds } from "@/lib/escpos/device-commands"
-import {
-  alignedLeft,
-  BLADE_LINES,
-  CELL_HEIGHT,
-  CELL_WIDTH,
-  LINE_ROWS,
-} from "@/lib/geometry"
-import type { Bitmap } from "@/lib/raster/bitmap"
+import { BLADE_LINES, LINE_ROWS } from "@/lib/geometry"
 import type { CodePage } from "@/lib/settings"
 
-/** `x` and `y` are the top left corner. Text's `rows` leaves out line spacing. */
-export type Mark = { x: number; y: number; rows: number } & (
-  | {
-      kind: "text"
-      text: string
-      /** A character's cell against font A's, so fractions for font B. */
-      scaleX: number
-      scaleY: number
-      bold: boolean
-      underline: boolean
-      inverse: boolean
-    }
-  | { kind: "raster"; bitmap: Bitmap }
-)
+export type { Mark }
 
 export type Paper = {
   widthDots: number
@@ -45,11 +33,13 @@ export type Paper = {
   lines: string[]
   /** Where the blade falls. Negative is above the top of this paper. */
   cuts: number[]
-  /** What happens without being drawn here: the drawer, a beep, a barcode. */
+  /** What happens without being drawn here: the drawer, a beep. */
   effects: { id: CommandId; y: number }[]
+  /** The codes that were not printed. */
+  faults: SymbolFault[]
   /**
    * Bytes that came to nothing: unknown or incomplete commands, text with no
-   * line feed, and a raster or cut in the middle of a line.
+   * line feed, and a raster, code or cut in the middle of a line.
    */
   leftover: number
 }
@@ -67,23 +57,10 @@ export type PrintHead = {
   take: (bytes: Uint8Array, token: Token) => number
   /** The paper so far. Later tokens do not change it. */
   paper: () => Paper
-}
-
-/** What waits in the printer for a line feed. */
-type Line = {
-  marks: Mark[]
-  text: string
-  x: number
-  width: number
-  rows: number
-  bytes: number
+  modes: () => Modes
 }
 
 const BLADE_ROWS = BLADE_LINES * LINE_ROWS
-
-function emptyLine(): Line {
-  return { marks: [], text: "", x: 0, width: 0, rows: 0, bytes: 0 }
-}
 
 export function createPrintHead(options: PaperOptions): PrintHead {
   const { widthDots, codeTables, measureOnly } = options
@@ -91,20 +68,13 @@ export function createPrintHead(options: PaperOptions): PrintHead {
   const lines: string[] = []
   const cuts: number[] = []
   const effects: Paper["effects"] = []
+  const faults: SymbolFault[] = []
   let modes = initialModes(widthDots)
   let line = emptyLine()
   let y = 0
   let leftover = 0
 
-  // However the margins are set, a printer keeps room for one character.
-  function left(): number {
-    return Math.min(modes.leftMargin, widthDots - glyphWidth(modes))
-  }
-
-  function room(): number {
-    const wanted = Math.max(modes.printWidth, glyphWidth(modes))
-    return Math.min(wanted, widthDots - left())
-  }
+  const room = (): number => printArea(modes, widthDots).room
 
   function advance(width: number, rows: number, bytes: number): void {
     line.x += width
@@ -122,13 +92,7 @@ export function createPrintHead(options: PaperOptions): PrintHead {
 
   function printLine(feedRows: number): void {
     if (!measureOnly) {
-      const aligned = left() + alignedLeft(modes.align, line.width, room())
-      const start = Math.max(0, Math.min(aligned, widthDots - line.width))
-      for (const mark of line.marks) {
-        mark.x += start
-        mark.y = y + line.rows - mark.rows
-      }
-      marks.push(...line.marks.sort((a, b) => a.y - b.y))
+      marks.push(...placeLine(line, y, modes, widthDots))
       lines.push(line.text)
     }
     y += Math.max(feedRows, line.rows)
@@ -147,33 +111,20 @@ export function createPrintHead(options: PaperOptions): PrintHead {
   }
 
   function markText(bytes: Uint8Array): void {
-    const { codeTable, bold, underline, inverse } = modes
+    const { codeTable } = modes
     const page = codeTables?.[codeTable] ?? pageOfTable(codeTable) ?? 437
     const text = decodeText(bytes, page)
-    const rows = glyphRows(modes)
     line.text += text
-    line.marks.push({
-      kind: "text",
-      x: line.x,
-      y: 0,
-      rows,
-      text,
-      scaleX: glyphWidth(modes) / CELL_WIDTH,
-      scaleY: rows / CELL_HEIGHT,
-      bold,
-      underline,
-      inverse,
-    })
+    line.marks.push(textMark(text, line.x, modes))
   }
 
   function takeText(bytes: Uint8Array, start: number, end: number): void {
     const pitch = pitchOf(modes)
-    // A mark has no spacing of its own, so spaced characters get one each.
-    const longestRun = modes.characterSpacing > 0 ? 1 : Infinity
+    const width = room()
     for (let at = start; at < end;) {
-      if (line.x > 0 && line.x + pitch > room()) feedLine()
-      const fitting = Math.max(1, Math.floor((room() - line.x) / pitch))
-      const count = Math.min(end - at, fitting, longestRun)
+      if (line.x > 0 && line.x + pitch > width) feedLine()
+      const fitting = Math.max(1, Math.floor((width - line.x) / pitch))
+      const count = Math.min(end - at, fitting)
       if (!measureOnly) markText(bytes.subarray(at, at + count))
       advance(count * pitch, glyphRows(modes), count)
       at += count
@@ -190,11 +141,18 @@ export function createPrintHead(options: PaperOptions): PrintHead {
   }
 
   function takeRaster({ args }: CommandToken): void {
-    const { rows, draw } = readRaster(args, room())
+    const area = printArea(modes, widthDots)
+    const { rows, draw } = readRaster(args, area.room)
     if (rows > 0 && !measureOnly) {
-      marks.push({ kind: "raster", x: left(), y, rows, bitmap: draw() })
+      marks.push({ kind: "raster", x: area.left, y, rows, bitmap: draw() })
     }
     y += rows
+  }
+
+  function takeSymbol(symbol: Block | SymbolFault): void {
+    if ("code" in symbol) return void faults.push(symbol)
+    if (!measureOnly) marks.push(...placeBlock(symbol, y, modes, widthDots))
+    y += symbol.picture.rows
   }
 
   function takeCut({ id, args }: CommandToken): void {
@@ -202,9 +160,13 @@ export function createPrintHead(options: PaperOptions): PrintHead {
     cuts.push(y - BLADE_ROWS)
   }
 
+  function atLineStart(token: Token, take: () => void): void {
+    if (line.width === 0) take()
+    else leftover += token.end - token.start
+  }
+
   function takeCommand(token: CommandToken): void {
     const { id, args } = token
-    const atLineStart = line.width === 0
     switch (id) {
       case "lineFeed":
         return feedLine()
@@ -229,16 +191,19 @@ export function createPrintHead(options: PaperOptions): PrintHead {
       case "columnPicture":
         return takeColumns(token)
       case "raster":
+        return atLineStart(token, () => takeRaster(token))
       case "cut":
-      case "fullCut":
-      case "partialCut":
-        if (!atLineStart) leftover += token.end - token.start
-        else if (id === "raster") takeRaster(token)
-        else takeCut(token)
-        return
+      case "onePointCut":
+      case "threePointCut":
+        return atLineStart(token, () => takeCut(token))
     }
-    if (hasFlag(token, "effect")) effects.push({ id, y })
-    else Object.assign(modes, modeChange(token, modes, atLineStart))
+    if (!hasFlag(token, "effect")) {
+      Object.assign(modes, modeChange(token, modes, line.width === 0))
+      return
+    }
+    const symbol = readSymbol(token, modes, room())
+    if (symbol) atLineStart(token, () => takeSymbol(symbol))
+    else effects.push({ id, y })
   }
 
   return {
@@ -249,6 +214,7 @@ export function createPrintHead(options: PaperOptions): PrintHead {
       else leftover += token.end - token.start
       return y - before
     },
+    modes: () => ({ ...modes }),
     paper: () => ({
       widthDots,
       rows: y,
@@ -256,6 +222,7 @@ export function createPrintHead(options: PaperOptions): PrintHead {
       lines: lines.slice(),
       cuts: cuts.slice(),
       effects: effects.slice(),
+      faults: faults.slice(),
       leftover: leftover + line.bytes,
     }),
   }

@@ -1,5 +1,12 @@
+import { NO_BYTES } from "@/lib/bytes"
 import { choiceOf, wordAt } from "@/lib/escpos/command-spec"
 import type { Command } from "@/lib/escpos/command-table"
+import {
+  QR_LEVEL,
+  QR_MODULE_SIZE,
+  QR_SYMBOL,
+  STORE_SYMBOL,
+} from "@/lib/escpos/picture-commands"
 import { readPrintMode, readTextSize } from "@/lib/escpos/text-commands"
 import {
   type Alignment,
@@ -8,6 +15,9 @@ import {
   CELL_WIDTH,
   LINE_ROWS,
 } from "@/lib/geometry"
+
+const QR_LEVELS = ["L", "M", "Q", "H"] as const
+export type QrLevel = (typeof QR_LEVELS)[number]
 
 /** The settings that decide where ink goes. Lengths are in dots. */
 export type Modes = {
@@ -18,6 +28,8 @@ export type Modes = {
   bold: boolean
   underline: boolean
   inverse: boolean
+  sideways: boolean
+  upsideDown: boolean
   characterSpacing: number
   lineSpacing: number
   align: Alignment
@@ -25,10 +37,22 @@ export type Modes = {
   printWidth: number
   tabStops: readonly number[]
   codeTable: number
+  barHeight: number
+  barWidth: number
+  /** Bit 0 sets a barcode's text above it, and bit 1 below. */
+  barcodeText: number
+  barcodeFontB: boolean
+  qrDots: number
+  qrLevel: QrLevel
+  qrData: Uint8Array
 }
 
-const FONT_B_WIDTH = 9
-const FONT_B_HEIGHT = 17
+type Size = { width: number; height: number }
+
+export const FONTS: Record<"A" | "B", Size> = {
+  A: { width: CELL_WIDTH, height: CELL_HEIGHT },
+  B: { width: 9, height: 17 },
+}
 
 const EVERY_EIGHTH_COLUMN = Array.from(
   { length: 32 },
@@ -44,6 +68,8 @@ export function initialModes(widthDots: number): Modes {
     bold: false,
     underline: false,
     inverse: false,
+    sideways: false,
+    upsideDown: false,
     characterSpacing: 0,
     lineSpacing: LINE_ROWS,
     align: "left",
@@ -51,20 +77,55 @@ export function initialModes(widthDots: number): Modes {
     printWidth: widthDots,
     tabStops: EVERY_EIGHTH_COLUMN,
     codeTable: 0,
+    barHeight: 162,
+    barWidth: 3,
+    barcodeText: 0,
+    barcodeFontB: false,
+    qrDots: 3,
+    qrLevel: "L",
+    qrData: NO_BYTES,
   }
 }
 
-export function glyphWidth({ fontB, width }: Modes): number {
-  return (fontB ? FONT_B_WIDTH : CELL_WIDTH) * width
+export function fontOf({ fontB }: Modes): Size {
+  return fontB ? FONTS.B : FONTS.A
 }
 
-export function glyphRows({ fontB, height }: Modes): number {
-  return (fontB ? FONT_B_HEIGHT : CELL_HEIGHT) * height
+function glyphSide(modes: Modes, side: keyof Size): number {
+  return fontOf(modes)[side] * modes[side]
+}
+
+export function glyphWidth(modes: Modes): number {
+  return glyphSide(modes, modes.sideways ? "height" : "width")
+}
+
+export function glyphRows(modes: Modes): number {
+  return glyphSide(modes, modes.sideways ? "width" : "height")
+}
+
+/** However the margins are set, a printer keeps room for one character. */
+export function printArea(
+  modes: Modes,
+  widthDots: number,
+): { left: number; room: number } {
+  const least = glyphWidth(modes)
+  const left = Math.min(modes.leftMargin, widthDots - least)
+  const room = Math.min(Math.max(modes.printWidth, least), widthDots - left)
+  return { left, room }
 }
 
 /** From the start of one character to the start of the next. */
 export function pitchOf(modes: Modes): number {
   return glyphWidth(modes) + modes.characterSpacing * modes.width
+}
+
+function qrChange(args: Uint8Array): Partial<Modes> | undefined {
+  const [, , cn, fn, n] = args
+  if (cn !== QR_SYMBOL) return undefined
+  if (fn === STORE_SYMBOL) return { qrData: args.slice(5) }
+  if (fn === QR_MODULE_SIZE && n >= 1 && n <= 16) return { qrDots: n }
+  const qrLevel = fn === QR_LEVEL && QR_LEVELS[n - 48]
+  return qrLevel ? { qrLevel } : undefined
 }
 
 /** What a command changes, if anything. */
@@ -88,6 +149,18 @@ export function modeChange(
       return { underline: choiceOf(n) !== 0 }
     case "inverse":
       return { inverse: (n & 1) === 1 }
+    case "rotate":
+      return { sideways: choiceOf(n) !== 0 }
+    case "barcodeHeight":
+      return n > 0 ? { barHeight: n } : undefined
+    case "barcodeWidth":
+      return n >= 1 && n <= 6 ? { barWidth: n } : undefined
+    case "barcodeText":
+      return { barcodeText: n & 3 }
+    case "barcodeFont":
+      return { barcodeFontB: choiceOf(n) === 1 }
+    case "symbol":
+      return qrChange(args)
     case "characterSpacing":
       return { characterSpacing: n }
     case "lineSpacing":
@@ -105,6 +178,8 @@ export function modeChange(
   switch (id) {
     case "align":
       return { align: ALIGNMENTS[choiceOf(n)] ?? modes.align }
+    case "upsideDown":
+      return { upsideDown: (n & 1) === 1 }
     case "leftMargin":
       return { leftMargin: wordAt(args, 0) }
     case "printWidth":

@@ -5,7 +5,7 @@ import { type Bitmap, blankBitmap } from "@/lib/raster/bitmap"
 /** A picture as it lands on paper. Only `draw` reads its dots. */
 export type PrintedRaster = { width: number; rows: number; draw: () => Bitmap }
 
-function plot(
+export function plot(
   width: number,
   rows: number,
   isInk: (x: number, y: number) => boolean,

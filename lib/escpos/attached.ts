@@ -17,7 +17,7 @@ export type Attached = {
   /** Before the feed. */
   afterCopy: Segment[]
   afterJob: Segment[]
-  /** Whether `beforeCopy` leaves the printer on another code page. */
+  /** Whether `beforeCopy` may leave the printer on another code page. */
   changesCodeTable: boolean
   modes: TextModes
 }

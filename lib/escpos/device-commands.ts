@@ -77,6 +77,8 @@ function setupMeaning(args: Uint8Array): Message {
 
 const readsMemory = argIn(3, 2, 3, 4, 5, 50, 51, 52, 53)
 
+const readsLogos = argIn(2, 61)
+
 /** Paper movement, the cutter, the drawer, set-up and status. */
 export const DEVICE_COMMANDS = {
   padding: command("NUL", "", say("meaning.ignored"), { data: paddingLength }),
@@ -93,8 +95,8 @@ export const DEVICE_COMMANDS = {
   cut: command("GS V", "m", cutMeaning, {
     data: (bytes, at) => (cutFeeds(bytes[at]) ? 1 : 0),
   }),
-  fullCut: command("ESC i", "", fullCut),
-  partialCut: command("ESC m", "", partialCut),
+  onePointCut: command("ESC i", "", partialCut),
+  threePointCut: command("ESC m", "", partialCut),
 
   drawer: effect("ESC p", "m t1 t2", ([m, t1]) => drawer(m, t1 * 2)),
   drawerNow: effect("DLE DC4 SOH", "m t", ([m, t]) => drawer(m, t * 100)),
@@ -102,7 +104,7 @@ export const DEVICE_COMMANDS = {
   beep: effect("ESC B", "n t", ([n]) => named(beep, `${n}×`)),
   beepAndFlash: effect("ESC C", "m t n", beep),
   beeper: effect("ESC ( A", "pL pH", beep, COUNTED),
-  beepNow: effect("DLE DC4 ETX", "a n r t1 t2", beep),
+  beepNow: effect("DLE DC4 ETX", "a n r t1 t2", beep, { reply: true }),
   selfTest: effect("DC2 T", "", selfTest),
   testPrint: effect("GS ( A", "pL pH", selfTest, COUNTED),
 
@@ -133,6 +135,16 @@ export const DEVICE_COMMANDS = {
     ...COUNTED,
     permanent: (args) => choiceOf(args[2]) !== 2,
   }),
+  slipLogos: command(
+    "FS ( E",
+    "pL pH",
+    (args) => (readsLogos(args) ? say("meaning.askInfo") : storedSetting),
+    {
+      ...COUNTED,
+      permanent: argIn(2, 60, 62, 63, 64),
+      reply: readsLogos,
+    },
+  ),
   writeMemory: command("FS g 1", "m a1 a2 a3 a4 nL nH", storedSetting, {
     permanent: true,
     data: (bytes, at) => wordAt(bytes, at + 5),
@@ -171,6 +183,7 @@ export const DEVICE_COMMANDS = {
     { reply: ([n]) => n !== 0 },
   ),
   printerId: query("GS I", "n", say("meaning.askInfo")),
+  response: query("GS ( H", "pL pH", askStatus, COUNTED),
   readMemory: query("FS g 2", "m a1 a2 a3 a4 nL nH", say("meaning.askInfo")),
   readCounter: query("GS g 2", "m nL nH", say("meaning.askInfo")),
 

@@ -24,20 +24,41 @@ function picture(width: number, height: number): Message {
   return say("meaning.picture", { width, height })
 }
 
+function longAt(bytes: Uint8Array, at: number): number {
+  return wordAt(bytes, at) + wordAt(bytes, at + 2) * 0x10000
+}
+
 /** The bytes in one column of an `ESC *` picture: 8 dots or 24. */
 export function columnBytes(mode: number): number {
   return mode & 0x20 ? 3 : 1
 }
 
-/** `GS ( L` and `GS 8 L` differ only in the size of their length field. */
+const GRAPHICS_FUNCTIONS = {
+  print: [2, 50, 69, 85],
+  store: [67, 68, 83, 84, 112, 113],
+}
+
+/** What `GS ( L` does, or `GS 8 L`, whose length field is two bytes longer. */
+export function graphicsFunction({
+  id,
+  args,
+}: {
+  id: string
+  args: Uint8Array
+}): "print" | "store" | null {
+  const fn = args[id === "graphics" ? 3 : 5]
+  if (GRAPHICS_FUNCTIONS.print.includes(fn)) return "print"
+  return GRAPHICS_FUNCTIONS.store.includes(fn) ? "store" : null
+}
+
 function graphics(
   prefix: string,
   params: string,
   data: CommandSpec["data"],
 ): CommandSpec {
   const fn = params.split(" ").length + 1
-  const prints = argIn(fn, 2, 50, 69, 85)
-  const stores = argIn(fn, 67, 68, 83, 84, 112, 113)
+  const prints = argIn(fn, ...GRAPHICS_FUNCTIONS.print)
+  const stores = argIn(fn, ...GRAPHICS_FUNCTIONS.store)
   return command(
     prefix,
     params,
@@ -55,13 +76,46 @@ function graphics(
 }
 
 // GS k numbers these from 0 when a NUL ends the data, and from 65 when counted.
-const SYMBOLOGIES =
-  "UPC-A UPC-E EAN-13 EAN-8 CODE39 ITF CODABAR CODE93 CODE128 GS1-128".split(
-    " ",
-  )
+const SYMBOLOGIES = [
+  "UPC-A",
+  "UPC-E",
+  "EAN-13",
+  "EAN-8",
+  "Code 39",
+  "ITF",
+  "Codabar",
+  "Code 93",
+  "Code 128",
+  "GS1-128",
+] as const
+export type Symbology = (typeof SYMBOLOGIES)[number]
+
 const FIRST_COUNTED_BARCODE = 65
+const DATABARS = [75, 76, 77, 78]
 const NUL_ENDED_QR = 32
 const COUNTED_QR = 97
+
+export function countedBarcode(symbology: Symbology): number {
+  return FIRST_COUNTED_BARCODE + SYMBOLOGIES.indexOf(symbology)
+}
+
+/** Reads the arguments of `GS k`. */
+export function readBarcode(args: Uint8Array): {
+  name: string
+  symbology?: Symbology
+  data: Uint8Array
+} {
+  const [m] = args
+  if (m === COUNTED_QR) return { name: "QR", data: args.subarray(5) }
+  if (m === NUL_ENDED_QR) return { name: "QR", data: args.subarray(3, -1) }
+  const isCounted = m >= FIRST_COUNTED_BARCODE
+  const symbology = SYMBOLOGIES.at(isCounted ? m - FIRST_COUNTED_BARCODE : m)
+  return {
+    name: symbology ?? (DATABARS.includes(m) ? "GS1 DataBar" : `GS k ${m}`),
+    symbology,
+    data: isCounted ? args.subarray(2) : args.subarray(1, -1),
+  }
+}
 
 function barcodeLength(bytes: Uint8Array, at: number): number {
   const m = bytes[at]
@@ -71,25 +125,35 @@ function barcodeLength(bytes: Uint8Array, at: number): number {
   return lengthToNul(bytes, at + 1)
 }
 
-function barcodeMeaning([m]: Uint8Array): Message {
-  if (m === COUNTED_QR || m === NUL_ENDED_QR) return printQr
-  const index = m < FIRST_COUNTED_BARCODE ? m : m - FIRST_COUNTED_BARCODE
-  return named(say("name.printBarcode"), SYMBOLOGIES[index] ?? m)
+function barcodeMeaning(args: Uint8Array): Message {
+  const { name } = readBarcode(args)
+  return name === "QR" ? printQr : named(say("name.printBarcode"), name)
 }
 
-const QR_SYMBOL = 49
-const PRINT_SYMBOL = 81
+// The cn and fn of `GS ( k`.
+export const QR_SYMBOL = 49
+export const QR_MODULE_SIZE = 67
+export const QR_LEVEL = 69
+export const STORE_SYMBOL = 80
+export const PRINT_SYMBOL = 81
+
+const TWO_DIMENSIONAL = ["PDF417", "QR", "MaxiCode", "GS1 DataBar"]
+
+export function codeOfSymbol(cn: number): string {
+  return TWO_DIMENSIONAL[cn - 48] ?? "2D"
+}
 
 function symbolMeaning([, , symbol, fn, n]: Uint8Array): Message {
   if (symbol !== QR_SYMBOL) {
     return fn === PRINT_SYMBOL
-      ? named(say("name.printBarcode"), symbol === 48 ? "PDF417" : "2D")
+      ? named(say("name.printBarcode"), codeOfSymbol(symbol))
       : barcodeSetting
   }
   if (fn === PRINT_SYMBOL) return printQr
-  if (fn === 80) return say("meaning.storeQr")
-  if (fn === 67 && n) return named(say("name.qrSize"), dots(n))
-  if (fn === 69 && n) return named(say("name.qrLevel"), "LMQH"[n - 48] ?? n)
+  if (fn === STORE_SYMBOL) return say("meaning.storeQr")
+  if (fn === QR_MODULE_SIZE && n) return named(say("name.qrSize"), dots(n))
+  if (fn === QR_LEVEL && n)
+    return named(say("name.qrLevel"), "LMQH"[n - 48] ?? n)
   return say("meaning.qrSetting")
 }
 
@@ -111,11 +175,7 @@ export const PICTURE_COMMANDS = {
     data: (bytes, at) => bytes[at] * bytes[at + 1],
   }),
   graphics: graphics("GS ( L", "pL pH", wordAt),
-  largeGraphics: graphics(
-    "GS 8 L",
-    "p1 p2 p3 p4",
-    (bytes, at) => wordAt(bytes, at) + wordAt(bytes, at + 2) * 0x10000,
-  ),
+  largeGraphics: graphics("GS 8 L", "p1 p2 p3 p4", longAt),
   downloadPicture: setting("GS *", "x y", store, {
     data: (bytes, at) => bytes[at] * bytes[at + 1] * 8,
   }),
@@ -128,6 +188,11 @@ export const PICTURE_COMMANDS = {
         bytes[at],
         (logo) => 4 + wordAt(bytes, logo) * wordAt(bytes, logo + 2) * 8,
       ),
+  }),
+  storeBmp: command("GS D", "m fn a kc1 kc2 b c", store, {
+    permanent: argIn(1, 67),
+    // A Windows bitmap file, which gives its length in its third to sixth bytes.
+    data: (bytes, at) => Math.max(6, longAt(bytes, at + 9)),
   }),
   printLogo: effect("FS p", "n m", printStored),
 
@@ -148,7 +213,7 @@ export const PICTURE_COMMANDS = {
   barcodeMargin: setting("GS x", "n", barcodeSetting),
   symbol: command("GS ( k", "pL pH", symbolMeaning, {
     ...COUNTED,
-    setting: argIn(3, 65, 66, 67, 68, 69, 70, 80),
+    setting: argIn(3, 65, 66, 67, 68, 69, 70, 71, 72, STORE_SYMBOL),
     effect: argIn(3, PRINT_SYMBOL),
     reply: argIn(3, 82),
   }),
