@@ -35,7 +35,7 @@ export function attachedCommands(
   const before = bytesFor("beforeCopy")
   return {
     beforeCopy: customSegments(before, widthDots),
-    afterCopy: [],
+    afterCopy: customSegments(bytesFor("afterCopy"), widthDots),
     afterJob: customSegments(bytesFor("afterJob"), widthDots),
     changesCodeTable: decode(before).some(
       (token) => token.kind === "command" && token.id === "initialize",

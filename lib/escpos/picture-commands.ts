@@ -90,6 +90,7 @@ const SYMBOLOGIES = [
 ] as const
 export type Symbology = (typeof SYMBOLOGIES)[number]
 
+const NUL_ENDED_BARCODES = 7
 const FIRST_COUNTED_BARCODE = 65
 const DATABARS = [75, 76, 77, 78]
 const NUL_ENDED_QR = 32
@@ -109,7 +110,9 @@ export function readBarcode(args: Uint8Array): {
   if (m === COUNTED_QR) return { name: "QR", data: args.subarray(5) }
   if (m === NUL_ENDED_QR) return { name: "QR", data: args.subarray(3, -1) }
   const isCounted = m >= FIRST_COUNTED_BARCODE
-  const symbology = SYMBOLOGIES.at(isCounted ? m - FIRST_COUNTED_BARCODE : m)
+  const symbology: Symbology | undefined = isCounted
+    ? SYMBOLOGIES[m - FIRST_COUNTED_BARCODE]
+    : SYMBOLOGIES.slice(0, NUL_ENDED_BARCODES)[m]
   return {
     name: symbology ?? (DATABARS.includes(m) ? "GS1 DataBar" : `GS k ${m}`),
     symbology,
