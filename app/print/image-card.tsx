@@ -2,9 +2,9 @@ import type { ReactElement } from "react"
 import { useTranslation } from "react-i18next"
 import { View } from "react-native"
 
+import { replaceImage } from "@/app/actions/draft"
 import { useBusy } from "@/app/hooks/use-busy"
 import { Button } from "@/components/button"
-import { EmptyState } from "@/components/empty-state"
 import { IconButton } from "@/components/icon-button"
 import { SectionCard } from "@/components/section-card"
 import { Spinner } from "@/components/spinner"
@@ -17,9 +17,6 @@ export function ImageCard(): ReactElement {
   const [isBusy, run] = useBusy()
   return (
     <SectionCard padded>
-      {!hasImage && (
-        <EmptyState icon="image-outline" text={t("print.noImage")} />
-      )}
       <View className="flex-row flex-wrap gap-2">
         <Button
           kind="soft"
@@ -27,7 +24,7 @@ export function ImageCard(): ReactElement {
           icon="images-outline"
           label={t("print.gallery")}
           disabled={isBusy}
-          onPress={() => run(() => pickImage("gallery"))}
+          onPress={() => run(() => pickImage("gallery", replaceImage))}
         />
         <Button
           kind="soft"
@@ -35,14 +32,14 @@ export function ImageCard(): ReactElement {
           icon="camera-outline"
           label={t("print.camera")}
           disabled={isBusy}
-          onPress={() => run(() => pickImage("camera"))}
+          onPress={() => run(() => pickImage("camera", replaceImage))}
         />
         {hasImage && (
           <IconButton
             icon="trash-outline"
             label={t("print.removeImage")}
             disabled={isBusy}
-            onPress={() => run(removeDraftImage)}
+            onPress={() => run(() => removeDraftImage(replaceImage))}
           />
         )}
       </View>

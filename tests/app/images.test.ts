@@ -10,6 +10,7 @@ import {
   paperOf,
   tap,
   views,
+  wait,
 } from "@/tests/support/phone-app"
 import { cachedFiles, IMAGES, keptImages } from "@/tests/support/stored-data"
 
@@ -47,6 +48,8 @@ test("a sideways photo prints upright, and its file goes with its entry", async 
   )
   await tap(/^Image, .*Sent$/, "Delete")
   expectText("Nothing printed yet.")
+  // Until then an Undo could bring it back.
+  await wait(30_000)
   expect(keptImages()).toEqual([])
 })
 
