@@ -1,5 +1,4 @@
 import type { FontSize } from "@/lib/geometry"
-import { cleanText } from "@/lib/layout/clean-text"
 import { readText } from "@/lib/layout/read-text"
 import type { Look } from "@/lib/settings"
 import type { Part } from "@/lib/slip/document"
@@ -15,7 +14,7 @@ const FIELD = new RegExp(`\\{(${FIELDS.join("|")})\\}`, "g")
 const RULE: Part = { kind: "rule", character: "-" }
 
 /** With any blank lines above it. */
-const FIRST_LINE = /^\s*[^\n]*\n?/
+const FIRST_LINE = /^[\s\p{Cf}]*[^\n\r\v\f\x85\u2028\u2029]*(?:\r\n|[^])?/u
 
 // Nothing is larger than L, so there the first line stands out in bold alone.
 const LARGER: Record<FontSize, FontSize> = { S: "M", M: "L", L: "L" }
@@ -74,7 +73,7 @@ export function defaultTextParts(
       logo: { size, align },
     })
   if (!isBlank(text))
-    parts.push(...textParts(cleanText(filled(text)), defaultText, slip.options))
+    parts.push(...textParts(filled(text), defaultText, slip.options))
   if (!isBlank(qr)) parts.push({ kind: "qr", content: filled(qr) })
   if (!defaultText.divider) return parts
   return end === "top" ? [...parts, RULE] : [RULE, ...parts]

@@ -172,6 +172,15 @@ describe("looks", () => {
       ])
     },
   )
+
+  test.each(["\ufeff\r\nShop\r\nRoad", "\u200b\rShop\rRoad", "Shop\u2028Road"])(
+    "the first line of the pasted %j is found too",
+    async (defaultText) => {
+      const defaultTextLook = look({ largeFirstLine: true })
+      const clean = await styles({ defaultText: "Shop\nRoad", defaultTextLook })
+      expect(await styles({ defaultText, defaultTextLook })).toEqual(clean)
+    },
+  )
 })
 
 describe("fields", () => {
