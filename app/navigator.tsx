@@ -9,10 +9,11 @@ import {
   type Theme,
 } from "@react-navigation/native"
 import { createNativeStackNavigator } from "@react-navigation/native-stack"
-import { type ReactElement, useRef } from "react"
+import { type ReactElement, useEffect, useRef } from "react"
 import { useTranslation } from "react-i18next"
 import { useSafeAreaInsets } from "react-native-safe-area-context"
 
+import { openShare } from "@/app/actions/share"
 import CommandEditorScreen from "@/app/command-editor"
 import CommandsScreen from "@/app/commands"
 import DefaultTextScreen from "@/app/default-text"
@@ -23,6 +24,7 @@ import { Label } from "@/components/label"
 import { shieldTaps } from "@/components/tap-shield"
 import { palette } from "@/lib/palette"
 import { isMirrored } from "@/services/direction"
+import { onShare } from "@/services/incoming-share"
 import PrinterPickerScreen from "@/app/printer-picker"
 import SavedEditorScreen from "@/app/saved-editor"
 import HistoryScreen from "@/app/tabs/history"
@@ -110,6 +112,8 @@ export function Navigator(): ReactElement {
     stackIndex.current = stack.index
     shieldTaps()
   }
+  // Here, because a share needs the screens to be ready.
+  useEffect(() => onShare(openShare), [])
   return (
     <NavigationContainer
       ref={navigation}

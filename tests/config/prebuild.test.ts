@@ -10,6 +10,7 @@ import { PNG } from "pngjs"
 const root = path.resolve(__dirname, "../..")
 const indigo = [0x4f, 0x46, 0xe5, 0xff]
 const white = [0xff, 0xff, 0xff, 0xff]
+const MAIN_ACTIVITY = "java/app/quickslip/MainActivity.kt"
 const password = "a-password-from-the-environment"
 
 let project
@@ -204,6 +205,43 @@ describe("the app", () => {
     expect(platforms).toEqual(["android", "web"])
     expect(web).toMatchObject({ bundler: "metro", output: "single" })
     expect(readPng(inProject(web.favicon)).width).toBe(48)
+  })
+})
+
+describe("sharing into the app", () => {
+  test("offers it for text and for one image", () => {
+    const [activity] = application.activity
+    const types = activity["intent-filter"].flatMap(({ action, data = [] }) =>
+      data
+        .filter(({ $ }) => $["android:mimeType"])
+        .map(({ $ }) => [action[0].$["android:name"], $["android:mimeType"]]),
+    )
+
+    expect(types).toEqual([
+      ["android.intent.action.SEND", "text/plain"],
+      ["android.intent.action.SEND", "image/*"],
+    ])
+    // A running app then gets the share, and no second one starts.
+    expect(activity.$["android:launchMode"]).toBe("singleTask")
+  })
+
+  test("is announced by the link that the app listens for", async () => {
+    const source = read(
+      installed(
+        "expo-sharing/android/src/main/java/expo/modules/sharing/ShareIntoUtils.kt",
+      ),
+    )
+
+    expect(source).toContain('"$scheme://expo-sharing"')
+    expect(await values("strings", "string")).toHaveProperty(
+      "share_into_scheme",
+    )
+  })
+
+  test("a restored app forgets its first intent before the library reads it", () => {
+    expect(read(inMain(MAIN_ACTIVITY))).toMatch(
+      /savedInstanceState != null.*\n.*ACTION_MAIN\n[^]*super\.onCreate/,
+    )
   })
 })
 
@@ -445,6 +483,7 @@ describe("prebuild", () => {
       [
         "app/build.gradle",
         "app/src/main/AndroidManifest.xml",
+        `app/src/main/${MAIN_ACTIVITY}`,
         "gradle.properties",
       ].map((file) => read(inProject(`android/${file}`)))
     const first = generated()

@@ -90,6 +90,7 @@ export async function launch(prepare?: () => unknown): Promise<void> {
     killApp()
     bluetooth.restartApp()
   }
+  Object.assign(load("react-native").Linking, phone.sharing.linking)
   await prepare?.()
   testing = load("@testing-library/react-native/pure")
   const Root = load("@/app/root").default

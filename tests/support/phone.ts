@@ -3,6 +3,7 @@ import { NativeModules } from "react-native"
 import { createFakeAsyncStorage } from "@/tests/support/fake-async-storage"
 import { createFakeFiles } from "@/tests/support/fake-files"
 import { createFakeImages } from "@/tests/support/fake-images"
+import { createFakeSharing } from "@/tests/support/fake-sharing"
 import { createFakeSkia, loadSystemFonts } from "@/tests/support/fake-skia"
 import { createFakeSqlite } from "@/tests/support/fake-sqlite"
 import { createFakeSystem } from "@/tests/support/fake-system"
@@ -28,6 +29,7 @@ function createPhone() {
     storage: createFakeAsyncStorage(faults),
     images: createFakeImages(files, faults),
     skia: createFakeSkia(canvasKit, systemFonts, faults),
+    sharing: createFakeSharing(),
     system: createFakeSystem(faults),
   }
 }
@@ -36,9 +38,11 @@ export let phone: ReturnType<typeof createPhone>
 
 /** Ends the app's process: its modules and timers go, and its storage stays. */
 export function killApp(): void {
-  const { database, files, images, storage, system } = phone
+  const { database, files, images, sharing, storage, system } = phone
+  sharing.endProcess()
   Object.assign(globalThis.expo.modules, system.expoModules(), {
     ExpoSQLite: database.module,
+    ExpoSharing: sharing.module,
     FileSystem: files.module,
     ExponentImagePicker: images.picker,
     ExpoImageManipulator: images.manipulator,
