@@ -48,7 +48,8 @@ function changeWithUndo(
   const loss = t(fresh === "" ? "print.cleared" : "print.replaced")
   const message = old !== fresh && !isBlank(old) ? loss : otherwise
   if (message) {
-    const release = kind === "image" && old ? holdImage(old) : undefined
+    // The release deletes whichever picture is no longer wanted.
+    const release = kind === "image" ? holdImage(old) : undefined
     notify("info", message, () => undo(kind, before, after), release)
   }
   forgetCaret()

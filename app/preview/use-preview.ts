@@ -22,6 +22,7 @@ const SLICE_MS = 10
 
 type PreviewState = {
   kind: SlipKind
+  imagePath: string | null
   preview?: Preview
   failure?: FailureCode
   suggestsStrict?: boolean
@@ -31,7 +32,7 @@ async function drawPreview(
   content: Content,
   changes: Partial<Settings> | undefined,
   stop: AbortSignal,
-  show: (result: Omit<PreviewState, "kind">) => void,
+  show: (result: Omit<PreviewState, "kind" | "imagePath">) => void,
 ): Promise<void> {
   try {
     const { build, lineDrawer } = await loadJobBuilder()
@@ -49,7 +50,7 @@ async function drawPreview(
 
 /**
  * Works in short slices once typing pauses, and gives way to the next key and
- * to a print. Null until there is a result for this kind of content. `changes`
+ * to a print. Null until there is a result for this mode and picture. `changes`
  * are to the settings, and must keep their identity between renders.
  */
 export function usePreview(
@@ -74,7 +75,7 @@ export function usePreview(
           changes,
           stale.signal,
           (result) => {
-            if (!stale.signal.aborted) setState({ kind, ...result })
+            if (!stale.signal.aborted) setState({ kind, imagePath, ...result })
           },
         ),
       TYPING_PAUSE_MS,
@@ -96,5 +97,5 @@ export function usePreview(
     isWanted,
   ])
 
-  return state?.kind === kind ? state : null
+  return state?.kind === kind && state.imagePath === imagePath ? state : null
 }

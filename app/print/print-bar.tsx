@@ -8,6 +8,7 @@ import { useUnderWay } from "@/app/actions/printer-gate"
 import { setSettings } from "@/app/actions/settings"
 import { AdBanner } from "@/app/print/ad-banner"
 import { forgetCaret } from "@/app/print/caret"
+import { useDraftPreview } from "@/app/print/draft-preview"
 import { PinnedCommands } from "@/app/print/pinned-commands"
 import { Button } from "@/components/button"
 import { Stepper } from "@/components/stepper"
@@ -16,11 +17,34 @@ import { refusalOf } from "@/lib/slip/slip"
 import { useFooterHeight } from "@/providers/toast-host"
 import { contentOf, useDraft } from "@/store/draft"
 import { useEntitlement } from "@/store/entitlement"
+import { useIsImageLoading } from "@/store/picked-image"
 import { useSettings } from "@/store/settings"
 
 function printDraft(): void {
   forgetCaret()
   void startPrint(contentOf(useDraft.getState()))
+}
+
+type PrintButtonProps = { copies: number }
+
+function PrintButton({ copies }: PrintButtonProps): ReactElement {
+  const { t } = useTranslation()
+  const isImage = useDraft((draft) => draft.kind === "image")
+  const isRefused = useDraft((draft) => refusalOf(contentOf(draft)) !== null)
+  // Only drawing a picture shows whether it can print. The preview says why not.
+  const cannotBeDrawn = !!useDraftPreview()?.failure
+  const isPrinting = useUnderWay(({ names }) => names.includes(DRAFT_JOB))
+  const isLoading = useIsImageLoading()
+  return (
+    <Button
+      label={t("print.button", { count: copies })}
+      icon="print-outline"
+      disabled={isRefused || (isImage && cannotBeDrawn)}
+      busy={isPrinting || isLoading}
+      onPress={printDraft}
+      className="flex-1"
+    />
+  )
 }
 
 type PrintBarProps = {
@@ -32,8 +56,6 @@ export function PrintBar({ isCompact }: PrintBarProps): ReactElement {
   const { t } = useTranslation()
   const copies = useSettings((settings) => settings.copies)
   const isPaid = useEntitlement((entitlement) => entitlement.isPaid)
-  const isRefused = useDraft((draft) => refusalOf(contentOf(draft)) !== null)
-  const isPrinting = useUnderWay(({ names }) => names.includes(DRAFT_JOB))
 
   // Toasts stay clear of the Print button.
   const [height, setHeight] = useState(0)
@@ -56,14 +78,7 @@ export function PrintBar({ isCompact }: PrintBarProps): ReactElement {
             setSettings((current) => ({ copies: current.copies + step }))
           }
         />
-        <Button
-          label={t("print.button", { count: copies })}
-          icon="print-outline"
-          disabled={isRefused}
-          busy={isPrinting}
-          onPress={printDraft}
-          className="flex-1"
-        />
+        <PrintButton copies={copies} />
       </View>
       {!isPaid && (
         <View className={isCompact ? "hidden" : "flex"}>

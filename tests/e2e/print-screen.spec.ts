@@ -140,7 +140,7 @@ test("pinned commands need no scrolling, and no toast covers Paste, Clear or Pri
   await shop.fill(TEXT, "The next bill")
   await shop.sees("Cleared")
   for (const name of ["Paste", "Clear", "Undo", "Cancel"])
-    expect(await isUncovered(shop.control(name))).toBe(true)
+    await expectInReach(shop.control(name))
   const toast = await boxOf(shop, "Cancel")
   expect(toast.y + toast.height).toBeLessThan(
     (await pinned.first().boundingBox()).y,
