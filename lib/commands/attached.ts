@@ -1,52 +1,116 @@
 import { joinBytes } from "@/lib/bytes"
 import type { Attachment, CustomCommand } from "@/lib/commands/custom-command"
 import { parseCommand } from "@/lib/commands/parse"
-import { layPaper } from "@/lib/emulator/paper"
-import type { Attached } from "@/lib/escpos/attached"
-import { decode } from "@/lib/escpos/decoder"
+import { createPrintHead, type PrintHead } from "@/lib/emulator/paper"
+import {
+  fontOf,
+  type Modes,
+  pitchOf,
+  printArea,
+} from "@/lib/emulator/printer-modes"
+import type { Attached, TextModes } from "@/lib/escpos/attached"
+import { type CommandId, hasFlag } from "@/lib/escpos/command-table"
+import { spell } from "@/lib/escpos/control-codes"
+import { decode, type Token } from "@/lib/escpos/decoder"
 import type { Setup } from "@/lib/escpos/encoder"
-import type { Segment } from "@/lib/escpos/segment"
-import { CELL_HEIGHT, CELL_WIDTH, LINE_ROWS } from "@/lib/geometry"
+import { PICTURE_COMMANDS } from "@/lib/escpos/picture-commands"
+import { type Segment, setupSegment } from "@/lib/escpos/segment"
+import { CELL_WIDTH } from "@/lib/geometry"
 import type { Settings } from "@/lib/settings"
 
 type Command = Pick<CustomCommand, "value" | "attachment">
+
+/** Margins and spacing that leave fewer columns than this are undone. */
+export const LEAST_COLUMNS = 8
+
+const CHANGE_CODE_TABLE: CommandId[] = ["initialize", "codeTable", "chineseOn"]
+
+const LEFT_AT_SIZE_S = spell("ESC a NUL GS ! NUL")
+
+/** Whether a token puts ink on the paper. */
+export function prints(token: Token): boolean {
+  if (token.kind !== "command") return token.kind === "text"
+  return token.id in PICTURE_COMMANDS && !hasFlag(token, "setting")
+}
+
+/** The slip sets its own size, so the printer's is left out. */
+export function textModesOf(left: Modes, widthDots: number): TextModes {
+  const modes = { ...left, width: 1, height: 1 }
+  return {
+    areaDots: printArea(modes, widthDots).room,
+    cell: { width: pitchOf(modes), height: fontOf(modes).height },
+    lineRows: modes.lineSpacing,
+    bold: modes.bold,
+    underline: modes.underline,
+  }
+}
+
+export function isTooNarrow({ areaDots, cell }: TextModes): boolean {
+  return areaDots < LEAST_COLUMNS * Math.max(cell.width, CELL_WIDTH)
+}
+
+function measured(bytes: Uint8Array, head: PrintHead): Segment[] {
+  if (bytes.length === 0) return []
+  const before = head.paper()
+  for (const token of decode(bytes)) head.take(bytes, token)
+  const after = head.paper()
+  const rows = after.rows - before.rows
+  const cuts = after.cuts.length - before.cuts.length
+  return [{ kind: "custom", bytes, rows, cuts }]
+}
 
 /** The user's own bytes, with the paper that they take. */
 export function customSegments(
   bytes: Uint8Array,
   widthDots: number,
 ): Segment[] {
-  if (bytes.length === 0) return []
-  const { rows, cuts } = layPaper(bytes, { widthDots, measureOnly: true })
-  return [{ kind: "custom", bytes, rows, cuts: cuts.length }]
+  return measured(bytes, createPrintHead({ widthDots, measureOnly: true }))
+}
+
+function bytesFor(commands: Command[], attachment: Attachment): Uint8Array {
+  return joinBytes(
+    commands
+      .filter((command) => command.attachment === attachment)
+      .map((command) => parseCommand(command.value))
+      .flatMap((parsed) => (parsed.ok ? [parsed.bytes] : [])),
+  )
 }
 
 export function attachedCommands(
   commands: Command[],
   widthDots: number,
 ): Attached {
-  const bytesFor = (attachment: Attachment): Uint8Array =>
-    joinBytes(
-      commands
-        .filter((command) => command.attachment === attachment)
-        .map((command) => parseCommand(command.value))
-        .flatMap((parsed) => (parsed.ok ? [parsed.bytes] : [])),
-    )
-  const before = bytesFor("beforeCopy")
+  const head = createPrintHead({ widthDots, measureOnly: true })
+  const textModes = (): TextModes => textModesOf(head.modes(), widthDots)
+
+  function set(bytes: number[]): Segment {
+    const segment = setupSegment(bytes)
+    measured(segment.bytes, head)
+    return segment
+  }
+
+  /** What follows a slip prints as the editor shows it, not in the slip's style. */
+  function afterSlip(attachment: Attachment): Segment[] {
+    const bytes = bytesFor(commands, attachment)
+    const reset = decode(bytes).some(prints) ? [set(LEFT_AT_SIZE_S)] : []
+    return [...reset, ...measured(bytes, head)]
+  }
+
+  const before = bytesFor(commands, "beforeCopy")
+  const beforeCopy = measured(before, head)
+  if (isTooNarrow(textModes())) {
+    const wholePaper = spell("ESC SP NUL GS L NUL NUL GS W")
+    beforeCopy.push(set([...wholePaper, widthDots & 0xff, widthDots >> 8]))
+  }
   return {
-    beforeCopy: customSegments(before, widthDots),
-    afterCopy: customSegments(bytesFor("afterCopy"), widthDots),
-    afterJob: customSegments(bytesFor("afterJob"), widthDots),
+    beforeCopy,
+    modes: textModes(),
     changesCodeTable: decode(before).some(
-      (token) => token.kind === "command" && token.id === "initialize",
+      (token) =>
+        token.kind === "command" && CHANGE_CODE_TABLE.includes(token.id),
     ),
-    modes: {
-      areaDots: widthDots,
-      cell: { width: CELL_WIDTH, height: CELL_HEIGHT },
-      lineRows: LINE_ROWS,
-      bold: false,
-      underline: false,
-    },
+    afterCopy: afterSlip("afterCopy"),
+    afterJob: afterSlip("afterJob"),
   }
 }
 

@@ -1,3 +1,4 @@
+import { attachedCommands } from "@/lib/commands/attached"
 import { bytesOf } from "@/lib/escpos/segment"
 import { latin, print } from "@/tests/support/slips"
 
@@ -35,4 +36,46 @@ test("copies that are alike share their bytes", async () => {
   expect(
     [...job.copy(9)].filter((segment) => !first.includes(segment)),
   ).toEqual([])
+})
+
+test.each([
+  ["1B 4D 01", { areaDots: 384, cell: { width: 9, height: 17 } }],
+  ["1B 21 B9", { cell: { width: 9 }, bold: true, underline: true }],
+  ["1B 20 04 1D 21 11", { cell: { width: 16, height: 24 } }],
+  ["1D 4C 30 00", { areaDots: 336 }],
+  ["1D 4C 30 00 1D 57 F0 00", { areaDots: 240 }],
+  ["1B 33 28", { lineRows: 40 }],
+  ["1B 4D 01 1B 40", { cell: { width: 12 } }],
+  ["1D 4C 70 01 1B 4D 01", { areaDots: 384, cell: { width: 9 } }],
+  ["1B 20 FF", { cell: { width: 12 } }],
+])("after %s, text is set by %j", (value, modes) => {
+  expect(attachedCommands([before(value)], 384).modes).toMatchObject(modes)
+})
+
+test.each(["1B 74 11", "1C 26", "1B 74 11 8F E0 A8 0A"])(
+  "an attached %s never garbles the slip's text",
+  async (value) => {
+    const { bytes, paper } = await print("ação", { codePage: 850 }, [
+      before(value),
+    ])
+    expect(paper.lines.at(-1)).toBe("ação")
+    expect(latin(bytes).split("\x1c.\x1bt\x02")).toHaveLength(3)
+  },
+)
+
+test("a command at the end of each copy comes before its feed and cut", async () => {
+  const { bytes } = await print(
+    "Hi",
+    { copies: 2, feedLines: 1, cutAtEnd: true },
+    [{ attachment: "afterCopy", value: "07" }],
+  )
+  expect(latin(bytes).match(/Hi\n\x07\x1d!\x00\n\x1dV\x01/g)).toHaveLength(2)
+})
+
+test("text at the end of a copy takes neither the slip's size nor its alignment", async () => {
+  const { paper, job } = await print("Hi", { fontSize: "L", align: "right" }, [
+    { attachment: "afterCopy", value: "42 79 65 0A" },
+  ])
+  expect(paper.marks.at(-1)).toMatchObject({ text: "Bye", x: 0, scaleY: 1 })
+  expect([...job.copy(0)].reduce((sum, { rows }) => sum + rows, 0)).toBe(78)
 })
