@@ -24,6 +24,7 @@ function showMenu(command: CustomCommand): void {
   showItemMenu({
     name: command.name,
     nameLimit: LIMITS.commandName,
+    takenNames: () => useCommands.getState().commands.map(({ name }) => name),
     edit: () => edit(command),
     // An attached twin would open the drawer twice.
     duplicate: (name) =>

@@ -7,6 +7,7 @@ import { IconHolder } from "@/components/icon-holder"
 import { Label } from "@/components/label"
 import { ListCard } from "@/components/list-card"
 import type { HistoryEntry } from "@/lib/sending/history-entry"
+import { slipNumberText } from "@/lib/slip/slip-number"
 import { firstLine } from "@/lib/text"
 
 const KIND_ICONS = {
@@ -34,7 +35,15 @@ export function HistoryCard({
   const { t } = useTranslation()
   const result = isPrinting ? "printing" : entry.status
   const snippet = firstLine(entry.content) || t(`kind.${entry.kind}`)
-  const detail = `${time} · ${t("common.copies", { count: entry.copies })}`
+  const number = slipNumberText(entry)
+  const detail = [
+    // The marks keep a range in order on a right-to-left phone.
+    number && t("history.number", { number: `\u202d${number}\u202c` }),
+    time,
+    t("common.copies", { count: entry.copies }),
+  ]
+    .filter(Boolean)
+    .join(" · ")
   const error = !isPrinting && entry.error && t(`failure.${entry.error}`)
   const label = [snippet, detail, t(`history.${result}`), error]
     .filter(Boolean)

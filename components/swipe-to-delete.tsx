@@ -1,5 +1,6 @@
+import { useLocale } from "@react-navigation/native"
 import { type ReactElement, type ReactNode, useRef, useState } from "react"
-import { View } from "react-native"
+import { I18nManager, View } from "react-native"
 import Swipeable, {
   type SwipeableMethods,
 } from "react-native-gesture-handler/ReanimatedSwipeable"
@@ -11,7 +12,7 @@ const THRESHOLD = 110
 
 type SwipeToDeleteProps = {
   enabled: boolean
-  onDelete(): Promise<void>
+  onDelete(): Promise<unknown>
   /** In a browser, letting go of a swipe also taps the row. */
   children(isSwiped: boolean): ReactNode
 }
@@ -25,7 +26,7 @@ function Bin(): ReactElement {
   )
 }
 
-/** Works towards either side, so it needs no mirroring. */
+/** Works towards either side. */
 export function SwipeToDelete({
   enabled,
   onDelete,
@@ -33,10 +34,14 @@ export function SwipeToDelete({
 }: SwipeToDeleteProps): ReactElement {
   const swipeable = useRef<SwipeableMethods>(null)
   const [isSwiped, setIsSwiped] = useState(false)
+  const { direction } = useLocale()
   return (
     <Swipeable
       ref={swipeable}
       enabled={enabled}
+      // The library lays its actions out by I18nManager, which a browser lacks.
+      containerStyle={{ direction: I18nManager.isRTL ? "rtl" : "ltr" }}
+      childrenContainerStyle={{ direction }}
       onSwipeableOpenStartDrag={() => setIsSwiped(true)}
       onSwipeableClose={() => setIsSwiped(false)}
       leftThreshold={THRESHOLD}

@@ -176,7 +176,7 @@ export type DefaultTextKey = (typeof DEFAULT_TEXTS)[number]
 /** What the default text holds, in a line. Empty if it holds nothing. */
 export function defaultTextSummary(
   settings: Settings,
-  t: (key: "kind.image" | "kind.qr") => string = () => "",
+  t: (key: "kind.image" | "kind.qr") => string,
 ): string {
   const holds = (part: "Picture" | "Qr"): boolean =>
     DEFAULT_TEXTS.some((key) => !isBlank(settings[`${key}${part}`] ?? ""))

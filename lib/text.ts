@@ -26,16 +26,6 @@ export function firstLine(text: string): string {
   return `${dropLoneSurrogates(line.slice(0, SNIPPET_LENGTH - 1))}…`
 }
 
-/** For search. Going through upper case joins ß with ss, and ς with σ. */
-export function foldCase(text: string): string {
-  return text
-    .normalize("NFKC")
-    .toUpperCase()
-    .toLowerCase()
-    .replace(/ς/g, "σ")
-    .replace(/i\u0307/g, "i")
-}
-
 /** Whether a required field may be saved. */
 export function isFilledWithin(text: string, limit: number): boolean {
   return !exceeds(text, limit) && !isBlank(text)

@@ -4,7 +4,7 @@ import { changeDraft, EMPTY_DRAFT } from "@/store/draft"
 import { history } from "@/store/history"
 import { sweepImages } from "@/store/image-sweep"
 import { restoreLastPrinter, station } from "@/store/printer"
-import { savedTexts } from "@/store/saved-texts"
+import { searchSavedTexts } from "@/store/saved-texts"
 import { resetSettings } from "@/store/settings"
 
 /** Everything but the purchase. A print under way finishes first. */
@@ -15,7 +15,7 @@ export async function eraseAllData(): Promise<void> {
     restoreCommands(),
     restoreLastPrinter(),
     history.refresh(),
-    savedTexts.refresh(),
+    searchSavedTexts(""),
   ])
   await resetSettings()
   await changeDraft(EMPTY_DRAFT)

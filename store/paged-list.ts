@@ -4,8 +4,13 @@ import { createQueue } from "@/lib/queue"
 
 const PAGE_SIZE = 30
 
-/** `items` is null until the first page has been read. */
-type ListState<Item> = { items: Item[] | null; hasMore: boolean }
+type ListState<Item> = {
+  /** Null until the first page has been read. */
+  items: Item[] | null
+  hasMore: boolean
+  /** How often the list has started again from its first page. */
+  openings: number
+}
 
 export type PagedList<Item> = {
   useList: UseBoundStore<StoreApi<ListState<Item>>>
@@ -22,6 +27,7 @@ export function createPagedList<Item>(
   const useList = create<ListState<Item>>(() => ({
     items: null,
     hasMore: false,
+    openings: 0,
   }))
   const inTurn = createQueue()
 
@@ -35,7 +41,11 @@ export function createPagedList<Item>(
 
   return {
     useList,
-    open: () => inTurn(() => read([], PAGE_SIZE)),
+    open: () =>
+      inTurn(async () => {
+        await read([], PAGE_SIZE)
+        useList.setState(({ openings }) => ({ openings: openings + 1 }))
+      }),
     refresh: () =>
       inTurn(async () => {
         const { items } = useList.getState()

@@ -1,4 +1,5 @@
 import { randomUUID } from "expo-crypto"
+import { create } from "zustand"
 
 import { remove } from "@/services/storage/database"
 import {
@@ -8,18 +9,18 @@ import {
 } from "@/services/storage/saved-texts"
 import { createPagedList } from "@/store/paged-list"
 
-let search = ""
+export const useSavedSearch = create<string>(() => "")
 
 export const savedTexts = createPagedList<SavedText>((after, limit) =>
-  savedTextsPage(search, after, limit),
+  savedTextsPage(useSavedSearch.getState(), after, limit),
 )
 
 export function searchSavedTexts(text: string): Promise<void> {
-  search = text
+  useSavedSearch.setState(text)
   return savedTexts.open()
 }
 
-/** Adds a new text unless `original` is given. */
+/** Adds a new text unless `original` is given. It then heads the whole list. */
 export async function saveText(
   title: string,
   body: string,
@@ -30,10 +31,11 @@ export async function saveText(
     id: randomUUID(),
     createdAt: updatedAt,
   }
-  await keepSavedText({ id, title: title.trim(), body, createdAt, updatedAt })
+  await putSavedText({ id, title: title.trim(), body, createdAt, updatedAt })
+  await searchSavedTexts("")
 }
 
-export async function keepSavedText(text: SavedText): Promise<void> {
+export async function restoreSavedText(text: SavedText): Promise<void> {
   await putSavedText(text)
   await savedTexts.refresh()
 }

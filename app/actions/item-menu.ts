@@ -1,4 +1,4 @@
-import { exceeds } from "@/lib/limits"
+import { copyName } from "@/lib/copy-name"
 import { ask } from "@/providers/sheet-host"
 import { notify, reporting } from "@/providers/toast-host"
 import { translator } from "@/store/language"
@@ -8,6 +8,7 @@ const { t } = translator
 type ItemActions = {
   name: string
   nameLimit: number
+  takenNames(): Promise<string[]> | string[]
   edit(): void
   duplicate(name: string): Promise<void>
   remove(): Promise<void>
@@ -18,14 +19,15 @@ type ItemActions = {
 export function showItemMenu({
   name,
   nameLimit,
+  takenNames,
   edit,
   duplicate,
   remove,
   restore,
 }: ItemActions): void {
-  const marked = t("common.copyOf", { name })
-  const onDuplicate = (): Promise<boolean> =>
-    reporting(duplicate(exceeds(marked, nameLimit) ? name : marked))
+  const mark = (name: string): string => t("common.copyOf", { name })
+  const addCopy = async (): Promise<void> =>
+    duplicate(copyName(name, mark, nameLimit, await takenNames()))
   const onDelete = async (): Promise<void> => {
     if (await reporting(remove()))
       notify("info", t("common.deleted", { name }), restore)
@@ -37,7 +39,7 @@ export function showItemMenu({
       {
         title: t("common.duplicate"),
         icon: "copy-outline",
-        onPress: onDuplicate,
+        onPress: () => reporting(addCopy()),
       },
       {
         title: t("common.delete"),

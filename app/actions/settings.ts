@@ -27,10 +27,7 @@ export function chooseSetting<Key extends keyof Settings>(
   key: Key,
   title: string,
   choices: Choice<Key>[],
-  {
-    message,
-    alongWith,
-  }: { message?: string; alongWith?: Partial<Settings> } = {},
+  alongWith?: Partial<Settings>,
 ): void {
   const current = useSettings.getState()[key]
   const options = choices.map(({ value, ...text }) => ({
@@ -38,7 +35,7 @@ export function chooseSetting<Key extends keyof Settings>(
     chosen: value === current,
     onPress: () => setSettings({ ...alongWith, [key]: value }),
   }))
-  ask({ title, message, options })
+  ask({ title, options })
 }
 
 export function dateSample(format: DateFormat): string {
@@ -51,7 +48,10 @@ export function chooseDateFormat(alongWith?: Partial<Settings>): void {
     title: dateSample(value),
     hint: value,
   }))
-  chooseSetting("dateFormat", translator.t("settings.dateFormat"), choices, {
+  chooseSetting(
+    "dateFormat",
+    translator.t("settings.dateFormat"),
+    choices,
     alongWith,
-  })
+  )
 }

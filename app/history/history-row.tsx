@@ -6,11 +6,11 @@ import { progressNote, reprintOptions } from "@/app/actions/print"
 import { HistoryCard } from "@/components/history-card"
 import { SwipeToDelete } from "@/components/swipe-to-delete"
 import { deviceMoment, timePatternOf, writeMoment } from "@/lib/dates"
-import type { HistoryEntry } from "@/lib/sending/history-entry"
 import { firstLine } from "@/lib/text"
 import { ask } from "@/providers/sheet-host"
 import { notify, reporting } from "@/providers/toast-host"
 import { imageUri } from "@/services/image-files"
+import type { StoredEntry } from "@/services/storage/history"
 import { useActivity } from "@/store/activity"
 import { deleteEntry } from "@/store/history"
 import { currentLanguage } from "@/store/language"
@@ -24,7 +24,7 @@ function useThumbnail(path: string | null): string | null {
   return uri
 }
 
-type HistoryRowProps = { entry: HistoryEntry }
+type HistoryRowProps = { entry: StoredEntry }
 
 export const HistoryRow = memo(function HistoryRow({
   entry,
@@ -41,19 +41,26 @@ export const HistoryRow = memo(function HistoryRow({
     currentLanguage(),
   )
 
-  const remove = async (): Promise<void> =>
-    void (await reporting(deleteEntry(entry)))
+  const name = firstLine(entry.content) || t(`kind.${entry.kind}`)
+
+  const remove = (): Promise<boolean> =>
+    reporting(
+      deleteEntry(entry).then(({ undo, release }) =>
+        notify("info", t("common.deleted", { name }), undo, release),
+      ),
+    )
   const showMenu = (): void => {
     if (isPrinting) return notify("info", t("job.busy"))
     ask({
-      title: firstLine(entry.content) || t(`kind.${entry.kind}`),
-      message: progressNote(entry),
+      title: name,
+      message: entry.isDamaged ? t("history.damaged") : progressNote(entry),
       options: [
-        ...reprintOptions(entry),
+        ...(entry.isDamaged ? [] : reprintOptions(entry)),
         {
           title: t("history.copyToPrint"),
           icon: "copy-outline",
-          onPress: () => loadIntoPrint(entry),
+          onPress: () =>
+            loadIntoPrint({ ...entry, treatment: entry.options.treatment }),
         },
         {
           title: t("common.delete"),

@@ -1,5 +1,6 @@
 import { Component, type ReactNode } from "react"
 
+import { offerUpgrade } from "@/app/actions/upgrade"
 import { LocalBanner } from "@/components/local-banner"
 import { storefront } from "@/services/storefront"
 
@@ -16,7 +17,7 @@ export class AdBanner extends Component<object, AdBannerState> {
   render(): ReactNode {
     const Slot = storefront.adSlot
     if (!Slot || this.state.hasFailed) return null
-    if (Slot === "local") return <LocalBanner />
+    if (Slot === "local") return <LocalBanner onPress={offerUpgrade} />
     return <Slot onFail={() => this.setState({ hasFailed: true })} />
   }
 }

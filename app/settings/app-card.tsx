@@ -2,6 +2,7 @@ import type { ReactElement } from "react"
 import { useTranslation } from "react-i18next"
 
 import { chooseSetting } from "@/app/actions/settings"
+import { restore, upgrade } from "@/app/actions/upgrade"
 import { useBusy } from "@/app/hooks/use-busy"
 import { ActionRow } from "@/components/action-row"
 import { LinkRow } from "@/components/link-row"
@@ -13,11 +14,7 @@ import {
 } from "@/lib/locales/languages"
 import { confirm } from "@/providers/sheet-host"
 import { notify } from "@/providers/toast-host"
-import {
-  buyUpgrade,
-  restorePurchase,
-  useEntitlement,
-} from "@/store/entitlement"
+import { useEntitlement } from "@/store/entitlement"
 import { eraseAllData } from "@/store/erase"
 import { useSettings } from "@/store/settings"
 
@@ -36,14 +33,6 @@ export function AppCard(): ReactElement {
       [null, ...LANGUAGES].map((value) => ({ value, title: nameOf(value) })),
     )
 
-  const upgrade = async (): Promise<void> => {
-    await buyUpgrade()
-    notify("success", t("settings.upgraded"))
-  }
-  const restore = async (): Promise<void> => {
-    if (await restorePurchase()) notify("success", t("settings.upgraded"))
-    else notify("info", t("settings.nothingToRestore"))
-  }
   const erase = async (): Promise<void> => {
     if (
       !(await confirm(

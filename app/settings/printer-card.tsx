@@ -5,12 +5,14 @@ import { View } from "react-native"
 import { startTestPrint } from "@/app/actions/print"
 import { chooseSetting, setSettings } from "@/app/actions/settings"
 import { navigation } from "@/app/routes"
+import { CodeTableRow } from "@/app/settings/code-table-row"
 import { Button } from "@/components/button"
 import { LinkRow } from "@/components/link-row"
 import { SectionCard } from "@/components/section-card"
 import { SwitchRow } from "@/components/switch-row"
-import { codeTableOf, sampleOf, tablesOf } from "@/lib/escpos/code-pages"
+import { sampleOf } from "@/lib/escpos/code-pages"
 import { PAPER_WIDTHS, type PaperWidth } from "@/lib/geometry"
+import { columnsOf } from "@/lib/layout/page"
 import { CODE_PAGES, PACES } from "@/lib/settings"
 import { testSlipSource } from "@/lib/slip/test-slip"
 import { useActivity } from "@/store/activity"
@@ -32,7 +34,11 @@ export function PrinterCard(): ReactElement {
     chooseSetting(
       "paperWidthDots",
       t("settings.paperWidth"),
-      PAPER_WIDTHS.map((value) => ({ value, title: paperName(value) })),
+      PAPER_WIDTHS.map((value) => ({
+        value,
+        title: paperName(value),
+        hint: t("settings.paperColumns", { columns: columnsOf(value, "S") }),
+      })),
     )
 
   const choosePage = (): void =>
@@ -44,18 +50,6 @@ export function PrinterCard(): ReactElement {
         title: String(value),
         hint: sampleOf(value),
       })),
-    )
-
-  // Null stands for the first number, Epson's.
-  const chooseTable = (): void =>
-    chooseSetting(
-      "codeTable",
-      t("settings.codeTable"),
-      tablesOf(settings.codePage).map((table, index) => ({
-        value: index > 0 ? table : null,
-        title: `ESC t ${table}`,
-      })),
-      { message: t("settings.codeTableHint") },
     )
 
   const choosePace = (): void =>
@@ -111,12 +105,7 @@ export function PrinterCard(): ReactElement {
         hint={String(settings.codePage)}
         onPress={choosePage}
       />
-      <LinkRow
-        icon="keypad-outline"
-        title={t("settings.codeTable")}
-        hint={String(codeTableOf(settings))}
-        onPress={chooseTable}
-      />
+      <CodeTableRow />
       <LinkRow
         icon="speedometer-outline"
         hue="green"

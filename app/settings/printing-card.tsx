@@ -51,7 +51,7 @@ export function PrintingCard(): ReactElement {
       <LinkRow
         icon="storefront-outline"
         title={t("defaultText.title")}
-        hint={defaultTextSummary(settings) || t("defaultText.invite")}
+        hint={defaultTextSummary(settings, t) || t("defaultText.invite")}
         onPress={() => navigation.navigate("DefaultText")}
       />
       <LinkRow

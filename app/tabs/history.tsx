@@ -5,6 +5,7 @@ import { type ReactElement, useEffect, useMemo } from "react"
 import { useTranslation } from "react-i18next"
 import { SectionList, View } from "react-native"
 
+import { offerUpgrade } from "@/app/actions/upgrade"
 import { HistoryRow } from "@/app/history/history-row"
 import { useMinute } from "@/app/hooks/use-minute"
 import { Button } from "@/components/button"
@@ -64,7 +65,12 @@ export default function HistoryScreen(): ReactElement {
           </Label>
         )}
         ListHeaderComponent={
-          isPaid ? null : <Notice text={t("history.freeNote")} />
+          isPaid ? null : (
+            <Notice
+              text={t("history.freeNote")}
+              action={{ label: t("settings.upgrade"), onPress: offerUpgrade }}
+            />
+          )
         }
         ListEmptyComponent={
           entries && (

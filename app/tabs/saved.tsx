@@ -1,4 +1,4 @@
-import { memo, type ReactElement, useEffect, useState } from "react"
+import { memo, type ReactElement, useEffect } from "react"
 import { useTranslation } from "react-i18next"
 import { FlatList, View } from "react-native"
 
@@ -14,23 +14,25 @@ import { TabHeader } from "@/components/tab-header"
 import { LIMITS } from "@/lib/limits"
 import { firstLine } from "@/lib/text"
 import { reporting } from "@/providers/toast-host"
-import type { SavedText } from "@/services/storage/saved-texts"
+import { type SavedText, savedTitles } from "@/services/storage/saved-texts"
 import {
   deleteSavedText,
-  keepSavedText,
+  restoreSavedText,
   savedTexts,
   saveText,
   searchSavedTexts,
+  useSavedSearch,
 } from "@/store/saved-texts"
 
 function showMenu(text: SavedText): void {
   showItemMenu({
     name: text.title,
     nameLimit: LIMITS.title,
+    takenNames: savedTitles,
     edit: () => navigation.navigate("SavedEditor", { original: text }),
     duplicate: (title) => saveText(title, text.body),
     remove: () => deleteSavedText(text),
-    restore: () => keepSavedText(text),
+    restore: () => restoreSavedText(text),
   })
 }
 
@@ -69,8 +71,9 @@ const SavedCard = memo(function SavedCard({
 export default function SavedScreen(): ReactElement {
   const { t } = useTranslation()
   const items = savedTexts.useList((list) => list.items)
-  const [search, setSearch] = useState("")
-  useEffect(() => void reporting(searchSavedTexts(search)), [search])
+  const openings = savedTexts.useList((list) => list.openings)
+  const search = useSavedSearch()
+  useEffect(() => void reporting(savedTexts.open()), [])
 
   const empty = search ? (
     <EmptyState icon="search-outline" text={t("saved.noMatch")} />
@@ -90,10 +93,12 @@ export default function SavedScreen(): ReactElement {
         <SearchField
           label={t("saved.search")}
           value={search}
-          onChange={setSearch}
+          onChange={(text) => reporting(searchSavedTexts(text))}
         />
       </View>
       <FlatList
+        // A new list is at its top, even if it is out of sight and cannot scroll.
+        key={openings}
         data={items}
         renderItem={({ item }) => <SavedCard text={item} />}
         ListEmptyComponent={items && empty}

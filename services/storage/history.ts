@@ -1,5 +1,11 @@
 import type { HistoryEntry } from "@/lib/sending/history-entry"
-import { execute, put, query } from "@/services/storage/database"
+import { execute, put, query, remove } from "@/services/storage/database"
+import {
+  readOptions,
+  type StoredOptions,
+} from "@/services/storage/slip-options"
+
+export type StoredEntry = HistoryEntry & StoredOptions
 
 type Row = Omit<HistoryEntry, "options" | "restTaken"> & {
   options: string
@@ -18,7 +24,7 @@ export async function entriesPage(
   since: string,
   after: HistoryEntry | undefined,
   limit: number,
-): Promise<HistoryEntry[]> {
+): Promise<StoredEntry[]> {
   const rows = await query<Row>(
     `SELECT * FROM history WHERE createdAt >= ? AND (createdAt, id) < (?, ?)
      ORDER BY createdAt DESC, id DESC LIMIT ?`,
@@ -26,9 +32,23 @@ export async function entriesPage(
   )
   return rows.map((row) => ({
     ...row,
-    options: JSON.parse(row.options),
+    ...readOptions(row.options),
     restTaken: row.restTaken === 1,
   }))
+}
+
+/** Resolves with what puts the entry back as it was stored. */
+export async function removeEntry(id: string): Promise<() => Promise<void>> {
+  const [row] = await query<Row>("SELECT * FROM history WHERE id = ?", id)
+  await remove("history", id)
+  return async () => row && put("history", row)
+}
+
+export async function newestEntryTime(): Promise<string | null> {
+  const [{ time }] = await query<{ time: string | null }>(
+    "SELECT max(createdAt) AS time FROM history",
+  )
+  return time
 }
 
 export async function removeAllEntries(): Promise<void> {

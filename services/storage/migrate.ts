@@ -1,7 +1,7 @@
 import type { SQLiteDatabase } from "expo-sqlite"
 
 import { CREATE_TABLES } from "@/services/storage/migrations/create-tables"
-import { SEARCH } from "@/services/storage/migrations/search"
+import { refoldSavedTexts } from "@/services/storage/migrations/search"
 import { SENDING } from "@/services/storage/migrations/sending"
 import { SLIP_OPTIONS } from "@/services/storage/migrations/slip-options"
 
@@ -13,7 +13,7 @@ export const MIGRATIONS: Migration[] = [
   CREATE_TABLES,
   SLIP_OPTIONS,
   SENDING,
-  SEARCH,
+  refoldSavedTexts,
 ]
 
 /** Runs all that are due in one transaction, so a failure changes nothing. */

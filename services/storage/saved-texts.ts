@@ -1,4 +1,4 @@
-import { foldCase } from "@/lib/text"
+import { foldForSearch, searchWords } from "@/lib/search"
 import { put, query } from "@/services/storage/database"
 
 export type SavedText = {
@@ -12,11 +12,11 @@ export type SavedText = {
 export function putSavedText(text: SavedText): Promise<void> {
   return put("savedTexts", {
     ...text,
-    folded: foldCase(`${text.title}\n${text.body}`),
+    folded: foldForSearch(`${text.title}\n${text.body}`),
   })
 }
 
-/** Those that contain `search`, last changed first, from behind `after` on. */
+/** Those that have every word of `search`, last changed first, from behind `after` on. */
 export function savedTextsPage(
   search: string,
   after: SavedText | undefined,
@@ -24,13 +24,19 @@ export function savedTextsPage(
 ): Promise<SavedText[]> {
   return query<SavedText>(
     `SELECT id, title, body, createdAt, updatedAt FROM savedTexts
-     WHERE (updatedAt, id) < (?, ?) AND instr(folded, ?) > 0
+     WHERE (updatedAt, id) < (?, ?)
+       AND NOT EXISTS (SELECT 1 FROM json_each(?) WHERE instr(folded, value) = 0)
      ORDER BY updatedAt DESC, id DESC LIMIT ?`,
     ...[
       after?.updatedAt ?? "~",
       after?.id ?? "",
-      foldCase(search.trim()),
+      JSON.stringify(searchWords(search)),
       limit,
     ],
   )
+}
+
+export async function savedTitles(): Promise<string[]> {
+  const rows = await query<{ title: string }>("SELECT title FROM savedTexts")
+  return rows.map((row) => row.title)
 }

@@ -132,7 +132,7 @@ test("each printer keeps its own paper and cutter, also after a relaunch", async
   ]
   bluetooth.addPrinter({ name: "Yard" })
   await launchConnected()
-  await tap("Settings", /^Paper width/, /^80 mm/, /^Cut at end/)
+  await tap("Settings", /^Paper width/, /^80 mm \(576/, /^Cut at end/)
 
   await tap(/^Counter,/, /^Yard,/)
   expect(profile()).toEqual(["58 mm (384 dots)", false])

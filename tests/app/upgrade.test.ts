@@ -48,6 +48,19 @@ test("an upgrade widens History from 48 hours to 30 days, and ends the ads", asy
   expect(texts(BANNER)).toEqual([])
 })
 
+test.each([
+  ["the banner", [BANNER]],
+  ["History's note", ["History", "Upgrade"]],
+])("%s leads to Upgrade, and buys nothing by itself", async (_, taps) => {
+  await launch()
+  await tap(...taps)
+  expectText("No ads, and 30 days of history")
+  expect(storedValue("entitlement")).toBeNull()
+  await tap("Upgrade")
+  expect(storedValue("entitlement").isPaid).toBe(true)
+  expect(texts(/upgrade for 30 days|remove ads/)).toEqual([])
+})
+
 test("a refund hides the older entries and deletes none", async () => {
   storeValue("entitlement", PAID)
   await launch(() => {

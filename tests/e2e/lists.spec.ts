@@ -15,6 +15,16 @@ async function saveDraft(shop, body) {
   )
 }
 
+async function swipe(shop, name, from, to) {
+  const { mouse } = shop.page
+  await shop.control(name).click({ trial: true })
+  const { y } = await shop.control(name).boundingBox()
+  await mouse.move(from, y + 30)
+  await mouse.down()
+  await mouse.move(to, y + 30, { steps: 15 })
+  await mouse.up()
+}
+
 test("texts saved from Print are found in any letter case, and load with an undo", async ({
   shop,
   page,
@@ -36,6 +46,39 @@ test("texts saved from Print are found in any letter case, and load with an undo
   )
   await shop.tap("Undo")
   await expect(shop.control("Text to print", "textbox")).toHaveValue("Menu 100")
+})
+
+test("a text just saved or duplicated is in view, whatever the search and the place in the list", async ({
+  shop,
+  page,
+}) => {
+  const search = shop.control("Search saved texts", "searchbox")
+  const title = "Café prices for the week, with the new sizes of cup and lid"
+  await saveDraft(shop, title)
+  const copies = []
+  for (let copy = 0; copy < 8; copy++) {
+    await search.fill("lid cafe")
+    await shop.tap(`Actions for ${title}`)
+    await shop.tap("Duplicate")
+    await expect(search).toHaveValue("")
+    const newest = page.getByText(/\(copy\)/).first()
+    await expect(newest).toBeInViewport()
+    copies.push(await newest.textContent())
+  }
+  expect(new Set([title, ...copies]).size).toBe(9)
+
+  await shop.control(`Actions for ${title}`).scrollIntoViewIfNeeded()
+  await saveDraft(shop, "Menu")
+  await expect(shop.control("Actions for Menu")).toBeInViewport({ ratio: 1 })
+
+  await search.fill("menu")
+  await shop.tap("Settings", "tab")
+  await shop.tap("Clear all data")
+  await shop.sees("Clear all data?")
+  await shop.tap("Clear all data")
+  await shop.tap("Saved", "tab")
+  await expect(search).toHaveValue("")
+  await shop.sees(/^No saved texts yet/)
 })
 
 test("the saved editor names what is missing or too long", async ({
@@ -65,11 +108,7 @@ test("an entry is copied to Print, swiped away, and the rest cleared after a que
   await expect(shop.control("Text to print", "textbox")).toHaveValue("First")
 
   await shop.tap("History", "tab")
-  const { y } = await shop.control(/^First/).boundingBox()
-  await page.mouse.move(320, y + 30)
-  await page.mouse.down()
-  await page.mouse.move(40, y + 30, { steps: 15 })
-  await page.mouse.up()
+  await swipe(shop, /^First/, 320, 40)
   await expect(shop.control(/^First/)).toHaveCount(0)
   await expect(page.getByRole("dialog")).toHaveCount(0)
 
@@ -80,6 +119,28 @@ test("an entry is copied to Print, swiped away, and the rest cleared after a que
   await shop.sees("Clear all history?")
   await shop.tap("Clear all")
   await shop.sees("Nothing printed yet.")
+})
+
+test.describe("mirrored", () => {
+  test.use({ locale: "ar-SA" })
+
+  test("an entry is swiped away to either side, and Undo brings it back", async ({
+    shop,
+  }) => {
+    await shop.connect()
+    await shop.printText("First")
+    await shop.tap("History", "tab")
+    for (const [from, to] of [
+      [320, 40],
+      [40, 320],
+    ]) {
+      await swipe(shop, /^First/, from, to)
+      await shop.sees("Deleted “First”")
+      await shop.sees("Nothing printed yet.")
+      await shop.tap("Undo")
+      await expect(shop.control(/^First/)).toBeInViewport({ ratio: 1 })
+    }
+  })
 })
 
 test("a day's use asks no other host, and Clear all data keeps only the purchase", async ({

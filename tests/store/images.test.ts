@@ -139,9 +139,14 @@ describe("an image file", () => {
 
   test("goes with its last entry", async () => {
     const [first, second] = await printed(0, 1)
-    await history().deleteEntry(first)
+    async function deleteForGood(entry) {
+      const { release } = await history().deleteEntry(entry)
+      release()
+      await new Promise(setImmediate)
+    }
+    await deleteForGood(first)
     expect(keptImages()).toEqual([second.imagePath])
-    await history().deleteEntry(second)
+    await deleteForGood(second)
     expect(keptImages()).toEqual([])
   })
 

@@ -31,6 +31,9 @@ describe("searching saved texts", () => {
     "İstanbul",
     "ＡＢＣ ｶﾌｪ",
     "அரிசி",
+    "Rice 5kg\u00a0      450",
+    "Dal 5kg 120",
+    '5" nails',
     "10% off",
     "100 off",
     "a_z",
@@ -44,6 +47,10 @@ describe("searching saved texts", () => {
     ["οδος", "ΟΔΟΣ 5"],
     ["STRASSE", "Straße"],
     ["cafe\u0301", "CAFÉ"],
+    ["cafe", "CAFÉ"],
+    ["5kg 450", "Rice 5kg\u00a0      450"],
+    ["450  rice", "Rice 5kg\u00a0      450"],
+    ['"', '5" nails'],
     [" istanbul ", "İstanbul"],
     ["abc カフェ", "ＡＢＣ ｶﾌｪ"],
     ["அரி", "அரிசி"],
@@ -101,9 +108,10 @@ describe("query plans", () => {
 
   test("so is a page of saved texts", async () => {
     await texts().savedTextsPage("tea", undefined, 30)
-    expect(lastPlan()).toBe(
+    expect(lastPlan()).toContain(
       "SEARCH savedTexts USING INDEX savedTextsByTime ((updatedAt,id)<(?,?))",
     )
+    expect(lastPlan()).not.toContain("B-TREE")
   })
 
   test("the purge scans no table", async () => {

@@ -1,0 +1,60 @@
+import * as v from "valibot"
+
+import { deviceMoment } from "@/lib/dates"
+import { LANGUAGES } from "@/lib/locales/languages"
+import { TREATMENTS } from "@/lib/raster/picture"
+import { defaultSettings, settingsSchema } from "@/lib/settings"
+import { composeSlip } from "@/lib/slip/compose"
+import type { SlipOptions } from "@/lib/slip/slip"
+import { withValidFields } from "@/lib/valid-fields"
+
+const setting = settingsSchema.entries
+
+const defaultText = v.nullable(
+  v.object({
+    ...setting.defaultTextLook.entries,
+    picture: setting.defaultTextPicture,
+    text: v.string(),
+    qr: v.string(),
+  }),
+)
+
+const optionsSchema = v.object({
+  fontSize: setting.fontSize,
+  align: setting.align,
+  strictMode: setting.strictMode,
+  strictQuality: setting.strictQuality,
+  tidyLayout: setting.tidyLayout,
+  treatment: v.picklist(TREATMENTS),
+  language: v.picklist(LANGUAGES),
+  dateEnabled: setting.dateEnabled,
+  date: v.string(),
+  time: v.string(),
+  top: defaultText,
+  bottom: defaultText,
+  number: v.nullable(setting.nextSlipNumber),
+  numberDigits: setting.slipNumberDigits,
+  numberEachCopy: setting.numberEachCopy,
+  firstCopy: v.pipe(v.number(), v.integer(), v.minValue(1)),
+  isReprint: v.boolean(),
+})
+
+export type StoredOptions = {
+  options: SlipOptions
+  /** Defaults stand in for some, so the slip would not print as it did. */
+  isDamaged?: true
+}
+
+export function readOptions(json: string): StoredOptions {
+  const stored = v.safeParse(v.pipe(v.string(), v.parseJson()), json).output
+  const whole = v.safeParse(optionsSchema, stored)
+  if (whole.success) return { options: whole.output }
+  const plain = composeSlip(
+    { kind: "text", content: "", imagePath: null },
+    defaultSettings(false),
+    deviceMoment(),
+    "en",
+  )
+  const options = withValidFields(optionsSchema, stored, plain.options)
+  return { options, isDamaged: true }
+}
