@@ -8,6 +8,9 @@ const esmPackages = [
   "@?expo",
   "nativewind",
   "quick-lru",
+  "linebreak",
+  "unicode-trie",
+  "get-east-asian-width",
 ]
 
 const common = {

@@ -13,11 +13,11 @@ const PAGES: Record<CodePage, { tables: number[]; sample: string }> = {
   852: { tables: [18], sample: "č ř ł ő ş Ž" },
   858: { tables: [19], sample: "€ é ã õ Á ø" },
   860: { tables: [3], sample: "ã õ ç Ê Ô Ú" },
-  862: { tables: [36, 8, 15], sample: "שלום" },
+  862: { tables: [36, 62, 8, 15], sample: "שלום" },
   863: { tables: [4], sample: "À È Ê Î Û ç" },
   865: { tables: [5], sample: "ø Ø å æ ¤" },
   866: { tables: [17, 7], sample: "Привет Ёё" },
-  1251: { tables: [46, 23, 6], sample: "Привет Ёё" },
+  1251: { tables: [46, 73, 23, 6], sample: "Привет Ёё" },
   1252: { tables: [16], sample: "€ é ã õ œ ß" },
   1255: { tables: [49, 32, 11, 33], sample: "שלום ₪" },
 }

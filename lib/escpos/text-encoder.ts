@@ -3,12 +3,18 @@ import type { Charset } from "@/lib/escpos/code-pages"
 import { ESC, GS, LF } from "@/lib/escpos/control-codes"
 import { type Segment, setupSegment } from "@/lib/escpos/segment"
 import { ALIGNMENTS, type FontSize, SCALES } from "@/lib/geometry"
+import { BOLD, UNDERLINED } from "@/lib/layout/line"
 import type { TextStyle } from "@/lib/layout/parts"
 import type { Placed } from "@/lib/layout/place"
 
 type PrinterText = Extract<Placed, { kind: "text" }>
 
 const SPACE = 0x20
+
+const EMPHASIS_COMMANDS = [
+  [BOLD, 0x45],
+  [UNDERLINED, 0x2d],
+]
 
 /** Few enough that Cancel acts soon, and progress moves smoothly. */
 const SEGMENT_LINES = 4
@@ -48,6 +54,26 @@ function encodeLines(lines: string[], byteFor: Uint8Array): Uint8Array {
   return bytes
 }
 
+/** `always` is the emphasis that is on before the line, and stays on. */
+function emphasised(
+  line: Uint8Array,
+  emphasis: number[],
+  always: number,
+): Uint8Array {
+  const bytes: number[] = []
+  let current = always
+  line.forEach((byte, at) => {
+    const wanted = (emphasis[at] ?? 0) | always
+    for (const [bit, command] of EMPHASIS_COMMANDS) {
+      if ((wanted ^ current) & bit)
+        bytes.push(ESC, command, wanted & bit ? 1 : 0)
+    }
+    current = wanted
+    bytes.push(byte)
+  })
+  return Uint8Array.from(bytes)
+}
+
 export function createTextEncoder(
   charset: Charset,
   modes: TextModes,
@@ -71,12 +97,17 @@ export function createTextEncoder(
   return {
     alignLeft: () => restyle({ align: "left" }),
     finish: () => restyle({ bold: modes.bold }),
-    encode({ lines, style }) {
+    encode({ lines, style, emphasis }) {
       const segments = restyle({ ...style, bold: style.bold || modes.bold })
       const lineRows = lineRowsOf(modes, style.size)
       for (let from = 0; from < lines.length; from += SEGMENT_LINES) {
         const some = lines.slice(from, from + SEGMENT_LINES)
-        const bytes = encodeLines(some, charset.bytes)
+        let bytes = encodeLines(some, charset.bytes)
+        if (emphasis) {
+          const always =
+            (current.bold ? BOLD : 0) | (modes.underline ? UNDERLINED : 0)
+          bytes = emphasised(bytes, emphasis, always)
+        }
         segments.push({
           kind: "text",
           bytes,

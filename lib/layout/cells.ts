@@ -1,26 +1,37 @@
+import { eastAsianWidth } from "get-east-asian-width"
 import { splitGraphemes } from "unicode-segmenter/grapheme"
 
+import { isSimple } from "@/lib/layout/clean-text"
+import { type Line, textOf } from "@/lib/layout/line"
+import { canCutBetween } from "@/lib/layout/lines/breaks"
 import type { Measure } from "@/lib/raster/line-drawer"
 
 /**
- * `mono` takes one column, `wide` and `emoji` two. `script` is a whole word of
- * a script whose letters join or stack, and is as wide as it is drawn.
+ * `mono` takes one column, `wide` and `emoji` two, and `hidden` none. `script`
+ * is a whole word of a script whose letters join or stack, and is as wide as it
+ * is drawn.
  */
-export type Face = "space" | "tab" | "mono" | "wide" | "emoji" | "script"
+export type Face =
+  "space" | "tab" | "mono" | "wide" | "emoji" | "script" | "hidden"
 
 /** What a line is made of and never broken inside. `width` is in columns. */
-export type Cell = { text: string; width: number; face: Face }
+export type Cell = { text: string; width: number; face: Face; emphasis: number }
 
-const TAB_COLUMNS = 8
+/** A line's cells in reading order, each measured only when it is asked for. */
+export type CellAt = (index: number) => Cell | undefined
+
+export const TAB_COLUMNS = 8
 const SCRIPT_SPACE_COLUMNS = 0.5
 
+/** Stacked letters are never narrower than a quarter of a column each. */
+export const MOST_UNITS_A_COLUMN = 4
+
+/** An endless chain of joined letters is cut, or it could never be wrapped. */
 const LONGEST_GRAPHEME = 16
 const GRAPHEME_PARTS = new RegExp(`[^]{1,${LONGEST_GRAPHEME}}`, "gu")
 
 const EMOJI = /\p{Emoji_Presentation}|\ufe0f/u
 const MONO = /^[\0-\u058f\u1d00-\u2bff\uff61-\uffdf]/
-const WIDE =
-  /^[\u1100-\u11ff\u2e80-\ua4cf\uac00-\ud7af\uf900-\ufaff\ufe30-\ufe6f\uff00-\uff60\uffe0-\uffe6\ud840-\ud8bf]/
 // Half-width katakana, whose voicing mark takes a column of its own.
 const VOICED_KANA = /^[\uff66-\uff9d][\uff9e\uff9f]$/
 const LETTER = /^[\p{L}\p{M}]/u
@@ -38,7 +49,7 @@ export function widthOf(cells: Cell[]): number {
   return cells.reduce((sum, cell) => sum + cell.width, 0)
 }
 
-export function textOf(cells: Cell[]): string {
+export function joinCells(cells: Cell[]): string {
   return cells.map((cell) => cell.text).join("")
 }
 
@@ -50,25 +61,39 @@ export function isOnGrid(cells: Cell[]): boolean {
   )
 }
 
-/** An endless chain of joined letters is cut, or it could never be wrapped. */
-function graphemesOf(line: string): string[] {
-  return [...splitGraphemes(line)].flatMap((grapheme) =>
-    grapheme.length > LONGEST_GRAPHEME
-      ? grapheme.match(GRAPHEME_PARTS)!
-      : grapheme,
-  )
+export function gridCells(text: string, emphasis = 0): Cell[] {
+  return text.split("").map((one) => ({
+    text: one,
+    width: 1,
+    face: one === " " ? "space" : "mono",
+    emphasis,
+  }))
 }
 
-function faceOf(grapheme: string, isPrinterText: boolean): Face {
-  if (grapheme === " ") return "space"
+export function faceOf(grapheme: string): Face {
+  if (grapheme === " " || grapheme === "\u3000") return "space"
   if (grapheme === "\t") return "tab"
-  if (isPrinterText || (grapheme.length === 1 && grapheme < "\u0590")) {
-    return "mono"
-  }
+  if (grapheme.length === 1 && grapheme < "\u0590") return "mono"
   if (EMOJI.test(grapheme)) return "emoji"
   if (VOICED_KANA.test(grapheme)) return "wide"
   if (MONO.test(grapheme)) return "mono"
-  return WIDE.test(grapheme) ? "wide" : "script"
+  return eastAsianWidth(grapheme.codePointAt(0)!) === 2 ? "wide" : "script"
+}
+
+export function isDouble(grapheme: string, face: Face): boolean {
+  return face === "wide" || face === "emoji" || grapheme === "\u3000"
+}
+
+/** The columns that text takes, or NaN if only drawing it could tell. */
+export function gridWidth(text: string): number {
+  if (isSimple(text)) return text.length
+  let width = 0
+  for (const grapheme of splitGraphemes(text)) {
+    const face = faceOf(grapheme)
+    if (face === "script") return NaN
+    width += isDouble(grapheme, face) ? 2 : 1
+  }
+  return width
 }
 
 /** Letters join letters of their own direction, and digits join digits. */
@@ -80,81 +105,127 @@ function continuesWord(previous: string, grapheme: string): boolean {
   )
 }
 
-/** A word as one cell, or as several if it is wider than the paper. */
-function wordCells(word: string[], columns: number, measure: Measure): Cell[] {
-  const cells: Cell[] = []
-  // Stacked letters are never narrower than a quarter of a column each.
-  const longest = columns * 4
-  for (let start = 0; start < word.length;) {
-    const textTo = (end: number): string => word.slice(start, end).join("")
-    let fits = start + 1
-    let tooWide = start
-    for (let length = 0; length <= longest && tooWide <= word.length;) {
-      length += word[tooWide++]?.length ?? 0
-    }
-    for (let end = tooWide - 1; end > fits; end = (fits + tooWide) >> 1) {
-      if (measure(textTo(end)) <= columns) fits = end
-      else tooWide = end
-    }
-    const text = textTo(fits)
-    cells.push({
-      text,
-      width: Math.min(columns, measure(text)),
-      face: "script",
-    })
-    start = fits
+/** How many graphemes of a word go on one line. */
+function countFitting(
+  word: string[],
+  columns: number,
+  measure: Measure,
+): number {
+  let fits = 1
+  let tooWide = word.length + 1
+  for (let end = word.length; end > fits; end = (fits + tooWide) >> 1) {
+    if (measure(word.slice(0, end).join("")) <= columns) fits = end
+    else tooWide = end
   }
-  return cells
+  for (let end = fits; end > 0 && end < word.length; end--) {
+    if (canCutBetween(word[end - 1], word[end])) return end
+  }
+  return fits
 }
 
-/** A whole column is too wide a gap between two drawn words. */
-function narrowLastSpace(cells: Cell[]): void {
-  const [space, previous, earlier] = cells.slice(-3).reverse()
-  if (space?.face !== "space" || !previous) return
-  const word = PUNCTUATION.test(previous.text) ? earlier : previous
-  if (word?.face === "script") space.width = SCRIPT_SPACE_COLUMNS
-}
-
-function expandTabs(cells: Cell[]): Cell[] {
-  let column = 0
-  return cells.flatMap((cell) => {
-    const from = column
-    column += cell.width
-    if (cell.face !== "tab") return cell
-    column = (Math.floor(from / TAB_COLUMNS + 0.05) + 1) * TAB_COLUMNS
-    const length = Math.ceil(column - from)
-    const width = (column - from) / length
-    return Array.from({ length }, () => ({ ...cell, text: " ", width }))
-  })
-}
-
-/** Splits one line of clean text into cells, in reading order. */
-export function toCells(
-  line: string,
+/** A word wider than `columns` becomes several cells. */
+export function readCells(
+  line: Line,
   isPrinterText: boolean,
   columns: number,
   measure: Measure,
-): Cell[] {
+): CellAt {
+  const text = textOf(line)
+  const marks = typeof line === "string" ? null : line
+  const graphemes: Iterator<string> = isPrinterText
+    ? text.split("")[Symbol.iterator]()
+    : splitGraphemes(text)
   const cells: Cell[] = []
-  let word: string[] = []
-  const endWord = (): void => {
-    if (word.length === 0) return
-    narrowLastSpace(cells)
-    cells.push(...wordCells(word, columns, measure))
-    word = []
+  const seen: Cell[] = []
+  const word: string[] = []
+  let wordLength = 0
+  let emphasis = 0
+  let column = 0
+  let at = 0
+
+  function add(some: string, width: number, face: Face): void {
+    const cell = { text: some, width, face, emphasis }
+    cells.push(cell)
+    if (face !== "hidden") seen.push(cell)
+    column += width
   }
 
-  for (const text of isPrinterText ? line.split("") : graphemesOf(line)) {
-    const face = faceOf(text, isPrinterText)
-    if (face === "script") {
-      if (word.length > 0 && !continuesWord(word[0], text)) endWord()
-      word.push(text)
-    } else {
-      endWord()
-      const width = face === "wide" || face === "emoji" ? 2 : 1
-      cells.push({ text, width, face })
+  /** A whole column is too wide a gap between two drawn words. */
+  function narrowLastSpace(): void {
+    const [space, previous, earlier] = seen.slice(-3).reverse()
+    if (space?.face !== "space" || !previous) return
+    const before = PUNCTUATION.test(previous.text) ? earlier : previous
+    if (before?.face !== "script") return
+    column -= space.width - SCRIPT_SPACE_COLUMNS
+    space.width = SCRIPT_SPACE_COLUMNS
+  }
+
+  /** Turns the word into cells, until no more than `length` units are left. */
+  function takeWord(length: number): void {
+    while (wordLength > length) {
+      narrowLastSpace()
+      const some = word.splice(0, countFitting(word, columns, measure)).join("")
+      wordLength -= some.length
+      add(some, Math.min(columns, measure(some)), "script")
     }
   }
-  endWord()
-  return line.includes("\t") ? expandTabs(cells) : cells
+
+  function addTab(): void {
+    const stop = (Math.floor(column / TAB_COLUMNS + 0.05) + 1) * TAB_COLUMNS
+    const count = Math.ceil(stop - column)
+    const width = (stop - column) / count
+    for (let index = 0; index < count; index++) add(" ", width, "tab")
+    column = stop
+  }
+
+  function take(grapheme: string): void {
+    const face =
+      isPrinterText && /\S/.test(grapheme) ? "mono" : faceOf(grapheme)
+    const hidden = marks?.hidden.slice(at, at + grapheme.length).join("") ?? ""
+    const own = marks?.emphasis[at] ?? 0
+    at += grapheme.length
+    // Letters join across a direction mark, which can do nothing among them.
+    const isSameWord =
+      face === "script" &&
+      word.length > 0 &&
+      own === emphasis &&
+      !hidden.includes("\u200b") &&
+      continuesWord(word[0], grapheme)
+    if (!isSameWord) {
+      takeWord(0)
+      emphasis = own
+      for (const unit of hidden) add(unit, 0, "hidden")
+    }
+    if (face === "script") {
+      takeWord(Math.max(0, columns * MOST_UNITS_A_COLUMN - grapheme.length))
+      word.push(grapheme)
+      wordLength += grapheme.length
+    } else if (face === "tab") {
+      addTab()
+    } else if (face === "space") {
+      add(" ", 1, face)
+      if (isDouble(grapheme, face)) add(" ", 1, face)
+    } else {
+      add(grapheme, isDouble(grapheme, face) ? 2 : 1, face)
+    }
+  }
+
+  return (index) => {
+    // The width of a space is settled by the word after it.
+    while (at < text.length && cells.length < index + 3) {
+      const grapheme: string = graphemes.next().value
+      if (grapheme.length <= LONGEST_GRAPHEME) take(grapheme)
+      else grapheme.match(GRAPHEME_PARTS)!.forEach((part) => take(part))
+      if (at < text.length) continue
+      takeWord(0)
+      for (const unit of marks?.hidden[at] ?? "") add(unit, 0, "hidden")
+    }
+    return cells[index]
+  }
+}
+
+export function allCells(cellAt: CellAt): Cell[] {
+  const cells: Cell[] = []
+  for (let cell; (cell = cellAt(cells.length));) cells.push(cell)
+  return cells
 }

@@ -1,11 +1,10 @@
 import { CELL_WIDTH, type FontSize, SCALES } from "@/lib/geometry"
-import type { Language } from "@/lib/locales/languages"
 import type { Measure } from "@/lib/raster/line-drawer"
 import type { Finish } from "@/lib/raster/text-rasterizer"
 
 /** What text is set on, once the attached commands have had their effect. */
 export type Page = {
-  /** The print area. A drawn line is as wide as its whole bytes. */
+  /** The print area. */
   widthDots: number
   /** A printer's character at size S, with its spacing, in dots. */
   cell: { width: number; height: number }
@@ -19,11 +18,15 @@ export type Page = {
   /** Strict mode: every line is drawn, with this finish. */
   strict: Finish | null
   measure: Measure
-  /** The app's language. */
-  language: Language
+  /** Whether kanji take their Japanese forms. */
+  isJapanese(): boolean
 }
 
-/** The columns of the printer's usual font. */
-export function columnsOf(widthDots: number, size: FontSize): number {
-  return Math.floor(widthDots / (CELL_WIDTH * SCALES[size].x))
+/** Without `cellWidth`, the columns of the printer's usual font. */
+export function columnsOf(
+  widthDots: number,
+  size: FontSize,
+  cellWidth: number = CELL_WIDTH,
+): number {
+  return Math.max(1, Math.floor(widthDots / (cellWidth * SCALES[size].x)))
 }

@@ -1,19 +1,79 @@
 import type { Alignment, FontSize } from "@/lib/geometry"
+import { type Line, textOf } from "@/lib/layout/line"
 
 export type TextStyle = { size: FontSize; align: Alignment; bold: boolean }
 
 export const PLAIN: TextStyle = { size: "S", align: "left", bold: false }
 
+export type Direction = "ltr" | "rtl"
+
+/** Lines not yet wrapped. Tidy ones never break inside an amount. */
+export type TextPart = {
+  kind: "text"
+  lines: Line[]
+  style: TextStyle
+  tidy: boolean
+}
+
+/** One line across the paper. */
+export type RulePart = {
+  kind: "rule"
+  /** What is repeated, such as `-` or `=-`. */
+  character: string
+  style?: TextStyle
+  /** Words that stand in the middle of the rule, or before it. */
+  label?: { line: Line; isCentred: boolean }
+}
+
+export type Row = {
+  kind: "row"
+  /** One for each column, empty where the row has none. */
+  fields: Line[]
+  /** Columns that its first field is set in by. */
+  indent: number
+  /** Leads to the last field: a character, with any space typed at its ends. */
+  leader: string
+}
+
+export type TablePart = {
+  kind: "table"
+  /** For each column, whether its fields end on one edge, as numbers do. */
+  endsOnEdge: boolean[]
+  /** The column of names, which takes the room that the others leave. */
+  nameColumn: number
+  direction: Direction
+  /** The rows, and whatever stands between them. */
+  rows: (Row | TextualPart)[]
+  style: TextStyle
+}
+
+/** Text that was spaced by hand. It stays so if `width` columns of size S fit. */
+export type SpacedPart = {
+  kind: "spaced"
+  width: number
+  typed: TextualPart[]
+  forNarrowerPaper(): TextualPart[]
+}
+
 /** The parts of a document that are set in characters. */
-export type TextualPart =
-  /** Clean lines, not yet wrapped. */
-  | { kind: "text"; lines: string[]; style: TextStyle }
-  /** One line of `character` across the paper. */
-  | { kind: "rule"; character: string }
+export type TextualPart = TextPart | RulePart | TablePart | SpacedPart
+
+function allText(part: TextualPart | Row): string {
+  switch (part.kind) {
+    case "text":
+      return part.lines.map(textOf).join("")
+    case "rule":
+      return part.character + textOf(part.label?.line ?? "")
+    case "row":
+      return part.fields.map(textOf).join("") + part.leader
+    case "table":
+      return part.rows.map(allText).join("")
+    case "spaced":
+      return part.typed.map(allText).join("")
+  }
+}
 
 /** Whether the part has a character that `pattern` finds. */
 export function contains(part: TextualPart, pattern: RegExp): boolean {
-  return pattern.test(
-    part.kind === "text" ? part.lines.join("") : part.character,
-  )
+  return pattern.test(allText(part))
 }

@@ -1,88 +1,67 @@
-import { alignedLeft, CELL_WIDTH, SCALES } from "@/lib/geometry"
-import {
-  type Cell,
-  isOnGrid,
-  RIGHT_TO_LEFT,
-  textOf,
-  toCells,
-  widthOf,
-} from "@/lib/layout/cells"
+import { allCells, gridWidth, widthOf } from "@/lib/layout/cells"
+import { type Line, marked } from "@/lib/layout/line"
+import { placeText } from "@/lib/layout/lines/place-text"
+import { createSetter, type Placed } from "@/lib/layout/lines/setter"
 import { columnsOf, type Page } from "@/lib/layout/page"
-import { PLAIN, type TextStyle, type TextualPart } from "@/lib/layout/parts"
-import { alignPriceColumns } from "@/lib/layout/price-columns"
-import { toRuns } from "@/lib/layout/runs"
-import { directionOf, inVisualOrder } from "@/lib/layout/visual-order"
-import { TOLERANCE, wrapCells, wrapText } from "@/lib/layout/wrap"
-import type { DrawnLine } from "@/lib/raster/text-rasterizer"
+import {
+  PLAIN,
+  type RulePart,
+  type TextPart,
+  type TextualPart,
+} from "@/lib/layout/parts"
+import { placeTable } from "@/lib/layout/tables/place-table"
 
-export type Placed =
-  /** Wrapped lines in visual order, all in the code page. */
-  | { kind: "text"; lines: string[]; style: TextStyle }
-  | { kind: "drawn"; line: DrawnLine }
+export type { Placed }
 
-function drawn(cells: Cell[], style: TextStyle, page: Page): DrawnLine {
-  const scale = SCALES[style.size]
-  const columnDots = CELL_WIDTH * scale.x
-  const width = Math.ceil((widthOf(cells) - TOLERANCE) * columnDots)
-  const left = alignedLeft(style.align, width, page.widthDots)
-  // A phone's emoji are in colour, and the pale ones vanish under a threshold.
-  const hasEmoji = cells.some((cell) => cell.face === "emoji")
+function between(before: string, line: Line, after: string): Line {
+  if (typeof line === "string") return before + line + after
+  const [left, right] = [marked(before), marked(after)]
   return {
-    runs: toRuns(cells, left, columnDots),
-    widthDots: page.widthDots,
-    scale,
-    bold: style.bold,
-    finish: page.strict ?? (hasEmoji ? "smooth" : "sharp"),
+    text: before + line.text + after,
+    emphasis: [...left.emphasis, ...line.emphasis, ...right.emphasis],
+    hidden: [...left.hidden.slice(1), ...line.hidden, ...right.hidden.slice(1)],
   }
 }
 
-/** Sets lines as printer text where the code page allows, and draws the rest. */
-function placeLines(lines: string[], style: TextStyle, page: Page): Placed[] {
-  const { lacks, strict, measure } = page
-  const columns = columnsOf(page.widthDots, style.size)
-  const fitsPage = (text: string): boolean => !strict && !lacks.test(text)
-  const isSimple = (text: string): boolean =>
-    fitsPage(text) && !text.includes("\t") && !RIGHT_TO_LEFT.test(text)
+function ruleText(rule: RulePart, page: Page): TextPart {
+  const { character, label, style = PLAIN } = rule
+  const { columns, cellsOf } = createSetter(style, page)
+  const unitWidth = (gridWidth(character) || 1) / character.length
+  const across = (width: number): string =>
+    "".padEnd(Math.max(1, Math.floor(width / unitWidth)), character)
+  const text = (line: Line, align = style.align): TextPart => ({
+    kind: "text",
+    lines: [line],
+    style: { ...style, align },
+    tidy: true,
+  })
+  if (!label) return text(across(columns), "left")
 
-  const placed: Placed[] = []
-  let pending: string[] = []
-  const endText = (): void => {
-    if (pending.length > 0) placed.push({ kind: "text", lines: pending, style })
-    pending = []
-  }
-  const addSimple = (line: string): void => {
-    if (line.length <= columns) pending.push(line)
-    else pending.push(...wrapText(line, columns))
-  }
-  const addCells = (cells: Cell[]): void => {
-    const direction = directionOf(cells)
-    for (const wrapped of wrapCells(cells, columns)) {
-      const row = direction ? inVisualOrder(wrapped, direction) : wrapped
-      const text = textOf(row)
-      if (isOnGrid(row) && fitsPage(text)) {
-        pending.push(text)
-      } else {
-        endText()
-        placed.push({ kind: "drawn", line: drawn(row, style, page) })
-      }
+  const room = columns - widthOf(allCells(cellsOf(label.line, columns)))
+  if (!label.isCentred) return text(between("", label.line, across(room)))
+  const side = across(room / 2)
+  return text(between(side, label.line, side), "center")
+}
+
+function* placeEach(parts: TextualPart[], page: Page): Generator<Placed> {
+  for (const part of parts) yield* placePart(part, page)
+}
+
+/** Lines that must be measured are placed only as they are asked for. */
+export function placePart(part: TextualPart, page: Page): Iterable<Placed> {
+  switch (part.kind) {
+    case "text":
+      return placeText(part, page)
+    case "rule":
+      return placeText(ruleText(part, page), page)
+    case "table":
+      return placeTable(part, page, placePart)
+    case "spaced": {
+      const fits = part.width <= columnsOf(page.widthDots, "S", page.cell.width)
+      const parts = fits ? part.typed : part.forNarrowerPaper()
+      return parts.length === 1
+        ? placePart(parts[0], page)
+        : placeEach(parts, page)
     }
   }
-
-  if (isSimple(lines.join("\n"))) {
-    lines.forEach(addSimple)
-  } else {
-    const all = lines.map((line) =>
-      toCells(line, fitsPage(line), columns, measure),
-    )
-    alignPriceColumns(all, columns)
-    all.forEach(addCells)
-  }
-  endText()
-  return placed
-}
-
-export function placePart(part: TextualPart, page: Page): Iterable<Placed> {
-  if (part.kind === "text") return placeLines(part.lines, part.style, page)
-  const rule = part.character.repeat(columnsOf(page.widthDots, "S"))
-  return placeLines([rule], PLAIN, page)
 }

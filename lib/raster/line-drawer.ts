@@ -5,6 +5,7 @@ import {
   type Bitmap,
   blankBitmap,
   inkedBytes,
+  type Pixels,
   sliceRows,
 } from "@/lib/raster/bitmap"
 import { dither } from "@/lib/raster/dither"
@@ -13,6 +14,9 @@ import { threshold } from "@/lib/raster/threshold"
 
 /** Where the printer's own font stands within its 24 rows. */
 const BASELINE_ROW = 19
+
+/** The row that each kind of stroke ends above, and its thickness. */
+const STROKES = { under: [CELL_HEIGHT, 1], through: [13, 2] }
 
 /** Room above and below a line for stacked vowel signs and accents. */
 const OVERHANG_ROWS = 12
@@ -32,16 +36,53 @@ export type LineDrawer = {
   draw(line: DrawnLine): Bitmap
 }
 
+/** Sets the dots of an area to those of `from`, or inks them all. */
+function fill(
+  { bits, bytesPerRow }: Bitmap,
+  { x, width }: { x: number; width: number },
+  [top, bottom]: [number, number],
+  from?: Bitmap,
+): void {
+  const right = Math.min(8 * bytesPerRow, Math.round(x + width))
+  for (let row = top; row < bottom; row++) {
+    for (let dot = Math.max(0, Math.round(x)); dot < right; dot++) {
+      const at = row * bytesPerRow + (dot >> 3)
+      const bit = 0x80 >> (dot & 7)
+      bits[at] = (bits[at] & ~bit) | (from ? from.bits[at] & bit : bit)
+    }
+  }
+}
+
+/** Pale emoji would vanish under a threshold, so they are always dithered. */
+function toDots(pixels: Pixels, { finish, runs }: DrawnLine): Bitmap {
+  if (finish === "smooth") return dither(pixels)
+  const bitmap = threshold(pixels)
+  let shaded: Bitmap | undefined
+  for (const run of runs) {
+    if (run.shaded)
+      fill(bitmap, run, [0, bitmap.rows], (shaded ??= dither(pixels)))
+  }
+  return bitmap
+}
+
 /** As tall as the printer's own line, and taller only where ink needs it. */
 function drawLine(line: DrawnLine, rasterizer: TextRasterizer): Bitmap {
-  const rows = Math.max(LINE_ROWS, CELL_HEIGHT * line.scale.y)
-  if (line.runs.length === 0) return blankBitmap(line.widthDots, rows)
+  const { runs, strokes = [], lineRows = LINE_ROWS } = line
+  const scaled = (rows: number): number => Math.round(rows * line.scale.y)
+  const rows = Math.max(lineRows, scaled(CELL_HEIGHT))
+  if (runs.length + strokes.length === 0)
+    return blankBitmap(line.widthDots, rows)
 
-  const isTame = line.runs.every((run) => STAYS_IN_CELL.test(run.text))
-  const overhang = (isTame ? 1 : OVERHANG_ROWS) * line.scale.y
-  const baseline = overhang + BASELINE_ROW * line.scale.y
+  const isTame = runs.every((run) => STAYS_IN_CELL.test(run.text))
+  const overhang = Math.ceil((isTame ? 1 : OVERHANG_ROWS) * line.scale.y)
+  const baseline = overhang + scaled(BASELINE_ROW)
   const pixels = rasterizer.drawLine(line, rows + 2 * overhang, baseline)
-  const bitmap = line.finish === "sharp" ? threshold(pixels) : dither(pixels)
+  const bitmap = toDots(pixels, line)
+  for (const stroke of strokes) {
+    const [row, thickness] = STROKES[stroke.kind]
+    const bottom = overhang + scaled(row)
+    fill(bitmap, stroke, [bottom - thickness, bottom])
+  }
 
   let top = 0
   while (top < overhang && inkedBytes(bitmap, top) === 0) top++

@@ -37,14 +37,26 @@ export type JobBuilder = {
   ): Promise<BuiltJob>
 }
 
+/** Kana, and signs of a bill that Chinese writes otherwise. */
+const JAPANESE = /[\u3041-\u30fa\uff66-\uff9f円込〒様収価]/
+
 export function pageOf(
-  { strict, language }: JobSource,
+  source: JobSource,
   { attached, codePage }: Setup,
   { measure }: LineDrawer,
 ): Page {
   const { areaDots: widthDots, ...modes } = attached.modes
   const { lacks } = charsetOf(codePage)
-  return { ...modes, widthDots, lacks, strict, language, measure }
+  let known: boolean | undefined
+  const isJapanese = (): boolean =>
+    (known ??=
+      source.language === "ja" ||
+      source
+        .document(0)
+        .flat()
+        .some((part) => isTextual(part) && contains(part, JAPANESE)))
+  const { strict } = source
+  return { ...modes, widthDots, lacks, strict, isJapanese, measure }
 }
 
 /** A raster is whole bytes wide. */

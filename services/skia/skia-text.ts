@@ -41,13 +41,15 @@ export function createSkiaText(skia: SkiaApi, fonts: Fonts): TextRasterizer {
     : skia.ParagraphBuilder.Make({})
   const grey = greyPaint(skia)
 
-  function shape(text: string, mono: boolean): SkParagraph {
+  function shape(text: string, mono: boolean, isJapanese = false): SkParagraph {
     builder.reset()
     builder.pushStyle({
       color: BLACK,
       fontSize: CELL_HEIGHT,
       fontFamilies: mono ? fonts.mono : fonts.script,
       fontFeatures: mono ? [{ name: "liga", value: 0 }] : [],
+      // A key that is there with no value throws on the phone.
+      ...(isJapanese && { locale: "ja-JP" }),
     })
     const paragraph = builder.addText(text).build()
     paragraph.layout(UNBOUNDED)
@@ -56,11 +58,11 @@ export function createSkiaText(skia: SkiaApi, fonts: Fonts): TextRasterizer {
 
   function paintRuns(
     canvas: SkCanvas,
-    { runs, scale, bold }: DrawnLine,
+    { runs, scale, bold, isJapanese }: DrawnLine,
     baseline: number,
   ): void {
     for (const run of runs) {
-      using(shape(run.text, run.mono), (paragraph) => {
+      using(shape(run.text, run.mono, isJapanese), (paragraph) => {
         const [metrics] = paragraph.getLineMetrics()
         if (!metrics) return
         const natural = paragraph.getMaxIntrinsicWidth()
@@ -68,7 +70,7 @@ export function createSkiaText(skia: SkiaApi, fonts: Fonts): TextRasterizer {
         canvas.save()
         canvas.translate(run.x + (run.width - natural * scaleX) / 2, baseline)
         canvas.scale(scaleX, scale.y)
-        for (const offset of STRIKES[bold ? "bold" : "regular"]) {
+        for (const offset of STRIKES[bold || run.bold ? "bold" : "regular"]) {
           paragraph.paint(canvas, offset, -Math.round(metrics.baseline))
         }
         canvas.restore()

@@ -1,3 +1,13 @@
+import {
+  BOLD,
+  type Line,
+  marked,
+  STRUCK,
+  textOf,
+  UNDERLINED,
+  withoutUnits,
+} from "@/lib/layout/line"
+
 // The marks of the chat apps: *bold*, _underlined_, ~struck out~, and ^large^
 // around a whole line.
 
@@ -49,4 +59,35 @@ export function findLargePair(line: string): MarkPair[] {
   return inner && WORDING.test(inner)
     ? [[before.length, before.length + inner.length + 1]]
     : []
+}
+
+const EMPHASES: [InlineMark, number][] = [
+  ["*", BOLD],
+  ["_", UNDERLINED],
+  ["~", STRUCK],
+]
+
+export function mayHaveMarks(text: string): boolean {
+  return ["*", "_", "~", "^"].some((mark) => text.includes(mark))
+}
+
+/** The line without its marks, and with the emphasis that they stood for. */
+export function readMarks(typed: Line): { line: Line; isLarge: boolean } {
+  const text = textOf(typed)
+  const large = text.includes("^") ? findLargePair(text) : []
+  const found = EMPHASES.flatMap(([mark, bit]) =>
+    findPairs(text, mark).map((pair) => ({ pair, bit })),
+  )
+  const signs = new Set([...large, ...found.map(({ pair }) => pair)].flat())
+  if (signs.size === 0) return { line: typed, isLarge: false }
+
+  const line = marked(typed)
+  const emphasis = [...line.emphasis]
+  for (const { pair, bit } of found) {
+    for (let at = pair[0]; at < pair[1]; at++) emphasis[at] |= bit
+  }
+  return {
+    line: withoutUnits({ ...line, emphasis }, (at) => signs.has(at)),
+    isLarge: large.length > 0,
+  }
 }

@@ -88,7 +88,9 @@ test(
   "no visible character is lost",
   () =>
     holds(400, async (text, changes) => {
-      const set = (await blocksOf(text, changes)).flatMap(
+      const set = (
+        await blocksOf(text, { ...changes, tidyLayout: false })
+      ).flatMap(
         (block) => block.lines ?? block.line.runs.map((run) => run.text),
       )
       expect(visible(set.join(" "))).toBe(visible(text))
@@ -101,7 +103,8 @@ test(
   () =>
     holds(100, async (text, changes) => {
       const { bytes, paper } = await print(text, changes)
-      const own = /^(chineseOff|codeTable|align|textSize|lineFeed|raster)$/
+      const own =
+        /^(chineseOff|codeTable|bold|underline|align|textSize|lineFeed|raster)$/
       expect(commandsIn(bytes).filter((id) => !own.test(id))).toEqual([
         "initialize",
       ])

@@ -140,7 +140,7 @@ describe.each(["medium", "high"])("strict mode on %s", (strictQuality) => {
   })
 
   test("leaves no specks on bare paper", async () => {
-    const text = Object.values(SAMPLES).join("\n")
+    const text = Object.values(SAMPLES).join(" !\n")
     const { dots } = await print(text, { ...strict, paperWidthDots: 576 })
     expect(inkOf(dots(), { left: 540 }).dots).toBe(0)
   })

@@ -1,12 +1,14 @@
 import { sliceRows } from "@/lib/raster/bitmap"
-import {
-  blocksOf,
-  inkOf,
-  linesOf,
-  loadJobBuilder,
-  marksOf,
-  print,
-} from "@/tests/support/slips"
+import * as slips from "@/tests/support/slips"
+
+const { inkOf, loadJobBuilder, marksOf } = slips
+const [blocksOf, linesOf, print] = [
+  slips.blocksOf,
+  slips.linesOf,
+  slips.print,
+].map(
+  (call) => (text, changes?) => call(text, { tidyLayout: false, ...changes }),
+)
 
 const codePoints = (text) => [...text].length
 const graphemes = (text) => [...new Intl.Segmenter().segment(text)].length
@@ -162,7 +164,7 @@ describe("right-to-left prices", () => {
       "45.00            םחל",
       "120.50        3% בלח",
     ])
-    const [, { line }] = await blocksOf(text, { codePage: 862 })
+    const { line } = (await blocksOf(text, { codePage: 862 })).at(-1)
     expect(line.runs[0].x).toBe(0)
   })
 })

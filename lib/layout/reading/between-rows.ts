@@ -1,0 +1,245 @@
+import { type Alignment, SCALES } from "@/lib/geometry"
+import { gridWidth, TAB_COLUMNS } from "@/lib/layout/cells"
+import { type Line, sliceLine } from "@/lib/layout/line"
+import type {
+  RulePart,
+  TextPart,
+  TextStyle,
+  TextualPart,
+} from "@/lib/layout/parts"
+import { toGrid } from "@/lib/layout/reading/columns"
+import {
+  gapBefore,
+  hasFigures,
+  lastOf,
+  type TypedLine,
+} from "@/lib/layout/reading/fields"
+import { tablePart } from "@/lib/layout/reading/table-part"
+
+/** What the lines around a bill's rows are read against. */
+export type Sheet = {
+  style: TextStyle
+  /** The columns of the paper that the text was typed for, or 0. */
+  width: number
+  /**
+   * The columns in which the main table stays as typed: 0 if there is none, and
+   * Infinity if it never does. Rules and centred lines follow it.
+   */
+  tableWidth: number
+}
+
+const DIVIDER = /^(?:[-─━—–]+|[=═＝]+)$/
+const LONGEST_SHORTHAND_RULE = 5
+const FRAMED = /^([-=*_~#─═])\1{3,}(?!\1)(.+?)\1{4,}$/
+const TO_FILL_IN = /[^_.]([_.])\1{7,}$/
+const LONGEST_TYPED_ROW = 96
+
+/** The columns that it takes as typed. A drawn letter counts as one. */
+export function typedWidth(text: string): number {
+  let width = 0
+  text.split("\t").forEach((cell, at) => {
+    if (at > 0) width += TAB_COLUMNS - (width % TAB_COLUMNS)
+    width += gridWidth(cell) || cell.length
+  })
+  return width
+}
+
+function textPart(lines: Line[], style: TextStyle): TextPart {
+  return { kind: "text", lines, style, tidy: true }
+}
+
+/** `typed` where `width` columns fit, and otherwise `tidied`. */
+export function spaced(
+  width: number,
+  { size }: TextStyle,
+  typed: () => TextualPart[],
+  tidied: () => TextualPart[],
+): TextualPart[] {
+  if (width === Infinity) return tidied()
+  return [
+    {
+      kind: "spaced",
+      width: width * SCALES[size].x,
+      typed: typed(),
+      forNarrowerPaper: tidied,
+    },
+  ]
+}
+
+function orTidied(
+  lines: TypedLine[],
+  least: number,
+  style: TextStyle,
+  tidied: () => TextualPart,
+): TextualPart[] {
+  const widths = lines.map(({ text }) => typedWidth(text.trimEnd()))
+  return spaced(
+    Math.max(least, ...widths),
+    style,
+    () => [
+      textPart(
+        lines.map(({ line }) => line),
+        style,
+      ),
+    ],
+    () => [tidied()],
+  )
+}
+
+function readRule(
+  typed: TypedLine,
+  above: TypedLine | undefined,
+  { style, width, tableWidth }: Sheet,
+): TextualPart[] {
+  const text = typed.text.trim()
+  const period = [1, 2, 3].find((length) => text.startsWith(text.slice(length)))
+  const character = period ? text.slice(0, period) : text[1].trim() || text[0]
+  const rule: RulePart = { kind: "rule", character, style }
+  const isDivider = DIVIDER.test(text)
+  const underlines =
+    text.length > 3 && above?.text.trim().length === text.length
+  if (isDivider && text.length <= LONGEST_SHORTHAND_RULE && !underlines)
+    return [rule]
+  const spans = isDivider || (width > 0 && text.length >= width - 2)
+  return orTidied([typed], spans ? tableWidth : 0, style, () => rule)
+}
+
+/** `==== BILL ====`, or `Name: ________`. */
+function readLabelledRule(
+  typed: TypedLine,
+  style: TextStyle,
+): TextualPart[] | null {
+  const { start } = typed.fields[0]
+  const text = typed.text.slice(start, lastOf(typed).end)
+  const character = text[text.length - 1]
+  if (!text.endsWith(character.repeat(4))) return null
+  const framed = FRAMED.exec(text)
+  const blank = framed ? null : TO_FILL_IN.exec(text)
+  if (!framed && !blank) return null
+  const from = start + (framed ? text.indexOf(framed[2]) : 0)
+  const length = framed ? framed[2].length : blank!.index + 1
+  const line = sliceLine(typed.line, from, from + length)
+  const label = { line, isCentred: Boolean(framed) }
+  return orTidied([typed], 0, style, () => ({
+    kind: "rule",
+    character,
+    style,
+    label,
+  }))
+}
+
+/** Where its padding put it on the paper that it was typed for. */
+function alignmentOf(typed: TypedLine, width: number): Alignment | null {
+  const { start } = typed.fields[0]
+  if (start === 0 || width === 0 || typed.tabs > 0) return null
+  const spare = width - typedWidth(typed.text.trimEnd())
+  if (start > 1 && Math.abs(spare - start) <= 2) return "center"
+  if (start === 1 && spare >= 0 && spare <= 2) return "center"
+  return start >= width / 3 && Math.abs(spare) <= 1 ? "right" : null
+}
+
+function wordsTable(rows: TypedLine[], style: TextStyle): TextualPart {
+  return tablePart(rows, toGrid(rows), style)
+}
+
+/** One field at each side of the paper, like a date and a bill's number. */
+function readTwoSided(
+  typed: TypedLine,
+  sheet: Sheet,
+  style: TextStyle,
+): TextualPart[] | null {
+  const { fields, text } = typed
+  if (fields.length < 2 || text.length > LONGEST_TYPED_ROW) return null
+  if (!fields.some((_, at) => at > 0 && gapBefore(typed, at) > 3)) return null
+  const reachesEdge = Math.abs(typedWidth(text.trimEnd()) - sheet.width) <= 1
+  return orTidied([typed], reachesEdge ? sheet.tableWidth : 0, style, () => ({
+    ...tablePart([typed], [fields], style),
+    endsOnEdge: fields.map((_, at) => at > 0),
+    nameColumn: 0,
+  }))
+}
+
+function startsOf({ text, fields }: TypedLine): string {
+  return fields
+    .slice(1)
+    .map(({ start }) => typedWidth(text.slice(0, start)))
+    .join()
+}
+
+/** How many lines from `at` on are words in columns, like labels and values. */
+function countRowsOfWords(lines: TypedLine[], at: number): number {
+  const first = lines[at]
+  const isTabbed = first.tabs > 0
+  const isRow = (line: TypedLine | undefined): boolean =>
+    line !== undefined &&
+    line.fields.length > 1 &&
+    !line.isLarge &&
+    !hasFigures(line) &&
+    (isTabbed
+      ? line.tabs > 0
+      : !line.tabs && startsOf(line) === startsOf(first))
+  let count = 0
+  while (isRow(lines[at + count])) count++
+  if (isTabbed) return count
+  const isPadded = lines
+    .slice(at, at + count)
+    .some((line) => gapBefore(line, 1) > 2)
+  return count > 1 && isPadded ? count : 0
+}
+
+function readRowsOfWords(rows: TypedLine[], style: TextStyle): TextualPart[] {
+  const linesUp = rows.every(
+    (row) =>
+      startsOf(row) === startsOf(rows[0]) &&
+      (rows.length === 1 || !Number.isNaN(gridWidth(row.text))),
+  )
+  return orTidied(rows, linesUp ? 0 : Infinity, style, () =>
+    wordsTable(rows, style),
+  )
+}
+
+/** Null if the line is only words, to be printed as typed. */
+function readOne(typed: TypedLine, sheet: Sheet): TextualPart[] | null {
+  const { line, fields, isLarge } = typed
+  const style: TextStyle = isLarge ? { ...sheet.style, size: "L" } : sheet.style
+  if (isLarge && hasFigures(typed)) return [wordsTable([typed], style)]
+  const align = alignmentOf(typed, sheet.width)
+  if (align) {
+    const words = sliceLine(line, fields[0].start, lastOf(typed).end)
+    const least = isLarge ? Infinity : Math.max(sheet.width, sheet.tableWidth)
+    return orTidied([typed], least, style, () =>
+      textPart([words], { ...style, align }),
+    )
+  }
+  return (
+    readLabelledRule(typed, style) ??
+    readTwoSided(typed, sheet, style) ??
+    (isLarge ? [textPart([line], style)] : null)
+  )
+}
+
+/** Lines that do not take their places from a table's columns. */
+export function readBetweenRows(
+  lines: TypedLine[],
+  sheet: Sheet,
+): TextualPart[] {
+  const parts: TextualPart[] = []
+  let words: TextPart | null = null
+  for (let at = 0; at < lines.length; at++) {
+    const typed = lines[at]
+    const rows = typed.fields.length > 1 ? countRowsOfWords(lines, at) : 0
+    let special: TextualPart[] | null = null
+    if (rows > 0) {
+      special = readRowsOfWords(lines.slice(at, at + rows), sheet.style)
+      at += rows - 1
+    } else if (typed.isRule) special = readRule(typed, lines[at - 1], sheet)
+    else if (typed.fields.length > 0) special = readOne(typed, sheet)
+
+    if (special) {
+      parts.push(...special)
+      words = null
+    } else if (words) words.lines.push(typed.line)
+    else parts.push((words = textPart([typed.line], sheet.style)))
+  }
+  return parts
+}

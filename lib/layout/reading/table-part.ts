@@ -1,0 +1,82 @@
+import { type Line, sliceLine } from "@/lib/layout/line"
+import { leadingDirection } from "@/lib/layout/lines/visual-order"
+import type { Direction, Row, TablePart, TextStyle } from "@/lib/layout/parts"
+import type { Grid } from "@/lib/layout/reading/columns"
+import { hasFigures, type TypedLine } from "@/lib/layout/reading/fields"
+
+/** More than this is padding that was meant for other paper. */
+const DEEPEST_INDENT = 4
+
+/** That of most rows, or of the first if they are even. */
+function directionOf(rows: TypedLine[]): Direction {
+  let first: Direction | null = null
+  let balance = 0
+  for (const { line, text } of rows) {
+    const isLatin = line === text && /^[A-Za-z]/.test(text)
+    const direction = isLatin ? "ltr" : leadingDirection(line)
+    first ??= direction
+    if (direction) balance += direction === "rtl" ? 1 : -1
+  }
+  if (balance === 0) return first ?? "ltr"
+  return balance > 0 ? "rtl" : "ltr"
+}
+
+/** A label that runs on over empty columns, like a total's, has no say. */
+function columnKinds(
+  rows: TypedLine[],
+  grid: Grid,
+): Pick<TablePart, "endsOnEdge" | "nameColumn"> {
+  const body = rows.some(hasFigures)
+    ? grid.filter((_, index) => hasFigures(rows[index]))
+    : grid
+  const lengths: number[] = []
+  const endsOnEdge = grid[0].map((_, column) => {
+    let balance = 0
+    let length = 0
+    for (let index = 0; index < body.length; index++) {
+      const field = body[index][column]
+      if (!field || (!field.isFigure && body[index][column + 1] === null))
+        continue
+      balance += field.isFigure ? 1 : -1
+      length += field.text.length
+    }
+    const isNumbers = column === 0 ? balance > 0 : balance >= 0
+    lengths.push(isNumbers ? -1 : length)
+    return isNumbers
+  })
+  // The names stand before the numbers, if any words do.
+  const lastNumbers = endsOnEdge.lastIndexOf(true)
+  const before = lengths.slice(0, Math.max(0, lastNumbers))
+  const among = before.some((length) => length >= 0) ? before : lengths
+  const nameColumn = among.indexOf(Math.max(...among))
+  endsOnEdge[nameColumn] = false
+  return { endsOnEdge, nameColumn }
+}
+
+export function tablePart(
+  typed: TypedLine[],
+  grid: Grid,
+  style: TextStyle,
+): TablePart & { rows: Row[] } {
+  const kinds = columnKinds(typed, grid)
+  const margin = Math.min(...typed.map(({ fields }) => fields[0].start))
+  const rows = typed.map(({ line, leader, tabs }, index): Row => {
+    const cells = grid[index]
+    const fields = cells.map((field): Line => {
+      if (!field) return ""
+      return typeof line === "string"
+        ? field.text
+        : sliceLine(line, field.start, field.end)
+    })
+    const indent = (cells[0]?.start ?? margin) - margin
+    const isIndented = indent <= DEEPEST_INDENT && kinds.nameColumn === 0
+    const isTabbedIn = tabs > 0 && Boolean(cells[0]?.tabsBefore)
+    return {
+      kind: "row",
+      fields,
+      leader,
+      indent: isIndented && !isTabbedIn ? indent : 0,
+    }
+  })
+  return { kind: "table", ...kinds, direction: directionOf(typed), rows, style }
+}

@@ -1,0 +1,127 @@
+import {
+  allCells,
+  gridWidth,
+  MOST_UNITS_A_COLUMN,
+  widthOf,
+} from "@/lib/layout/cells"
+import { type Line, textOf } from "@/lib/layout/line"
+import type { Setter } from "@/lib/layout/lines/setter"
+import { TOLERANCE } from "@/lib/layout/lines/wrap"
+import type { Row, TablePart } from "@/lib/layout/parts"
+
+/**
+ * A column's place, in whole characters from where reading starts. Columns that
+ * cannot share a line are on different tiers.
+ */
+export type Box = { x: number; width: number; tier: number }
+
+/** Names wrap badly in less than this. */
+export const NARROWEST_NAMES = 10
+
+const WIDEST_GAP = 3
+
+/** Of the fields that must be drawn to be measured, the longest few are. */
+const MEASURED_FIELDS = 5
+
+function widest(fields: Line[], { columns, cellsOf }: Setter): number {
+  let most = 0
+  const drawn: Line[] = []
+  for (const field of fields) {
+    const width = gridWidth(textOf(field))
+    if (Number.isNaN(width)) drawn.push(field)
+    else if (width > most) most = width
+  }
+  drawn.sort((one, other) => textOf(other).length - textOf(one).length)
+  for (const field of drawn.slice(0, MEASURED_FIELDS)) {
+    if (textOf(field).length > MOST_UNITS_A_COLUMN * columns) return columns
+    most = Math.max(most, widthOf(allCells(cellsOf(field, columns))))
+  }
+  return Math.min(columns, Math.ceil(most - TOLERANCE))
+}
+
+/** Words before an empty field run on into its room, and so need no width. */
+function wantedWidths(
+  { rows, endsOnEdge }: TablePart,
+  setter: Setter,
+  isPlain: boolean,
+): number[] {
+  const all = rows.filter((row): row is Row => row.kind === "row")
+  return endsOnEdge.map((isNumbers, column) => {
+    const fields: Line[] = []
+    let longest = 1
+    for (let index = 0; index < all.length; index++) {
+      const row = all[index].fields
+      if (row[column + 1] === "" && (!isNumbers || column === 0)) continue
+      fields.push(row[column])
+      longest = Math.max(longest, textOf(row[column]).length)
+    }
+    return isPlain
+      ? Math.min(longest, setter.columns)
+      : Math.max(1, widest(fields, setter))
+  })
+}
+
+const sum = (values: number[]): number =>
+  values.reduce((total, value) => total + value, 0)
+
+/** Other columns of words give way until the names have their share. */
+function narrowWords(widths: number[], table: TablePart, room: number): void {
+  const { endsOnEdge, nameColumn } = table
+  while (sum(widths) > room) {
+    const words = widths.map((width, at) => (endsOnEdge[at] ? 0 : width))
+    const most = Math.max(...words)
+    if (most <= NARROWEST_NAMES) return
+    widths[words[nameColumn] === most ? nameColumn : words.indexOf(most)]--
+  }
+}
+
+/** `isPlain` says that every character takes one column. */
+export function planBoxes(
+  table: TablePart,
+  setter: Setter,
+  isPlain: boolean,
+): Box[] {
+  const { endsOnEdge, nameColumn } = table
+  const { columns } = setter
+  const widths = wantedWidths(table, setter, isPlain)
+  const gaps = widths.length - 1
+  const spare = columns - sum(widths)
+  const gap = Math.max(1, Math.min(WIDEST_GAP, Math.floor(spare / gaps)))
+  narrowWords(widths, table, columns - gaps * gap)
+
+  const boxes: Box[] = []
+  let tier = 0
+  let x = 0
+  for (let column = 0; column <= nameColumn; column++) {
+    const width = column < nameColumn ? widths[column] : 1
+    if (x + Math.min(widths[column], NARROWEST_NAMES) > columns) {
+      x = 0
+      tier++
+    }
+    boxes.push({ x, width, tier })
+    x += width + gap
+  }
+
+  // Only numbers are worth the eye's trip to the far edge.
+  const names = boxes[nameColumn]
+  const natural =
+    names.x + sum(widths.slice(nameColumn)) + (gaps - nameColumn) * gap
+  const spans = endsOnEdge.slice(nameColumn).includes(true)
+  const right =
+    spans || nameColumn === gaps ? columns : Math.min(columns, natural)
+  const after: Box[] = []
+  let tiersUp = 0
+  x = right + gap
+  for (let column = gaps; column > nameColumn; column--) {
+    const width = widths[column]
+    x -= width + gap
+    if (x < 0) {
+      x = columns - width
+      tiersUp++
+    }
+    after.unshift({ x, width, tier: -tiersUp })
+  }
+  for (const box of after) box.tier += tier + tiersUp
+  names.width = x - gap - names.x
+  return [...boxes, ...after]
+}

@@ -1,0 +1,128 @@
+import { type Cell, widthOf } from "@/lib/layout/cells"
+import type { Line } from "@/lib/layout/line"
+import { type Setter, visualLines } from "@/lib/layout/lines/setter"
+import { directionOf } from "@/lib/layout/lines/visual-order"
+import { wrapText } from "@/lib/layout/lines/wrap"
+import type { Row, TablePart } from "@/lib/layout/parts"
+import { type Box, NARROWEST_NAMES } from "@/lib/layout/tables/boxes"
+
+/** One line of a field: plain text, or cells in visual order. */
+export type Piece = string | Cell[]
+
+/** `x` counts from where reading starts. `leader` fills the gap before it. */
+export type Slot = { x: number; width: number; piece: Piece; leader: string }
+
+export type TableLayout = {
+  table: TablePart
+  boxes: Box[]
+  setter: Setter
+  /** Known of every field, which saves asking of each. */
+  isPlain: boolean
+}
+
+type Wrapped = { pieces: Piece[]; isCut: boolean }
+
+/** A drawn number a little wider than its column is narrowed, not wrapped. */
+const MOST_SQUEEZED = 0.8
+
+function widthOfPiece(piece: Piece): number {
+  return typeof piece === "string" ? piece.length : widthOf(piece)
+}
+
+function wrap(field: Line, room: number, layout: TableLayout): Wrapped {
+  const { setter, table, isPlain } = layout
+  if (typeof field === "string" && (isPlain || setter.isPlain(field))) {
+    if (field.length <= room) return { pieces: [field], isCut: false }
+    const pieces: string[] = []
+    return { pieces, isCut: wrapText(field, room, true, pieces) }
+  }
+  const own = directionOf(field)
+  const direction = own && table.direction === "rtl" ? "rtl" : own
+  const cellAt = setter.cellsOf(field, room)
+  const lines = [...visualLines(cellAt, room, direction, true)]
+  return {
+    pieces: lines.map(({ cells }) => cells),
+    isCut: lines.some(({ isCut }) => isCut),
+  }
+}
+
+function wrapNumber(field: Line, room: number, layout: TableLayout): Piece[] {
+  const { pieces } = wrap(field, room, layout)
+  if (pieces.length === 1) return pieces
+  const [whole, more] = wrap(field, room / MOST_SQUEEZED, layout).pieces
+  if (more || typeof whole === "string") return pieces
+  const factor = room / widthOf(whole)
+  return [whole.map((cell) => ({ ...cell, width: cell.width * factor }))]
+}
+
+/** Null if the words would be cut, or trickle down a narrow column. */
+function wrapWords(
+  field: Line,
+  room: number,
+  layout: TableLayout,
+): Piece[] | null {
+  if (room < 1) return null
+  const { pieces, isCut } = wrap(field, room, layout)
+  return isCut || (room < NARROWEST_NAMES && pieces.length > 2) ? null : pieces
+}
+
+/**
+ * The lines of a row. A field starts on the last line of the one before it, so
+ * that the paper reads in the order in which it was typed.
+ */
+export function placeRow(row: Row, layout: TableLayout): Slot[][] {
+  const { table, boxes, setter } = layout
+  const { fields } = row
+  const lines: Slot[][] = []
+  let line: Slot[] | null = null
+  let tier = 0
+  for (let column = 0; column < fields.length; column++) {
+    const field = fields[column]
+    if (field === "") continue
+    let next = column + 1
+    while (fields[next] === "") next++
+    const box = boxes[column]
+    if (box.tier !== tier) line = null
+    tier = box.tier
+
+    const runsOn = next > column + 1 && column <= table.nameColumn
+    const isNumber = table.endsOnEdge[column] && !(runsOn && column === 0)
+    let x = box.x
+    let pieces: Piece[] | null
+    let isAlone = false
+    if (isNumber) {
+      pieces = wrapNumber(field, box.width, layout)
+    } else {
+      const bound =
+        boxes[next]?.tier === tier ? boxes[next].x - 1 : setter.columns
+      if (lines.length === 0 && x + row.indent < bound) x += row.indent
+      pieces = wrapWords(field, bound - x, layout)
+      if (!pieces) {
+        if (
+          setter.columns - x < NARROWEST_NAMES ||
+          column !== table.nameColumn
+        ) {
+          line = null
+          x = 0
+        }
+        pieces = wrap(field, setter.columns - x, layout).pieces
+        isAlone = true
+      }
+    }
+
+    for (let index = 0; index < pieces.length; index++) {
+      const piece = pieces[index]
+      const width = widthOfPiece(piece)
+      if (!line || index > 0) lines.push((line = []))
+      line.push({
+        // Right to left, a number's last digit is on the side read first.
+        x: isNumber && table.direction === "ltr" ? x + box.width - width : x,
+        width,
+        piece,
+        leader: next >= fields.length && line.length > 0 ? row.leader : "",
+      })
+    }
+    if (isAlone) line = null
+  }
+  return lines
+}

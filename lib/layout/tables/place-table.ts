@@ -1,0 +1,115 @@
+import { type Cell, gridCells } from "@/lib/layout/cells"
+import { textOf } from "@/lib/layout/line"
+import { createSetter, type Placed } from "@/lib/layout/lines/setter"
+import { TOLERANCE } from "@/lib/layout/lines/wrap"
+import type { Page } from "@/lib/layout/page"
+import type { TablePart, TextStyle, TextualPart } from "@/lib/layout/parts"
+import { planBoxes } from "@/lib/layout/tables/boxes"
+import {
+  placeRow,
+  type Slot,
+  type TableLayout,
+} from "@/lib/layout/tables/place-row"
+
+/** A leader keeps any space at its ends, and gives way where it has no room. */
+function filling(leader: string, width: number): string {
+  if (!leader) return " ".repeat(width)
+  const character = leader.trim()
+  const before = leader.startsWith(" ") ? " " : ""
+  const after = leader.endsWith(" ") ? " " : ""
+  const count = width - before.length - after.length
+  return count < 2
+    ? " ".repeat(width)
+    : before + character.repeat(count) + after
+}
+
+/** The slots from left to right, each with the leader on its left. */
+function mirrored(slots: Slot[], columns: number): Slot[] {
+  return slots
+    .map((slot, index) => ({
+      ...slot,
+      x: columns - slot.x - slot.width,
+      leader: [...(slots[index + 1]?.leader ?? "")].reverse().join(""),
+    }))
+    .reverse()
+}
+
+/** Null unless every piece is plain text. */
+function joinPlain(slots: Slot[]): string | null {
+  let text = ""
+  for (let index = 0; index < slots.length; index++) {
+    const { x, piece, leader } = slots[index]
+    if (typeof piece !== "string") return null
+    text += filling(leader, x - text.length) + piece
+  }
+  return text
+}
+
+function joinCells(slots: Slot[]): Cell[] {
+  const cells: Cell[] = []
+  let end = 0
+  for (const { x, width, piece, leader } of slots) {
+    const own = typeof piece === "string" ? gridCells(piece) : piece
+    const emphasis =
+      (cells[cells.length - 1]?.emphasis ?? 0) & (own[0]?.emphasis ?? 0)
+    const addFraction = (fraction: number): void => {
+      if (fraction > TOLERANCE)
+        cells.push({ text: " ", width: fraction, face: "space", emphasis })
+    }
+    // Leaders stay on the grid, so that their dots stand under one another.
+    const from = Math.min(x, Math.ceil(end - TOLERANCE))
+    const count = Math.max(0, Math.floor(x - from + TOLERANCE))
+    addFraction(from - end)
+    cells.push(...gridCells(filling(leader, count), emphasis))
+    addFraction(x - from - count)
+    cells.push(...own)
+    end = x + width
+  }
+  return cells
+}
+
+/** Drawn rows and printer rows share one plan, and so agree to the dot. */
+export function* placeTable(
+  table: TablePart,
+  page: Page,
+  placePart: (part: TextualPart, page: Page) => Iterable<Placed>,
+): Generator<Placed> {
+  const { rows, direction } = table
+  const style: TextStyle = { ...table.style, align: "left" }
+  const setter = createSetter(style, page)
+  const isPlain = setter.isPlain(
+    rows
+      .map((row) =>
+        row.kind === "row" ? row.fields.map(textOf).join("") + row.leader : "",
+      )
+      .join(""),
+  )
+  const boxes = planBoxes(table, setter, isPlain)
+  const layout: TableLayout = { table, boxes, setter, isPlain }
+
+  let plain: string[] = []
+  function* flush(): Generator<Placed> {
+    if (plain.length > 0) yield { kind: "text", lines: plain, style }
+    plain = []
+  }
+  for (let index = 0; index < rows.length; index++) {
+    const row = rows[index]
+    if (row.kind !== "row") {
+      yield* flush()
+      yield* placePart(row, page)
+      continue
+    }
+    const lines = placeRow(row, layout)
+    for (let at = 0; at < lines.length; at++) {
+      const slots =
+        direction === "rtl" ? mirrored(lines[at], setter.columns) : lines[at]
+      const text = joinPlain(slots)
+      if (text !== null && (isPlain || setter.isPlain(text))) plain.push(text)
+      else {
+        yield* flush()
+        yield setter.place(joinCells(slots))
+      }
+    }
+  }
+  yield* flush()
+}
