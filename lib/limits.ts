@@ -11,6 +11,9 @@ export const MAX_COPIES = 10
 export const MAX_FEED_LINES = 10
 export const MAX_NUMBER_DIGITS = 9
 export const MAX_IMAGE_ROWS = 4000
+/** The largest phone cameras take 200 million. */
+export const MAX_IMAGE_PIXELS = 250e6
+export const MAX_IMAGE_BYTES = 100e6
 
 const SURROGATE_PAIRS = /[\ud800-\udbff][\udc00-\udfff]/g
 

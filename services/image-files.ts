@@ -1,5 +1,7 @@
 import { Directory, File, Paths } from "expo-file-system"
 
+import { checkFileLength } from "@/lib/raster/picture-file"
+
 // A path is a file's name within this folder, so it survives a move of the app.
 const folder = (): Directory => new Directory(Paths.document, "images")
 
@@ -24,6 +26,13 @@ export function discardTemporary(uri: string): void {
   } catch {
     // Android empties the cache when it needs the room.
   }
+}
+
+/** A picked or shared file. One that is too large is refused unread. */
+export function readChosen(uri: string): Promise<Uint8Array> {
+  const file = new File(uri)
+  checkFileLength(file.size)
+  return file.bytes()
 }
 
 export function readImage(path: string): Promise<Uint8Array> {

@@ -1,3 +1,5 @@
+import { checkFileLength } from "@/lib/raster/picture-file"
+
 const uris = new Map<string, Promise<string>>()
 
 async function folder(): Promise<FileSystemDirectoryHandle> {
@@ -20,6 +22,12 @@ export async function keepImage(
 
 export function discardTemporary(uri: string): void {
   URL.revokeObjectURL(uri)
+}
+
+export async function readChosen(uri: string): Promise<Uint8Array> {
+  const file = await (await fetch(uri)).blob()
+  checkFileLength(file.size)
+  return new Uint8Array(await file.arrayBuffer())
 }
 
 export async function readImage(path: string): Promise<Uint8Array> {

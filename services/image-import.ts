@@ -13,15 +13,17 @@ import {
 } from "expo-image-picker"
 
 import { failingAs, Failure, type FailureCode } from "@/lib/failure"
-import { PAPER_WIDTHS } from "@/lib/geometry"
+import { WIDEST_PAPER } from "@/lib/geometry"
 import { printedRows, scaledRows } from "@/lib/raster/picture"
-import { discardTemporary, keepImage } from "@/services/image-files"
+import { checkFile, decodingFailure } from "@/lib/raster/picture-file"
+import type { Size } from "@/lib/raster/picture-rasterizer"
+import { discardTemporary, keepImage, readChosen } from "@/services/image-files"
 
 /** `interrupted` is a capture during which Android closed the app. */
 export type ImageSource = "gallery" | "camera" | "interrupted"
 
 /** Kept at the widest paper's width, so that it can be reprinted on either. */
-const KEPT_WIDTH = Math.max(...PAPER_WIDTHS)
+const KEPT_WIDTH = WIDEST_PAPER
 
 /** The picker's errors that are no fault of the picture. */
 const PICKER_FAILURES: Record<string, FailureCode> = {
@@ -85,6 +87,22 @@ async function shrink(uri: string, paperWidthDots: number): Promise<string> {
   }
 }
 
+/** Android's error keeps its cause only in its message. */
+function orNoMemory(error: unknown, otherwise: Failure): Failure {
+  if (error instanceof Failure) return error
+  const isOutOfMemory = /OutOfMemoryError|Failed to allocate/.test(`${error}`)
+  return isOutOfMemory ? new Failure("imageNoMemory", error) : otherwise
+}
+
+/** Re-encoding would hide that a file is cut short, so it is judged first. */
+async function judge(uri: string, paperWidthDots: number): Promise<Size> {
+  try {
+    return checkFile(await readChosen(uri), paperWidthDots)
+  } catch (error) {
+    throw orNoMemory(error, new Failure("imageMissing", error))
+  }
+}
+
 /** Copies a chosen picture into the app's folder. Resolves with its path. */
 export async function importImage(
   uri: string,
@@ -92,9 +110,10 @@ export async function importImage(
 ): Promise<string> {
   const temporary = [uri]
   try {
-    const small = await failingAs("imageUnreadable", () =>
-      shrink(uri, paperWidthDots),
-    )
+    const size = await judge(uri, paperWidthDots)
+    const small = await shrink(uri, paperWidthDots).catch((error: unknown) => {
+      throw orNoMemory(error, decodingFailure(size, error))
+    })
     temporary.push(small)
     const path = `${randomUUID()}.png`
     await failingAs("storage", () => keepImage(small, path))

@@ -29,7 +29,7 @@ export const EMPTY_DRAFT: Draft = {
   qr: "",
   qrIsPrinted: false,
   imagePath: null,
-  treatment: "auto",
+  treatment: "photo",
 }
 
 export const useDraft = create<Draft>(() => EMPTY_DRAFT)

@@ -1,13 +1,18 @@
 import { create } from "zustand"
 
+import { yieldingEvery } from "@/lib/clock"
+import { clock } from "@/services/clock"
 import {
   chooseImage,
   type ImageSource,
   importImage,
 } from "@/services/image-import"
+import { loadJobBuilder } from "@/services/job-builder"
 import { changeDraft, type Draft } from "@/store/draft"
 import { betweenSweeps, sweepImages } from "@/store/image-sweep"
 import { useSettings } from "@/store/settings"
+
+const SLICE_MS = 10
 
 /** Makes a change to the draft, with an Undo or without. */
 type Put = (change: Partial<Draft>) => Promise<void>
@@ -29,16 +34,26 @@ async function whileLoading(work: () => Promise<void>): Promise<void> {
   }
 }
 
+async function load(uri: string, put: Put): Promise<void> {
+  const { paperWidthDots } = useSettings.getState()
+  const path = await importImage(uri, paperWidthDots)
+  const { artwork } = await loadJobBuilder()
+  // The pick is kept, so that it holds on other paper and for a Reprint.
+  const { treatment } = await artwork.picture(
+    { kind: "picture", path, treatment: "auto" },
+    paperWidthDots,
+    yieldingEvery(clock, SLICE_MS),
+  )
+  await put({ kind: "image", imagePath: path, treatment })
+}
+
 /** Makes the picture at `uri` the draft, unless it cannot be printed. */
 export async function takeImage(uri: string, put: Put): Promise<void> {
-  await whileLoading(() =>
-    betweenSweeps(async () => {
-      const { paperWidthDots } = useSettings.getState()
-      const imagePath = await importImage(uri, paperWidthDots)
-      await put({ kind: "image", imagePath, treatment: "auto" })
-    }),
-  )
-  await sweepImages()
+  try {
+    await whileLoading(() => betweenSweeps(() => load(uri, put)))
+  } finally {
+    await sweepImages()
+  }
 }
 
 /** The picker is gone from the screen before it has copied the picture. */

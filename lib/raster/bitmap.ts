@@ -1,3 +1,5 @@
+import { joinBytes } from "@/lib/bytes"
+
 /** One bit a dot, ink set, the leftmost dot in a byte's highest bit. */
 export type Bitmap = {
   bytesPerRow: number
@@ -11,6 +13,9 @@ export type Pixels = {
   height: number
   data: Uint8Array
 }
+
+/** One byte a pixel, from 0 for black to 255, a multiple of 8 wide. */
+export type Greys = { width: number; height: number; levels: Uint8Array }
 
 export function blankBitmap(widthDots: number, rows: number): Bitmap {
   const bytesPerRow = widthDots / 8
@@ -43,4 +48,11 @@ export function copyOnto(sheet: Bitmap, ink: Bitmap, left: number): void {
       row * sheet.bytesPerRow + left / 8,
     )
   }
+}
+
+/** Bitmaps of one width, one under another. */
+export function stackBitmaps(parts: Bitmap[]): Bitmap {
+  const bits = joinBytes(parts.map((part) => part.bits))
+  const { bytesPerRow } = parts[0]
+  return { bytesPerRow, rows: bits.length / bytesPerRow, bits }
 }

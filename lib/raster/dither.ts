@@ -1,4 +1,9 @@
-import { type Bitmap, blankBitmap, type Pixels } from "@/lib/raster/bitmap"
+import {
+  type Bitmap,
+  blankBitmap,
+  type Greys,
+  type Pixels,
+} from "@/lib/raster/bitmap"
 
 /** What one row hands down to the next. */
 export function freshErrors(width: number): Int16Array {
@@ -12,12 +17,15 @@ export function freshErrors(width: number): Int16Array {
  * same `errors` for each strip of a picture, and no seam shows between them.
  */
 export function dither(
-  { width, height, data }: Pixels,
-  errors: Int16Array = freshErrors(width),
+  source: Pixels | Greys,
+  errors: Int16Array = freshErrors(source.width),
 ): Bitmap {
+  const { width, height } = source
+  const data = "levels" in source ? source.levels : source.data
+  const step = "levels" in source ? 1 : 4
   const bitmap = blankBitmap(width, height)
   const { bits } = bitmap
-  let at = 1
+  let at = step >> 2
   let byte = 0
   for (let row = 0; row < height; row++) {
     let right = 0
@@ -25,7 +33,7 @@ export function dither(
     // Column x keeps its error at x + 1, which leaves room left of the first.
     for (let x = 0; x < width;) {
       let dots = 0
-      for (const end = x + 8; x < end; at += 4) {
+      for (const end = x + 8; x < end; at += step) {
         let error = data[at]
         if (error > 0 && error < 255) error += right + errors[x + 1]
         dots += dots

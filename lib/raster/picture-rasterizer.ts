@@ -1,14 +1,15 @@
 import type { Pixels } from "@/lib/raster/bitmap"
 
-export type OpenPicture = {
-  width: number
-  height: number
-  /** Rows of the picture, upright, grey, on white and scaled to `size`. */
-  strip(
-    size: { width: number; height: number },
-    top: number,
-    rows: number,
-  ): Pixels
+export type Size = { width: number; height: number }
+
+export type Box = Size & { left: number; top: number }
+
+/** `grey` is the picture on white. */
+export type Channel = "grey" | "opacity"
+
+export type OpenPicture = Size & {
+  /** One byte a pixel of a part of the picture, upright and scaled to `size`. */
+  levels(size: Size, part: Box, channel: Channel): Uint8Array
   close(): void
 }
 
@@ -23,6 +24,6 @@ export type ModuleGrid = {
 
 export type PictureRasterizer = {
   drawModules(grid: ModuleGrid, width: number, rows: number): Pixels
-  /** Null if the bytes are not a picture. */
-  openPicture(file: Uint8Array): OpenPicture | null
+  /** Fails for a file that is damaged, too large or too long for `widthDots`. */
+  openPicture(file: Uint8Array, widthDots: number): OpenPicture
 }

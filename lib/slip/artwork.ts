@@ -4,7 +4,11 @@ import type { YieldToScreen } from "@/lib/clock"
 import { codeOf, failingAs, Failure } from "@/lib/failure"
 import { alignedLeft } from "@/lib/geometry"
 import { type Bitmap, blankBitmap, copyOnto } from "@/lib/raster/bitmap"
-import { type DrawnPicture, drawPicture } from "@/lib/raster/picture"
+import {
+  type DrawnPicture,
+  drawPicture,
+  type Treatment,
+} from "@/lib/raster/picture"
 import { drawQr, planQr, SAFE_MODULE_DOTS } from "@/lib/raster/qr-code"
 import type { Rasterizer } from "@/lib/raster/rasterizer"
 import type { PictureSize } from "@/lib/settings"
@@ -78,20 +82,18 @@ export function createArtwork(
 
   return {
     async picture(part, widthDots, yieldToScreen) {
-      const key = JSON.stringify([
-        part.path,
-        part.treatment,
-        part.logo,
-        widthDots,
-      ])
-      let drawn = pictures.get(key)
+      const keyFor = (treatment: Treatment): string =>
+        JSON.stringify([part.path, treatment, part.logo, widthDots])
+      let drawn = pictures.get(keyFor(part.treatment))
       if (!drawn) {
         drawn = await (part.logo ? drawLogo : draw)(
           part,
           widthDots,
           yieldToScreen,
         )
-        pictures.set(key, drawn)
+        pictures.set(keyFor(part.treatment), drawn)
+        // A draft asks next for the treatment that was picked for it.
+        if (!part.logo) pictures.set(keyFor(drawn.treatment), drawn)
       }
       return drawn
     },

@@ -2,6 +2,7 @@ import { JsiSkApi } from "@shopify/react-native-skia/lib/commonjs/skia/web"
 import type { CanvasKit } from "canvaskit-wasm"
 
 import type { Rasterizer } from "@/lib/raster/rasterizer"
+import { canvasKitLevels } from "@/services/skia/canvaskit-levels"
 import { createSkiaRasterizer } from "@/services/skia/skia-rasterizer"
 
 /** CanvasKit has no system fonts, so these stand in for a phone's. */
@@ -50,9 +51,13 @@ export async function createCanvasKitRasterizer(
     provider.registerFont(typeface!, family)
   })
   const script = [...NOTO_FAMILIES]
-  return createSkiaRasterizer(skia, {
-    provider,
-    script,
-    mono: ["noto-sans-mono", ...script],
-  })
+  return createSkiaRasterizer(
+    skia,
+    {
+      provider,
+      script,
+      mono: ["noto-sans-mono", ...script],
+    },
+    canvasKitLevels(canvasKit),
+  )
 }

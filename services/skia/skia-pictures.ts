@@ -1,40 +1,53 @@
 import { FilterMode } from "@shopify/react-native-skia/lib/commonjs/skia/types"
 
+import { Failure } from "@/lib/failure"
+import { checkFile, decodingFailure } from "@/lib/raster/picture-file"
 import type {
   OpenPicture,
   PictureRasterizer,
 } from "@/lib/raster/picture-rasterizer"
 import {
   greyPaint,
+  matrixPaint,
+  onSurface,
   pixelsOf,
+  type ReadLevels,
   RGBA,
   type SkiaApi,
   stretch,
   using,
 } from "@/services/skia/surfaces"
 
-export function createSkiaPictures(skia: SkiaApi): PictureRasterizer {
-  const plain = skia.Paint()
-  const grey = greyPaint(skia)
+const ALPHA = [0, 0, 0, 1, 0]
+const TO_OPACITY = [...ALPHA, ...ALPHA, ...ALPHA, 0, 0, 0, 0, 1]
 
-  function openPicture(file: Uint8Array): OpenPicture | null {
+export function createSkiaPictures(
+  skia: SkiaApi,
+  readLevels: ReadLevels,
+): PictureRasterizer {
+  const plain = skia.Paint()
+  const paints = {
+    grey: greyPaint(skia),
+    opacity: matrixPaint(skia, TO_OPACITY),
+  }
+
+  function openPicture(file: Uint8Array, widthDots: number): OpenPicture {
+    const declared = checkFile(file, widthDots)
     const image = using(skia.Data.fromBytes(file), (data) =>
       skia.Image.MakeImageFromEncoded(data),
     )
-    if (!image) return null
+    if (!image) throw decodingFailure(declared)
     return {
       width: image.width(),
       height: image.height(),
-      strip: (size, top, rows) =>
-        pixelsOf(skia, size.width, rows, (canvas) =>
-          stretch(
-            canvas,
-            image,
-            { x: 0, y: -top, ...size },
-            FilterMode.Linear,
-            grey,
-          ),
-        ),
+      levels: (size, { left, top, width, height }, channel) =>
+        onSurface(skia, width, height, (canvas) => {
+          const to = { x: -left, y: -top, ...size }
+          stretch(canvas, image, to, FilterMode.Linear, paints[channel])
+          const levels = readLevels(canvas, { width, height })
+          if (!levels) throw new Failure("drawingFailed")
+          return levels
+        }),
       close: () => image.dispose(),
     }
   }

@@ -13,6 +13,7 @@ import {
 
 import { Failure } from "@/lib/failure"
 import type { Pixels } from "@/lib/raster/bitmap"
+import type { Size } from "@/lib/raster/picture-rasterizer"
 
 /** The phone's Skia and CanvasKit's, whose types differ elsewhere. */
 export type SkiaApi = Omit<Skia, "Recorder">
@@ -25,6 +26,16 @@ export const RGBA = {
   colorType: ColorType.RGBA_8888,
   alphaType: AlphaType.Unpremul,
 }
+
+/** One byte a pixel of a canvas that is drawn in greys. */
+export type ReadLevels = (canvas: SkCanvas, size: Size) => Uint8Array | null
+
+export const readLevels: ReadLevels = (canvas, size) =>
+  canvas.readPixels(0, 0, {
+    ...size,
+    colorType: ColorType.Gray_8,
+    alphaType: AlphaType.Opaque,
+  }) as Uint8Array | null
 
 /** Disposes of a Skia object after `work`. */
 export function using<Thing extends { dispose(): void }, Result>(
@@ -39,10 +50,14 @@ export function using<Thing extends { dispose(): void }, Result>(
   }
 }
 
+export function matrixPaint(skia: SkiaApi, matrix: number[]): SkPaint {
+  const paint = skia.Paint()
+  paint.setColorFilter(skia.ColorFilter.MakeMatrix(matrix))
+  return paint
+}
+
 export function greyPaint(skia: SkiaApi): SkPaint {
-  const grey = skia.Paint()
-  grey.setColorFilter(skia.ColorFilter.MakeMatrix(TO_GREY))
-  return grey
+  return matrixPaint(skia, TO_GREY)
 }
 
 export function onSurface<Result>(

@@ -36,10 +36,7 @@ async function printedRows(printer) {
 }
 
 async function share(picture, mimeType = "image/png") {
-  const stream = "content://bank/receipt"
-  phone.images.next = picture
-  const { assets } = await phone.images.picker.launchImageLibraryAsync()
-  phone.files.write(stream, phone.files.read(assets[0].uri))
+  const stream = phone.images.shared(picture)
   await whileAway(() => phone.sharing.send({ type: mimeType, stream }))
   return stream
 }

@@ -31,7 +31,12 @@ export function createFakeFiles(faults: Faults) {
     get exists() {
       return files.has(this.uri)
     }
+    get size() {
+      return files.get(this.uri)?.length ?? null
+    }
     async bytes() {
+      if (faults.has("files.memory"))
+        throw new Error("java.lang.OutOfMemoryError: Failed to allocate")
       return Uint8Array.from(read(this.uri))
     }
     async copy(to) {

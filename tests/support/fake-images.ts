@@ -12,8 +12,12 @@ type Bitmap = {
   at(x: number, y: number): number
 }
 
-/** `isSideways` is EXIF's "turn a quarter clockwise to show". */
-export type Photo = (Bitmap & { isSideways?: boolean }) | "damaged"
+/**
+ * `isSideways` is EXIF's "turn a quarter clockwise to show". With `file`, those
+ * are its bytes: Android decodes what there is of them, and does not complain.
+ */
+export type Photo =
+  (Bitmap & { isSideways?: boolean; file?: Uint8Array }) | "damaged"
 
 export const BLACK = 0x000000ff
 export const WHITE = 0xffffffff
@@ -49,6 +53,28 @@ function encode({ width, height, at }: Bitmap, format: string): Uint8Array {
   return PNG.sync.write(png, { filterType: 0 })
 }
 
+/** A JPEG's structure, with its size and orientation but no pixels. */
+function fileOf(photo: Photo): Uint8Array {
+  if (photo === "damaged") return Uint8Array.of(0xff, 0xd8)
+  const hex = (value: number) => value.toString(16).padStart(4, "0")
+  const segments = [
+    "ffd8 ffe10022 457869660000 4d4d002a00000008 0001",
+    `0112000300000001 ${hex(photo.isSideways ? 6 : 1)}0000 00000000`,
+    `ffc0000b08 ${hex(photo.height)} ${hex(photo.width)} 01011100`,
+    "ffda0008010100003f00 00 ffd9",
+  ]
+  return Uint8Array.from(
+    photo.file ?? Buffer.from(segments.join("").replaceAll(" ", ""), "hex"),
+  )
+}
+
+/** A real PNG as a photo. */
+export function photoOf(file: Uint8Array): Photo {
+  const { width, height, data } = PNG.sync.read(Buffer.from(file))
+  const at = (x, y) => data.readUInt32BE(4 * (y * width + x))
+  return { width, height, at, file }
+}
+
 /** The native modules of expo-image-picker and expo-image-manipulator. */
 export function createFakeImages(files: FakeFiles, faults: Faults) {
   const photos = new WeakMap<Uint8Array, Photo>()
@@ -63,16 +89,25 @@ export function createFakeImages(files: FakeFiles, faults: Faults) {
     allowsStorage: true,
     hasCameraApp: true,
     cameraPrompts: 0,
+    decodes: 0,
+    /** The most pixels that fit in memory. */
+    mostPixels: Infinity,
     heldBitmaps: () => unreleased.size,
   }
 
-  function cacheCopy(photo: Photo): string {
-    const uri = `${CACHE}ImagePicker/${randomUUID()}.jpeg`
-    const bytes = Uint8Array.of(0xff, 0xd8)
+  function store(photo: Photo, uri: string): string {
+    const bytes = fileOf(photo)
     photos.set(bytes, photo)
     files.write(uri, bytes)
     return uri
   }
+
+  const cacheCopy = (photo: Photo) =>
+    store(photo, `${CACHE}ImagePicker/${randomUUID()}.jpeg`)
+
+  /** The address under which another app shares a photo. */
+  const sharedByApp = (photo: Photo) =>
+    store(photo, `content://gallery/${randomUUID()}`)
 
   function resultOf(photo: Photo | null) {
     if (!photo) return { canceled: true, assets: null }
@@ -111,7 +146,13 @@ export function createFakeImages(files: FakeFiles, faults: Faults) {
 
   function decode(uri: string): Bitmap {
     const photo = photos.get(files.read(uri))
-    if (!photo || photo === "damaged")
+    state.decodes++
+    // Glide's reason is not passed on.
+    if (
+      !photo ||
+      photo === "damaged" ||
+      photo.width * photo.height > state.mostPixels
+    )
       throw codedError("ERR_IMAGE_LOADING_FAILED")
     return photo.isSideways ? turned(photo) : photo
   }
@@ -139,5 +180,5 @@ export function createFakeImages(files: FakeFiles, faults: Faults) {
     },
   }
 
-  return Object.assign(state, { picker, manipulator })
+  return Object.assign(state, { picker, manipulator, shared: sharedByApp })
 }

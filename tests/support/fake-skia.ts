@@ -4,6 +4,9 @@ import { readNotoFont } from "@/scripts/node-rasterizer"
 import { NOTO_FAMILIES } from "@/services/skia/canvaskit-rasterizer"
 import type { Faults } from "@/tests/support/faults"
 
+/** Skia's own numbers for these colour types. */
+const [RGBA_8888, GRAY_8] = [4, 14]
+
 /** Android's family names. Every installed font stands behind each. */
 const SYSTEM_FAMILIES = {
   monospace: "noto-sans-mono",
@@ -83,7 +86,14 @@ export function createFakeSkia(canvasKit, systemFonts, faults: Faults) {
     const surface = counted(skia.Surface.Make(width, height))
     const canvas = surface.getCanvas()
     const snapshot = surface.makeImageSnapshot.bind(surface)
-    if (faults.has("skia.readPixels")) canvas.readPixels = () => null
+    const readPixels = canvas.readPixels.bind(canvas)
+    canvas.readPixels = (x, y, info) => {
+      if (faults.has("skia.readPixels")) return null
+      // The phone reads any colour type, in rows with nothing between them.
+      if (info.colorType !== GRAY_8) return readPixels(x, y, info)
+      const rgba = readPixels(x, y, { ...info, colorType: RGBA_8888 })
+      return new Uint8Array(rgba.length / 4).map((_, at) => rgba[4 * at + 1])
+    }
     surface.getCanvas = () => canvas
     surface.makeImageSnapshot = () => counted(snapshot())
     return surface

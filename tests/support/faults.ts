@@ -5,6 +5,7 @@ export type Fault =
   | "database.write"
   | "files.write"
   | "files.delete"
+  | "files.memory"
   | "skia.surface"
   | "skia.readPixels"
   | "keepAwake"

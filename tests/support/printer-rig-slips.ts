@@ -2,13 +2,14 @@ import { layPaper, type Paper } from "@/lib/emulator/paper"
 import type { Pixels } from "@/lib/raster/bitmap"
 import { createJobBuilder } from "@/lib/slip/job-builder"
 import type { Content } from "@/lib/slip/slip"
+import { pictureOf } from "@/scripts/bench/drawn-picture"
 import type { FakePrinter } from "@/tests/support/fake-bluetooth-printer"
 
 /** Uneven greys, so that bands are full and hold bytes of every kind. */
-function speckles(width: number, height: number, top = 0): Pixels {
+function speckles(width: number, height: number): Pixels {
   const data = new Uint8Array(width * height * 4)
   for (let at = 0; at < width * height; at++)
-    data[at * 4 + 1] = Math.imul(at + top * width, 0x9e3779b1) >>> 24
+    data[at * 4 + 1] = Math.imul(at, 0x9e3779b1) >>> 24
   return { width, height, data }
 }
 
@@ -18,12 +19,7 @@ export const builder = createJobBuilder(
     measure: (word) => word.length * 12,
     drawLine: (line, rows) => speckles(line.widthDots, rows),
     drawModules: (_grid, width, rows) => speckles(width, rows),
-    openPicture: (file) => ({
-      width: 384,
-      height: file.length,
-      strip: ({ width }, top, rows) => speckles(width, rows, top),
-      close() {},
-    }),
+    openPicture: (file) => pictureOf(speckles(384, file.length)),
   },
   async (path) => new Uint8Array(Number(path)),
 )

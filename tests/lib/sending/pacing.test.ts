@@ -5,6 +5,7 @@ import {
   REFERENCE_PRINTERS,
 } from "@/lib/emulator/model-printer"
 import { allCopies } from "@/lib/slip/job"
+import { pictureOf } from "@/scripts/bench/drawn-picture"
 import {
   bill,
   greyPixels,
@@ -99,12 +100,7 @@ const rasterizer = {
       x < right && y < baseline && y > baseline - 18 ? 0 : 255,
     )
   },
-  openPicture: () => ({
-    width: 576,
-    height: 4000,
-    strip: ({ width }, _top, rows) => photo(width, rows),
-    close() {},
-  }),
+  openPicture: (_, width) => pictureOf(photo(width, (4000 * width) / 576)),
 }
 
 const SLIPS = {
