@@ -17,7 +17,7 @@ import type { Device } from "@/lib/sending/printer-link"
 import { notify, reporting } from "@/providers/toast-host"
 import { printerLink } from "@/services/printer-link"
 import { useActivity } from "@/store/activity"
-import { station } from "@/store/printer"
+import { printerQueue } from "@/store/printer"
 
 export default function PrinterPickerScreen({
   navigation,
@@ -31,7 +31,7 @@ export default function PrinterPickerScreen({
   useEffect(() => () => leavePicker(false), [])
 
   const pick = async (device: Device): Promise<void> => {
-    const outcome = await station.pick(device)
+    const outcome = await printerQueue.pick(device)
     if (outcome === "failed") notify("error", t("failure.connectFailed"))
     if (outcome !== "connected" || !navigation.isFocused()) return
     leavePicker(true)
@@ -124,7 +124,7 @@ export default function PrinterPickerScreen({
             kind="plain"
             label={t("picker.disconnect")}
             disabled={isPrinting}
-            onPress={station.release}
+            onPress={printerQueue.release}
           />
         )}
       </View>

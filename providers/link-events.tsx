@@ -3,6 +3,7 @@ import { useEffect } from "react"
 import { AppState } from "react-native"
 
 import { useActivity } from "@/store/activity"
+import { entryLog } from "@/store/outcomes"
 import { autoConnect } from "@/store/printer"
 
 const AWAKE_TAG = "printing"
@@ -18,6 +19,7 @@ export function LinkEvents(): null {
     void autoConnect()
     const subscription = AppState.addEventListener("change", (state) => {
       if (state === "active") void autoConnect()
+      void entryLog.retry()
     })
     return () => subscription.remove()
   }, [])

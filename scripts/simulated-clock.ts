@@ -5,18 +5,13 @@ export type SimulatedClock = Clock & {
   run<T>(work: Promise<T>): Promise<T>
 }
 
-/** With `frameMs`, timers fire only on frames, as React Native's do. */
-export function createSimulatedClock(frameMs = 0): SimulatedClock {
+export function createSimulatedClock(): SimulatedClock {
   const timers = new Set<{ at: number; call: () => void }>()
   let now = 0
   return {
     now: () => now,
     after(ms, call) {
-      const at =
-        frameMs > 0
-          ? (Math.floor((now + ms) / frameMs) + 1) * frameMs
-          : now + ms
-      const timer = { at, call }
+      const timer = { at: now + ms, call }
       timers.add(timer)
       return () => void timers.delete(timer)
     },
@@ -34,5 +29,15 @@ export function createSimulatedClock(frameMs = 0): SimulatedClock {
         next.call()
       }
     },
+  }
+}
+
+const FRAME_MS = 17
+
+/** The same time, with timers that fire only on frames, as React Native's do. */
+export function onFrames({ now, after }: Clock): Clock {
+  return {
+    now,
+    after: (ms, call) => after(ms + FRAME_MS - ((now() + ms) % FRAME_MS), call),
   }
 }

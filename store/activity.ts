@@ -2,12 +2,17 @@ import { create } from "zustand"
 
 import type { ConnectionState } from "@/lib/sending/connection"
 import type { Printer } from "@/lib/sending/printer"
-import type { Progress } from "@/lib/sending/spooler"
+import type { Progress } from "@/lib/sending/progress"
+import { createRecorder, type Recorder } from "@/lib/sending/storage-wait"
+import { clock } from "@/services/clock"
 
 type Activity = {
   connection: ConnectionState
   lastPrinter: Printer | null
   progress: Progress | null
+  /** The ids of the entries whose turn has not come. */
+  waiting: string[]
+  paper: "enough" | "low" | "lowAndMentioned"
   /** Counts the writes that failed behind a print, which went on without them. */
   storageFaults: number
 }
@@ -17,6 +22,8 @@ export const useActivity = create<Activity>(() => ({
   connection: { status: "disconnected" },
   lastPrinter: null,
   progress: null,
+  waiting: [],
+  paper: "enough",
   storageFaults: 0,
 }))
 
@@ -24,4 +31,19 @@ export function noteStorageFault(): void {
   useActivity.setState(({ storageFaults }) => ({
     storageFaults: storageFaults + 1,
   }))
+}
+
+export const record: Recorder = createRecorder(clock, noteStorageFault)
+
+export function notePaperLevel(isLow: boolean): void {
+  const wasLow = useActivity.getState().paper !== "enough"
+  if (isLow !== wasLow)
+    useActivity.setState({ paper: isLow ? "low" : "enough" })
+}
+
+/** True once for each roll that runs low. */
+export function shouldMentionLowPaper(): boolean {
+  if (useActivity.getState().paper !== "low") return false
+  useActivity.setState({ paper: "lowAndMentioned" })
+  return true
 }

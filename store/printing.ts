@@ -1,68 +1,79 @@
 import { randomUUID } from "expo-crypto"
 
-import type { Setup } from "@/lib/escpos/encoder"
+import { customSegments } from "@/lib/commands/attached"
+import type { HistoryEntry } from "@/lib/sending/history-entry"
+import type { SendOptions } from "@/lib/sending/printer-queue"
 import {
-  type HistoryEntry,
-  reprintOf,
-  restOf,
-} from "@/lib/sending/history-entry"
+  createProgressTracker,
+  type ProgressTracker,
+} from "@/lib/sending/progress"
 import { runCommand } from "@/lib/sending/run-command"
-import { createSpooler, type Spooler } from "@/lib/sending/spooler"
-import type { JobSource } from "@/lib/slip/document"
-import type { Content } from "@/lib/slip/slip"
+import { createSpooler } from "@/lib/sending/spooler"
+import { type Content, imagesOf, type Slip } from "@/lib/slip/slip"
 import { clock } from "@/services/clock"
 import { loadJobBuilder } from "@/services/job-builder"
 import { useActivity } from "@/store/activity"
-import { saveEntry } from "@/store/history"
+import { holdImage } from "@/store/image-sweep"
 import { currentSetup, newSlip } from "@/store/new-slip"
-import { station } from "@/store/printer"
+import { entryLog } from "@/store/outcomes"
+import { printerQueue } from "@/store/printer"
 import { useSettings } from "@/store/settings"
-import { takeSlipNumber } from "@/store/slip-numbers"
+import { numberSlip } from "@/store/slip-numbers"
 
-export const spooler: Spooler = createSpooler({
-  station,
-  clock,
-  saveEntry,
-  builder: loadJobBuilder,
-  setup: currentSetup,
-  takeNumber: takeSlipNumber,
-  newId: randomUUID,
+export const progressTracker: ProgressTracker = createProgressTracker({
+  queue: printerQueue,
   waitsBetweenCopies: () => useSettings.getState().waitBetweenCopies,
   onProgress: (progress) => useActivity.setState({ progress }),
 })
 
-export function printContent(content: Content): Promise<HistoryEntry> {
-  return spooler.print(() => newSlip(content))
+const spooler = createSpooler({
+  clock,
+  numberSlip,
+  queue: printerQueue,
+  tracker: progressTracker,
+  log: entryLog,
+  builder: loadJobBuilder,
+  setup: currentSetup,
+  newId: randomUUID,
+  onWaiting: (waiting) => useActivity.setState({ waiting }),
+})
+
+/** Its entry may not be stored, and then nothing else names its files. */
+function holdingImages<T>(slip: Slip, job: Promise<T>): Promise<T> {
+  const releases = imagesOf(slip).map(holdImage)
+  return job.finally(() => releases.forEach((release) => release()))
 }
 
-export function printAgain(entry: HistoryEntry): Promise<HistoryEntry> {
-  return spooler.print(() => reprintOf(entry))
+export function printContent(content: Content): Promise<HistoryEntry> {
+  const compose = (): Slip => newSlip(content)
+  return holdingImages(compose(), spooler.print(compose))
+}
+
+export function printAgain(
+  entry: HistoryEntry,
+  options?: SendOptions,
+): Promise<HistoryEntry> {
+  return holdingImages(entry, spooler.reprint(entry, options))
 }
 
 /** From here on the rest belongs to the new entry, and is offered only there. */
-export async function printRest(entry: HistoryEntry): Promise<HistoryEntry> {
-  await station.record(saveEntry({ ...entry, restTaken: true }))
-  return spooler.print(() => restOf(entry))
+export function printRest(
+  entry: HistoryEntry,
+  options?: SendOptions,
+): Promise<HistoryEntry> {
+  return holdingImages(entry, spooler.printRest(entry, options))
 }
 
-/** Writes no entry, and sends no after-job commands. */
-export function printTest(
-  sourceFor: (setup: Setup) => JobSource,
-): Promise<void> {
-  return spooler.printTest(async ({ build }, setup) => ({
-    ...(await build(sourceFor(setup), setup)),
-    afterJob: [],
-  }))
-}
+export const { printTest } = spooler
 
+/** Run now. Resolves with the printer's reply. */
 export function sendCommand(
   bytes: Uint8Array,
-  expectsReply: boolean,
+  options?: SendOptions,
 ): Promise<Uint8Array> {
-  return runCommand(
-    station,
-    bytes,
-    () => useSettings.getState().pace,
-    expectsReply,
+  const [command] = customSegments(bytes, useSettings.getState().paperWidthDots)
+  return printerQueue.enqueueBrief(
+    (printer) => runCommand(command, printer()),
+    options,
   )
 }

@@ -1,70 +1,143 @@
 import { notePrinted } from "@/app/actions/draft"
 import { withPrinter } from "@/app/actions/printer-gate"
+import { isFault } from "@/lib/escpos/status"
 import type { FailureCode } from "@/lib/failure"
 import { copiesLeft, type HistoryEntry } from "@/lib/sending/history-entry"
+import type { SendOptions } from "@/lib/sending/printer-queue"
 import type { Content } from "@/lib/slip/slip"
+import { firstLine } from "@/lib/text"
 import { ask, type Option } from "@/providers/sheet-host"
 import { notify, reporting } from "@/providers/toast-host"
+import { shouldMentionLowPaper, useActivity } from "@/store/activity"
 import { translator } from "@/store/language"
+import { currentSetup } from "@/store/new-slip"
+import { entryLog } from "@/store/outcomes"
 import { printAgain, printContent, printRest } from "@/store/printing"
 
 const { t } = translator
 
-/** After these the paper may hold part of a copy. */
-const CUT_SHORT: FailureCode[] = [
-  "disconnected",
-  "stalled",
-  "interrupted",
-  "cancelled",
-]
-
 /** After these the same slip may well print at a second try. */
-const PRINTER_FAULTS: FailureCode[] = [
-  "disconnected",
-  "stalled",
-  "paperOut",
-  "coverOpen",
-]
-
-/** How far a failed print got, in words. Empty if that needs no saying. */
-export function progressNote({
-  error,
-  copiesSent,
-  copies,
-}: HistoryEntry): string {
-  const isCutShort = error !== null && CUT_SHORT.includes(error)
-  if (!error || (copiesSent === 0 && !isCutShort)) return ""
-  const sent = t("job.sent", { sent: copiesSent, copies })
-  return copiesSent < copies ? `${sent} ${t("job.partial")}` : sent
+function isPrinterTrouble(error: FailureCode): boolean {
+  return isFault(error) || error === "disconnected" || error === "stalled"
 }
 
-export function reprintOptions(entry: HistoryEntry): Option[] {
-  const count = copiesLeft(entry)
-  const rest: Option = {
-    title: t("job.rest", { count }),
-    icon: "play-forward-outline",
-    onPress: () => start(`rest ${entry.id}`, () => printRest(entry)),
+function nextCopyOf({ copiesSent }: HistoryEntry): { copy: number } {
+  return { copy: copiesSent + 1 }
+}
+
+function owesCommands({ afterJob }: HistoryEntry): boolean {
+  return afterJob === "due" && currentSetup().attached.afterJob.length > 0
+}
+
+/** How far a failed print got, in words. Empty if that needs no saying. */
+export function progressNote(stored: HistoryEntry): string {
+  const entry = entryLog.latest(stored)
+  const { error, copiesSent, copies, nextCopy } = entry
+  if (!error || (copiesSent === 0 && !nextCopy)) return ""
+  const sent = t("job.sent", { sent: copiesSent, copies })
+  return nextCopy ? `${sent} ${t(`job.${nextCopy}`, nextCopyOf(entry))}` : sent
+}
+
+function startRest(entry: HistoryEntry, options?: SendOptions): Promise<void> {
+  const latest = entryLog.latest(entry)
+  const print = (): Promise<HistoryEntry> => printRest(entry, options)
+  const needsPrinter = copiesLeft(latest) > 0 || owesCommands(latest)
+  return needsPrinter
+    ? start(`rest ${entry.id}`, print)
+    : print().then(announce)
+}
+
+function startAgain(entry: HistoryEntry, options?: SendOptions): Promise<void> {
+  return start(`reprint ${entry.id}`, () => printAgain(entry, options))
+}
+
+/** With no copy sent, the rest is the whole job, which Reprint offers. */
+function hasRest(entry: HistoryEntry): boolean {
+  if (!entry.error || entry.restTaken || entry.copiesSent === 0) return false
+  return copiesLeft(entry) > 0 || owesCommands(entry)
+}
+
+function restTitle(count: number): string {
+  return count > 0 ? t("job.rest", { count }) : t("job.sendAfterJob")
+}
+
+function wholeCopyOption(entry: HistoryEntry): Option {
+  const count = copiesLeft(entry) - 1
+  return {
+    title: t("job.whole", nextCopyOf(entry)),
+    hint: count > 0 || owesCommands(entry) ? restTitle(count) : undefined,
+    icon: "checkmark-circle-outline",
+    onPress() {
+      const copiesSent = entry.copiesSent + 1
+      void entryLog.amend(entry, { copiesSent, nextCopy: null })
+      return startRest(entry)
+    },
   }
-  const again: Option = {
+}
+
+export function reprintOptions(stored: HistoryEntry): Option[] {
+  const entry = entryLog.latest(stored)
+  const options: Option[] = []
+  if (hasRest(entry)) {
+    options.push({
+      title: restTitle(copiesLeft(entry)),
+      icon: "play-forward-outline",
+      onPress: () => startRest(entry),
+    })
+  }
+  if (entry.nextCopy === "unsure" && copiesLeft(entry) > 0)
+    options.push(wholeCopyOption(entry))
+  options.push({
     title: t("job.reprint"),
     hint: t("common.copies", { count: entry.copies }),
     icon: "print-outline",
-    onPress: () => start(`reprint ${entry.id}`, () => printAgain(entry)),
-  }
-  return count > 0 ? [rest, again] : [again]
+    onPress: () => startAgain(entry),
+  })
+  return options
+}
+
+/** A fault that comes after whole copies is real. */
+function anywayOptions(entry: HistoryEntry): Option[] {
+  const { error, copiesSent } = entry
+  if (!isFault(error) || copiesSent > 0) return []
+  return [
+    {
+      title: t("job.anyway"),
+      hint: t("job.anywayHint"),
+      icon: "warning-outline",
+      hue: "amber",
+      onPress: () => startAgain(entry, { despiteFault: error }),
+    },
+  ]
+}
+
+function announceSuccess(message: string): void {
+  const isLow = shouldMentionLowPaper()
+  notify("success", isLow ? `${message}\n${t("job.paperLow")}` : message)
 }
 
 function announce(entry: HistoryEntry): void {
-  if (!entry.error) {
+  const { error } = entry
+  if (!error) {
     notePrinted(entry)
-    return notify("success", t("job.printed", { count: entry.copies }))
+    return announceSuccess(t("job.printed", { count: entry.copies }))
   }
-  const title = t(`failure.${entry.error}`)
-  if (PRINTER_FAULTS.includes(entry.error)) {
-    ask({ title, message: progressNote(entry), options: reprintOptions(entry) })
-  } else {
-    notify(entry.error === "cancelled" ? "info" : "error", title)
-  }
+  const title = t(`failure.${error}`)
+  if (error === "cancelled") return notify("info", title)
+  // The next job would put a toast out of sight.
+  const { progress, waiting } = useActivity.getState()
+  const canRetry = isPrinterTrouble(error)
+  if (!canRetry && !progress && waiting.length === 0)
+    return notify("error", title)
+  const name = firstLine(entry.content) || t(`kind.${entry.kind}`)
+  ask({
+    title,
+    key: entry.id,
+    message: [name, progressNote(entry)].filter(Boolean).join("\n"),
+    options: canRetry
+      ? [...reprintOptions(entry), ...anywayOptions(entry)]
+      : [],
+  })
 }
 
 function start(
@@ -82,6 +155,6 @@ export function startPrint(content: Content): Promise<void> {
 
 export function startTestPrint(print: () => Promise<void>): Promise<void> {
   return withPrinter("test", async () => {
-    if (await reporting(print())) notify("success", t("job.testPrinted"))
+    if (await reporting(print())) announceSuccess(t("job.testPrinted"))
   })
 }

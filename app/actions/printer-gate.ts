@@ -2,16 +2,16 @@ import { Keyboard } from "react-native"
 import { create } from "zustand"
 
 import { navigation } from "@/app/routes"
+import { createDoubleTapCheck } from "@/lib/double-tap"
 import { clock } from "@/services/clock"
-import { station } from "@/store/printer"
-
-/** A short slip is sent sooner than the second tap of a double tap comes. */
-const DOUBLE_TAP_MS = 500
+import { printerQueue } from "@/store/printer"
 
 /** The names of the jobs that are waiting for a printer or being sent. */
 export const useUnderWay = create<{ names: string[] }>(() => ({ names: [] }))
 
-let lastTap = { name: "", at: -Infinity }
+/** A short slip can be out before the second tap of a double tap comes. */
+const isDoubleTap = createDoubleTapCheck()
+
 let resumeWaiting: ((hasPrinter: boolean) => void)[] = []
 
 /** The picker calls this as it closes. Without a printer, waiting jobs are dropped. */
@@ -22,7 +22,7 @@ export function leavePicker(hasPrinter: boolean): void {
 }
 
 async function obtainPrinter(): Promise<boolean> {
-  if (await station.isReady()) return true
+  if (await printerQueue.isReady()) return true
   navigation.navigate("PrinterPicker")
   return new Promise((resume) => resumeWaiting.push(resume))
 }
@@ -35,10 +35,8 @@ export async function withPrinter(
   name: string,
   job: () => Promise<void>,
 ): Promise<void> {
-  const isDoubleTap =
-    lastTap.name === name && clock.now() - lastTap.at < DOUBLE_TAP_MS
-  if (isDoubleTap || useUnderWay.getState().names.includes(name)) return
-  lastTap = { name, at: clock.now() }
+  if (useUnderWay.getState().names.includes(name)) return
+  if (isDoubleTap(name, clock.now())) return
   Keyboard.dismiss()
   useUnderWay.setState(({ names }) => ({ names: [...names, name] }))
   try {

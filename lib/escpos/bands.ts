@@ -1,3 +1,4 @@
+import { joinBytes } from "@/lib/bytes"
 import type { Segment } from "@/lib/escpos/segment"
 import { type Bitmap, inkedBytes } from "@/lib/raster/bitmap"
 
@@ -48,6 +49,10 @@ function defuse(dots: Uint8Array): void {
   }
 }
 
+function bandHeader(width: number, rows: number): number[] {
+  return [0x1d, 0x76, 0x30, 0, width, 0, rows, 0]
+}
+
 /** `GS v 0` commands that print the bitmap, with nothing between them. */
 export function encodeBands(bitmap: Bitmap, fullWidth: boolean): Segment[] {
   const { bits, bytesPerRow } = bitmap
@@ -66,7 +71,7 @@ export function encodeBands(bitmap: Bitmap, fullWidth: boolean): Segment[] {
   let at = 0
   return bands.map(({ top, rows, width }) => {
     const header = at
-    bytes.set([0x1d, 0x76, 0x30, 0, width, 0, rows, 0], at)
+    bytes.set(bandHeader(width, rows), at)
     const start = (at += BAND_HEADER_BYTES)
     for (let row = top; row < top + rows; row++, at += width) {
       if (widths[row] === 0) continue
@@ -74,5 +79,26 @@ export function encodeBands(bitmap: Bitmap, fullWidth: boolean): Segment[] {
     }
     defuse(bytes.subarray(start, at))
     return { kind: "band", bytes: bytes.subarray(header, at), rows, cuts: 0 }
+  })
+}
+
+/** The same dots, as evenly tall bands of at most `mostBytes` each. */
+export function splitBand(band: Segment, mostBytes: number): Segment[] {
+  const { bytes, rows } = band
+  if (bytes.length <= mostBytes) return [band]
+  const width = (bytes.length - BAND_HEADER_BYTES) / rows
+  const count = Math.ceil(
+    rows / Math.floor((mostBytes - BAND_HEADER_BYTES) / width),
+  )
+  const topOf = (index: number): number => Math.floor((rows * index) / count)
+  const dots = bytes.subarray(BAND_HEADER_BYTES)
+  return Array.from({ length: count }, (_, index) => {
+    const [top, end] = [topOf(index), topOf(index + 1)]
+    const part = dots.subarray(top * width, end * width)
+    return {
+      ...band,
+      bytes: joinBytes([bandHeader(width, end - top), part]),
+      rows: end - top,
+    }
   })
 }

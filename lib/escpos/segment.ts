@@ -1,9 +1,11 @@
 import { joinBytes } from "@/lib/bytes"
+import { LF } from "@/lib/escpos/control-codes"
 
 /** Bytes that end on a command boundary, and what they do to the paper. */
 export type Segment = {
   /**
-   * `text` is whole lines, `band` one `GS v 0`, `custom` the user's own bytes,
+   * `text` is whole lines of one height, with no `LF` but those that end them.
+   * `band` is one `GS v 0`, `custom` the user's own bytes,
    * and `ending` a copy's feed and cut.
    */
   kind: "setup" | "text" | "band" | "custom" | "ending"
@@ -18,4 +20,16 @@ export function setupSegment(bytes: number[]): Segment {
 
 export function bytesOf(segments: Iterable<Segment>): Uint8Array {
   return joinBytes(Array.from(segments, ({ bytes }) => bytes))
+}
+
+/** A `text` segment for each line. */
+export function splitLines(text: Segment): Segment[] {
+  const { bytes } = text
+  const lines: Uint8Array[] = []
+  for (let from = 0, end = 0; from < bytes.length; from = end) {
+    end = bytes.indexOf(LF, from) + 1 || bytes.length
+    lines.push(bytes.subarray(from, end))
+  }
+  const rows = text.rows / lines.length
+  return lines.map((line) => ({ ...text, bytes: line, rows }))
 }

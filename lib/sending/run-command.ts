@@ -1,30 +1,83 @@
+import { queriesIn } from "@/lib/commands/reply"
+import { controlByte } from "@/lib/escpos/control-codes"
 import { decode } from "@/lib/escpos/decoder"
-import { required, type Station } from "@/lib/sending/station"
-import type { Pace } from "@/lib/settings"
+import type { Segment } from "@/lib/escpos/segment"
+import { isFault } from "@/lib/escpos/status"
+import { codeOf } from "@/lib/failure"
+import type { ConnectedPrinter } from "@/lib/sending/connected-printer"
+import { CLOSING_BATCH, openBatches } from "@/lib/sending/pacing/batches"
+import { CHUNK_BYTES } from "@/lib/sending/pacing/paces"
+import type { Socket } from "@/lib/sending/pacing/socket"
 
 const EXPECTED_REPLY_MS = 1500
 
 /** A maker's own command may answer too. */
 const STRAY_REPLY_MS = 200
 
-/** Sends the bytes once, as they are. Resolves with the printer's reply. */
-export function runCommand(
-  station: Station,
-  bytes: Uint8Array,
-  pace: () => Pace,
-  expectsReply: boolean,
+/** A reply is whole once no more of it has come for this long. */
+const REPLY_GAP_MS = 50
+
+const DLE = controlByte("DLE")
+
+/** A printer that has stopped still obeys these, and they may ask it why. */
+function isRealTime(bytes: Uint8Array): boolean {
+  return (
+    bytes.length <= CHUNK_BYTES &&
+    decode(bytes).every(({ start }) => bytes[start] === DLE)
+  )
+}
+
+async function exchange(
+  command: Segment,
+  socket: Socket,
+  send: () => Promise<void>,
 ): Promise<Uint8Array> {
-  return station.enqueue(async (attended) => {
-    const session = required(attended)
-    const waitMs = expectsReply ? EXPECTED_REPLY_MS : STRAY_REPLY_MS
-    const wasClear = !session.needsClearing()
-    await session.setNeedsClearing(true)
-    const reply = await session.exchange(bytes, pace(), waitMs)
-    // A command short of its parameters would eat the start of the next slip.
-    const last = decode(bytes).at(-1)
-    if (last?.kind === "incomplete") session.owe(last.missing)
-    else if (wasClear && !session.lost.aborted)
-      await session.setNeedsClearing(false)
+  const queries = queriesIn(command.bytes)
+  const reply: number[] = []
+  const stopCollecting = socket.divert(
+    (bytes) => reply.push(...bytes),
+    queries.some(({ id }) => id === "automaticStatus"),
+  )
+  try {
+    await send()
+    const waitMs = queries.length > 0 ? EXPECTED_REPLY_MS : STRAY_REPLY_MS
+    let heard = 0
+    const hasGrown = (): boolean => reply.length > heard
+    await socket.until(hasGrown, waitMs)
+    for (let ms = 0; hasGrown() && ms < waitMs; ms += REPLY_GAP_MS) {
+      heard = reply.length
+      await socket.pause(REPLY_GAP_MS)
+    }
+  } finally {
+    stopCollecting()
+  }
+  return Uint8Array.from(reply)
+}
+
+/** Run now: sends the bytes once, as they are. Resolves with the reply. */
+export async function runCommand(
+  command: Segment,
+  printer: ConnectedPrinter,
+): Promise<Uint8Array> {
+  const { clearing, pacer, socket, limits } = printer
+  const { bytes, rows } = command
+  const last = decode(bytes).at(-1)
+  const missing = last?.kind === "incomplete" ? last.missing : 0
+
+  if (!missing && isRealTime(bytes)) {
+    await printer.prepare().catch((error: unknown) => {
+      if (!isFault(codeOf(error))) throw error
+    })
+    return exchange(command, socket, () => socket.write(bytes))
+  }
+
+  await printer.requireReady()
+  return clearing.guard("command", async () => {
+    if (missing) clearing.noteUnfinished(missing)
+    const reply = await exchange(command, socket, () =>
+      pacer.sendAll(openBatches(command, limits())),
+    )
+    if (!missing && rows > 0) await pacer.sendAll([CLOSING_BATCH])
     return reply
   })
 }

@@ -1,211 +1,198 @@
-import { type Clock, within, yieldingEvery } from "@/lib/clock"
+import { type Clock, yieldingEvery } from "@/lib/clock"
 import type { Setup } from "@/lib/escpos/encoder"
-import { codeOf, failingAs, Failure } from "@/lib/failure"
-import type { HistoryEntry } from "@/lib/sending/history-entry"
-import { sendJob } from "@/lib/sending/send-job"
+import { codeOf, Failure } from "@/lib/failure"
+import type { ConnectedPrinter } from "@/lib/sending/connected-printer"
+import type { EntryLog } from "@/lib/sending/entry-log"
 import {
-  type Attended,
-  required,
-  type Station,
-  STORAGE_WAIT_MS,
-} from "@/lib/sending/station"
-import { withNumber } from "@/lib/slip/compose"
-import { usesField } from "@/lib/slip/default-text"
-import type { Job } from "@/lib/slip/job"
+  copiesLeft,
+  type HistoryEntry,
+  newEntry,
+  restOf,
+} from "@/lib/sending/history-entry"
+import type { PrinterQueue, SendOptions } from "@/lib/sending/printer-queue"
+import type { ProgressTracker, TrackedJob } from "@/lib/sending/progress"
+import { sendAfterJob, sendJob } from "@/lib/sending/send-job"
+import { requireStored } from "@/lib/sending/storage-wait"
+import type { JobSource } from "@/lib/slip/document"
 import type { JobBuilder } from "@/lib/slip/job-builder"
 import type { Slip } from "@/lib/slip/slip"
 import { slipSource } from "@/lib/slip/slip-source"
 
-const DRAWING_SLICE_MS = 100
-
-export type Progress = {
-  /** Null for a test print. */
-  entry: HistoryEntry | null
-  copy: number
-  copies: number
-  percent: number
-  /** Waiting for a tap before the next copy. */
-  isPaused: boolean
-}
+const DRAWING_SLICE_MS = 30
 
 export type SpoolerPorts = {
-  station: Station
+  queue: PrinterQueue
+  tracker: ProgressTracker
+  log: EntryLog
   clock: Clock
   builder(): Promise<JobBuilder>
   setup(): Setup
-  waitsBetweenCopies(): boolean
   /** Resolves only once the number can never be given out again. */
-  takeNumber(): Promise<number>
-  /** Writes must land in the order of the calls. */
-  saveEntry(entry: HistoryEntry): Promise<void>
+  numberSlip<Some extends Slip>(slip: Some): Promise<Some>
   newId(): string
-  onProgress(progress: Progress | null): void
+  /** The entries whose turn has not come. */
+  onWaiting(ids: string[]): void
 }
 
-/** Takes a print from the tap to its history entry. Never retries. */
+/**
+ * Takes a print from the tap to its outcome, which is in the entry that each call
+ * resolves with. Never retries.
+ */
 export type Spooler = {
-  /** `compose` is called when the job's turn comes. Failure is in the entry. */
+  /** `compose` is called at the tap, and again for the date when sending starts. */
   print(compose: () => Slip): Promise<HistoryEntry>
-  /** Takes no number and writes no entry. */
-  printTest(
-    makeJob: (builder: JobBuilder, setup: Setup) => Promise<Job>,
-  ): Promise<void>
-  cancel(): void
-  proceed(): void
+  reprint(entry: HistoryEntry, options?: SendOptions): Promise<HistoryEntry>
+  /** With no copy left, it sends what is due and marks the entry itself as sent. */
+  printRest(entry: HistoryEntry, options?: SendOptions): Promise<HistoryEntry>
+  /** Takes no number, writes no entry and sends no after-job commands. */
+  printTest(source: (setup: Setup) => JobSource): Promise<void>
+}
+
+type Order = {
+  entry: HistoryEntry
+  /** The attempt that this one repeats or continues. */
+  earlier?: HistoryEntry
+  compose?: () => Slip
 }
 
 export function createSpooler(ports: SpoolerPorts): Spooler {
-  const { station, clock } = ports
-  let cancelling = new AbortController()
-  let proceed = (): void => {}
-  let progress: Progress
+  const { queue, tracker, log, clock } = ports
+  let waiting: string[] = []
 
-  function report(change: Partial<Progress>): void {
-    const keys = Object.keys(change) as (keyof Progress)[]
-    if (keys.every((key) => progress[key] === change[key])) return
-    ports.onProgress((progress = { ...progress, ...change }))
+  function entryFor(slip: Slip): HistoryEntry {
+    return newEntry(slip, ports.newId(), queue.printerName())
   }
 
-  async function track<T>(
-    entry: HistoryEntry | null,
-    work: () => Promise<T>,
-  ): Promise<T> {
-    cancelling = new AbortController()
-    progress = {
-      entry,
-      copy: 1,
-      copies: entry?.copies ?? 1,
-      percent: 0,
-      isPaused: false,
-    }
-    ports.onProgress(progress)
-    try {
-      return await work()
-    } finally {
-      ports.onProgress(null)
-    }
+  function entryAfter(earlier: HistoryEntry, slip: Slip): HistoryEntry {
+    const { saleId, afterJob } = earlier
+    return { ...entryFor(slip), saleId, afterJob }
   }
 
-  async function waitForTap({ channel, lost }: Attended): Promise<void> {
-    if (!ports.waitsBetweenCopies() || cancelling.signal.aborted) return
-    // Asked any sooner, the user would tear a copy that is still coming out.
-    await channel.drain()
-    if (lost.aborted || cancelling.signal.aborted) return
-    report({ isPaused: true })
-    await new Promise<void>((resolve) => {
-      proceed = resolve
-      lost.addEventListener("abort", proceed)
-    })
-    lost.removeEventListener("abort", proceed)
-    report({ isPaused: false })
+  async function storeAtTap({ entry, earlier }: Order): Promise<void> {
+    const slip = earlier ?? entry
+    const numbered = await requireStored(clock, ports.numberSlip(slip))
+    entry.options = { ...entry.options, number: numbered.options.number }
+    if (earlier && numbered !== slip) void log.save(numbered)
+    const saving = log.save({ ...entry })
+    // Storage does the same as the new entry arrives, so a kill cannot part them.
+    if (earlier && entry.restOfId) void log.amend(earlier, { restTaken: true })
+    await saving
   }
 
-  async function makeReady(session: Attended, { pace }: Setup): Promise<void> {
-    await session.clear(pace)
-    await session.requireNoFault(pace)
-    if (cancelling.signal.aborted) throw new Failure("cancelled")
-  }
-
-  async function send(
-    job: Job,
-    session: Attended,
-    { pace }: Setup,
-    onCopySent: (copiesSent: number) => void,
-  ): Promise<void> {
-    const stopCleanly = async (): Promise<void> => {
-      if (!session.lost.aborted) await session.setNeedsClearing(false)
-    }
-    await session.setNeedsClearing(true)
-    try {
-      await sendJob(job, session, pace, {
-        cancel: cancelling.signal,
-        onProgress: (copy, share) =>
-          report({ copy, percent: Math.floor(share * 100) }),
-        onCopySent,
-        betweenCopies: () => waitForTap(session),
-      })
-    } catch (error) {
-      if (codeOf(error) === "cancelled") await stopCleanly()
-      throw error
-    }
-    await stopCleanly()
-  }
-
-  function takeNumber(): Promise<number> {
-    return failingAs("storage", () =>
-      within(clock, STORAGE_WAIT_MS, "storage", ports.takeNumber()),
-    )
+  /** A printer that kept a stopped copy may have finished it since the tap. */
+  function finishedSinceTap({ entry, earlier }: Order): number {
+    if (!earlier || !entry.restOfId) return 0
+    return log.latest(earlier).copiesSent - earlier.copiesSent
   }
 
   async function attempt(
-    entry: HistoryEntry,
-    session: Attended,
+    order: Order,
+    printer: ConnectedPrinter,
+    tracked: TrackedJob,
+    update: (change: Partial<HistoryEntry>) => void,
   ): Promise<void> {
-    const save = (): Promise<void> =>
-      station.record(ports.saveEntry({ ...entry }))
-    const setup = ports.setup()
-    const yieldToScreen = yieldingEvery(
-      clock,
-      DRAWING_SLICE_MS,
-      cancelling.signal,
-    )
+    const { entry, earlier, compose } = order
+    const { date, time } = (compose?.() ?? entry).options
+    entry.options = { ...entry.options, date, time }
+    entry.printerName = queue.printerName()
+
     const { build } = await ports.builder()
-    await makeReady(session, setup)
-    if (entry.options.number === null && usesField(entry.options, "no")) {
-      entry.options = withNumber(entry, await takeNumber()).options
+    const yieldToScreen = yieldingEvery(clock, DRAWING_SLICE_MS, tracked.cancel)
+    const built = await build(slipSource(entry), ports.setup(), yieldToScreen)
+    if (tracked.cancel.aborted) throw new Failure("cancelled")
+    await printer.requireReady()
+
+    entry.copiesSent = finishedSinceTap(order)
+    entry.afterJob = log.latest(entry).afterJob
+    const job = entry.afterJob === "due" ? built : { ...built, afterJob: [] }
+    const onAfterJob = (): void => {
+      if (earlier && entry.afterJob === "due")
+        log.noteAfterJobDone(entry.saleId)
+      update({ afterJob: "done" })
     }
-    const built = await build(slipSource(entry), setup, yieldToScreen)
-    const job = entry.options.isReprint ? { ...built, afterJob: [] } : built
-    await save()
-    await send(job, session, setup, (copiesSent) => {
-      entry.copiesSent = copiesSent
-      if (copiesSent < entry.copies || job.afterJob.length > 0) void save()
-    })
+    const watcher = { ...tracked, onAfterJob, onCount: update }
+    await sendJob(job, printer, watcher, entry.copiesSent)
   }
 
-  function print(
-    compose: () => Slip,
-    session: Attended | null,
-  ): Promise<HistoryEntry> {
-    // This is how the entry stays if the app is killed halfway.
-    const entry: HistoryEntry = {
-      ...compose(),
-      id: ports.newId(),
-      status: "failed",
-      error: "interrupted",
-      copiesSent: 0,
-      restTaken: false,
-      printerName: session?.device.name ?? "",
-      createdAt: new Date().toISOString(),
+  function place(order: Order, options?: SendOptions): Promise<HistoryEntry> {
+    const { entry } = order
+    const stored = storeAtTap(order)
+    // Its failure is taken up in the job's turn.
+    stored.catch(() => {})
+    ports.onWaiting((waiting = [...waiting, entry.id]))
+
+    let hasEnded = false
+    function update(change: Partial<HistoryEntry>): void {
+      if (hasEnded) void log.amend(entry, change)
+      else void log.save({ ...Object.assign(entry, change) })
     }
-    return track(entry, async () => {
+
+    return queue.enqueue((printer) => {
+      const done = tracker.track({ ...entry }, async (tracked) => {
+        try {
+          await stored
+          await attempt(order, printer(), tracked, update)
+          Object.assign(entry, { status: "sent", error: null })
+        } catch (error) {
+          entry.error = codeOf(error)
+        }
+        hasEnded = true
+        await log.save({ ...entry })
+        return log.latest(entry)
+      })
+      ports.onWaiting((waiting = waiting.filter((id) => id !== entry.id)))
+      return done
+    }, options)
+  }
+
+  function complete(
+    entry: HistoryEntry,
+    options?: SendOptions,
+  ): Promise<HistoryEntry> {
+    return queue.enqueue(async (printer) => {
+      const { afterJob } = ports.setup().attached
+      const isDue = log.latest(entry).afterJob === "due"
+      const noteDone = (): void => log.noteAfterJobDone(entry.saleId)
       try {
-        await attempt(entry, required(session))
-        entry.status = "sent"
-        entry.error = null
+        if (isDue && afterJob.length > 0) {
+          await printer().requireReady()
+          await sendAfterJob(afterJob, printer(), noteDone)
+        } else if (isDue) {
+          noteDone()
+        }
+        await log.amend(entry, { status: "sent", error: null })
       } catch (error) {
-        entry.error = codeOf(error)
+        await log.amend(entry, { error: codeOf(error) })
       }
-      await station.record(ports.saveEntry(entry))
-      return entry
-    })
+      return log.latest(entry)
+    }, options)
   }
 
   return {
-    print: (compose) => station.enqueue((session) => print(compose, session)),
-    printTest: (makeJob) =>
-      station.enqueue((session) =>
-        track(null, async () => {
+    print: (compose) => place({ entry: entryFor(compose()), compose }),
+    reprint(stored, options) {
+      const earlier = log.latest(stored)
+      return place({ entry: entryAfter(earlier, earlier), earlier }, options)
+    },
+    printRest(stored, options) {
+      const earlier = log.latest(stored)
+      if (earlier.restTaken) return Promise.resolve(earlier)
+      if (copiesLeft(earlier) === 0) return complete(earlier, options)
+      const entry = entryAfter(earlier, restOf(earlier))
+      return place(
+        { entry: { ...entry, restOfId: earlier.id }, earlier },
+        options,
+      )
+    },
+    printTest: (source) =>
+      queue.enqueue((printer) =>
+        tracker.track(null, async (tracked) => {
           const setup = ports.setup()
-          const job = await makeJob(await ports.builder(), setup)
-          await makeReady(required(session), setup)
-          await send(job, required(session), setup, () => {})
+          const { build } = await ports.builder()
+          const job = await build(source(setup), setup)
+          await printer().requireReady()
+          await sendJob({ ...job, afterJob: [] }, printer(), tracked)
         }),
       ),
-    proceed: () => proceed(),
-    cancel() {
-      cancelling.abort()
-      proceed()
-    },
   }
 }

@@ -1,25 +1,31 @@
 import { randomUUID } from "expo-crypto"
 
+import type { PrinterNotes } from "@/lib/sending/pacing/notes"
 import type { Printer } from "@/lib/sending/printer"
 import type { Device } from "@/lib/sending/printer-link"
-import type { PrinterNotes } from "@/lib/sending/session"
-import { DEFAULT_PROFILE, type Profile, profileSchema } from "@/lib/settings"
+import { DEFAULT_PROFILE, profileSchema } from "@/lib/settings"
 import { withValidFields } from "@/lib/valid-fields"
 import { execute, query } from "@/services/storage/database"
 
-type Row = Omit<Printer, "isLast" | "needsClearing" | "profile"> & {
-  isLast: number
-  needsClearing: number
-  profile: string | null
-}
+type Row = Pick<Printer, "id" | "name" | "address" | "lastConnectedAt"> &
+  Pick<PrinterNotes, "statusReplies" | "falseFault"> &
+  Record<"trustsMarks" | "needsClearing" | "needsFeed", number> & {
+    profile: string | null
+  }
 
 export async function readLastPrinter(): Promise<Printer | null> {
   const [row] = await query<Row>("SELECT * FROM printers WHERE isLast")
   if (!row) return null
+  const { id, name, address, lastConnectedAt, statusReplies, falseFault } = row
   return {
-    ...row,
-    isLast: true,
-    needsClearing: row.needsClearing === 1,
+    ...{ id, name, address, lastConnectedAt, isLast: true },
+    notes: {
+      statusReplies,
+      falseFault,
+      trustsMarks: row.trustsMarks === 1,
+      needsClearing: row.needsClearing === 1,
+      needsFeed: row.needsFeed === 1,
+    },
     profile: row.profile
       ? withValidFields(profileSchema, JSON.parse(row.profile), DEFAULT_PROFILE)
       : null,
@@ -40,23 +46,13 @@ export async function putLastPrinter({
   return (await readLastPrinter())!
 }
 
-export async function putProfile(
-  address: string,
-  profile: Profile,
-): Promise<void> {
-  await execute(
-    "UPDATE printers SET profile = ? WHERE address = ?",
-    JSON.stringify(profile),
-    address,
-  )
-}
-
 export async function putNotes(
   address: string,
   notes: PrinterNotes,
 ): Promise<void> {
+  const columns = Object.keys(notes).map((column) => `${column} = ?`)
   await execute(
-    "UPDATE printers SET needsClearing = ?, statusReplies = ? WHERE address = ?",
-    ...[notes.needsClearing, notes.statusReplies, address],
+    `UPDATE printers SET ${columns} WHERE address = ?`,
+    ...[...Object.values(notes), address],
   )
 }

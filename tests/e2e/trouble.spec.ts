@@ -20,7 +20,7 @@ test("after a drop, the rest prints with the same number, and only once", async 
   await shop.tap("Drop the link")
   await shop.sees("Printer disconnected")
   await shop.sees(
-    "Copies sent: 2 of 5. One copy may be partial: check the paper.",
+    /^Voucher\sCopies sent: 2 of 5\.$/,
   )
   await shop.tap("Print the remaining 3 copies")
   await shop.tap("Close")
@@ -87,12 +87,69 @@ test("paper out is reported before anything prints", async ({ shop }) => {
   expect(await shop.printedLines()).toEqual(["Bill"])
 })
 
+const LONG_BILL = Array.from({ length: 60 }, (_, at) => `Item ${at + 1}`)
+
+for (const [fault, message] of [
+  ["Paper out", "The printer is out of paper"],
+  ["Cover open", "The printer's cover is open"],
+]) {
+  test(`${fault} within the only copy is never Printed`, async ({ shop }) => {
+    await shop.connect()
+    await shop.fill("Text to print", LONG_BILL.join("\n"))
+    await shop.tap("Print 1 copy")
+    await shop.sees(/^Printing copy 1 of 1 · [1-9]/)
+    await shop.tap("Virtual printer")
+    await shop.tap(fault, "switch")
+    await shop.sees(message)
+    await shop.sees(/Copies sent: 0 of 1\. Copy 1 is incomplete/)
+    await shop.tap("Close")
+    await shop.tap(fault, "switch")
+    await shop.tap("Close")
+    await shop.printText("NEXT")
+    const lines = await shop.printedLines()
+    expect(lines.length).toBeLessThan(LONG_BILL.length)
+    expect(lines).toEqual([...LONG_BILL.slice(0, lines.length - 1), "NEXT"])
+  })
+}
+
+for (const gapMs of [100, 250, 400]) {
+  test(`a double tap on Print next, ${gapMs} ms apart, prints one copy and cancels nothing`, async ({
+    shop,
+    page,
+  }) => {
+    await shop.launchWith({ copies: 3, waitBetweenCopies: true })
+    await shop.connect(80)
+    await shop.fill("Text to print", "Token")
+    await shop.tap("Print 3 copies")
+    const next = await shop.control("Print next").boundingBox()
+    const [x, y] = [next.x + next.width - 20, next.y + next.height / 2]
+    await page.waitForTimeout(550)
+    await page.mouse.click(x, y)
+    await page.waitForTimeout(gapMs)
+    await page.mouse.click(x, y)
+    await page.waitForTimeout(1000)
+    await shop.sees("Tear off copy 2 of 3")
+  })
+}
+
 test("a printer that is off says so in the picker", async ({ shop }) => {
   await shop.connect()
   await shop.atPrinter(() => shop.tap("Power off", "switch"))
   await shop.tap("Disconnected")
   await shop.pick()
   await shop.sees("Could not connect. Check that the printer is on and nearby.")
+})
+
+test("picking a printer that is off goes back to the one that worked", async ({
+  shop,
+}) => {
+  await shop.connect(80)
+  await shop.atPrinter(() => shop.tap("Power off", "switch"))
+  await shop.connect(58)
+  await shop.tap("Connected: Virtual 58 mm")
+  await shop.pick(80)
+  await shop.sees("Could not connect. Check that the printer is on and nearby.")
+  await expect(shop.control(/^Virtual 58 mm.*Connected/)).toBeVisible()
 })
 
 test("a failed write shows an error, and the setting stays", async ({

@@ -54,3 +54,21 @@ export const rasterRowsOn = (printer: FakePrinter): number =>
   paperOf(printer)
     .marks.filter((mark) => mark.kind === "raster")
     .reduce((sum, mark) => sum + mark.rows, 0)
+
+export const DRAWER = [0x1b, 0x70, 0x00, 0x19, 0xfa]
+
+export const drawerOpenings = (printer: FakePrinter): number =>
+  printer.pieces.filter(({ bytes }) => bytes.join() === DRAWER.join()).length
+
+/** Every raster row among the bytes, whichever band it came in. */
+export const dotsIn = (bytes: Uint8Array): string =>
+  layPaper(bytes, { widthDots: 576 })
+    .marks.filter((mark) => mark.kind === "raster")
+    .flatMap(({ bitmap: { bits, bytesPerRow, rows } }) =>
+      Array.from({ length: rows }, (_, row) =>
+        Buffer.from(bits.subarray(row * bytesPerRow, (row + 1) * bytesPerRow))
+          .toString("hex")
+          .replace(/(00)+$/, ""),
+      ),
+    )
+    .join()

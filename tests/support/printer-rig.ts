@@ -1,18 +1,22 @@
 import { type Clock, sleep } from "@/lib/clock"
-import { composeSetup } from "@/lib/commands/attached"
+import { composeSetup, customSegments } from "@/lib/commands/attached"
 import type { CustomCommand } from "@/lib/commands/custom-command"
 import { bytesOf } from "@/lib/escpos/segment"
 import { Failure } from "@/lib/failure"
 import { createQueue } from "@/lib/queue"
 import type { ConnectionState } from "@/lib/sending/connection"
+import { createEntryLog } from "@/lib/sending/entry-log"
 import type { HistoryEntry } from "@/lib/sending/history-entry"
+import { NEW_PRINTER, type PrinterNotes } from "@/lib/sending/pacing/notes"
 import type { Device } from "@/lib/sending/printer-link"
+import { createPrinterQueue, type SendOptions } from "@/lib/sending/printer-queue"
+import { createProgressTracker, type Progress } from "@/lib/sending/progress"
 import { runCommand } from "@/lib/sending/run-command"
-import type { PrinterNotes } from "@/lib/sending/session"
-import { createSpooler, type Progress } from "@/lib/sending/spooler"
-import { createStation } from "@/lib/sending/station"
+import { createSpooler } from "@/lib/sending/spooler"
+import { createRecorder } from "@/lib/sending/storage-wait"
 import { defaultSettings, type Settings } from "@/lib/settings"
-import { composeSlip } from "@/lib/slip/compose"
+import { composeSlip, withNumber } from "@/lib/slip/compose"
+import { usesField } from "@/lib/slip/default-text"
 import type { Content, Slip } from "@/lib/slip/slip"
 import { slipSource } from "@/lib/slip/slip-source"
 import { createSimulatedClock } from "@/scripts/simulated-clock"
@@ -77,44 +81,71 @@ function launch(base: Clock, disk: Disk) {
     chip: { status: "disconnected" } as ConnectionState,
     progress: null as Progress | null,
     progresses: [] as Progress[],
+    waiting: [] as string[],
+    isPaperLow: false,
     storageFaults: 0,
   }
+  const onStorageFault = () => screen.storageFaults++
+  const record = createRecorder(clock, onStorageFault)
   const link = createBluetoothLink(clock)
-  const station = createStation({
-    link,
-    clock,
+  const queue = createPrinterQueue({
+    ...{ link, clock, record, onStorageFault },
     pace: () => disk.settings.pace,
     adopt: (device) =>
       store("printers", () => {
         disk.lastPrinter = device
-        const notes = disk.notes.get(device.address)
-        return { needsClearing: false, statusReplies: null, ...notes }
+        return disk.notes.get(device.address) ?? NEW_PRINTER
       }),
-    saveNotes(address, { ...notes }) {
-      return store("printers", () => void disk.notes.set(address, notes))
-    },
+    saveNotes: (address, notes) =>
+      store("printers", () => void disk.notes.set(address, notes)),
     onConnection: (state) => (screen.chip = state),
-    onStorageFault: () => screen.storageFaults++,
+    onPaperLevel: (isLow) => (screen.isPaperLow = isLow),
   })
-  const spooler = createSpooler({
-    station,
-    clock,
-    builder: async () => builder,
-    setup: () => composeSetup(disk.settings, disk.commands),
+  const tracker = createProgressTracker({
+    queue,
     waitsBetweenCopies: () => disk.settings.waitBetweenCopies,
-    takeNumber: () => store("numbers", () => disk.settings.nextSlipNumber++),
-    saveEntry({ ...entry }) {
-      return store("history", () => void disk.entries.set(entry.id, entry))
-    },
-    newId: () => String(++lastId),
     onProgress(progress) {
       screen.progress = progress
       if (progress) screen.progresses.push(progress)
     },
   })
+  const change = (isIt: (entry: HistoryEntry) => boolean, fields: object) => {
+    for (const entry of [...disk.entries.values()].filter(isIt))
+      disk.entries.set(entry.id, { ...entry, ...fields })
+  }
+  const log = createEntryLog({
+    record,
+    saveEntry: (entry) =>
+      store("history", () => {
+        disk.entries.set(entry.id, entry)
+        change(({ id }) => id === entry.restOfId, { restTaken: true })
+      }),
+    saveOutcome: (entryId, outcome) =>
+      store("history", () => change(({ id }) => id === entryId, outcome)),
+    saveAfterJobDone: (sale) =>
+      store("history", () =>
+        change(({ saleId }) => saleId === sale, { afterJob: "done" }),
+      ),
+    saveUnsaved: async () => {},
+    onChange() {},
+  })
+  const spooler = createSpooler({
+    ...{ queue, tracker, log, clock },
+    builder: async () => builder,
+    setup: () => composeSetup(disk.settings, disk.commands),
+    numberSlip: async (slip) =>
+      slip.options.number === null && usesField(slip.options, "no")
+        ? withNumber(
+            slip,
+            await store("numbers", () => disk.settings.nextSlipNumber++),
+          )
+        : slip,
+    newId: () => String(++lastId),
+    onWaiting: (ids) => (screen.waiting = ids),
+  })
 
   return {
-    ...{ link, station, spooler, screen },
+    ...{ link, queue, tracker, log, spooler, screen },
     timerCount: () => timers.size,
     kill() {
       isDead = true
@@ -125,8 +156,6 @@ function launch(base: Clock, disk: Disk) {
 
 export type RigOptions = {
   apiLevel?: number
-  /** Timers fire only on frames this far apart. */
-  frameMs?: number
   settings?: Partial<Settings>
   printer?: Partial<PrinterTraits>
   /** The clock that the app runs on, if not the simulated one itself. */
@@ -135,10 +164,10 @@ export type RigOptions = {
 
 /** The real sender and adapter on a fake phone with one printer, in simulated time. */
 export function createRig(options: RigOptions = {}) {
-  const clock = createSimulatedClock(options.frameMs)
+  const clock = createSimulatedClock()
   const bluetooth = installFakeBluetooth({ apiLevel: options.apiLevel, clock })
   bluetooth.setPermitted(true)
-  const printer = bluetooth.addPrinter(options.printer)
+  const printer = bluetooth.addPrinter({ model: "cheap", ...options.printer })
   const disk: Disk = {
     settings: { ...defaultSettings(false), ...options.settings },
     commands: [],
@@ -147,7 +176,7 @@ export function createRig(options: RigOptions = {}) {
     lastPrinter: null,
     faults: {},
   }
-  const start = () => launch(options.appClock ?? clock, disk)
+  const start = () => launch(options.appClock ?? bluetooth.appClock, disk)
 
   const rig = {
     ...{ clock, bluetooth, printer, disk },
@@ -155,36 +184,45 @@ export function createRig(options: RigOptions = {}) {
     run: clock.run,
     wait: (ms: number) => clock.run(sleep(clock, ms)),
     /** Resolves once all that was queued is done. */
-    idle: () => clock.run(rig.app.station.enqueue(async () => {})),
+    idle: () => clock.run(rig.app.queue.enqueue(async () => {})),
     entries: () => [...disk.entries.values()],
     /** What the status chip shows: the printer's name, or else the status. */
     chip() {
       const { chip } = rig.app.screen
       return chip.status === "connected" ? chip.device.name : chip.status
     },
-    pick: (to = printer) => rig.app.station.pick(deviceOf(to)),
-    /** Picks the printer, and waits until it has been greeted. */
+    pick: (to = printer) => rig.app.queue.pick(deviceOf(to)),
+    /** Picks the printer, and waits until it has been asked what it answers. */
     async connect(to = printer) {
       const outcome = await clock.run(rig.pick(to))
       await rig.idle()
       return outcome
     },
     /** A launch or a return to the foreground. */
-    wake: () => rig.app.station.wake(disk.lastPrinter),
+    wake: () => rig.app.queue.wake(disk.lastPrinter),
     slip: (content: Content, settings?: Partial<Settings>): Slip =>
       composeSlip(content, { ...disk.settings, ...settings }, MOMENT, "en"),
     start: (content: Content, settings?: Partial<Settings>) =>
       rig.app.spooler.print(() => rig.slip(content, settings)),
     print: (content: Content, settings?: Partial<Settings>) =>
       clock.run(rig.start(content, settings)),
-    printSlip: (slip: Slip) => clock.run(rig.app.spooler.print(() => slip)),
-    command: (bytes: ArrayLike<number>, expectsReply = false) =>
-      runCommand(
-        rig.app.station,
-        Uint8Array.from(bytes),
-        () => disk.settings.pace,
-        expectsReply,
-      ),
+    reprint: (entry: HistoryEntry, options?: SendOptions) =>
+      clock.run(rig.app.spooler.reprint(entry, options)),
+    printRest: (entry: HistoryEntry) =>
+      clock.run(rig.app.spooler.printRest(entry)),
+    /** Attaches a command that opens the drawer after each job. */
+    attachDrawer: () =>
+      disk.commands.push({
+        ...{ id: "1", name: "Drawer", value: "1B 70 00 19 FA", createdAt: "" },
+        ...{ pinned: false, attachment: "afterJob" },
+      }),
+    command(bytes: ArrayLike<number>, options?: SendOptions) {
+      const [command] = customSegments(Uint8Array.from(bytes), 384)
+      return rig.app.queue.enqueueBrief(
+        (printer) => runCommand(command, printer()),
+        options,
+      )
+    },
     /** The bytes of one copy, as the builder makes them. */
     async copyOf(slip: Slip, index = 0) {
       const setup = composeSetup(disk.settings, disk.commands)
@@ -206,7 +244,7 @@ export function createRig(options: RigOptions = {}) {
 
 export type Rig = ReturnType<typeof createRig>
 
-/** Connected, with the greeting torn off. */
+/** Connected, with the first queries torn off. */
 export async function connectedRig(options?: RigOptions): Promise<Rig> {
   const rig = createRig(options)
   await rig.connect()

@@ -1,1 +1,20 @@
-export const SENDING = "SELECT 1"
+export const SENDING = `
+  ALTER TABLE printers ADD COLUMN needsFeed INTEGER NOT NULL DEFAULT 0;
+  ALTER TABLE printers ADD COLUMN trustsMarks INTEGER NOT NULL DEFAULT 0;
+  ALTER TABLE printers ADD COLUMN falseFault TEXT;
+
+  ALTER TABLE history ADD COLUMN saleId TEXT NOT NULL DEFAULT '';
+  ALTER TABLE history ADD COLUMN restOfId TEXT;
+  ALTER TABLE history ADD COLUMN nextCopy TEXT;
+  ALTER TABLE history ADD COLUMN afterJob TEXT NOT NULL DEFAULT 'done';
+  UPDATE history SET saleId = id, nextCopy = CASE
+    WHEN copiesSent < copies
+      AND error IN ('disconnected', 'stalled', 'interrupted', 'cancelled')
+    THEN 'unsure' END;
+  CREATE INDEX historyDueBySale ON history (saleId) WHERE afterJob = 'due';
+
+  -- One write hands the rest over, so it is never in both entries or in neither.
+  CREATE TRIGGER takeRest AFTER INSERT ON history WHEN NEW.restOfId IS NOT NULL
+  BEGIN
+    UPDATE history SET restTaken = 1 WHERE id = NEW.restOfId;
+  END;`

@@ -6,6 +6,7 @@ import {
 } from "@/tests/support/printer-rig"
 import {
   linesOn,
+  paperOf,
   photo,
   rasterRowsOn,
   text,
@@ -57,7 +58,7 @@ describe("auto-connect", () => {
 
   test("a late success is closed if another printer was picked", async () => {
     const rig = launched({ printer: { connectMs: 9000 } })
-    const other = rig.bluetooth.addPrinter()
+    const other = rig.bluetooth.addPrinter({ model: "good" })
     await rig.wait(1000)
     expect(await rig.connect(other)).toBe("connected")
     await rig.wait(10000)
@@ -68,7 +69,7 @@ describe("auto-connect", () => {
 
   test("a late success is closed after Disconnect", async () => {
     const rig = launched({ printer: { connectMs: 9000 } })
-    await rig.run(rig.app.station.release())
+    await rig.run(rig.app.queue.release())
     await rig.wait(10000)
     expect([rig.chip(), rig.bluetooth.sockets()]).toEqual(["disconnected", []])
   })
@@ -82,7 +83,7 @@ describe("auto-connect", () => {
 
   test("Print during the attempt waits for it", async () => {
     const rig = launched({ printer: { connectMs: 5000 } })
-    const isReady = rig.app.station.isReady()
+    const isReady = rig.app.queue.isReady()
     expect(await rig.print(text("Early"))).toMatchObject({ status: "sent" })
     expect(await isReady).toBe(true)
     expect(linesOn(rig.printer)).toEqual(["Early"])
@@ -101,7 +102,7 @@ describe("auto-connect", () => {
     rig.bluetooth.setPermitted(false)
     rig.restart()
     void rig.wake()
-    expect(await rig.run(rig.app.station.isReady())).toBe(false)
+    expect(await rig.run(rig.app.queue.isReady())).toBe(false)
     expect(rig.bluetooth.prompts).toEqual([])
   })
 })
@@ -120,6 +121,16 @@ describe("picking", () => {
     expect(rig.disk.lastPrinter).toBeNull()
   })
 
+  test("a printer that is off gives way to the one that worked", async () => {
+    const rig = await connectedRig()
+    const off = rig.bluetooth.addPrinter({ model: "good" })
+    off.setPower(false)
+    expect(await rig.connect(off)).toBe("failed")
+    expect(rig.chip()).toBe("Printer 1")
+    await rig.print(text("Back"))
+    expect(linesOn(rig.printer)).toEqual(["Back"])
+  })
+
   test("of two quick taps, the second wins", async () => {
     const rig = createRig()
     const other = rig.bluetooth.addPrinter({ connectMs: 100 })
@@ -134,7 +145,7 @@ describe("picking", () => {
 
   test("switching lets the job finish, and sends the next to the new printer", async () => {
     const rig = await connectedRig()
-    const other = rig.bluetooth.addPrinter()
+    const other = rig.bluetooth.addPrinter({ model: "good" })
     await rig.run(
       Promise.all([
         rig.start(photo(200)),
@@ -149,11 +160,9 @@ describe("picking", () => {
 
   test("Disconnect waits for the paper, and leaves nothing behind", async () => {
     const rig = await connectedRig()
-    await rig.print(text("Last"))
-    const sentAt = rig.clock.now()
-    await rig.run(rig.app.station.release())
-    // Five lines at 50 mm/s.
-    expect(rig.clock.now() - sentAt).toBeGreaterThan(375)
+    void rig.start(text("Last"))
+    await rig.run(rig.app.queue.release())
+    expect(paperOf(rig.printer).lines).toEqual(["Last", "", "", "", ""])
     await rig.wait(10)
     expect([rig.chip(), rig.bluetooth.sockets()]).toEqual(["disconnected", []])
     expect(rig.bluetooth.listenerCount() + rig.app.timerCount()).toBe(0)
@@ -190,10 +199,10 @@ describe("losing the link", () => {
   })
 
   test("a socket that breaks before the app hears that it opened", async () => {
-    const rig = await connectedRig({ printer: { answers: true } })
-    const { link, station } = rig.app
+    const rig = await connectedRig()
+    const { link, queue } = rig.app
     const { connect } = link
-    await rig.run(station.release())
+    await rig.run(queue.release())
     link.connect = (address) => connect(address).then(rig.printer.drop)
     await rig.connect()
     expect(rig.chip()).toBe("disconnected")

@@ -1,9 +1,9 @@
-import { joinBytes } from "@/lib/bytes"
 import { PACES } from "@/lib/settings"
 import { connectedRig, createRig } from "@/tests/support/printer-rig"
 import {
   bill,
   billLines,
+  dotsIn,
   linesOn,
   paperOf,
   photo,
@@ -11,59 +11,74 @@ import {
   text,
 } from "@/tests/support/printer-rig-slips"
 
-const DRAWER = [0x1b, 0x70, 0x00, 0x19, 0xfa]
+const MODELS = ["cheap", "tired", "good", "chatty", "basic", "silent", "eager"]
 
 describe("pacing", () => {
-  test.each([0, 17])(
-    "field case 18: 5,000 characters, 10 copies, lose no byte on the cheap printer (%i ms frames)",
-    async (frameMs) => {
-      const rig = await connectedRig({ frameMs, printer: { model: "cheap" } })
-      const content = text(bill(157).content.slice(0, 5000))
-      const entry = await rig.print(content, { copies: 10 })
-      const copy = await rig.copyOf(entry)
-      expect(entry).toMatchObject({ status: "sent", copiesSent: 10 })
-      expect(rig.printer.printed()).toEqual(joinBytes(Array(10).fill(copy)))
+  test("field case 18: 5,000 characters, 10 copies, lose no byte on the cheap printer", async () => {
+    const rig = await connectedRig()
+    const entry = await rig.print(bill(156), { copies: 10 })
+    expect(entry).toMatchObject({ status: "sent", copiesSent: 10 })
+    expect(linesOn(rig.printer)).toEqual(Array(10).fill(billLines(156)).flat())
+  })
+
+  test.each([
+    ["cheap", 0.9],
+    ["tired", 1],
+    ["basic", 0.9],
+    ["silent", 0.9],
+    ["eager", 0.9],
+  ])(
+    "field case 33: a 384×1000 photo is whole on %s at %d of its speed",
+    async (model, speed) => {
+      const rig = await connectedRig({ printer: { model, speed } })
+      const entry = await rig.print(photo(1000))
+      expect([entry.status, rig.printer.lostBytes()]).toEqual(["sent", 0])
+      expect(dotsIn(rig.printer.printed())).toBe(dotsIn(await rig.copyOf(entry)))
     },
   )
 
-  test("jobs sent back to back do not overrun the cheap printer", async () => {
-    const rig = await connectedRig({ printer: { model: "cheap" } })
-    await rig.run(Promise.all([1, 2, 3, 4].map(() => rig.start(bill(60)))))
-    expect(linesOn(rig.printer)).toHaveLength(240)
+  test.each(MODELS)("jobs back to back do not overrun %s", async (model) => {
+    const rig = await connectedRig({ printer: { model } })
+    const jobs = [bill(60), photo(300), bill(60), photo(300)]
+    await rig.run(Promise.all(jobs.map((job) => rig.start(job))))
+    expect(linesOn(rig.printer)).toEqual([...billLines(60), ...billLines(60)])
+    expect([rasterRowsOn(rig.printer), rig.printer.lostBytes()]).toEqual([600, 0])
   })
 
-  test.each(PACES)("%s sends a photo whole, in chunks of 512", async (pace) => {
-    const rig = await connectedRig({ settings: { pace } })
+  test.each(PACES)("%s sends a photo whole, 512 bytes at most at a time", async (pace) => {
+    const rig = await connectedRig({ settings: { pace }, printer: { model: "good" } })
     const entry = await rig.print(photo(300))
     const sizes = rig.printer.writes.map(({ bytes }) => bytes.length)
-    expect(Math.max(...sizes)).toBe(512)
-    expect(rig.printer.printed()).toEqual(await rig.copyOf(entry))
+    expect(Math.max(...sizes)).toBeLessThanOrEqual(512)
+    expect(dotsIn(rig.printer.printed())).toBe(dotsIn(await rig.copyOf(entry)))
   })
 
-  test("progress goes through each copy to 100%, and then away", async () => {
-    const rig = await connectedRig()
-    await rig.print(bill(40), { copies: 3 })
-    const { progress, progresses } = rig.app.screen
-    const percents = progresses.map(({ percent }) => percent)
-    expect(percents).toEqual([...percents].sort((a, b) => a - b))
-    expect([percents[0], percents.at(-1), progress]).toEqual([0, 100, null])
-    expect([...new Set(progresses.map(({ copy }) => copy))]).toEqual([1, 2, 3])
+  test.each(["basic", "silent"])("a short bill goes to %s at once", async (model) => {
+    const rig = await connectedRig({ printer: { model } })
+    const entry = await rig.print(bill(14))
+    expect(rig.printer.writes.map(({ bytes }) => bytes.join())).toContain(
+      (await rig.copyOf(entry)).join(),
+    )
   })
 
-  test("a printer that chatters does not overflow the library's inbox", async () => {
-    const rig = await connectedRig()
-    rig.printer.onWrite = () => rig.printer.reply(Array(16).fill(0x11))
-    expect(await rig.print(photo(1000))).toMatchObject({ status: "sent" })
+  test("nothing is written between XOFF and XON", async () => {
+    const rig = await connectedRig({ printer: { model: "silent" } })
+    rig.atWrite(3, () => rig.printer.reply([0x13]))
+    const job = rig.start(photo(300))
+    await rig.wait(300)
+    const { length } = rig.printer.writes
+    await rig.wait(3000)
+    expect(rig.printer.writes).toHaveLength(length)
+    rig.printer.reply([0x11])
+    expect(await rig.run(job)).toMatchObject({ status: "sent" })
+    expect(rasterRowsOn(rig.printer)).toBe(300)
   })
 
   test("a stalled write ends in an error, and the app stays usable", async () => {
     const rig = await connectedRig()
-    rig.atWrite(2, rig.printer.stall)
+    rig.atWrite(2, () => rig.printer.stall(true))
     expect(await rig.print(photo(200))).toMatchObject({ error: "stalled" })
-    expect([rig.chip(), rig.app.screen.progress]).toEqual([
-      "disconnected",
-      null,
-    ])
+    expect([rig.chip(), rig.app.screen.progress]).toEqual(["disconnected", null])
     expect(await rig.connect()).toBe("failed")
 
     rig.printer.stall(false)
@@ -71,56 +86,152 @@ describe("pacing", () => {
     await rig.print(text("NEXT"))
     expect(linesOn(rig.printer)).toEqual(["NEXT"])
   })
+
+  test.each(MODELS)(
+    "field case 35: frozen for a minute inside a write, the job goes on (%s)",
+    async (model) => {
+      const rig = await connectedRig({ printer: { model } })
+      rig.atWrite(9, () => rig.bluetooth.freeze(60000))
+      expect(await rig.print(photo(400))).toMatchObject({ status: "sent" })
+      expect([rasterRowsOn(rig.printer), rig.printer.lostBytes()]).toEqual([400, 0])
+    },
+  )
 })
 
-describe("Cancel", () => {
-  test.each([1, 2, 3, 4, 5])(
-    "at write %i of a photo finishes the band, feeds and cuts",
-    async (write) => {
-      const rig = await connectedRig({ settings: { cutAtEnd: true } })
-      rig.atWrite(write, rig.app.spooler.cancel)
-      const entry = await rig.print(photo(200), { copies: 2 })
-      expect(entry).toMatchObject({ error: "cancelled", copiesSent: 0 })
-      expect(rasterRowsOn(rig.printer)).toBe(
-        24 * Math.ceil((write * 512) / 1160),
-      )
-      expect(paperOf(rig.printer)).toMatchObject({
-        leftover: 0,
-        cuts: [expect.anything()],
-      })
+describe("learning whether marks can be trusted", () => {
+  test.each(MODELS)("%s is judged rightly, and no paper is spent on it", async (model) => {
+    const rig = createRig({ printer: { model } })
+    await rig.connect()
+    await rig.print(bill(3))
+    expect(paperOf(rig.printer).lines).toEqual([...billLines(3), "", "", "", ""])
+    expect(rig.disk.notes.get(rig.printer.address)?.trustsMarks).toBe(
+      MODELS.indexOf(model) < 4,
+    )
+  })
 
-      rig.printer.tearOff()
-      const next = await rig.print(text("NEXT"))
-      expect(rig.printer.received()).toEqual(await rig.copyOf(next))
+  test.each(["status", "mark"])(
+    "a missed %s reply neither earns trust nor loses it",
+    async (kind) => {
+      for (const model of ["eager", "tired"]) {
+        for (const write of [1, 2, 3, 4, 5]) {
+          const rig = createRig({ printer: { model } })
+          rig.atWrite(write, () => rig.printer.missReplies(1, kind))
+          await rig.connect()
+          const { status } = await rig.print(photo(400))
+          const { trustsMarks } = rig.disk.notes.get(rig.printer.address)
+          expect([model, write, status, trustsMarks, rig.printer.lostBytes()]).toEqual(
+            [model, write, "sent", model === "tired", 0],
+          )
+        }
+      }
     },
   )
 
-  test("in text finishes the line", async () => {
+  test("a missed mark within a job costs a pause, and no count", async () => {
     const rig = await connectedRig()
-    rig.atWrite(1, rig.app.spooler.cancel)
-    await rig.print(bill(60))
-    expect(linesOn(rig.printer)).toEqual(billLines(16))
+    rig.atWrite(8, () => rig.printer.missReplies(1, "mark"))
+    const entry = await rig.print(bill(20), { copies: 2 })
+    expect(entry).toMatchObject({ status: "sent", copiesSent: 2 })
+    expect(paperOf(rig.printer).lines).toHaveLength(48)
+  })
+
+  test("the answer to an attached query is not taken for a mark", async () => {
+    const rig = await connectedRig()
+    await rig.print(text("Learn"))
+    rig.disk.commands.push({ value: "1D 72 01", attachment: "beforeCopy" })
+    rig.printer.tearOff()
+    await rig.print(bill(5), { copies: 3 })
+    expect(paperOf(rig.printer).lines).toHaveLength(27)
+  })
+})
+
+describe("what waits for the paper", () => {
+  test.each(MODELS)("Printed and the drawer do, on %s", async (model) => {
+    const rig = await connectedRig({ printer: { model } })
+    rig.attachDrawer()
+    let linesAtDrawer
+    rig.printer.onWrite = (bytes) => {
+      if (bytes[1] === 0x70) linesAtDrawer = paperOf(rig.printer).lines.length
+    }
+    await rig.print(bill(30), { copies: 2 })
+    expect(linesAtDrawer).toBe(68)
+  })
+
+  test.each(MODELS)("the next copy does, on %s", async (model) => {
+    const rig = await connectedRig({ printer: { model } })
+    const linesAtStart = []
+    rig.printer.onWrite = (bytes) => {
+      if (bytes[1] === 0x40) linesAtStart.push(paperOf(rig.printer).lines.length)
+    }
+    await rig.print(bill(6), { copies: 3 })
+    expect(linesAtStart).toEqual([0, 10, 20])
+  })
+
+  test.each(["cheap", "tired", "basic", "silent"])("progress does, on %s", async (model) => {
+    const rig = await connectedRig({ printer: { model } })
+    const { screen } = rig.app
+    const gaps = []
+    rig.printer.onPiece = () => {
+      const printed = (100 * paperOf(rig.printer).lines.length) / 132
+      if (screen.progress) gaps.push(printed - screen.progress.percent)
+    }
+    await rig.print(bill(40), { copies: 3 })
+    expect(Math.min(...gaps)).toBeGreaterThanOrEqual(0)
+    expect(Math.max(...gaps)).toBeLessThan(15)
+    const percents = screen.progresses.map(({ percent }) => percent)
+    expect(percents).toEqual([...percents].sort((a, b) => a - b))
+    expect([percents[0], percents.at(-1), screen.progress]).toEqual([0, 100, null])
+  })
+})
+
+describe.each(["cheap", "basic", "silent"])("Cancel on %s", (model) => {
+  test.each([3, 4, 5, 6])(
+    "at write %i of a photo finishes the band, feeds and cuts",
+    async (write) => {
+      const rig = await connectedRig({ settings: { cutAtEnd: true }, printer: { model } })
+      rig.atWrite(write, rig.app.tracker.cancel)
+      expect(await rig.print(photo(400), { copies: 2 })).toMatchObject({
+        ...{ error: "cancelled", copiesSent: 0, nextCopy: "spoiled" },
+      })
+      expect(rasterRowsOn(rig.printer)).toBeLessThan(100)
+      expect(paperOf(rig.printer)).toMatchObject({ leftover: 0, cuts: { length: 1 } })
+
+      rig.printer.tearOff()
+      await rig.print(text("NEXT"))
+      expect(paperOf(rig.printer).lines).toEqual(["NEXT", "", "", "", ""])
+    },
+  )
+
+  test("in text stops on a whole line, within 2.5 s", async () => {
+    const rig = await connectedRig({ printer: { model } })
+    const job = rig.start(bill(150))
+    await rig.wait(3000)
+    rig.app.tracker.cancel()
+    const tappedAt = rig.clock.now()
+    await rig.run(job)
+    expect(rig.clock.now() - tappedAt).toBeLessThan(2500)
+    const lines = linesOn(rig.printer)
+    expect(lines).toEqual(billLines(lines.length))
   })
 
   test("within a copy's feed counts that copy, and cuts once", async () => {
-    const rig = await connectedRig({ settings: { cutAtEnd: true } })
-    const content = text(`${bill(15).content}\n${"x".repeat(15)}`)
-    expect((await rig.copyOf(rig.slip(content))).length).toBe(517)
-    rig.atWrite(1, rig.app.spooler.cancel)
-    const entry = await rig.print(content, { copies: 2 })
-    expect(entry).toMatchObject({ error: "cancelled", copiesSent: 1 })
-    expect(rig.printer.received()).toEqual(await rig.copyOf(entry))
+    const rig = await connectedRig({ settings: { cutAtEnd: true }, printer: { model } })
+    rig.printer.onPiece = () => {
+      if (paperOf(rig.printer).lines.length === 16) rig.app.tracker.cancel()
+    }
+    expect(await rig.print(bill(15), { copies: 2 })).toMatchObject({
+      ...{ error: "cancelled", copiesSent: 1, nextCopy: null },
+    })
+    expect(linesOn(rig.printer)).toEqual(billLines(15))
+    expect(paperOf(rig.printer).cuts).toHaveLength(1)
   })
 
   test("before the first byte sends nothing, and spares the next job", async () => {
-    const rig = await connectedRig()
+    const rig = await connectedRig({ printer: { model } })
     const jobs = Promise.all([rig.start(text("A")), rig.start(text("B"))])
     await rig.wait(1)
-    rig.app.spooler.cancel()
-    expect((await rig.run(jobs)).map(({ error }) => error)).toEqual([
-      "cancelled",
-      null,
-    ])
+    rig.app.tracker.cancel()
+    expect((await rig.run(jobs)).map(({ error }) => error)).toEqual(["cancelled", null])
     expect(linesOn(rig.printer)).toEqual(["B"])
   })
 })
@@ -129,132 +240,46 @@ describe("waiting between copies", () => {
   async function paused() {
     const rig = await connectedRig({ settings: { waitBetweenCopies: true } })
     const job = rig.start(text("Tear"), { copies: 2 })
-    await rig.wait(100)
-    const whilePrinting = rig.app.screen.progress
-    await rig.wait(60000)
-    return { ...rig, job, whilePrinting }
+    while (!rig.app.screen.progress?.isPaused) await rig.wait(5)
+    return { ...rig, job }
   }
 
   test("asks for a tap once the copy is out, and not after the last", async () => {
-    const { app, printer, run, job, whilePrinting } = await paused()
-    expect(whilePrinting).toMatchObject({ isPaused: false })
-    expect(app.screen.progress).toMatchObject({ isPaused: true, copy: 1 })
+    const { app, printer, run, wait, job } = await paused()
+    expect(paperOf(printer).lines).toEqual(["Tear", "", "", "", ""])
+    await wait(60000)
     expect(linesOn(printer)).toEqual(["Tear"])
-    app.spooler.proceed()
+    app.tracker.proceed()
     expect(await run(job)).toMatchObject({ status: "sent", copiesSent: 2 })
   })
 
-  test("ends on Cancel", async () => {
-    const { app, printer, run, job } = await paused()
-    app.spooler.cancel()
-    expect(await run(job)).toMatchObject({ error: "cancelled", copiesSent: 1 })
-    expect(linesOn(printer)).toEqual(["Tear"])
-  })
-
-  test("ends on a drop", async () => {
-    const { printer, run, job } = await paused()
-    printer.drop()
-    expect(await run(job)).toMatchObject({
-      error: "disconnected",
-      copiesSent: 1,
-    })
-  })
-})
-
-describe("the printer's status", () => {
-  test("field case 25: paper out is an error before anything is sent", async () => {
-    const rig = createRig({ printer: { answers: true } })
-    rig.printer.setPaperOut(true)
-    await rig.connect()
-    rig.printer.tearOff()
-    expect(await rig.print(text("A"))).toMatchObject({ error: "paperOut" })
-    expect([...rig.printer.received()]).toEqual([0x10, 4, 2, 0x10, 4, 4])
-
-    rig.printer.setPaperOut(false)
-    await rig.print(text("B"))
-    expect(linesOn(rig.printer)).toEqual(["B"])
-  })
-
-  test("field case 25: a printer that never answers prints with no added wait", async () => {
-    const rig = await connectedRig()
-    rig.restart()
-    await rig.run(rig.pick())
-    const tappedAt = rig.clock.now()
-    await rig.print(text("A"))
-    // Only the writes to storage take any time.
-    expect(rig.clock.now() - tappedAt).toBeLessThan(20)
-    expect(linesOn(rig.printer)).toEqual(["A"])
-  })
-
   test.each([
-    ["paperOut", "setPaperOut"],
-    ["coverOpen", "setCoverOpen"],
-  ] as const)("%s stops a job between copies", async (error, set) => {
-    const rig = await connectedRig({ printer: { answers: true } })
-    // A query goes before each copy.
-    rig.atWrite(4, () => rig.printer[set](true))
-    const entry = await rig.print(text("A"), { copies: 5 })
-    expect(entry).toMatchObject({ error, copiesSent: 2 })
-    expect(await rig.print(text("B"))).toMatchObject({ error, copiesSent: 0 })
-    expect(linesOn(rig.printer)).toEqual(["A", "A"])
-  })
-
-  test("a printer that falls silent prints, and is waited for only once", async () => {
-    const rig = await connectedRig({ printer: { answers: true } })
-    rig.printer.answers = false
-    await rig.print(text("A"))
-    await rig.wait(1000)
-    const tappedAt = rig.clock.now()
-    await rig.print(text("B"))
-    expect(rig.clock.now() - tappedAt).toBeLessThan(20)
-    expect(linesOn(rig.printer)).toEqual(["A", "B"])
-  })
-
-  test("an answer that came too late for the greeting still counts", async () => {
-    const rig = await connectedRig()
-    rig.printer.answers = true
-    rig.printer.reply([0x12, 0x12])
-    rig.printer.setPaperOut(true)
-    expect(await rig.print(text("A"))).toMatchObject({ error: "paperOut" })
+    ["cancelled", ({ app }) => app.tracker.cancel()],
+    ["disconnected", ({ printer }) => printer.drop()],
+    ["coverOpen", ({ app, printer }) => [printer.setCoverOpen(true), app.tracker.proceed()]],
+  ])("can end in %s, with no copy spoiled", async (error, act) => {
+    const rig = await paused()
+    act(rig)
+    expect(await rig.run(rig.job)).toMatchObject({ error, copiesSent: 1, nextCopy: null })
+    expect(linesOn(rig.printer)).toEqual(["Tear"])
   })
 })
 
-describe("Run now", () => {
-  test.each([false, true])(
-    "sends its bytes and nothing else, with no entry (printer answers: %s)",
-    async (answers) => {
-      const rig = await connectedRig({ printer: { answers } })
-      expect(await rig.run(rig.command(DRAWER))).toHaveLength(0)
-      expect([...rig.printer.received()]).toEqual(DRAWER)
-      expect(rig.entries()).toEqual([])
-    },
-  )
-
-  test("returns the reply, and nothing that came before it", async () => {
-    const rig = await connectedRig({ printer: { answers: true } })
-    rig.printer.reply([0x99])
-    rig.printer.setPaperOut(true)
-    const reply = await rig.run(rig.command([0x10, 0x04, 4], true))
-    expect([...reply]).toEqual([0x7e])
-  })
-
-  test("field case 21: during a photo it waits its turn", async () => {
-    const rig = await connectedRig()
-    const job = rig.start(photo(200))
-    await rig.wait(200)
-    await rig.run(rig.command(DRAWER))
-    expect(rig.printer.received()).toEqual(
-      joinBytes([await rig.copyOf(await job), DRAWER]),
-    )
-  })
-
-  test("reports a drop, and is not sent again", async () => {
-    const rig = await connectedRig()
-    rig.printer.dropAfter(2)
-    await expect(rig.run(rig.command(DRAWER))).rejects.toMatchObject({
-      code: "disconnected",
-    })
-    await rig.connect()
-    expect(rig.printer.received()).not.toContain(0xfa)
-  })
+test("a waiting job has its entry and number from the tap, and its date from its turn", async () => {
+  const rig = await connectedRig({ settings: { defaultText: "No {no} {time}" } })
+  let time = "early"
+  const compose = () => {
+    const slip = rig.slip(text("B"))
+    return { ...slip, options: { ...slip.options, time } }
+  }
+  void rig.start(photo(400))
+  const second = rig.app.spooler.print(compose)
+  await rig.wait(200)
+  const waiting = rig.entries()[1]
+  expect(waiting).toMatchObject({ content: "B", options: { number: 2 } })
+  expect(rig.app.screen.waiting).toEqual([waiting.id])
+  time = "late"
+  await rig.run(second)
+  expect(linesOn(rig.printer).slice(1)).toEqual(["No 2 late", "B"])
+  expect(rig.app.screen.waiting).toEqual([])
 })

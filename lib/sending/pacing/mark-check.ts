@@ -1,0 +1,84 @@
+import { joinBytes } from "@/lib/bytes"
+import { spell } from "@/lib/escpos/control-codes"
+import { MARK } from "@/lib/escpos/status"
+import type { NoteStore } from "@/lib/sending/pacing/notes"
+import type { Reply } from "@/lib/sending/pacing/replies"
+import type { Socket } from "@/lib/sending/pacing/socket"
+import type { StatusCheck } from "@/lib/sending/pacing/status-check"
+
+/**
+ * Two equal answers show that the command is known: one may be missed, and a
+ * stray byte is none. `ESC @` erases the `r` that other printers keep of it.
+ */
+const PROBE = joinBytes([MARK, MARK, MARK, spell("ESC @")])
+
+const PROBE_WAIT_MS = 50
+
+/** On each connection, so that one missed reply decides nothing. */
+const TRIALS = 2
+
+const POLL_MS = 500
+const PATIENCE_MS = 2000
+
+/** Learns whether a printer's marks tell how far it has printed. */
+export type MarkCheck = {
+  /** Asks whether it answers at all, unless that is known. It moves no paper. */
+  probe(): Promise<void>
+  areAnswered(): boolean
+  /** It answers marks, which have not yet been seen to wait, or not to. */
+  areUntried(): boolean
+  /**
+   * Sends a mark and then a status query, behind `paperMs` of printing. Marks
+   * wait for the paper if the query is answered first.
+   */
+  tryOut(paperMs: number): Promise<boolean>
+}
+
+export function createMarkCheck(
+  socket: Socket,
+  status: StatusCheck,
+  notes: NoteStore,
+): MarkCheck {
+  let isProbed = false
+  let isEchoed = false
+  let lastMark: number | null = null
+  let trials = 0
+
+  const areTrusted = (): boolean => notes.current().trustsMarks
+
+  socket.onReply(({ kind, bytes: [byte] }) => {
+    if (kind !== "mark" || !isProbed) return
+    isEchoed ||= byte === lastMark && byte < 0x10
+    lastMark = byte
+  })
+
+  return {
+    areAnswered: () => isEchoed || areTrusted(),
+    areUntried: () =>
+      isEchoed && status.isAnswered() && !areTrusted() && trials < TRIALS,
+    async probe() {
+      if (isEchoed || areTrusted()) return
+      isProbed = true
+      await status.ask(PROBE)
+      if (status.isAnswered()) await socket.until(() => isEchoed, PROBE_WAIT_MS)
+    },
+    async tryOut(paperMs) {
+      trials++
+      const order: Reply["kind"][] = []
+      const hasMark = (): boolean => order.includes("mark")
+      const stopListening = socket.onReply(({ kind }) => void order.push(kind))
+      try {
+        await status.requireReady({ ahead: MARK })
+        for (let ms = 0; ms < 2 * paperMs + PATIENCE_MS; ms += POLL_MS) {
+          if (await socket.until(hasMark, POLL_MS)) break
+          await status.requireReady()
+        }
+      } finally {
+        stopListening()
+      }
+      if (order.indexOf("mark") < order.indexOf("status")) return false
+      void notes.change({ trustsMarks: true })
+      return true
+    },
+  }
+}

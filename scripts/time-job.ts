@@ -1,0 +1,63 @@
+import { sleep } from "@/lib/clock"
+import { connectPrinter } from "@/lib/sending/connected-printer"
+import { createNoteStore, NEW_PRINTER } from "@/lib/sending/pacing/notes"
+import type { Port } from "@/lib/sending/pacing/socket"
+import { sendJob } from "@/lib/sending/send-job"
+import type { Pace } from "@/lib/settings"
+import type { Job } from "@/lib/slip/job"
+import type { Model } from "@/scripts/model-printers"
+import {
+  createRecordingPrinter,
+  linkTo,
+  type RecordingPrinter,
+} from "@/scripts/recording-printer"
+import { createSimulatedClock, onFrames } from "@/scripts/simulated-clock"
+
+/** Between connecting and the tap on Print. */
+const IDLE_MS = 1000
+
+export type Timing = {
+  /** From the first byte, that of the status query, to the last dot. */
+  ms: number
+  lostBytes: number
+  printer: RecordingPrinter
+}
+
+/**
+ * Runs the app's sender in simulated time, with timers that fire on frames. It
+ * is the printer's first job, so nothing has been learnt from an earlier one.
+ */
+export async function timeJob(
+  job: Job,
+  model: Model,
+  pace: Pace = "normal",
+): Promise<Timing> {
+  const clock = createSimulatedClock()
+  const printer = createRecordingPrinter(model, clock)
+  const link = linkTo(printer)
+  const port: Port = {
+    write: (bytes) => link.write("", bytes),
+    onData: (listener) => link.onData("", listener),
+    lost: new AbortController().signal,
+    close() {},
+  }
+
+  async function print(): Promise<void> {
+    await link.connect("")
+    const sender = connectPrinter(port, {
+      clock: onFrames(clock),
+      notes: createNoteStore(NEW_PRINTER),
+      pace: () => pace,
+    })
+    await sender.prepare()
+    await sleep(clock, IDLE_MS)
+    printer.tearOff()
+    await sender.requireReady()
+    await sendJob(job, sender)
+    await printer.idle()
+  }
+
+  await clock.run(print())
+  const ms = printer.lastDotMs() - printer.writes[0].ms
+  return { ms, lostBytes: printer.lostBytes(), printer }
+}
