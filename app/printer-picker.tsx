@@ -16,7 +16,7 @@ import { StackedScreen } from "@/components/stacked-screen"
 import type { Device } from "@/lib/sending/printer-link"
 import { notify, reporting } from "@/providers/toast-host"
 import { printerLink } from "@/services/printer-link"
-import { useActivity } from "@/store/activity"
+import { hasJobs, useActivity } from "@/store/activity"
 import { printerQueue } from "@/store/printer"
 
 export default function PrinterPickerScreen({
@@ -26,7 +26,7 @@ export default function PrinterPickerScreen({
   const { access, paired, nearby, isScanning, scan, turnOn } = useDevices()
   const connection = useActivity((state) => state.connection)
   const lastAddress = useActivity((state) => state.lastPrinter?.address)
-  const isPrinting = useActivity((state) => state.progress !== null)
+  const isPrinting = useActivity(hasJobs)
 
   useEffect(() => () => leavePicker(false), [])
 

@@ -2,7 +2,7 @@ import { activateKeepAwakeAsync, deactivateKeepAwake } from "expo-keep-awake"
 import { useEffect } from "react"
 import { AppState } from "react-native"
 
-import { useActivity } from "@/store/activity"
+import { hasJobs, useActivity } from "@/store/activity"
 import { entryLog } from "@/store/outcomes"
 import { autoConnect } from "@/store/printer"
 
@@ -13,7 +13,7 @@ const ignore = (): void => {}
 
 /** Connects at launch and on each return, and keeps the screen on for a print. */
 export function LinkEvents(): null {
-  const isPrinting = useActivity((state) => state.progress !== null)
+  const isPrinting = useActivity(hasJobs)
 
   useEffect(() => {
     void autoConnect()

@@ -18,11 +18,12 @@ import { deviceIsRightToLeft } from "@/services/device-locale"
 import { applyDirection, isMirrored } from "@/services/direction"
 import { loadJobBuilder } from "@/services/job-builder"
 import { addScriptFonts } from "@/services/script-fonts"
-import { noteStorageFault, useActivity } from "@/store/activity"
+import { hasJobs, noteStorageFault, useActivity } from "@/store/activity"
 import { restoreCommands } from "@/store/commands"
 import { restoreDraft } from "@/store/draft"
 import { recheckEntitlement, restoreEntitlement } from "@/store/entitlement"
 import { purgeHistory } from "@/store/history"
+import { restoreOutcomes } from "@/store/outcomes"
 import { pickImage } from "@/store/picked-image"
 import { restoreLastPrinter } from "@/store/printer"
 import { restoreSettings } from "@/store/settings"
@@ -45,7 +46,7 @@ async function loadFirstScreen(): Promise<void> {
       loadAsync({ ...INTER, ...Ionicons.font }),
       applyDirection(deviceIsRightToLeft()),
     ]),
-    Promise.all([restoreCommands(), restoreLastPrinter()]).catch(
+    Promise.all([restoreCommands(), restoreLastPrinter(), restoreOutcomes()]).catch(
       noteStorageFault,
     ),
     restoreSettings(),
@@ -91,7 +92,7 @@ export function StartupProvider({
   // reloads it, so that waits for a print to end.
   const isRightToLeft = useLocales()[0].textDirection === "rtl"
   const mayReload =
-    useActivity((state) => state.progress === null) && stage === "ready"
+    !useActivity(hasJobs) && stage === "ready"
   useEffect(() => {
     if (mayReload && isRightToLeft !== isMirrored())
       void reporting(applyDirection(isRightToLeft))

@@ -27,6 +27,11 @@ export const useActivity = create<Activity>(() => ({
   storageFaults: 0,
 }))
 
+/** Holds from one job to the next, too. */
+export function hasJobs({ progress, waiting }: Activity): boolean {
+  return progress !== null || waiting.length > 0
+}
+
 export function noteStorageFault(): void {
   useActivity.setState(({ storageFaults }) => ({
     storageFaults: storageFaults + 1,

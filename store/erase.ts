@@ -3,13 +3,13 @@ import { restoreCommands } from "@/store/commands"
 import { changeDraft, EMPTY_DRAFT } from "@/store/draft"
 import { history } from "@/store/history"
 import { sweepImages } from "@/store/image-sweep"
-import { restoreLastPrinter, station } from "@/store/printer"
+import { printerQueue, restoreLastPrinter } from "@/store/printer"
 import { searchSavedTexts } from "@/store/saved-texts"
 import { resetSettings } from "@/store/settings"
 
 /** Everything but the purchase. A print under way finishes first. */
 export async function eraseAllData(): Promise<void> {
-  await station.release()
+  await printerQueue.release()
   await emptyDatabase()
   await Promise.all([
     restoreCommands(),

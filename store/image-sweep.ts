@@ -3,7 +3,6 @@ import { createQueue } from "@/lib/queue"
 import { DEFAULT_TEXTS } from "@/lib/settings"
 import { listImages, removeImage } from "@/services/image-files"
 import { imagesInHistory } from "@/services/storage/named-images"
-import { useActivity } from "@/store/activity"
 import { useDraft } from "@/store/draft"
 import { useSettings } from "@/store/settings"
 
@@ -28,7 +27,6 @@ function imagesInUse(): (string | null | undefined)[] {
     ...Array.from(held, ({ path }) => path),
     useDraft.getState().imagePath,
     ...DEFAULT_TEXTS.map((key) => useSettings.getState()[`${key}Picture`]),
-    useActivity.getState().progress?.entry?.imagePath,
   ]
 }
 

@@ -8,10 +8,12 @@ import {
   type ProgressTracker,
 } from "@/lib/sending/progress"
 import { runCommand } from "@/lib/sending/run-command"
+import { createSaleNumbers } from "@/lib/sending/sale-numbers"
 import { createSpooler } from "@/lib/sending/spooler"
 import { type Content, imagesOf, type Slip } from "@/lib/slip/slip"
 import { clock } from "@/services/clock"
 import { loadJobBuilder } from "@/services/job-builder"
+import { putSaleNumber } from "@/services/storage/outcomes"
 import { useActivity } from "@/store/activity"
 import { holdImage } from "@/store/image-sweep"
 import { currentSetup, newSlip } from "@/store/new-slip"
@@ -28,7 +30,7 @@ export const progressTracker: ProgressTracker = createProgressTracker({
 
 const spooler = createSpooler({
   clock,
-  numberSlip,
+  numbers: createSaleNumbers({ numberSlip, saveSaleNumber: putSaleNumber }),
   queue: printerQueue,
   tracker: progressTracker,
   log: entryLog,

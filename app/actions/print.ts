@@ -8,7 +8,7 @@ import type { Content } from "@/lib/slip/slip"
 import { firstLine } from "@/lib/text"
 import { ask, type Option } from "@/providers/sheet-host"
 import { notify, reporting } from "@/providers/toast-host"
-import { shouldMentionLowPaper, useActivity } from "@/store/activity"
+import { hasJobs, shouldMentionLowPaper, useActivity } from "@/store/activity"
 import { translator } from "@/store/language"
 import { currentSetup } from "@/store/new-slip"
 import { entryLog } from "@/store/outcomes"
@@ -96,19 +96,19 @@ export function reprintOptions(stored: HistoryEntry): Option[] {
   return options
 }
 
-/** A fault that comes after whole copies is real. */
-function anywayOptions(entry: HistoryEntry): Option[] {
+/** For someone whose printer reports a fault that it does not have. */
+export function anywayOption(title: string, onPress: () => unknown): Option {
+  const hint = t("job.anywayHint")
+  return { title, hint, icon: "warning-outline", hue: "amber", onPress }
+}
+
+function retryOptions(entry: HistoryEntry): Option[] {
   const { error, copiesSent } = entry
-  if (!isFault(error) || copiesSent > 0) return []
-  return [
-    {
-      title: t("job.anyway"),
-      hint: t("job.anywayHint"),
-      icon: "warning-outline",
-      hue: "amber",
-      onPress: () => startAgain(entry, { despiteFault: error }),
-    },
-  ]
+  const options = reprintOptions(entry)
+  // A fault that comes after whole copies is real.
+  if (!isFault(error) || copiesSent > 0) return options
+  const print = (): Promise<void> => startAgain(entry, { despiteFault: error })
+  return [...options, anywayOption(t("job.anyway"), print)]
 }
 
 function announceSuccess(message: string): void {
@@ -125,18 +125,15 @@ function announce(entry: HistoryEntry): void {
   const title = t(`failure.${error}`)
   if (error === "cancelled") return notify("info", title)
   // The next job would put a toast out of sight.
-  const { progress, waiting } = useActivity.getState()
   const canRetry = isPrinterTrouble(error)
-  if (!canRetry && !progress && waiting.length === 0)
+  if (!canRetry && !hasJobs(useActivity.getState()))
     return notify("error", title)
   const name = firstLine(entry.content) || t(`kind.${entry.kind}`)
   ask({
     title,
     key: entry.id,
     message: [name, progressNote(entry)].filter(Boolean).join("\n"),
-    options: canRetry
-      ? [...reprintOptions(entry), ...anywayOptions(entry)]
-      : [],
+    options: canRetry ? retryOptions(entry) : [],
   })
 }
 

@@ -1,21 +1,25 @@
+import { anywayOption } from "@/app/actions/print"
 import { withPrinter } from "@/app/actions/printer-gate"
 import { toHex } from "@/lib/commands/parse"
 import { explainReply } from "@/lib/commands/reply"
 import { reviewCommand } from "@/lib/commands/review"
+import { isFault } from "@/lib/escpos/status"
+import { codeOf } from "@/lib/failure"
 import { render } from "@/lib/message"
+import type { SendOptions } from "@/lib/sending/printer-queue"
 import { ask, confirm } from "@/providers/sheet-host"
-import { notify, reporting } from "@/providers/toast-host"
+import { notify, notifyFailure } from "@/providers/toast-host"
 import { translator } from "@/store/language"
 import { sendCommand } from "@/store/printing"
 import { useSettings } from "@/store/settings"
 
 const { t } = translator
 
-async function sendAndReport(
+function reportReply(
   bytes: Uint8Array,
   expectsReply: boolean,
-): Promise<void> {
-  const reply = await sendCommand(bytes, expectsReply)
+  reply: Uint8Array,
+): void {
   const sent = t("commands.sent", { count: bytes.length })
   if (reply.length === 0) {
     return notify(
@@ -33,6 +37,28 @@ async function sendAndReport(
   ask({ title: sent, message, options: [] })
 }
 
+async function send(
+  bytes: Uint8Array,
+  expectsReply: boolean,
+  options?: SendOptions,
+): Promise<void> {
+  const name = `command ${toHex(bytes)}`
+  try {
+    await withPrinter(name, async () =>
+      reportReply(bytes, expectsReply, await sendCommand(bytes, options)),
+    )
+  } catch (error) {
+    const code = codeOf(error)
+    if (!isFault(code)) return notifyFailure(error)
+    const again = (): Promise<void> =>
+      send(bytes, expectsReply, { despiteFault: code })
+    ask({
+      title: t(`failure.${code}`),
+      options: [anywayOption(t("job.sendAnyway"), again)],
+    })
+  }
+}
+
 /** Run now. A value that does not parse sends nothing. */
 export async function runNow(value: string): Promise<void> {
   const { parsed, permanent, expectsReply } = reviewCommand(
@@ -48,7 +74,5 @@ export async function runNow(value: string): Promise<void> {
     )
     if (!agreed) return
   }
-  await reporting(
-    withPrinter(value, () => sendAndReport(parsed.bytes, expectsReply)),
-  )
+  await send(parsed.bytes, expectsReply)
 }

@@ -11,6 +11,7 @@ import {
 } from "@/lib/sending/history-entry"
 import type { PrinterQueue, SendOptions } from "@/lib/sending/printer-queue"
 import type { ProgressTracker, TrackedJob } from "@/lib/sending/progress"
+import type { SaleNumbers } from "@/lib/sending/sale-numbers"
 import { sendAfterJob, sendJob } from "@/lib/sending/send-job"
 import { requireStored } from "@/lib/sending/storage-wait"
 import type { JobSource } from "@/lib/slip/document"
@@ -27,8 +28,7 @@ export type SpoolerPorts = {
   clock: Clock
   builder(): Promise<JobBuilder>
   setup(): Setup
-  /** Resolves only once the number can never be given out again. */
-  numberSlip<Some extends Slip>(slip: Some): Promise<Some>
+  numbers: SaleNumbers
   newId(): string
   /** The entries whose turn has not come. */
   onWaiting(ids: string[]): void
@@ -69,10 +69,8 @@ export function createSpooler(ports: SpoolerPorts): Spooler {
   }
 
   async function storeAtTap({ entry, earlier }: Order): Promise<void> {
-    const slip = earlier ?? entry
-    const numbered = await requireStored(clock, ports.numberSlip(slip))
-    entry.options = { ...entry.options, number: numbered.options.number }
-    if (earlier && numbered !== slip) void log.save(numbered)
+    const number = await requireStored(clock, ports.numbers.numberOf(entry))
+    entry.options = { ...entry.options, number }
     const saving = log.save({ ...entry })
     // Storage does the same as the new entry arrives, so a kill cannot part them.
     if (earlier && entry.restOfId) void log.amend(earlier, { restTaken: true })

@@ -58,7 +58,6 @@ export function composeSlip(
       numberDigits: settings.slipNumberDigits,
       numberEachCopy: settings.numberEachCopy,
       firstCopy: 1,
-      isReprint: false,
     },
   }
 }

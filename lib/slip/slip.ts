@@ -48,8 +48,6 @@ export type SlipOptions = {
   numberEachCopy: boolean
   /** `{copy}` of the first copy: above 1 on the rest of an interrupted job. */
   firstCopy: number
-  /** Set on a reprint, which skips the after-job commands. */
-  isReprint: boolean
 }
 
 /** All that is needed to print the same slip again, on any paper. */

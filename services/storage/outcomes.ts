@@ -18,3 +18,14 @@ export async function putAfterJobDone(saleId: string): Promise<void> {
     saleId,
   )
 }
+
+export async function putSaleNumber(
+  saleId: string,
+  number: number,
+): Promise<void> {
+  await execute(
+    `UPDATE history SET options = json_set(options, '$.number', CAST(? AS INTEGER))
+     WHERE saleId = ? AND json_valid(options)`,
+    ...[number, saleId],
+  )
+}

@@ -50,7 +50,7 @@ test("1,000 mixed prints leave Skia objects, listeners, timers and files level",
   const bluetooth = installFakeBluetooth()
   const printer = bluetooth.addPrinter({ answers: true })
   bluetooth.setPermitted(true)
-  const { station } = load("@/store/printer")
+  const { printerQueue } = load("@/store/printer")
   const { changeDraft, contentOf, useDraft } = load("@/store/draft")
   const abortListeners = watchAbortListeners()
   const outcomes = {}
@@ -67,7 +67,7 @@ test("1,000 mixed prints leave Skia objects, listeners, timers and files level",
       phone.images.next = halfBlack(96, 8 + (turn % 7))
       await load("@/store/picked-image").pickImage("gallery")
     }
-    await station.pick(printer)
+    await printerQueue.pick(printer)
     if (turn % 50 === 21) printer.dropAfter(20)
     const { error } = await load("@/store/printing").printContent(
       contentOf(useDraft.getState()),

@@ -12,6 +12,7 @@ import type { Device } from "@/lib/sending/printer-link"
 import { createPrinterQueue, type SendOptions } from "@/lib/sending/printer-queue"
 import { createProgressTracker, type Progress } from "@/lib/sending/progress"
 import { runCommand } from "@/lib/sending/run-command"
+import { createSaleNumbers } from "@/lib/sending/sale-numbers"
 import { createSpooler } from "@/lib/sending/spooler"
 import { createRecorder } from "@/lib/sending/storage-wait"
 import { defaultSettings, type Settings } from "@/lib/settings"
@@ -129,10 +130,7 @@ function launch(base: Clock, disk: Disk) {
     saveUnsaved: async () => {},
     onChange() {},
   })
-  const spooler = createSpooler({
-    ...{ queue, tracker, log, clock },
-    builder: async () => builder,
-    setup: () => composeSetup(disk.settings, disk.commands),
+  const numbers = createSaleNumbers({
     numberSlip: async (slip) =>
       slip.options.number === null && usesField(slip.options, "no")
         ? withNumber(
@@ -140,6 +138,18 @@ function launch(base: Clock, disk: Disk) {
             await store("numbers", () => disk.settings.nextSlipNumber++),
           )
         : slip,
+    saveSaleNumber: (saleId, number) =>
+      store("history", () => {
+        for (const entry of disk.entries.values())
+          if (entry.saleId === saleId)
+            disk.entries.set(entry.id, withNumber(entry, number))
+      }),
+  })
+  const spooler = createSpooler({
+    ...{ queue, tracker, log, clock },
+    builder: async () => builder,
+    setup: () => composeSetup(disk.settings, disk.commands),
+    numbers,
     newId: () => String(++lastId),
     onWaiting: (ids) => (screen.waiting = ids),
   })

@@ -11,6 +11,11 @@ export const SENDING = `
     WHEN copiesSent < copies
       AND error IN ('disconnected', 'stalled', 'interrupted', 'cancelled')
     THEN 'unsure' END;
+  -- Format 1 sent the after-job commands with a first attempt or its rest.
+  UPDATE history SET options = json_remove(options, '$.isReprint'),
+    afterJob = IIF(copiesSent < copies AND NOT restTaken
+      AND NOT options ->> 'isReprint', 'due', 'done')
+  WHERE json_valid(options);
   CREATE INDEX historyDueBySale ON history (saleId) WHERE afterJob = 'due';
 
   -- One write hands the rest over, so it is never in both entries or in neither.

@@ -2,7 +2,7 @@ import * as v from "valibot"
 
 import { joinBytes } from "@/lib/bytes"
 import { bytesOf } from "@/lib/escpos/segment"
-import { reprintOf, restOf } from "@/lib/sending/history-entry"
+import { restOf } from "@/lib/sending/history-entry"
 import { defaultSettings, settingsSchema } from "@/lib/settings"
 import { outgrowsCodePage } from "@/lib/slip/compose"
 import {
@@ -263,7 +263,7 @@ describe("a Tamil heading", () => {
 
 test("a reprint is the same slip, whatever the settings have become", async () => {
   const first = compose("x", { defaultText: "Old {no}", dateEnabled: true })
-  const slip = reprintOf(JSON.parse(JSON.stringify(first.slip)))
+  const slip = JSON.parse(JSON.stringify(first.slip))
   const { setup } = compose("y", { defaultText: "New", nextSlipNumber: 9 })
   expect((await run({ slip, setup })).bytes).toEqual((await run(first)).bytes)
 })

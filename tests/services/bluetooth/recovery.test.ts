@@ -284,6 +284,22 @@ describe("the slip number", () => {
     expect(numbersOn(rig).join()).toBe("7,7")
   })
 
+  test("is the same from whichever attempt that had none it is reprinted", async () => {
+    const rig = await numbered()
+    rig.disk.faults.numbers = "fails"
+    const first = await rig.print(text("A"))
+    const second = await rig.reprint(first)
+    rig.disk.faults = { history: "fails" }
+    expect(await rig.reprint(first)).toMatchObject({ error: "storage" })
+    rig.disk.faults = {}
+    await rig.reprint(first)
+    await rig.reprint(first)
+    rig.restart()
+    await rig.connect()
+    await rig.reprint(rig.disk.entries.get(second.id))
+    expect(numbersOn(rig).join()).toBe("7,7,7")
+  })
+
   test("is not spent by a test print, which has no entry", async () => {
     const rig = await numbered()
     const slip = withNumber(rig.slip(text("A")), 7)
