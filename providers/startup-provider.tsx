@@ -46,9 +46,11 @@ async function loadFirstScreen(): Promise<void> {
       loadAsync({ ...INTER, ...Ionicons.font }),
       applyDirection(deviceIsRightToLeft()),
     ]),
-    Promise.all([restoreCommands(), restoreLastPrinter(), restoreOutcomes()]).catch(
-      noteStorageFault,
-    ),
+    Promise.all([
+      restoreCommands(),
+      restoreLastPrinter(),
+      restoreOutcomes(),
+    ]).catch(noteStorageFault),
     restoreSettings(),
     restoreDraft(),
     restoreEntitlement(),
@@ -91,8 +93,7 @@ export function StartupProvider({
   // Android keeps the app running when the phone's language changes. Mirroring
   // reloads it, so that waits for a print to end.
   const isRightToLeft = useLocales()[0].textDirection === "rtl"
-  const mayReload =
-    !useActivity(hasJobs) && stage === "ready"
+  const mayReload = !useActivity(hasJobs) && stage === "ready"
   useEffect(() => {
     if (mayReload && isRightToLeft !== isMirrored())
       void reporting(applyDirection(isRightToLeft))

@@ -25,7 +25,7 @@ function nextCopyOf({ copiesSent }: HistoryEntry): { copy: number } {
   return { copy: copiesSent + 1 }
 }
 
-function owesCommands({ afterJob }: HistoryEntry): boolean {
+function hasCommandsDue({ afterJob }: HistoryEntry): boolean {
   return afterJob === "due" && currentSetup().attached.afterJob.length > 0
 }
 
@@ -41,7 +41,7 @@ export function progressNote(stored: HistoryEntry): string {
 function startRest(entry: HistoryEntry, options?: SendOptions): Promise<void> {
   const latest = entryLog.latest(entry)
   const print = (): Promise<HistoryEntry> => printRest(entry, options)
-  const needsPrinter = copiesLeft(latest) > 0 || owesCommands(latest)
+  const needsPrinter = copiesLeft(latest) > 0 || hasCommandsDue(latest)
   return needsPrinter
     ? start(`rest ${entry.id}`, print)
     : print().then(announce)
@@ -54,7 +54,7 @@ function startAgain(entry: HistoryEntry, options?: SendOptions): Promise<void> {
 /** With no copy sent, the rest is the whole job, which Reprint offers. */
 function hasRest(entry: HistoryEntry): boolean {
   if (!entry.error || entry.restTaken || entry.copiesSent === 0) return false
-  return copiesLeft(entry) > 0 || owesCommands(entry)
+  return copiesLeft(entry) > 0 || hasCommandsDue(entry)
 }
 
 function restTitle(count: number): string {
@@ -65,7 +65,7 @@ function wholeCopyOption(entry: HistoryEntry): Option {
   const count = copiesLeft(entry) - 1
   return {
     title: t("job.whole", nextCopyOf(entry)),
-    hint: count > 0 || owesCommands(entry) ? restTitle(count) : undefined,
+    hint: count > 0 || hasCommandsDue(entry) ? restTitle(count) : undefined,
     icon: "checkmark-circle-outline",
     onPress() {
       const copiesSent = entry.copiesSent + 1

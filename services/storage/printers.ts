@@ -10,11 +10,14 @@ import { execute, query } from "@/services/storage/database"
 type Row = Pick<Printer, "id" | "name" | "address" | "lastConnectedAt"> &
   Pick<PrinterNotes, "statusReplies" | "falseFault"> &
   Record<"trustsMarks" | "needsClearing" | "needsFeed", number> & {
-    profile: string | null
+    profileJson: string | null
   }
 
 export async function readLastPrinter(): Promise<Printer | null> {
-  const [row] = await query<Row>("SELECT * FROM printers WHERE isLast")
+  const [row] = await query<Row>(
+    `SELECT *, iif(json_valid(profile), profile, NULL) AS profileJson
+     FROM printers WHERE isLast`,
+  )
   if (!row) return null
   const { id, name, address, lastConnectedAt, statusReplies, falseFault } = row
   return {
@@ -26,8 +29,12 @@ export async function readLastPrinter(): Promise<Printer | null> {
       needsClearing: row.needsClearing === 1,
       needsFeed: row.needsFeed === 1,
     },
-    profile: row.profile
-      ? withValidFields(profileSchema, JSON.parse(row.profile), DEFAULT_PROFILE)
+    profile: row.profileJson
+      ? withValidFields(
+          profileSchema,
+          JSON.parse(row.profileJson),
+          DEFAULT_PROFILE,
+        )
       : null,
   }
 }

@@ -78,7 +78,10 @@ test.each([
     await wait(7000)
     expect(linesOf(printer)).toEqual(Array(copies).fill(LINES).flat())
     expect(historyRows().map(({ status }) => status)).toEqual(statuses)
-    expect(historyRows()[0]).toMatchObject({ copiesSent: 1, restTaken: +(copies > 1) })
+    expect(historyRows()[0]).toMatchObject({
+      copiesSent: 1,
+      restTaken: +(copies > 1),
+    })
   },
 )
 
@@ -125,7 +128,9 @@ test("paper running low is mentioned once for each roll", async () => {
 
 test("a waiting job shows as waiting, and when both fail each is named", async () => {
   const printer = await withBill({ copies: 5 })
-  await happen(() => load("@/store/history").saveEntry(pastEntry("Old bill", 0)))
+  await happen(() =>
+    load("@/store/history").saveEntry(pastEntry("Old bill", 0)),
+  )
   await tap("Print 5 copies", "History", /^Old bill,/, /^Reprint/)
   expectText(/Prints waiting: 1$/)
   expect(controls(/^Old bill,.*Waiting$/)).toHaveLength(1)

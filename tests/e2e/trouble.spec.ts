@@ -19,9 +19,7 @@ test("after a drop, the rest prints with the same number, and only once", async 
   await shop.tap("Virtual printer")
   await shop.tap("Drop the link")
   await shop.sees("Printer disconnected")
-  await shop.sees(
-    /^Voucher\sCopies sent: 2 of 5\.$/,
-  )
+  await shop.sees(/^Voucher\sCopies sent: 2 of 5\.$/)
   await shop.tap("Print the remaining 3 copies")
   await shop.tap("Close")
   await shop.pick()

@@ -9,7 +9,10 @@ import { createEntryLog } from "@/lib/sending/entry-log"
 import type { HistoryEntry } from "@/lib/sending/history-entry"
 import { NEW_PRINTER, type PrinterNotes } from "@/lib/sending/pacing/notes"
 import type { Device } from "@/lib/sending/printer-link"
-import { createPrinterQueue, type SendOptions } from "@/lib/sending/printer-queue"
+import {
+  createPrinterQueue,
+  type SendOptions,
+} from "@/lib/sending/printer-queue"
 import { createProgressTracker, type Progress } from "@/lib/sending/progress"
 import { runCommand } from "@/lib/sending/run-command"
 import { createSaleNumbers } from "@/lib/sending/sale-numbers"

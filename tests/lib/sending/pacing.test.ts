@@ -115,7 +115,13 @@ test.each([384, 576])(
 
 test("Fast keeps a good printer busy that gives no replies, and overruns a cheap one", async () => {
   const job = await jobFor("a long photo", 576, "fast")
-  const mute = { ...modelAt("good"), answersStatus: false, answersMarks: "never" }
+  const mute = {
+    ...modelAt("good"),
+    answersStatus: false,
+    answersMarks: "never",
+  }
   expect(await send(job, mute, "fast")).toBeLessThan(1.15)
-  expect((await timeJob(job, modelAt("silent"), "fast")).lostBytes).toBeGreaterThan(0)
+  expect(
+    (await timeJob(job, modelAt("silent"), "fast")).lostBytes,
+  ).toBeGreaterThan(0)
 })

@@ -23,28 +23,34 @@ async function changeRoll(rig) {
 }
 
 describe.each(ANSWERING)("on %s", (model) => {
-  const rigWith = (settings = {}) => connectedRig({ printer: { model }, settings })
+  const rigWith = (settings = {}) =>
+    connectedRig({ printer: { model }, settings })
 
   describe.each(["keeps", "drops"])("that %s its buffer", (atRollChange) => {
     test.each([
       ["the only copy", 1, 0, false],
       ["copy 3 of 5", 5, 2, false],
       ["copy 1, before the tear-off prompt", 3, 0, true],
-    ])("field case 29: paper ends in %s", async (_where, count, whole, waits) => {
-      const rig = await rigWith({ waitBetweenCopies: waits })
-      rig.printer.atRollChange = atRollChange
-      rig.printer.endPaperAfterRows(whole * COPY_ROWS + 100)
-      const entry = await rig.print(bill(10), { copies: count })
-      expect(entry).toMatchObject({ error: "paperOut", copiesSent: whole })
-      expect(entry.nextCopy).not.toBeNull()
-      expect(rig.clock.now() - rig.printer.lastDotMs()).toBeLessThan(1500)
-      expect(rig.app.screen.progresses.some(({ isPaused }) => isPaused)).toBe(false)
+    ])(
+      "field case 29: paper ends in %s",
+      async (_where, count, whole, waits) => {
+        const rig = await rigWith({ waitBetweenCopies: waits })
+        rig.printer.atRollChange = atRollChange
+        rig.printer.endPaperAfterRows(whole * COPY_ROWS + 100)
+        const entry = await rig.print(bill(10), { copies: count })
+        expect(entry).toMatchObject({ error: "paperOut", copiesSent: whole })
+        expect(entry.nextCopy).not.toBeNull()
+        expect(rig.clock.now() - rig.printer.lastDotMs()).toBeLessThan(1500)
+        expect(rig.app.screen.progresses.some(({ isPaused }) => isPaused)).toBe(
+          false,
+        )
 
-      await changeRoll(rig)
-      rig.disk.settings.waitBetweenCopies = false
-      expect(await rig.printRest(entry)).toMatchObject({ status: "sent" })
-      expect(linesOn(rig.printer)).toEqual(copies(count - whole))
-    })
+        await changeRoll(rig)
+        rig.disk.settings.waitBetweenCopies = false
+        expect(await rig.printRest(entry)).toMatchObject({ status: "sent" })
+        expect(linesOn(rig.printer)).toEqual(copies(count - whole))
+      },
+    )
 
     test.each([false, true])(
       "field case 30: paper ends in a picture, and NEXT prints as text (restart: %s)",
@@ -60,7 +66,10 @@ describe.each(ANSWERING)("on %s", (model) => {
         expect(await rig.print(text("A"))).toMatchObject({ error: "paperOut" })
         rig.printer.setPaperOut(false)
         expect(await rig.print(text("NEXT"))).toMatchObject({ status: "sent" })
-        expect([linesOn(rig.printer), rig.printer.lostBytes()]).toEqual([["NEXT"], 0])
+        expect([linesOn(rig.printer), rig.printer.lostBytes()]).toEqual([
+          ["NEXT"],
+          0,
+        ])
       },
     )
   })
@@ -68,7 +77,10 @@ describe.each(ANSWERING)("on %s", (model) => {
   test.each([
     ["misses a status reply", (printer) => printer.missReplies(1, "status")],
     ["misses a whole query", (printer) => printer.missReplies(2, "status")],
-    ["answers after 1.1 s", (printer) => printer.delayReplies(2, 1100, "status")],
+    [
+      "answers after 1.1 s",
+      (printer) => printer.delayReplies(2, 1100, "status"),
+    ],
   ])("field case 31: it %s, then runs out of paper", async (_how, act) => {
     const rig = await rigWith()
     act(rig.printer)
@@ -84,7 +96,10 @@ describe.each(ANSWERING)("on %s", (model) => {
       if (write === 0) rig.printer.vanish()
       else rig.atWrite(write, rig.printer.vanish)
       const tappedAt = rig.clock.now()
-      expect(await rig.print(bill(3))).toMatchObject({ error: "stalled", copiesSent: 0 })
+      expect(await rig.print(bill(3))).toMatchObject({
+        error: "stalled",
+        copiesSent: 0,
+      })
       expect(rig.clock.now() - tappedAt).toBeLessThan(5500)
       expect(rig.chip()).toBe("disconnected")
     },
@@ -94,14 +109,17 @@ describe.each(ANSWERING)("on %s", (model) => {
     const rig = createRig({ printer: { model } })
     rig.printer.statusBits = 0x04
     await rig.connect()
-    expect(await rig.print(bill(10), { copies: 2 })).toMatchObject({ status: "sent" })
+    expect(await rig.print(bill(10), { copies: 2 })).toMatchObject({
+      status: "sent",
+    })
     rig.printer.setPaperOut(true)
     expect(await rig.print(text("A"))).toMatchObject({ error: "paperOut" })
   })
 
   test("a cover opened within copy 2 ends the job with one copy", async () => {
     const rig = await rigWith()
-    rig.printer.onPiece = () => rig.printer.setCoverOpen(linesOn(rig.printer).length > 12)
+    rig.printer.onPiece = () =>
+      rig.printer.setCoverOpen(linesOn(rig.printer).length > 12)
     const entry = await rig.print(bill(10), { copies: 3 })
     expect(entry).toMatchObject({ error: "coverOpen", copiesSent: 1 })
     expect(rig.clock.now() - rig.printer.lastDotMs()).toBeLessThan(1500)
@@ -137,7 +155,10 @@ test("field case 25: paper out is an error before anything is sent", async () =>
   rig.printer.setPaperOut(true)
   await rig.connect()
   rig.printer.tearOff()
-  expect(await rig.print(text("A"))).toMatchObject({ error: "paperOut", nextCopy: null })
+  expect(await rig.print(text("A"))).toMatchObject({
+    error: "paperOut",
+    nextCopy: null,
+  })
   expect([...rig.printer.received()]).toEqual(QUERIES)
 
   rig.printer.setPaperOut(false)
@@ -193,7 +214,10 @@ describe("a fault that the printer reports and does not have", () => {
     rig.printer.statusBits = 0
     await rig.print(text("C"))
     rig.printer.setPaperOut(true)
-    expect(await rig.print(text("D"))).toMatchObject({ error: "paperOut", nextCopy: null })
+    expect(await rig.print(text("D"))).toMatchObject({
+      error: "paperOut",
+      nextCopy: null,
+    })
   })
 
   test("is asked about each time where nothing proves it", async () => {
@@ -206,7 +230,9 @@ describe("a fault that the printer reports and does not have", () => {
     await rig.print(text("A"))
     rig.printer.setPaperOut(true)
     const entry = await rig.print(text("B"))
-    expect(await rig.reprint(entry, { despiteFault: "paperOut" })).toMatchObject({
+    expect(
+      await rig.reprint(entry, { despiteFault: "paperOut" }),
+    ).toMatchObject({
       ...{ error: "paperOut", copiesSent: 0 },
     })
   })

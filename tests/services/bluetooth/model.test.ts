@@ -19,7 +19,10 @@ type Job = { tag: string; lines: string[]; copies: number }
 function createShop() {
   const rig = createRig()
   const { bluetooth } = rig
-  const printers = [rig.printer, bluetooth.addPrinter({ model: "basic", insecureOnly: true })]
+  const printers = [
+    rig.printer,
+    bluetooth.addPrinter({ model: "basic", insecureOnly: true }),
+  ]
   const jobs: Job[] = []
   const outcomes = new Map<string, HistoryEntry>()
   const commands: number[] = []

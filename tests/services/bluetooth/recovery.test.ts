@@ -190,31 +190,42 @@ describe("the after-job commands", () => {
     ["paper out in copy 1", (printer) => printer.endPaperAfterRows(100)],
     ["a drop in copy 1", (printer) => printer.dropAfter(100)],
     ["paper out in copy 2", (printer) => printer.endPaperAfterRows(500)],
-  ])("after %s go with the first attempt that completes", async (_name, stop) => {
-    const { rig, entry } = await withDrawer(stop)
-    await rig.reprint(entry)
-    expect(drawerOpenings(rig.printer)).toBe(1)
-    await rig.reprint(entry)
-    rig.restart()
-    await rig.connect()
-    await rig.printRest(rig.entries()[0])
-    for (const stored of rig.entries()) await rig.reprint(stored)
-    expect(drawerOpenings(rig.printer)).toBe(1)
-  })
+  ])(
+    "after %s go with the first attempt that completes",
+    async (_name, stop) => {
+      const { rig, entry } = await withDrawer(stop)
+      await rig.reprint(entry)
+      expect(drawerOpenings(rig.printer)).toBe(1)
+      await rig.reprint(entry)
+      rig.restart()
+      await rig.connect()
+      await rig.printRest(rig.entries()[0])
+      for (const stored of rig.entries()) await rig.reprint(stored)
+      expect(drawerOpenings(rig.printer)).toBe(1)
+    },
+  )
 
   test("go once when the rest and a reprint wait together", async () => {
-    const { rig, entry } = await withDrawer((printer) => printer.endPaperAfterRows(500))
+    const { rig, entry } = await withDrawer((printer) =>
+      printer.endPaperAfterRows(500),
+    )
     const { spooler } = rig.app
-    await rig.run(Promise.all([spooler.printRest(entry), spooler.reprint(entry)]))
+    await rig.run(
+      Promise.all([spooler.printRest(entry), spooler.reprint(entry)]),
+    )
     expect(drawerOpenings(rig.printer)).toBe(1)
   })
 
   test("go alone when the paper ended in the last feed", async () => {
-    const { rig, entry } = await withDrawer((printer) => printer.endPaperAfterRows(750))
+    const { rig, entry } = await withDrawer((printer) =>
+      printer.endPaperAfterRows(750),
+    )
     expect(entry).toMatchObject({ copiesSent: 2, nextCopy: null })
     await rig.printRest(entry)
     await rig.printRest(entry)
-    expect([linesOn(rig.printer).length, drawerOpenings(rig.printer)]).toEqual([20, 1])
+    expect([linesOn(rig.printer).length, drawerOpenings(rig.printer)]).toEqual([
+      20, 1,
+    ])
     expect(rig.entries()).toMatchObject([{ status: "sent", afterJob: "done" }])
   })
 
@@ -334,4 +345,3 @@ describe("the slip number", () => {
     },
   )
 })
-

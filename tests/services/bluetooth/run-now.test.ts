@@ -37,7 +37,10 @@ test.each(["cheap", "silent"])(
     await rig.run(rig.command([0x1b, 0x70, 0x00]))
     await rig.run(rig.command(DRAWER))
     const pulses = rig.printer.pieces.filter(({ bytes }) => bytes[1] === 0x70)
-    expect(pulses.map(({ bytes }) => [...bytes])).toEqual([[0x1b, 0x70, 0, 0, 0], DRAWER])
+    expect(pulses.map(({ bytes }) => [...bytes])).toEqual([
+      [0x1b, 0x70, 0, 0, 0],
+      DRAWER,
+    ])
     expect(paperOf(rig.printer)).toMatchObject({ rows: 0 })
   },
 )
@@ -45,14 +48,17 @@ test.each(["cheap", "silent"])(
 test.each([
   ["paperOut", "setPaperOut"],
   ["coverOpen", "setCoverOpen"],
-])("%s is reported, and the command is not left to run later", async (code, set) => {
-  const rig = await connectedRig()
-  rig.printer[set](true)
-  await expect(rig.run(rig.command(DRAWER))).rejects.toMatchObject({ code })
-  rig.printer[set](false)
-  await rig.wait(1000)
-  expect(drawerOpenings(rig.printer)).toBe(0)
-})
+])(
+  "%s is reported, and the command is not left to run later",
+  async (code, set) => {
+    const rig = await connectedRig()
+    rig.printer[set](true)
+    await expect(rig.run(rig.command(DRAWER))).rejects.toMatchObject({ code })
+    rig.printer[set](false)
+    await rig.wait(1000)
+    expect(drawerOpenings(rig.printer)).toBe(0)
+  },
+)
 
 test("paper that ends within a command is reported", async () => {
   const rig = await connectedRig()
@@ -91,7 +97,10 @@ test.each([
   rig.app.tracker.proceed()
   expect(await rig.run(job)).toMatchObject({ status: "sent" })
   await rig.idle()
-  expect([linesOn(rig.printer), drawerOpenings(rig.printer)]).toEqual([["Tear", "Tear"], 1])
+  expect([linesOn(rig.printer), drawerOpenings(rig.printer)]).toEqual([
+    ["Tear", "Tear"],
+    1,
+  ])
 })
 
 test("reports a drop, and is not sent again", async () => {

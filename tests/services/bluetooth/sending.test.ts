@@ -33,7 +33,9 @@ describe("pacing", () => {
       const rig = await connectedRig({ printer: { model, speed } })
       const entry = await rig.print(photo(1000))
       expect([entry.status, rig.printer.lostBytes()]).toEqual(["sent", 0])
-      expect(dotsIn(rig.printer.printed())).toBe(dotsIn(await rig.copyOf(entry)))
+      expect(dotsIn(rig.printer.printed())).toBe(
+        dotsIn(await rig.copyOf(entry)),
+      )
     },
   )
 
@@ -42,24 +44,37 @@ describe("pacing", () => {
     const jobs = [bill(60), photo(300), bill(60), photo(300)]
     await rig.run(Promise.all(jobs.map((job) => rig.start(job))))
     expect(linesOn(rig.printer)).toEqual([...billLines(60), ...billLines(60)])
-    expect([rasterRowsOn(rig.printer), rig.printer.lostBytes()]).toEqual([600, 0])
+    expect([rasterRowsOn(rig.printer), rig.printer.lostBytes()]).toEqual([
+      600, 0,
+    ])
   })
 
-  test.each(PACES)("%s sends a photo whole, 512 bytes at most at a time", async (pace) => {
-    const rig = await connectedRig({ settings: { pace }, printer: { model: "good" } })
-    const entry = await rig.print(photo(300))
-    const sizes = rig.printer.writes.map(({ bytes }) => bytes.length)
-    expect(Math.max(...sizes)).toBeLessThanOrEqual(512)
-    expect(dotsIn(rig.printer.printed())).toBe(dotsIn(await rig.copyOf(entry)))
-  })
+  test.each(PACES)(
+    "%s sends a photo whole, 512 bytes at most at a time",
+    async (pace) => {
+      const rig = await connectedRig({
+        settings: { pace },
+        printer: { model: "good" },
+      })
+      const entry = await rig.print(photo(300))
+      const sizes = rig.printer.writes.map(({ bytes }) => bytes.length)
+      expect(Math.max(...sizes)).toBeLessThanOrEqual(512)
+      expect(dotsIn(rig.printer.printed())).toBe(
+        dotsIn(await rig.copyOf(entry)),
+      )
+    },
+  )
 
-  test.each(["basic", "silent"])("a short bill goes to %s at once", async (model) => {
-    const rig = await connectedRig({ printer: { model } })
-    const entry = await rig.print(bill(14))
-    expect(rig.printer.writes.map(({ bytes }) => bytes.join())).toContain(
-      (await rig.copyOf(entry)).join(),
-    )
-  })
+  test.each(["basic", "silent"])(
+    "a short bill goes to %s at once",
+    async (model) => {
+      const rig = await connectedRig({ printer: { model } })
+      const entry = await rig.print(bill(14))
+      expect(rig.printer.writes.map(({ bytes }) => bytes.join())).toContain(
+        (await rig.copyOf(entry)).join(),
+      )
+    },
+  )
 
   test("nothing is written between XOFF and XON", async () => {
     const rig = await connectedRig({ printer: { model: "silent" } })
@@ -78,7 +93,10 @@ describe("pacing", () => {
     const rig = await connectedRig()
     rig.atWrite(2, () => rig.printer.stall(true))
     expect(await rig.print(photo(200))).toMatchObject({ error: "stalled" })
-    expect([rig.chip(), rig.app.screen.progress]).toEqual(["disconnected", null])
+    expect([rig.chip(), rig.app.screen.progress]).toEqual([
+      "disconnected",
+      null,
+    ])
     expect(await rig.connect()).toBe("failed")
 
     rig.printer.stall(false)
@@ -93,21 +111,32 @@ describe("pacing", () => {
       const rig = await connectedRig({ printer: { model } })
       rig.atWrite(9, () => rig.bluetooth.freeze(60000))
       expect(await rig.print(photo(400))).toMatchObject({ status: "sent" })
-      expect([rasterRowsOn(rig.printer), rig.printer.lostBytes()]).toEqual([400, 0])
+      expect([rasterRowsOn(rig.printer), rig.printer.lostBytes()]).toEqual([
+        400, 0,
+      ])
     },
   )
 })
 
 describe("learning whether marks can be trusted", () => {
-  test.each(MODELS)("%s is judged rightly, and no paper is spent on it", async (model) => {
-    const rig = createRig({ printer: { model } })
-    await rig.connect()
-    await rig.print(bill(3))
-    expect(paperOf(rig.printer).lines).toEqual([...billLines(3), "", "", "", ""])
-    expect(rig.disk.notes.get(rig.printer.address)?.trustsMarks).toBe(
-      MODELS.indexOf(model) < 4,
-    )
-  })
+  test.each(MODELS)(
+    "%s is judged rightly, and no paper is spent on it",
+    async (model) => {
+      const rig = createRig({ printer: { model } })
+      await rig.connect()
+      await rig.print(bill(3))
+      expect(paperOf(rig.printer).lines).toEqual([
+        ...billLines(3),
+        "",
+        "",
+        "",
+        "",
+      ])
+      expect(rig.disk.notes.get(rig.printer.address)?.trustsMarks).toBe(
+        MODELS.indexOf(model) < 4,
+      )
+    },
+  )
 
   test.each(["status", "mark"])(
     "a missed %s reply neither earns trust nor loses it",
@@ -119,9 +148,13 @@ describe("learning whether marks can be trusted", () => {
           await rig.connect()
           const { status } = await rig.print(photo(400))
           const { trustsMarks } = rig.disk.notes.get(rig.printer.address)
-          expect([model, write, status, trustsMarks, rig.printer.lostBytes()]).toEqual(
-            [model, write, "sent", model === "tired", 0],
-          )
+          expect([
+            model,
+            write,
+            status,
+            trustsMarks,
+            rig.printer.lostBytes(),
+          ]).toEqual([model, write, "sent", model === "tired", 0])
         }
       }
     },
@@ -161,40 +194,54 @@ describe("what waits for the paper", () => {
     const rig = await connectedRig({ printer: { model } })
     const linesAtStart = []
     rig.printer.onWrite = (bytes) => {
-      if (bytes[1] === 0x40) linesAtStart.push(paperOf(rig.printer).lines.length)
+      if (bytes[1] === 0x40)
+        linesAtStart.push(paperOf(rig.printer).lines.length)
     }
     await rig.print(bill(6), { copies: 3 })
     expect(linesAtStart).toEqual([0, 10, 20])
   })
 
-  test.each(["cheap", "tired", "basic", "silent"])("progress does, on %s", async (model) => {
-    const rig = await connectedRig({ printer: { model } })
-    const { screen } = rig.app
-    const gaps = []
-    rig.printer.onPiece = () => {
-      const printed = (100 * paperOf(rig.printer).lines.length) / 132
-      if (screen.progress) gaps.push(printed - screen.progress.percent)
-    }
-    await rig.print(bill(40), { copies: 3 })
-    expect(Math.min(...gaps)).toBeGreaterThanOrEqual(0)
-    expect(Math.max(...gaps)).toBeLessThan(15)
-    const percents = screen.progresses.map(({ percent }) => percent)
-    expect(percents).toEqual([...percents].sort((a, b) => a - b))
-    expect([percents[0], percents.at(-1), screen.progress]).toEqual([0, 100, null])
-  })
+  test.each(["cheap", "tired", "basic", "silent"])(
+    "progress does, on %s",
+    async (model) => {
+      const rig = await connectedRig({ printer: { model } })
+      const { screen } = rig.app
+      const gaps = []
+      rig.printer.onPiece = () => {
+        const printed = (100 * paperOf(rig.printer).lines.length) / 132
+        if (screen.progress) gaps.push(printed - screen.progress.percent)
+      }
+      await rig.print(bill(40), { copies: 3 })
+      expect(Math.min(...gaps)).toBeGreaterThanOrEqual(0)
+      expect(Math.max(...gaps)).toBeLessThan(15)
+      const percents = screen.progresses.map(({ percent }) => percent)
+      expect(percents).toEqual([...percents].sort((a, b) => a - b))
+      expect([percents[0], percents.at(-1), screen.progress]).toEqual([
+        0,
+        100,
+        null,
+      ])
+    },
+  )
 })
 
 describe.each(["cheap", "basic", "silent"])("Cancel on %s", (model) => {
   test.each([3, 4, 5, 6])(
     "at write %i of a photo finishes the band, feeds and cuts",
     async (write) => {
-      const rig = await connectedRig({ settings: { cutAtEnd: true }, printer: { model } })
+      const rig = await connectedRig({
+        settings: { cutAtEnd: true },
+        printer: { model },
+      })
       rig.atWrite(write, rig.app.tracker.cancel)
       expect(await rig.print(photo(400), { copies: 2 })).toMatchObject({
         ...{ error: "cancelled", copiesSent: 0, nextCopy: "spoiled" },
       })
       expect(rasterRowsOn(rig.printer)).toBeLessThan(100)
-      expect(paperOf(rig.printer)).toMatchObject({ leftover: 0, cuts: { length: 1 } })
+      expect(paperOf(rig.printer)).toMatchObject({
+        leftover: 0,
+        cuts: { length: 1 },
+      })
 
       rig.printer.tearOff()
       await rig.print(text("NEXT"))
@@ -215,7 +262,10 @@ describe.each(["cheap", "basic", "silent"])("Cancel on %s", (model) => {
   })
 
   test("within a copy's feed counts that copy, and cuts once", async () => {
-    const rig = await connectedRig({ settings: { cutAtEnd: true }, printer: { model } })
+    const rig = await connectedRig({
+      settings: { cutAtEnd: true },
+      printer: { model },
+    })
     rig.printer.onPiece = () => {
       if (paperOf(rig.printer).lines.length === 16) rig.app.tracker.cancel()
     }
@@ -231,7 +281,10 @@ describe.each(["cheap", "basic", "silent"])("Cancel on %s", (model) => {
     const jobs = Promise.all([rig.start(text("A")), rig.start(text("B"))])
     await rig.wait(1)
     rig.app.tracker.cancel()
-    expect((await rig.run(jobs)).map(({ error }) => error)).toEqual(["cancelled", null])
+    expect((await rig.run(jobs)).map(({ error }) => error)).toEqual([
+      "cancelled",
+      null,
+    ])
     expect(linesOn(rig.printer)).toEqual(["B"])
   })
 })
@@ -256,17 +309,26 @@ describe("waiting between copies", () => {
   test.each([
     ["cancelled", ({ app }) => app.tracker.cancel()],
     ["disconnected", ({ printer }) => printer.drop()],
-    ["coverOpen", ({ app, printer }) => [printer.setCoverOpen(true), app.tracker.proceed()]],
+    [
+      "coverOpen",
+      ({ app, printer }) => [printer.setCoverOpen(true), app.tracker.proceed()],
+    ],
   ])("can end in %s, with no copy spoiled", async (error, act) => {
     const rig = await paused()
     act(rig)
-    expect(await rig.run(rig.job)).toMatchObject({ error, copiesSent: 1, nextCopy: null })
+    expect(await rig.run(rig.job)).toMatchObject({
+      error,
+      copiesSent: 1,
+      nextCopy: null,
+    })
     expect(linesOn(rig.printer)).toEqual(["Tear"])
   })
 })
 
 test("a waiting job has its entry and number from the tap, and its date from its turn", async () => {
-  const rig = await connectedRig({ settings: { defaultText: "No {no} {time}" } })
+  const rig = await connectedRig({
+    settings: { defaultText: "No {no} {time}" },
+  })
   let time = "early"
   const compose = () => {
     const slip = rig.slip(text("B"))

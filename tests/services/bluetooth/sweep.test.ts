@@ -72,7 +72,11 @@ describe.each(MODELS)("a three-copy job on %s", (model) => {
         const rollEnd = paperOf(rig.printer).rows
         rig.printer.setPaperOut(false)
         await printWhatIsLeft(rig, entry)
-        expect([point, entry.copiesSent, wholeSlips(rig.printer, rollEnd)]).toEqual([point, whole, 3])
+        expect([
+          point,
+          entry.copiesSent,
+          wholeSlips(rig.printer, rollEnd),
+        ]).toEqual([point, whole, 3])
       }
     },
   )
@@ -102,7 +106,11 @@ describe.each(MODELS)("a three-copy job on %s", (model) => {
       await rig.connect()
       const latest = rig.app.log.latest(entry)
       await printWhatIsLeft(rig, latest)
-      expect([point, latest.copiesSent, wholeSlips(rig.printer)]).toEqual([point, whole, 3])
+      expect([point, latest.copiesSent, wholeSlips(rig.printer)]).toEqual([
+        point,
+        whole,
+        3,
+      ])
     }
     console.log(model, fault, unsureAndWhole, points.length)
   })
