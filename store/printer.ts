@@ -1,4 +1,4 @@
-import type { PrinterNotes } from "@/lib/sending/pacing/notes"
+import { NEW_PRINTER, type PrinterNotes } from "@/lib/sending/pacing/notes"
 import type { Printer } from "@/lib/sending/printer"
 import type { Device } from "@/lib/sending/printer-link"
 import {
@@ -13,6 +13,7 @@ import {
   putLastPrinter,
   putNotes,
   readLastPrinter,
+  readPrinter,
 } from "@/services/storage/printers"
 import {
   notePaperLevel,
@@ -28,11 +29,12 @@ import { changeSettings, useSettings } from "@/store/settings"
  */
 function handOverProfile(
   settings: Settings,
-  { address, profile }: Printer,
-  { paperWidthDots }: Device,
+  { address, paperWidthDots }: Device,
+  known: Printer | null,
 ): Partial<Settings> {
   const { profileOf } = settings
-  const { [address]: own = profile, ...otherProfiles } = settings.otherProfiles
+  const { [address]: own = known?.profile, ...otherProfiles } =
+    settings.otherProfiles
   if (profileOf) {
     otherProfiles[profileOf] = withValidFields(
       profileSchema,
@@ -48,13 +50,13 @@ function handOverProfile(
 }
 
 async function adopt(device: Device): Promise<PrinterNotes> {
-  const printer = await putLastPrinter(device)
-  useActivity.setState({ lastPrinter: printer })
-  if (useSettings.getState().profileOf !== printer.address)
-    await changeSettings((settings) =>
-      handOverProfile(settings, printer, device),
-    )
-  return printer.notes
+  const isSaved = await record(putLastPrinter(device).then(restoreLastPrinter))
+  const known = await readPrinter(device.address)
+  if (useSettings.getState().profileOf !== device.address)
+    await changeSettings((settings) => handOverProfile(settings, device, known))
+  const notes = known?.notes ?? NEW_PRINTER
+  // Storage that takes no writes may also have missed that it needs clearing.
+  return isSaved ? notes : { ...notes, needsClearing: true }
 }
 
 export const printerQueue: PrinterQueue = createPrinterQueue({

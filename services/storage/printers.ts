@@ -9,19 +9,23 @@ import { execute, query } from "@/services/storage/database"
 
 type Row = Pick<Printer, "id" | "name" | "address" | "lastConnectedAt"> &
   Pick<PrinterNotes, "statusReplies" | "falseFault"> &
-  Record<"trustsMarks" | "needsClearing" | "needsFeed", number> & {
+  Record<"isLast" | "trustsMarks" | "needsClearing" | "needsFeed", number> & {
     profileJson: string | null
   }
 
-export async function readLastPrinter(): Promise<Printer | null> {
+async function readWhere(
+  condition: string,
+  ...values: string[]
+): Promise<Printer | null> {
   const [row] = await query<Row>(
     `SELECT *, iif(json_valid(profile), profile, NULL) AS profileJson
-     FROM printers WHERE isLast`,
+     FROM printers WHERE ${condition}`,
+    ...values,
   )
   if (!row) return null
   const { id, name, address, lastConnectedAt, statusReplies, falseFault } = row
   return {
-    ...{ id, name, address, lastConnectedAt, isLast: true },
+    ...{ id, name, address, lastConnectedAt, isLast: row.isLast === 1 },
     notes: {
       statusReplies,
       falseFault,
@@ -39,10 +43,15 @@ export async function readLastPrinter(): Promise<Printer | null> {
   }
 }
 
-export async function putLastPrinter({
-  name,
-  address,
-}: Device): Promise<Printer> {
+export function readLastPrinter(): Promise<Printer | null> {
+  return readWhere("isLast")
+}
+
+export function readPrinter(address: string): Promise<Printer | null> {
+  return readWhere("address = ?", address)
+}
+
+export async function putLastPrinter({ name, address }: Device): Promise<void> {
   await execute(
     `INSERT INTO printers (id, name, address, lastConnectedAt, isLast) VALUES (?, ?, ?, ?, 0)
      ON CONFLICT (address) DO UPDATE
@@ -50,7 +59,6 @@ export async function putLastPrinter({
     ...[randomUUID(), name, address, new Date().toISOString()],
   )
   await execute("UPDATE printers SET isLast = (address = ?)", address)
-  return (await readLastPrinter())!
 }
 
 export async function putNotes(

@@ -114,6 +114,18 @@ test("Print anyway gets past a fault that the printer does not have", async () =
   expect(linesOf(printer)).toEqual([...LINES, ...LINES])
 })
 
+test("Run now on a printer that reports a fault says so, and can send anyway", async () => {
+  const printer = await withBill()
+  printer.statusBits = 0x20
+  await happen(() => load("@/app/actions/run-command").runNow("1B 70 00 19 FA"))
+  await wait()
+  expectText("The printer is out of paper")
+  expect([texts(/^Sent/), paperOf(printer).effects]).toEqual([[], []])
+  await tap(/^Send anyway/)
+  expectText(/^Sent 5 bytes/)
+  expect(paperOf(printer).effects).toHaveLength(1)
+})
+
 test("paper running low is mentioned once for each roll", async () => {
   const printer = await withBill()
   await type("Text to print", "Token")

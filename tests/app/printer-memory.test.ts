@@ -1,0 +1,125 @@
+import { killApp, load, phone } from "@/tests/support/phone"
+import {
+  bluetooth,
+  historyRows,
+  launch,
+  paperOf,
+  tap,
+  wait,
+} from "@/tests/support/phone-app"
+import { pastEntry, storedValue, storeValue } from "@/tests/support/stored-data"
+
+const WIDE = {
+  ...{ paperWidthDots: 576, cutAtEnd: true },
+  ...{ codePage: 850, codeTable: 2, pace: "careful" },
+}
+
+/** Starts a database in format 1, and returns what adds a row to it. */
+async function format1() {
+  const { migrate, MIGRATIONS } = load("@/services/storage/migrate")
+  const database = await load("expo-sqlite").openDatabaseAsync("quickslip.db")
+  await migrate(database, MIGRATIONS.slice(0, 1))
+  return (table: string, values: unknown[]) =>
+    database.runAsync(
+      `INSERT INTO ${table} VALUES (${values.map(() => "?")})`,
+      values,
+    )
+}
+
+async function withTwoPrinters(yardProfile: string) {
+  const printers = ["Counter", "Yard"].map((name) =>
+    bluetooth.addPrinter({ name }),
+  )
+  const insert = await format1()
+  for (const [at, { name, address }] of printers.entries()) {
+    const profile = at === 0 ? null : yardProfile
+    await insert("printers", [
+      name,
+      name,
+      address,
+      "2025",
+      1 - at,
+      profile,
+      0,
+      2,
+    ])
+  }
+  storeValue("settings", { profileOf: printers[0].address, codePage: 866 })
+  killApp()
+  await launch()
+  return printers
+}
+
+test("a profile that format 1 kept in the printer's row comes back, until it is changed", async () => {
+  const [counter] = await withTwoPrinters(JSON.stringify(WIDE))
+  await tap("Settings", /^Counter,/, /^Yard,/)
+  expect(storedValue("settings")).toMatchObject({
+    ...WIDE,
+    otherProfiles: { [counter.address]: { codePage: 866 } },
+  })
+
+  await tap(/^Cut at end/, /^Yard,/, /^Counter,/, /^Counter,/, /^Yard,/)
+  expect(storedValue("settings")).toMatchObject({ ...WIDE, cutAtEnd: false })
+})
+
+test("a damaged profile gives way to the defaults", async () => {
+  const [, yard] = await withTwoPrinters('{"paperWidthDots":57')
+  await tap("Settings", /^Counter,/, /^Yard,/)
+  expect(storedValue("settings")).toMatchObject({
+    profileOf: yard.address,
+    codePage: 437,
+  })
+})
+
+test("the profile changes hands while the database takes no writes", async () => {
+  await withTwoPrinters(JSON.stringify(WIDE))
+  phone.faults.add("database.write")
+  await tap("Settings", /^Counter,/, /^Yard,/)
+  expect(storedValue("settings")).toMatchObject(WIDE)
+})
+
+test("of the entries of format 1, only an unfinished sale still opens the drawer", async () => {
+  const printer = bluetooth.addPrinter({ name: "Counter" })
+  const insert = await format1()
+  await insert("commands", ["1", "Drawer", "1B 70 00 19 FA", 0, "afterJob", ""])
+  const entries = [
+    ["Printed", null, 2, 0, false],
+    ["Dropped", "disconnected", 1, 0, false],
+    ["Continued", "disconnected", 1, 1, false],
+    ["Repeated", "paperOut", 0, 0, true],
+  ]
+  for (const [at, fields] of entries.entries()) {
+    const [name, error, copiesSent, restTaken, isReprint] = fields
+    const { options, createdAt } = pastEntry(name, 9000 - at)
+    await insert("history", [
+      ...[
+        name,
+        "text",
+        name,
+        null,
+        2,
+        JSON.stringify({ ...options, isReprint }),
+      ],
+      ...[
+        error ? "failed" : "sent",
+        error,
+        copiesSent,
+        restTaken,
+        "",
+        createdAt,
+      ],
+    ])
+  }
+  killApp()
+  await launch()
+  expect(
+    historyRows()
+      .map(({ afterJob }) => afterJob)
+      .join(),
+  ).toBe("done,due,done,done")
+
+  await tap("Disconnected", /^Counter,/, "History", /^Dropped,/)
+  await tap("Print the remaining 1 copy")
+  await wait(2000)
+  expect(paperOf(printer).effects).toHaveLength(1)
+})
