@@ -23,7 +23,6 @@ import { markedAsTest, slipSource } from "@/lib/slip/slip-source"
 import { notify } from "@/providers/toast-host"
 import { useKeyboardHeight } from "@/providers/use-keyboard-height"
 import { sampleSlip } from "@/store/new-slip"
-import { printTest } from "@/store/printing"
 import { useSettings } from "@/store/settings"
 
 const ENDS = ["top", "bottom"] as const
@@ -59,7 +58,7 @@ export default function DefaultTextScreen(): ReactElement {
   }
 
   const printSample = (): Promise<void> =>
-    printTest(() =>
+    startTestPrint(() =>
       markedAsTest(
         slipSource(sampleSlip(sample, SHOWN)),
         t("defaultText.testMark"),
@@ -104,7 +103,7 @@ export default function DefaultTextScreen(): ReactElement {
         icon="print-outline"
         label={t("defaultText.testPrint")}
         disabled={problem !== null}
-        onPress={() => startTestPrint(printSample)}
+        onPress={printSample}
       />
     </>
   )

@@ -1,18 +1,25 @@
 import { notePrinted } from "@/app/actions/draft"
 import { withPrinter } from "@/app/actions/printer-gate"
+import { anywayOption, sendOfferingAnyway } from "@/app/actions/send-anyway"
 import { isFault } from "@/lib/escpos/status"
 import type { FailureCode } from "@/lib/failure"
 import { copiesLeft, type HistoryEntry } from "@/lib/sending/history-entry"
 import type { SendOptions } from "@/lib/sending/printer-queue"
+import type { TestSource } from "@/lib/sending/spooler"
 import type { Content } from "@/lib/slip/slip"
 import { firstLine } from "@/lib/text"
 import { ask, type Option } from "@/providers/sheet-host"
-import { notify, reporting } from "@/providers/toast-host"
+import { notify } from "@/providers/toast-host"
 import { hasJobs, shouldMentionLowPaper, useActivity } from "@/store/activity"
 import { translator } from "@/store/language"
 import { currentSetup } from "@/store/new-slip"
 import { entryLog } from "@/store/outcomes"
-import { printAgain, printContent, printRest } from "@/store/printing"
+import {
+  printAgain,
+  printContent,
+  printRest,
+  printTest,
+} from "@/store/printing"
 
 const { t } = translator
 
@@ -96,12 +103,6 @@ export function reprintOptions(stored: HistoryEntry): Option[] {
   return options
 }
 
-/** For someone whose printer reports a fault that it does not have. */
-export function anywayOption(title: string, onPress: () => unknown): Option {
-  const hint = t("job.anywayHint")
-  return { title, hint, icon: "warning-outline", hue: "amber", onPress }
-}
-
 function retryOptions(entry: HistoryEntry): Option[] {
   const { error, copiesSent } = entry
   const options = reprintOptions(entry)
@@ -150,8 +151,9 @@ export function startPrint(content: Content): Promise<void> {
   return start(DRAFT_JOB, () => printContent(content))
 }
 
-export function startTestPrint(print: () => Promise<void>): Promise<void> {
-  return withPrinter("test", async () => {
-    if (await reporting(print())) announceSuccess(t("job.testPrinted"))
+export function startTestPrint(source: TestSource): Promise<void> {
+  return sendOfferingAnyway("test", t("job.anyway"), async (options) => {
+    await printTest(source, options)
+    announceSuccess(t("job.testPrinted"))
   })
 }

@@ -17,7 +17,6 @@ import { CODE_PAGES, PACES } from "@/lib/settings"
 import { testSlipSource } from "@/lib/slip/test-slip"
 import { useActivity } from "@/store/activity"
 import { currentLanguage } from "@/store/language"
-import { printTest } from "@/store/printing"
 import { useSettings } from "@/store/settings"
 
 const ROLL_MM: Record<PaperWidth, number> = { 384: 58, 512: 80, 576: 80 }
@@ -64,7 +63,7 @@ export function PrinterCard(): ReactElement {
     )
 
   const printTestSlip = (): Promise<void> =>
-    printTest((setup) =>
+    startTestPrint((setup) =>
       testSlipSource(
         setup,
         {
@@ -117,7 +116,7 @@ export function PrinterCard(): ReactElement {
         <Button
           kind="outline"
           label={t("settings.testSlip")}
-          onPress={() => startTestPrint(printTestSlip)}
+          onPress={printTestSlip}
         />
       </View>
     </SectionCard>

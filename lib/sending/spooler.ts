@@ -21,6 +21,8 @@ import { slipSource } from "@/lib/slip/slip-source"
 
 const DRAWING_SLICE_MS = 30
 
+export type TestSource = (setup: Setup) => JobSource
+
 export type SpoolerPorts = {
   queue: PrinterQueue
   tracker: ProgressTracker
@@ -45,7 +47,7 @@ export type Spooler = {
   /** With no copy left, it sends what is due and marks the entry itself as sent. */
   printRest(entry: HistoryEntry, options?: SendOptions): Promise<HistoryEntry>
   /** Takes no number, writes no entry and sends no after-job commands. */
-  printTest(source: (setup: Setup) => JobSource): Promise<void>
+  printTest(source: TestSource, options?: SendOptions): Promise<void>
 }
 
 type Order = {
@@ -166,6 +168,19 @@ export function createSpooler(ports: SpoolerPorts): Spooler {
     }, options)
   }
 
+  function sendTest(
+    source: TestSource,
+    printer: () => ConnectedPrinter,
+  ): Promise<void> {
+    return tracker.track(null, async (tracked) => {
+      const setup = ports.setup()
+      const { build } = await ports.builder()
+      const job = await build(source(setup), setup)
+      await printer().requireReady()
+      await sendJob({ ...job, afterJob: [] }, printer(), tracked)
+    })
+  }
+
   return {
     print: (compose) => place({ entry: entryFor(compose()), compose }),
     reprint(stored, options) {
@@ -182,15 +197,7 @@ export function createSpooler(ports: SpoolerPorts): Spooler {
         options,
       )
     },
-    printTest: (source) =>
-      queue.enqueue((printer) =>
-        tracker.track(null, async (tracked) => {
-          const setup = ports.setup()
-          const { build } = await ports.builder()
-          const job = await build(source(setup), setup)
-          await printer().requireReady()
-          await sendJob({ ...job, afterJob: [] }, printer(), tracked)
-        }),
-      ),
+    printTest: (source, options) =>
+      queue.enqueue((printer) => sendTest(source, printer), options),
   }
 }
