@@ -113,10 +113,10 @@ export function createBluetoothLink(clock: Clock): PrinterLink {
         Bluetooth.writeToDevice(address, Buffer.from(bytes)),
       )
     },
-    read: (address) =>
-      failingAs("disconnected", async () =>
-        Buffer.from(String(await Bluetooth.readFromDevice(address)), "base64"),
-      ),
+    onData: (address, listener) =>
+      Bluetooth.onDeviceRead(address, ({ data }) =>
+        listener(Buffer.from(data, "base64")),
+      ).remove,
     onDisconnect(address, listener) {
       const subscriptions = [
         DeviceEventEmitter.addListener(

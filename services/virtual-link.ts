@@ -1,5 +1,5 @@
 import { sleep } from "@/lib/clock"
-import { REFERENCE_PRINTERS } from "@/lib/emulator/model-printer"
+import { CHEAP, GOOD } from "@/lib/emulator/model"
 import {
   createVirtualPrinter,
   type VirtualPrinter,
@@ -11,32 +11,30 @@ import { clock } from "@/services/clock"
 const CONNECT_MS = 300
 const SCAN_MS = 1500
 
-export const VIRTUAL_DEVICES: Device[] = [
+/** Older paper is torn off once this much has come out. */
+const ROLL_BYTES = 2_000_000
+
+export const VIRTUAL_DEVICES: Required<Device>[] = [
   { name: "Virtual 58 mm", address: "02:00:00:00:00:58", paperWidthDots: 384 },
   { name: "Virtual 80 mm", address: "02:00:00:00:00:80", paperWidthDots: 576 },
 ]
 
 export const virtualPrinters: Record<string, VirtualPrinter> = {
-  [VIRTUAL_DEVICES[0].address]: createVirtualPrinter(
-    { ...REFERENCE_PRINTERS.cheap, widthDots: 384, hasCutter: false },
-    clock,
-  ),
-  [VIRTUAL_DEVICES[1].address]: createVirtualPrinter(
-    { ...REFERENCE_PRINTERS.good, widthDots: 576, hasCutter: true },
-    clock,
-  ),
+  [VIRTUAL_DEVICES[0].address]: createVirtualPrinter(CHEAP, clock),
+  [VIRTUAL_DEVICES[1].address]: createVirtualPrinter(GOOD, clock),
 }
 
 const sockets = new Set<string>()
 const drops = new EventTarget()
+const replies = new EventTarget()
 
-export function dropVirtualLink(address: string): void {
-  if (sockets.delete(address)) drops.dispatchEvent(new Event(address))
+function close(address: string): boolean {
+  virtualPrinters[address].close()
+  return sockets.delete(address)
 }
 
-function connected(address: string): VirtualPrinter {
-  if (!sockets.has(address)) throw new Failure("disconnected")
-  return virtualPrinters[address]
+export function dropVirtualLink(address: string): void {
+  if (close(address)) drops.dispatchEvent(new Event(address))
 }
 
 // A browser has no permission to ask for, no radio and no system settings.
@@ -54,11 +52,25 @@ export const virtualLink: PrinterLink = {
     if (virtualPrinters[address].faults().isOff)
       throw new Failure("connectFailed")
     sockets.add(address)
+    virtualPrinters[address].open((detail) =>
+      replies.dispatchEvent(new CustomEvent(address, { detail })),
+    )
   },
   isConnected: async (address) => sockets.has(address),
-  disconnect: async (address) => void sockets.delete(address),
-  write: async (address, bytes) => connected(address).write(bytes),
-  read: async (address) => connected(address).read(),
+  disconnect: async (address) => void close(address),
+  async write(address, bytes) {
+    if (!sockets.has(address)) throw new Failure("disconnected")
+    const printer = virtualPrinters[address]
+    const startsSlip = bytes[0] === 0x1b && bytes[1] === 0x40
+    if (startsSlip && printer.receivedCount() > ROLL_BYTES) printer.tearOff()
+    await printer.write(bytes)
+  },
+  onData(address, listener) {
+    const hear = (event: Event): void =>
+      listener((event as CustomEvent<Uint8Array>).detail)
+    replies.addEventListener(address, hear)
+    return () => replies.removeEventListener(address, hear)
+  },
   onDisconnect(address, listener) {
     drops.addEventListener(address, listener)
     return () => drops.removeEventListener(address, listener)

@@ -9,9 +9,11 @@ import { Label } from "@/components/label"
 import { PaperList } from "@/components/paper-list"
 import { SwitchRow } from "@/components/switch-row"
 import { TabHeader } from "@/components/tab-header"
+import type { Faults } from "@/lib/emulator/model-printer"
 import { layPaper } from "@/lib/emulator/paper"
 import { type Roll, rollOf } from "@/lib/emulator/preview"
-import type { Faults, VirtualPrinter } from "@/lib/emulator/virtual-printer"
+import type { VirtualPrinter } from "@/lib/emulator/virtual-printer"
+import { WIDEST_PAPER } from "@/lib/geometry"
 import { loadJobBuilder } from "@/services/job-builder"
 import {
   dropVirtualLink,
@@ -25,26 +27,27 @@ const REFRESH_MS = 150
 type Output = { roll: Roll; byteCount: number }
 
 /** Follows the paper as it comes out. */
-function useOutput(printer: VirtualPrinter): Output | null {
+function useOutput(printer: VirtualPrinter, widthDots: number): Output | null {
   const [output, setOutput] = useState<Output | null>(null)
   useEffect(() => {
-    let shown = -1
+    let shown = ""
     const refresh = async (): Promise<void> => {
       const { lineDrawer } = await loadJobBuilder()
-      if (printer.printedCount() === shown) return
-      shown = printer.printedCount()
-      const bytes = printer.received()
-      const paper = layPaper(bytes.subarray(0, shown), printer.model)
-      const cuts = printer.model.hasCutter ? paper.cuts : []
+      const counts = `${printer.printedCount()} ${printer.receivedCount()}`
+      if (counts === shown) return
+      shown = counts
+      const paper = layPaper(printer.printed(), { widthDots })
+      // As in shops, only the wider printer has a cutter.
+      const cuts = widthDots === WIDEST_PAPER ? paper.cuts : []
       setOutput({
         roll: rollOf({ ...paper, cuts }, lineDrawer),
-        byteCount: bytes.length,
+        byteCount: printer.receivedCount(),
       })
     }
     void refresh()
     const timer = setInterval(refresh, REFRESH_MS)
     return () => clearInterval(timer)
-  }, [printer])
+  }, [printer, widthDots])
   return output
 }
 
@@ -63,10 +66,12 @@ export function VirtualPrinterPanel({
   onClose,
 }: VirtualPrinterPanelProps): ReactElement {
   const { t } = useTranslation()
-  const { name, address } =
-    useActivity((state) => state.lastPrinter) ?? VIRTUAL_DEVICES[0]
+  const lastUsed = useActivity((state) => state.lastPrinter?.address)
+  const { name, address, paperWidthDots } =
+    VIRTUAL_DEVICES.find((device) => device.address === lastUsed) ??
+    VIRTUAL_DEVICES[0]
   const printer = virtualPrinters[address]
-  const output = useOutput(printer)
+  const output = useOutput(printer, paperWidthDots)
   const list = useRef<FlatList<number>>(null)
   const [, setShownFaults] = useState(printer.faults)
   const faults = printer.faults()
@@ -112,6 +117,11 @@ export function VirtualPrinterPanel({
         title={t("virtual.paperOut")}
         value={faults.isOutOfPaper}
         onChange={(isOutOfPaper) => changeFaults({ isOutOfPaper })}
+      />
+      <SwitchRow
+        title={t("virtual.coverOpen")}
+        value={faults.isCoverOpen}
+        onChange={(isCoverOpen) => changeFaults({ isCoverOpen })}
       />
       <View className="flex-row flex-wrap gap-2 p-3 pt-0">
         <Button

@@ -1,96 +1,196 @@
-import { joinBytes, NO_BYTES } from "@/lib/bytes"
-import { type Clock, sleep } from "@/lib/clock"
+import { joinBytes } from "@/lib/bytes"
+import type { Clock } from "@/lib/clock"
+import type { Piece } from "@/lib/emulator/buffer-reader"
+import type { Model } from "@/lib/emulator/model"
 import {
-  createReferencePrinter,
-  type Reference,
+  createModelPrinter,
+  type ModelPrinter,
+  type Reply,
 } from "@/lib/emulator/model-printer"
+import { createPrintedBytes } from "@/lib/emulator/printed-bytes"
 
-/** Older paper is torn off once this much has come out. */
-const ROLL_BYTES = 2_000_000
+/** What bytes take over the radio, each way. */
+export const TRAVEL_MS = 20
 
-// What each fault sets in the answers to `DLE EOT 1` to `DLE EOT 4`.
-const PAPER_OUT_BITS = [0x08, 0x20, 0, 0x6c]
-const COVER_OPEN_BITS = [0x08, 0x04, 0, 0]
+const XON = 0x11
+const XON_MS = 1000
+const XONS_PER_AUTOMATIC_STATUS = 3
 
-export type VirtualModel = Reference & {
-  widthDots: 384 | 576
-  hasCutter: boolean
+const typed = (text: string): Piece => ({
+  kind: "other",
+  bytes: Uint8Array.from(text, (letter) => letter.charCodeAt(0)),
+  rows: 0,
+})
+
+/** What a printer that lacks `GS r` keeps of it in its line. */
+const STRAY_LETTER = typed("r")
+const RESET = typed("\x1b@")
+
+export type Observers = {
+  onPiece?(piece: Piece): void
+  /** Stands between the printer and its radio, which `send` reaches. */
+  onReply?(reply: Reply): void
 }
 
-export type Faults = {
-  isOff: boolean
-  isOutOfPaper: boolean
-  isCoverOpen: boolean
-}
-
-/** A printer that knows nothing of a job but its bytes. */
-export type VirtualPrinter = {
-  model: VirtualModel
-  faults(): Faults
-  setFaults(faults: Partial<Faults>): void
+/** A model printer at the far end of a radio link. */
+export type VirtualPrinter = Pick<
+  ModelPrinter,
+  "faults" | "setFaults" | "endPaperAfterRows"
+> & {
+  setAtRollChange(what: ModelPrinter["atRollChange"]): void
+  /** Starts a connection, in place of any other. */
+  open(onData: (bytes: Uint8Array) => void): void
+  /** What is still on its way, in either direction, is lost. */
+  close(): void
+  /** Resolves once the link has taken the bytes, or has closed. */
   write(bytes: Uint8Array): Promise<void>
-  /** Takes the replies that are waiting. */
-  read(): Uint8Array
+  /** To the phone. Later bytes wait behind ones that are delayed. */
+  send(bytes: ArrayLike<number>, delayMs?: number): void
+  /** Whether bytes are on their way to it, or it is printing. */
+  isBusy(): boolean
+  /** The bytes that found room in its buffer. */
   received(): Uint8Array
-  /** How many of the received bytes have come out as paper. */
+  receivedCount(): number
+  /** How many did not. Tearing off does not reset it. */
+  lostBytes(): number
+  /** What has come out, as bytes for `layPaper`. */
+  printed(): Uint8Array
   printedCount(): number
   tearOff(): void
 }
 
-export function createVirtualPrinter(
-  model: VirtualModel,
-  clock: Clock,
-): VirtualPrinter {
-  let engine = createReferencePrinter(model)
-  let faults: Faults = { isOff: false, isOutOfPaper: false, isCoverOpen: false }
-  let chunks: Uint8Array[] = []
-  let count = 0
-  let replies: number[] = []
-  let lastTwo = 0
+/** One direction of a link. Bytes come out in the order that they went in. */
+function createLane(clock: Clock, deliver: (bytes: Uint8Array) => void) {
+  let waiting: { bytes: Uint8Array; at: number }[] = []
+  let cancelTimer = (): void => {}
 
-  // `DLE EOT n` is obeyed wherever it stands, also among pixels.
-  function answerQueries(bytes: Uint8Array): void {
-    for (const byte of bytes) {
-      if (lastTwo === 0x1004 && byte >= 1 && byte <= 4) {
-        const paper = faults.isOutOfPaper ? PAPER_OUT_BITS[byte - 1] : 0
-        const cover = faults.isCoverOpen ? COVER_OPEN_BITS[byte - 1] : 0
-        replies.push(0x12 | paper | cover)
-      }
-      lastTwo = ((lastTwo << 8) | byte) & 0xffff
-    }
-  }
-
-  function tearOff(): void {
-    chunks = []
-    count = 0
+  function setTimer(): void {
+    cancelTimer()
+    if (waiting.length === 0) return
+    cancelTimer = clock.after(Math.max(0, waiting[0].at - clock.now()), () => {
+      const time = Math.max(waiting[0].at, clock.now())
+      while (waiting[0]?.at <= time) deliver(waiting.shift()!.bytes)
+      setTimer()
+    })
   }
 
   return {
-    model,
-    tearOff,
-    faults: () => faults,
+    byteCount: (): number =>
+      waiting.reduce((sum, { bytes }) => sum + bytes.length, 0),
+    add(bytes: ArrayLike<number>, ms: number): void {
+      const sent = { bytes: Uint8Array.from(bytes), at: clock.now() + ms }
+      if (waiting.push(sent) === 1) setTimer()
+    },
+    clear(): void {
+      waiting = []
+      cancelTimer()
+    },
+  }
+}
+
+export function createVirtualPrinter(
+  model: Model,
+  clock: Clock,
+  observers: Observers = {},
+): VirtualPrinter {
+  const paper = createPrintedBytes()
+  let received: Uint8Array[] = []
+  let receivedCount = 0
+  let lostBytes = 0
+  let onData: ((bytes: Uint8Array) => void) | null = null
+  let waitingWrites: { bytes: Uint8Array; resolve(): void }[] = []
+  let cancelXon = (): void => {}
+
+  const toPhone = createLane(clock, (bytes) => onData?.(bytes))
+  const toPrinter = createLane(clock, (bytes) => {
+    const kept = printer.receive(bytes)
+    received.push(kept)
+    receivedCount += kept.length
+    lostBytes += bytes.length - kept.length
+    takeWrites()
+  })
+
+  function send(bytes: ArrayLike<number>, delayMs = 0): void {
+    if (onData) toPhone.add(bytes, TRAVEL_MS + delayMs)
+  }
+
+  const onReply = observers.onReply ?? (({ bytes }: Reply) => send(bytes))
+  const printer = createModelPrinter(model, clock, {
+    onReply,
+    onPiece(piece) {
+      const isUnknown = piece.kind === "mark" && model.answersMarks === "never"
+      paper.add(isUnknown ? STRAY_LETTER : piece)
+      observers.onPiece?.(piece)
+      takeWrites()
+    },
+  })
+
+  function takeWrites(): void {
+    while (waitingWrites.length > 0) {
+      const [{ bytes, resolve }] = waitingWrites
+      const wanted = toPrinter.byteCount() + bytes.length
+      const isHeldBack =
+        !printer.hasRoomFor(wanted) ||
+        (wanted > model.bufferBytes && wanted > bytes.length)
+      if (model.hasFlowControl && isHeldBack) return
+      waitingWrites.shift()
+      toPrinter.add(bytes, TRAVEL_MS)
+      resolve()
+    }
+  }
+
+  function sendUnasked(count: number): void {
+    cancelXon = clock.after(XON_MS, () => {
+      onReply({ kind: "unasked", bytes: [XON] })
+      if (count % XONS_PER_AUTOMATIC_STATUS === 0) printer.sendAutomaticStatus()
+      sendUnasked(count + 1)
+    })
+  }
+
+  function close(): void {
+    onData = null
+    cancelXon()
+    toPhone.clear()
+    toPrinter.clear()
+    for (const { resolve } of waitingWrites) resolve()
+    waitingWrites = []
+  }
+
+  return {
+    send,
+    close,
+    faults: printer.faults,
+    endPaperAfterRows: printer.endPaperAfterRows,
+    setAtRollChange: (what) => void (printer.atRollChange = what),
     setFaults(change) {
-      faults = { ...faults, ...change }
-      if (faults.isOff) engine = createReferencePrinter(model)
+      if (change.isOff) {
+        close()
+        paper.add(RESET)
+      }
+      printer.setFaults(change)
+      takeWrites()
     },
-    async write(bytes) {
-      answerQueries(bytes)
-      if (faults.isOutOfPaper || faults.isCoverOpen) return
-      const wait = engine.acceptsAt(bytes.length) - clock.now()
-      if (wait > 0) await sleep(clock, wait)
-      const startsSlip = bytes[0] === 0x1b && bytes[1] === 0x40
-      if (count > ROLL_BYTES && startsSlip && engine.heldAt(clock.now()) === 0)
-        tearOff()
-      const kept = engine.receive(bytes, clock.now()).slice()
-      chunks.push(kept)
-      count += kept.length
+    open(listener) {
+      close()
+      onData = listener
+      if (model.sendsUnasked) sendUnasked(1)
     },
-    read() {
-      const waiting = replies.length > 0 ? Uint8Array.from(replies) : NO_BYTES
-      replies = []
-      return waiting
+    write: (bytes) =>
+      new Promise((resolve) => {
+        if (!onData) return resolve()
+        waitingWrites.push({ bytes, resolve })
+        takeWrites()
+      }),
+    isBusy: () => toPrinter.byteCount() > 0 || printer.isPrinting(),
+    received: () => joinBytes(received),
+    receivedCount: () => receivedCount,
+    lostBytes: () => lostBytes,
+    printed: paper.all,
+    printedCount: paper.count,
+    tearOff() {
+      paper.clear()
+      received = []
+      receivedCount = 0
     },
-    received: () => joinBytes(chunks),
-    printedCount: () => Math.max(0, count - engine.heldAt(clock.now())),
   }
 }

@@ -23,8 +23,11 @@ export type PrinterLink = {
   /** Never rejects. */
   disconnect(address: string): Promise<void>
   write(address: string, bytes: Uint8Array): Promise<void>
-  /** What the printer has sent since the last read. */
-  read(address: string): Promise<Uint8Array>
+  /**
+   * Hears what the printer sends over the connection that is open now. Returns
+   * the function that stops listening.
+   */
+  onData(address: string, listener: (bytes: Uint8Array) => void): () => void
   /** Returns the function that stops listening. */
   onDisconnect(address: string, listener: () => void): () => void
 }

@@ -26,9 +26,10 @@ export type Phone = {
   isPaused: boolean
   agreesToTurnOn: boolean
   calls: { method: string; args: unknown[] }[]
+  whenRunning(call: () => void): void
 }
 
-type Connection = Wire & { inbox: number[]; isBinary: boolean }
+type Connection = Wire & { isListenedTo: boolean }
 type Options = { connectionType?: string; secure?: boolean }
 
 /** Fails the running test, however well the app catches errors. */
@@ -76,11 +77,6 @@ export function createNative(
     return connections.get(address) ?? reject("NOT_CURRENTLY_CONNECTED")
   }
 
-  function close(address: string, wire: Wire): void {
-    const remote = remotes.get(address)!
-    if (remote.wire === wire) remote.wire = null
-  }
-
   /** The broadcast that follows the end of any device's link. */
   function aclDisconnected(device: { address: string }): void {
     if (phone.isPaused) return
@@ -92,21 +88,27 @@ export function createNative(
     const { address } = remote.printer
     const readerFails = (): void => {
       connections.delete(address)
-      close(address, connection)
+      remote.close(connection)
       emit(`DEVICE_DISCONNECTED@${address}`, { message: "read failed" })
     }
+    const inbox: number[] = []
     const connection: Connection = {
-      isBinary,
-      inbox: [],
+      isListenedTo: false,
       onData(bytes) {
-        if (connection.inbox.push(...bytes) > INBOX_BYTES) readerFails()
+        if (inbox.push(...bytes) > INBOX_BYTES) return readerFails()
+        // The default, delimited connection has nothing until a line is whole.
+        if (!connection.isListenedTo || !isBinary) return
+        const base64 = Buffer.from(inbox.splice(0)).toString("base64")
+        const data = base64.replace(/.{1,76}/g, "$&\n")
+        emit(`DEVICE_READ@${address}`, { device: mapOf(remote), data })
       },
       onBreak() {
         readerFails()
         aclDisconnected(mapOf(remote))
       },
     }
-    connections.set(address, (remote.wire = connection))
+    connections.set(address, connection)
+    remote.open(connection)
   }
 
   async function connect(address: string, options: Options) {
@@ -146,6 +148,13 @@ export function createNative(
     }
   }
 
+  function setListenedTo(event: string, isListenedTo: boolean): void {
+    const [type, address] = event.split("@")
+    const connection = connections.get(address)
+    if (type === "DEVICE_READ" && connection)
+      connection.isListenedTo = isListenedTo
+  }
+
   /** Work that is handed to another thread is returned as `later`. */
   const methods: Record<string, (...args: never[]) => unknown> = {
     isBluetoothEnabled: () => phone.isRadioOn,
@@ -183,7 +192,8 @@ export function createNative(
         : { later: connect(address, options) }
     },
     disconnectFromDevice(address: string) {
-      close(address, held(address))
+      const connection = held(address)
+      remotes.get(address)!.close(connection)
       return connections.delete(address)
     },
     isDeviceConnected(address: string) {
@@ -198,28 +208,16 @@ export function createNative(
         .catch(() => reject("WRITE_FAILED"))
       return true
     },
-    readFromDevice(address: string) {
-      const { inbox, isBinary } = held(address)
-      // The default, delimited connection has nothing until a line is whole.
-      if (!isBinary) return null
-      const base64 = Buffer.from(inbox.splice(0)).toString("base64")
-      return base64.replace(/.{1,76}/g, "$&\n")
-    },
-    availableFromDevice: (address: string) => held(address) && INBOX_BYTES,
     pairDevice: () => ({ later: new Promise(() => {}) }),
-    addListener(event: string) {
-      const [type, address] = event.split("@")
-      if (type === "DEVICE_READ" && !connections.has(address))
-        crash(`Cannot read from ${event}, not currently connected`)
-    },
-    removeListener: () => {},
+    addListener: (event: string) => setListenedTo(event, true),
+    removeListener: (event: string) => setListenedTo(event, false),
   }
 
   /** Runs on the one thread of all native modules. A dead app hears nothing. */
   function onThread(work: () => unknown): Promise<unknown> {
     return new Promise((resolve, fail) => {
       const ifAlive = (settle: (value: unknown) => void) => (value: unknown) =>
-        killed.signal.aborted || settle(value)
+        phone.whenRunning(() => killed.signal.aborted || settle(value))
       thread(async () => killed.signal.aborted || work())
         .then((result) => (result as { later?: unknown })?.later ?? result)
         .then(ifAlive(resolve), ifAlive(fail))
@@ -248,7 +246,7 @@ export function createNative(
       killed.abort()
       discovery?.end(false)
       connections.clear()
-      for (const remote of remotes.values()) remote.wire = null
+      for (const remote of remotes.values()) remote.close(remote.wire())
     },
   }
 }

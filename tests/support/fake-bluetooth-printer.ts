@@ -1,51 +1,50 @@
-import { joinBytes } from "@/lib/bytes"
-import type { Clock } from "@/lib/clock"
-import { REFERENCE_PRINTERS } from "@/lib/emulator/model-printer"
-import { createVirtualPrinter } from "@/lib/emulator/virtual-printer"
+import { type Clock, sleep } from "@/lib/clock"
+import { TRAVEL_MS } from "@/lib/emulator/virtual-printer"
+import { modelAt, type ModelName } from "@/scripts/model-printers"
+import {
+  createRecordingPrinter,
+  type RecordingPrinter,
+} from "@/scripts/recording-printer"
 
-/** All but `address` and `model` can be changed on the printer at any time. */
+/** All but `address`, `model` and `speed` can be changed at any time. */
 export type PrinterTraits = {
   address: string
   /** Null for a device that reports no name and no device class. */
   name: string | null
   /** An unpaired printer is found only by a scan, and pairs on connecting. */
   isPaired: boolean
-  /** The reference printer whose buffer and speed it has. */
-  model: keyof typeof REFERENCE_PRINTERS
-  /** Whether it answers status queries. */
+  model: ModelName
+  /** Its share of the model's speed. */
+  speed: number
+  /** Set to false, it sends nothing, whatever its model. */
   answers: boolean
+  /** What a new roll does to the bytes that it still holds. */
+  atRollChange: "keeps" | "drops"
   /** How long an attempt to connect takes, to succeed or to fail. */
   connectMs: number
   /** Refuses a secure socket, as some clones do. */
   insecureOnly: boolean
 }
 
-export type FakePrinter = PrinterTraits & {
-  /** Every write that reached it, with its time. */
-  writes: { ms: number; bytes: Uint8Array }[]
-  /** Is called after each write that reached it. */
-  onWrite?: (bytes: Uint8Array) => void
-  /** Every byte that reached it, status queries and clearing zeros included. */
-  received(): Uint8Array
-  /** The received bytes less those lost to a full buffer or a fault. */
-  printed(): Uint8Array
-  /** Forgets what it has received and printed so far. */
-  tearOff(): void
-  /** Breaks the link now. */
-  drop(): void
-  /** Breaks the link once this many more bytes have arrived. That write fails. */
-  dropAfter(bytes: number): void
-  /** Goes out of range unnoticed: writes succeed and go nowhere, until `drop`. */
-  vanish(): void
-  /** Writes block the native thread, until the link drops or `stall(false)`. */
-  stall(isStalled?: boolean): void
-  /** Switching it off breaks the link. */
-  setPower(isOn: boolean): void
-  setPaperOut(isOut: boolean): void
-  setCoverOpen(isOpen: boolean): void
-  /** Sends bytes to the phone, unasked. */
-  reply(bytes: ArrayLike<number>): void
-}
+export type FakePrinter = PrinterTraits &
+  RecordingPrinter & {
+    /** Breaks the link now. Bytes that are on their way are lost. */
+    drop(): void
+    /** Breaks the link once this many more bytes have arrived. That write fails. */
+    dropAfter(bytes: number): void
+    /** Goes out of range unnoticed: writes succeed and go nowhere, until `drop`. */
+    vanish(): void
+    /** Writes block the native thread, until the link drops or `stall(false)`. */
+    stall(isStalled?: boolean): void
+    /** Switching it off empties it, and breaks the link unless it has vanished. */
+    setPower(isOn: boolean): void
+    /** `false` puts in a new roll. */
+    setPaperOut(isOut: boolean): void
+    setPaperLow(isLow: boolean): void
+    setCoverOpen(isOpen: boolean): void
+    /** Sends bytes to the phone, unasked. */
+    reply(bytes: ArrayLike<number>): void
+  }
 
 /** The phone's end of an RFCOMM socket. */
 export type Wire = { onData(bytes: Uint8Array): void; onBreak(): void }
@@ -55,76 +54,84 @@ export type Remote = {
   /** Whether a socket of this kind would open. A printer takes one at a time. */
   accepts(isSecure: boolean): boolean
   isOn(): boolean
-  wire: Wire | null
+  wire(): Wire | null
+  open(wire: Wire): void
+  /** The phone closes this socket. */
+  close(wire: Wire | null): void
   write(wire: Wire, bytes: Uint8Array): Promise<void>
 }
 
 export function createRemote(traits: PrinterTraits, clock: Clock): Remote {
-  const engine = createVirtualPrinter(
-    { ...REFERENCE_PRINTERS[traits.model], widthDots: 384, hasCutter: true },
+  const recording = createRecordingPrinter(
+    modelAt(traits.model, traits.speed),
     clock,
   )
+  let wire: Wire | null = null
   let bytesBeforeDrop = Infinity
   let hasVanished = false
   let stalled: Promise<void> | null = null
   let release = (): void => {}
 
-  const printer: FakePrinter = {
-    ...traits,
-    writes: [],
-    received: () => joinBytes(printer.writes.map(({ bytes }) => bytes)),
-    printed: engine.received,
-    tearOff() {
-      printer.writes = []
-      engine.tearOff()
-    },
+  const printer: FakePrinter = Object.assign(recording, traits, {
     drop() {
-      const { wire } = remote
-      remote.wire = null
+      const broken = wire
+      remote.close(wire)
       bytesBeforeDrop = Infinity
       hasVanished = false
       printer.stall(false)
-      wire?.onBreak()
+      broken?.onBreak()
     },
-    dropAfter: (bytes) => void (bytesBeforeDrop = bytes),
-    vanish: () => void (hasVanished = true),
+    dropAfter: (bytes: number) => void (bytesBeforeDrop = bytes),
+    vanish() {
+      hasVanished = true
+      recording.close()
+    },
     stall(isStalled = true) {
       if (!isStalled) release()
       stalled = isStalled
         ? (stalled ?? new Promise((resolve) => (release = resolve)))
         : null
     },
-    setPower(isOn) {
-      engine.setFaults({ isOff: !isOn })
-      if (!isOn) printer.drop()
+    setPower(isOn: boolean) {
+      recording.setFaults({ isOff: !isOn })
+      if (!isOn && !hasVanished) printer.drop()
     },
-    setPaperOut: (isOutOfPaper) => engine.setFaults({ isOutOfPaper }),
-    setCoverOpen: (isCoverOpen) => engine.setFaults({ isCoverOpen }),
-    reply: (bytes) => remote.wire?.onData(Uint8Array.from(bytes)),
-  }
+    setPaperOut(isOutOfPaper: boolean) {
+      recording.setAtRollChange(printer.atRollChange)
+      recording.setFaults({ isOutOfPaper })
+    },
+    setPaperLow: (isPaperLow: boolean) => recording.setFaults({ isPaperLow }),
+    setCoverOpen: (isCoverOpen: boolean) =>
+      recording.setFaults({ isCoverOpen }),
+    reply: (bytes: ArrayLike<number>) => recording.send(bytes),
+  })
 
   const remote: Remote = {
     printer,
-    wire: null,
-    isOn: () => !engine.faults().isOff && !hasVanished,
+    wire: () => wire,
+    isOn: () => !recording.faults().isOff && !hasVanished,
     accepts: (isSecure) =>
-      remote.isOn() && !remote.wire && !(isSecure && printer.insecureOnly),
-    async write(wire, chunk) {
+      remote.isOn() && !wire && !(isSecure && printer.insecureOnly),
+    open(opened) {
+      wire = opened
+      recording.open(opened.onData)
+    },
+    close(closed) {
+      if (wire !== closed) return
+      wire = null
+      recording.close()
+    },
+    async write(to, chunk) {
       await stalled
-      if (remote.wire !== wire) throw new Error("Broken pipe")
+      if (wire !== to) throw new Error("Broken pipe")
       if (hasVanished) return
 
       const bytes = chunk.slice(0, bytesBeforeDrop)
       bytesBeforeDrop -= bytes.length
-      if (bytes.length > 0) {
-        await engine.write(bytes)
-        printer.writes.push({ ms: clock.now(), bytes })
-        const answer = engine.read()
-        if (printer.answers) printer.reply(answer)
-        printer.onWrite?.(bytes)
-      }
+      if (bytes.length > 0) await recording.write(bytes)
       if (bytes.length === chunk.length) return
-      printer.drop()
+      await sleep(clock, TRAVEL_MS + 1)
+      if (wire === to) printer.drop()
       throw new Error("Broken pipe")
     },
   }

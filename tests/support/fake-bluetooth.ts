@@ -2,6 +2,10 @@ import type * as ReactNative from "react-native"
 
 import { type Clock, timerClock } from "@/lib/clock"
 import {
+  createFreezer,
+  type Freezer,
+} from "@/tests/support/fake-bluetooth-freezer"
+import {
   CONNECT,
   createNative,
   LOCATION,
@@ -16,8 +20,8 @@ import {
 
 export type { FakePrinter }
 
-export type FakeBluetooth = {
-  /** By default paired, on, silent, the good model, and 20 ms to connect. */
+export type FakeBluetooth = Pick<Freezer, "appClock" | "freeze"> & {
+  /** By default paired, on, the good model, and 20 ms to connect. */
   addPrinter(traits?: Partial<PrinterTraits>): FakePrinter
   /** Switching the radio off breaks every link. */
   setRadio(isOn: boolean): void
@@ -55,6 +59,9 @@ const EVENTS = [
   "DEVICE_DISCOVERED",
 ]
 
+const eventsOf = (address: string): string[] =>
+  ["DEVICE_DISCONNECTED", "DEVICE_READ"].map((type) => `${type}@${address}`)
+
 const reactNative = (): typeof ReactNative => jest.requireActual("react-native")
 
 /**
@@ -65,7 +72,9 @@ export function installFakeBluetooth({
   apiLevel = 34,
   clock = timerClock,
 }: { apiLevel?: number; clock?: Clock } = {}): FakeBluetooth {
+  const { appClock, freeze, whenRunning } = createFreezer(clock)
   const phone: Phone = {
+    whenRunning,
     apiLevel,
     clock,
     remotes: new Map(),
@@ -80,10 +89,10 @@ export function installFakeBluetooth({
   let answer: ReactNative.PermissionStatus = "granted"
 
   const emit = (event: string, body: object): void =>
-    reactNative().DeviceEventEmitter.emit(event, body)
+    whenRunning(() => reactNative().DeviceEventEmitter.emit(event, body))
   const events = (): string[] => [
     ...EVENTS,
-    ...[...phone.remotes.keys()].map((at) => `DEVICE_DISCONNECTED@${at}`),
+    ...[...phone.remotes.keys()].flatMap(eventsOf),
   ]
 
   function request(names: string[]): Record<string, string> {
@@ -122,6 +131,8 @@ export function installFakeBluetooth({
 
   return {
     prompts,
+    appClock,
+    freeze,
     calls: phone.calls,
     addPrinter(traits) {
       const number = String(phone.remotes.size + 1).padStart(2, "0")
@@ -131,7 +142,9 @@ export function installFakeBluetooth({
           name: `Printer ${Number(number)}`,
           isPaired: true,
           model: "good",
-          answers: false,
+          speed: 1,
+          answers: true,
+          atRollChange: "keeps",
           connectMs: 20,
           insecureOnly: false,
           ...traits,
@@ -140,9 +153,8 @@ export function installFakeBluetooth({
       )
       const { address } = remote.printer
       phone.remotes.set(address, remote)
-      reactNative().DeviceEventEmitter.removeAllListeners(
-        `DEVICE_DISCONNECTED@${address}`,
-      )
+      for (const event of eventsOf(address))
+        reactNative().DeviceEventEmitter.removeAllListeners(event)
       return remote.printer
     },
     setRadio(isOn) {
@@ -173,7 +185,7 @@ export function installFakeBluetooth({
       native = launch()
     },
     sockets: () =>
-      [...phone.remotes].filter(([, { wire }]) => wire).map(([at]) => at),
+      [...phone.remotes].filter(([, { wire }]) => wire()).map(([at]) => at),
     listenerCount: () =>
       events().reduce(
         (sum, event) =>

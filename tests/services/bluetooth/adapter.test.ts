@@ -34,13 +34,18 @@ describe("bytes", () => {
     expect([...received()]).toEqual([2, 3])
   })
 
-  test("a reply of all 256 values is read through its line breaks, once", async () => {
-    const { link, run, address, reply } = setUp()
+  test("a reply of all 256 values is heard through its line breaks, until listening stops", async () => {
+    const { link, run, wait, address, reply } = setUp()
     const all = Array.from({ length: 256 }, (_, value) => value)
     await run(link.connect(address))
+    const heard: number[] = []
+    const stop = link.onData(address, (bytes) => heard.push(...bytes))
     reply(all)
-    expect([...(await run(link.read(address)))]).toEqual(all)
-    expect(await run(link.read(address))).toHaveLength(0)
+    await wait(50)
+    stop()
+    reply(all)
+    await wait(50)
+    expect(heard).toEqual(all)
   })
 
   test("a write that fails is a disconnection, whatever the library's code", async () => {
