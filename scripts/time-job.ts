@@ -16,6 +16,9 @@ import { createSimulatedClock, onFrames } from "@/scripts/simulated-clock"
 /** Between connecting and the tap on Print. */
 const IDLE_MS = 1000
 
+/** The fixed pause is 1 ms after this many bytes. */
+const BYTES_PER_MS = 16
+
 export type Timing = {
   /** From the first byte, that of the status query, to the last dot. */
   ms: number
@@ -60,4 +63,25 @@ export async function timeJob(
   await clock.run(print())
   const ms = printer.lastDotMs() - printer.writes[0].ms
   return { ms, lostBytes: printer.lostBytes(), printer }
+}
+
+/** The same span for the fixed pause that other libraries make. */
+export async function timeFixedPause(
+  bytes: Uint8Array,
+  model: Model,
+): Promise<number> {
+  const clock = createSimulatedClock()
+  const printer = createRecordingPrinter(model, clock)
+  const link = linkTo(printer)
+  async function send(): Promise<number> {
+    await link.connect("")
+    const start = clock.now()
+    for (let at = 0; at < bytes.length; at += BYTES_PER_MS) {
+      await link.write("", bytes.subarray(at, at + BYTES_PER_MS))
+      await sleep(clock, 1)
+    }
+    await printer.idle()
+    return printer.lastDotMs() - start
+  }
+  return clock.run(send())
 }

@@ -89,7 +89,8 @@ export function createClearing(
     async clear() {
       if (!needsClearing) return
       // An unfinished command would take a query for its parameters.
-      if (printingSince > -Infinity || !pacer.isIdle()) await waitForKeptBytes()
+      if (printingSince > -Infinity || !pacer.isIdle() || status.hasFault())
+        await waitForKeptBytes()
       const length = Math.min(
         MOST_CLEARING_BYTES,
         CLEARING_BYTES + missingBytes,

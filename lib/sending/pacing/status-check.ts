@@ -43,7 +43,7 @@ export type StatusCheck = {
   isLastMarkFaulty(): boolean
   /** The user says that the printer does not have this fault. */
   overlook(fault: Fault | null): void
-  /** Marks have shown paper moving, so a fault that is still reported is false. */
+  /** A slip is out. If marks showed that, a fault that is still reported is false. */
   notePaperMoved(): void
   /** The failure for a printer that has stopped doing what it was known to do. */
   giveUp(): Failure
@@ -152,7 +152,8 @@ export function createStatusCheck(
     isLastMarkFaulty: () => isMarkFaulty && fault() !== undefined,
     overlook: (one) => void (overlooked = one),
     notePaperMoved() {
-      if (overlooked && faults.includes(overlooked) && !isMarkFaulty)
+      const isProven = notes.current().trustsMarks && !isMarkFaulty
+      if (isProven && overlooked && faults.includes(overlooked))
         void notes.change({ falseFault: overlooked })
     },
     async requireReady({ ahead, meanwhile } = {}) {

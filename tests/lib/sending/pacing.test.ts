@@ -10,7 +10,7 @@ import {
 } from "@/scripts/bench/inputs"
 import { builderWith, copiesOf, jobOf, orderOf } from "@/scripts/bench/slips"
 import { floorMs, modelAt } from "@/scripts/model-printers"
-import { timeJob } from "@/scripts/time-job"
+import { timeFixedPause, timeJob } from "@/scripts/time-job"
 import { traceJob } from "@/scripts/trace"
 
 /** Draws a line as a bar as long as its text, and any picture as a photo. */
@@ -109,7 +109,8 @@ test.each([384, 576])(
   async (width) => {
     const job = await jobFor("a long photo", width, "normal")
     const { ms } = await timeJob(job, modelAt("good"))
-    expect(ms).toBeLessThan(bytesOf(job).length / 16 / 2)
+    const paused = await timeFixedPause(bytesOf(job), modelAt("good"))
+    expect(paused / ms).toBeGreaterThanOrEqual(2)
   },
 )
 

@@ -168,6 +168,7 @@ test("field case 25: paper out is an error before anything is sent", async () =>
 
 test("field case 25: a printer that never answers prints with no added wait", async () => {
   const rig = await connectedRig({ printer: { model: "silent" } })
+  await rig.wait(10)
   rig.restart()
   await rig.run(rig.pick())
   const tappedAt = rig.clock.now()

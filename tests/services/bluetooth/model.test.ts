@@ -132,7 +132,7 @@ function createShop() {
     }).toEqual({
       isConnecting: false,
       sockets: open,
-      listeners: 3 * open.length,
+      listeners: 4 * open.length,
       timers: 0,
       unsettled: 0,
       ...{ progress: null, interleaved: 0 },

@@ -88,7 +88,7 @@ describe("the slip number", () => {
 
   test("is never given out twice, wherever the app is killed", async () => {
     const rig = await numbered()
-    for (let ms = 0; ms < 120; ms += 3) {
+    for (let ms = 0; ms < 400; ms += ms < 30 ? 1 : 20) {
       void rig.start(text("A"))
       await rig.wait(ms)
       rig.restart()

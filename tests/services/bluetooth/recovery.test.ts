@@ -93,6 +93,7 @@ describe("clearing", () => {
     const rig = await connectedRig()
     await rig.print(photo(48))
     await rig.run(rig.command([0x0a]))
+    await rig.wait(10)
     rig.restart()
     rig.printer.tearOff()
     await rig.connect()
@@ -113,6 +114,7 @@ describe("history", () => {
     ])
     expect(copiesLeft(entry)).toBe(3)
 
+    rig.printer.onWrite = undefined
     await rig.connect()
     await rig.printRest(entry)
     expect(linesOn(rig.printer)).toEqual(

@@ -11,6 +11,8 @@ const SETTINGS = {
 }
 const PICTURE_ROWS = 30
 const SLIP_ROWS = 4 * 30 + PICTURE_ROWS
+const FEED_ROWS = 2 * 30
+const COPY_ROWS = SLIP_ROWS + FEED_ROWS
 
 /** The slips that are all there, and not in two parts on two rolls. */
 function wholeSlips(printer, rollEnd = -1) {
@@ -24,7 +26,7 @@ function wholeSlips(printer, rollEnd = -1) {
   }).length
 }
 
-/** The piece after each command, line and band, and one within each band. */
+/** Each line, and both ends of each band and of each run of commands. */
 async function pointsOn(model) {
   const rig = await connectedRig({ printer: { model }, settings: SETTINGS })
   await rig.print(photo(PICTURE_ROWS))
@@ -32,18 +34,28 @@ async function pointsOn(model) {
   const { pieces } = rig.printer
   const isRow = (at) => pieces[at]?.rows === 1
   const isQuery = ({ bytes }) => bytes[0] === 0x10 || bytes[1] === 0x72
-  return [...pieces.keys()].filter((at) =>
-    isRow(at) ? !isRow(at + 1) || !isRow(at - 1) : !isQuery(pieces[at]),
+  const commands = [...pieces.keys()].filter((at) => !isQuery(pieces[at]))
+  return commands.filter((at, index) =>
+    isRow(at)
+      ? !isRow(at + 1) || !isRow(at - 1)
+      : pieces[at].rows > 0 ||
+        pieces[commands[index + 1]]?.rows !== 0 ||
+        pieces[commands[index - 1]]?.rows !== 0,
   )
 }
 
 async function stopAt(model, point, stop) {
   const rig = await connectedRig({ printer: { model }, settings: SETTINGS })
   let count = 0
-  rig.printer.onPiece = () => count++ === point && stop(rig.printer)
+  let rowsAtStop
+  rig.printer.onPiece = () => {
+    if (count++ !== point) return
+    rowsAtStop = paperOf(rig.printer).rows
+    stop(rig.printer)
+  }
   const entry = await rig.print(photo(PICTURE_ROWS))
   await rig.wait(3000)
-  return { rig, entry, whole: wholeSlips(rig.printer) }
+  return { rig, entry, rowsAtStop, whole: wholeSlips(rig.printer) }
 }
 
 async function printWhatIsLeft(rig, entry) {
@@ -89,16 +101,16 @@ describe.each(MODELS)("a three-copy job on %s", (model) => {
       (printer) => [printer.vanish(), printer.setPower(false)],
     ],
   ])("%s at every segment", async (fault, stop) => {
-    let unsureAndWhole = 0
     for (const point of points) {
-      const { rig, entry, whole } = await stopAt(model, point, stop)
+      const { rig, entry, whole, rowsAtStop } = await stopAt(model, point, stop)
       if (model === "silent" && fault.endsWith("unnoticed")) {
         expect(entry).toMatchObject({ status: "sent", copiesSent: 3 })
         continue
       }
       // Its confirmation was lost with the link, so the user is asked to look.
       if (entry.nextCopy === "unsure" && whole === entry.copiesSent + 1) {
-        unsureAndWhole++
+        const rowsToGo = whole * COPY_ROWS - FEED_ROWS - rowsAtStop
+        if (model !== "silent") expect(rowsToGo).toBeLessThanOrEqual(3 * 30)
         void rig.app.log.amend(entry, { copiesSent: whole, nextCopy: null })
       }
       rig.printer.drop()
@@ -112,6 +124,5 @@ describe.each(MODELS)("a three-copy job on %s", (model) => {
         3,
       ])
     }
-    console.log(model, fault, unsureAndWhole, points.length)
   })
 })
