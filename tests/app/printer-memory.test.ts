@@ -26,7 +26,14 @@ async function format1() {
     )
 }
 
+function launchUpdated() {
+  killApp()
+  bluetooth.restartApp()
+  return launch()
+}
+
 async function withTwoPrinters(yardProfile: string) {
+  bluetooth.setPermitted(true)
   const printers = ["Counter", "Yard"].map((name) =>
     bluetooth.addPrinter({ name }),
   )
@@ -45,8 +52,7 @@ async function withTwoPrinters(yardProfile: string) {
     ])
   }
   storeValue("settings", { profileOf: printers[0].address, codePage: 866 })
-  killApp()
-  await launch()
+  await launchUpdated()
   return printers
 }
 
@@ -110,8 +116,7 @@ test("of the entries of format 1, only an unfinished sale still opens the drawer
       ],
     ])
   }
-  killApp()
-  await launch()
+  await launchUpdated()
   expect(
     historyRows()
       .map(({ afterJob }) => afterJob)

@@ -88,7 +88,7 @@ describe("the slip number", () => {
 
   test("is never given out twice, wherever the app is killed", async () => {
     const rig = await numbered()
-    for (let ms = 0; ms < 400; ms += ms < 30 ? 1 : 20) {
+    for (let ms = 0; ms < 1000; ms += ms < 20 ? 1 : 40) {
       void rig.start(text("A"))
       await rig.wait(ms)
       rig.restart()
