@@ -15,13 +15,18 @@ const KIND_ICONS = {
   image: "image-outline",
   qr: "qr-code-outline",
 } as const
-const RESULT_HUES = { sent: "green", printing: "amber", failed: "red" } as const
+const RESULT_HUES = {
+  sent: "green",
+  waiting: "amber",
+  printing: "amber",
+  failed: "red",
+} as const
 
 type HistoryCardProps = {
   entry: HistoryEntry
   time: string
   thumbnail: string | null
-  isPrinting: boolean
+  stage: "waiting" | "printing" | null
   onPress(): void
 }
 
@@ -29,11 +34,11 @@ export function HistoryCard({
   entry,
   time,
   thumbnail,
-  isPrinting,
+  stage,
   onPress,
 }: HistoryCardProps): ReactElement {
   const { t } = useTranslation()
-  const result = isPrinting ? "printing" : entry.status
+  const result = stage ?? entry.status
   const snippet = firstLine(entry.content) || t(`kind.${entry.kind}`)
   const number = slipNumberText(entry)
   const detail = [
@@ -44,7 +49,7 @@ export function HistoryCard({
   ]
     .filter(Boolean)
     .join(" · ")
-  const error = !isPrinting && entry.error && t(`failure.${entry.error}`)
+  const error = !stage && entry.error && t(`failure.${entry.error}`)
   const label = [snippet, detail, t(`history.${result}`), error]
     .filter(Boolean)
     .join(", ")

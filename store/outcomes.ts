@@ -29,10 +29,12 @@ export async function restoreOutcomes(): Promise<void> {
   await entryLog.retry((unsaved ?? {}) as Outcomes)
 }
 
-type LiveEntry = { entry: HistoryEntry; stage: "waiting" | "printing" | null }
+type LiveEntry<Entry> = { entry: Entry; stage: "waiting" | "printing" | null }
 
 /** A stored entry as it is now. */
-export function useLiveEntry(stored: HistoryEntry): LiveEntry {
+export function useLiveEntry<Entry extends HistoryEntry>(
+  stored: Entry,
+): LiveEntry<Entry> {
   const outcome = useOutcomes((outcomes) => outcomes[stored.id])
   const stage = useActivity(({ progress, waiting }) => {
     if (progress?.entry?.id === stored.id) return "printing"

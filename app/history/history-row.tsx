@@ -11,9 +11,9 @@ import { ask } from "@/providers/sheet-host"
 import { notify, reporting } from "@/providers/toast-host"
 import { imageUri } from "@/services/image-files"
 import type { StoredEntry } from "@/services/storage/history"
-import { useActivity } from "@/store/activity"
 import { deleteEntry } from "@/store/history"
 import { currentLanguage } from "@/store/language"
+import { useLiveEntry } from "@/store/outcomes"
 import { useSettings } from "@/store/settings"
 
 function useThumbnail(path: string | null): string | null {
@@ -27,14 +27,12 @@ function useThumbnail(path: string | null): string | null {
 type HistoryRowProps = { entry: StoredEntry }
 
 export const HistoryRow = memo(function HistoryRow({
-  entry,
+  entry: stored,
 }: HistoryRowProps): ReactElement {
   const { t } = useTranslation()
+  const { entry, stage } = useLiveEntry(stored)
   const thumbnail = useThumbnail(entry.imagePath)
   const pattern = useSettings((settings) => timePatternOf(settings.dateFormat))
-  const isPrinting = useActivity(
-    (state) => state.progress?.entry?.id === entry.id,
-  )
   const time = writeMoment(
     deviceMoment(new Date(entry.createdAt)),
     pattern,
@@ -50,7 +48,7 @@ export const HistoryRow = memo(function HistoryRow({
       ),
     )
   const showMenu = (): void => {
-    if (isPrinting) return notify("info", t("job.busy"))
+    if (stage) return notify("info", t("job.busy"))
     ask({
       title: name,
       message: entry.isDamaged ? t("history.damaged") : progressNote(entry),
@@ -73,13 +71,13 @@ export const HistoryRow = memo(function HistoryRow({
   }
 
   return (
-    <SwipeToDelete enabled={!isPrinting} onDelete={remove}>
+    <SwipeToDelete enabled={!stage} onDelete={remove}>
       {(isSwiped) => (
         <HistoryCard
           entry={entry}
           time={time}
           thumbnail={thumbnail}
-          isPrinting={isPrinting}
+          stage={stage}
           onPress={() => isSwiped || showMenu()}
         />
       )}

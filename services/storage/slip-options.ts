@@ -36,7 +36,6 @@ const optionsSchema = v.object({
   numberDigits: setting.slipNumberDigits,
   numberEachCopy: setting.numberEachCopy,
   firstCopy: v.pipe(v.number(), v.integer(), v.minValue(1)),
-  isReprint: v.boolean(),
 })
 
 export type StoredOptions = {
