@@ -149,7 +149,7 @@ test("a waiting job shows as waiting, and when both fail each is named", async (
 
   printer.setPaperOut(true)
   await wait(2000)
-  expectText(/^Line 0\nCopies sent/)
+  expectText(/^Line 0\sCopies sent/)
   await pressBack()
   await wait()
   expectText("The printer is out of paper")

@@ -1,5 +1,6 @@
 import { joinBytes } from "@/lib/bytes"
 import { layPaper } from "@/lib/emulator/paper"
+import { pictureOf } from "@/scripts/bench/drawn-picture"
 import {
   bill,
   greyPixels,
@@ -21,12 +22,7 @@ const rasterizer = {
       x < right && y < baseline && y > baseline - 18 ? 0 : 255,
     )
   },
-  openPicture: () => ({
-    width: 576,
-    height: 2000,
-    strip: ({ width }, _top, rows) => photo(width, rows),
-    close() {},
-  }),
+  openPicture: (_, width) => pictureOf(photo(width, (4000 * width) / 576)),
 }
 
 const SLIPS = {
@@ -104,7 +100,7 @@ describe.each(CASES)("%s, %i dots wide", (name, width) => {
   )
 })
 
-test.each([576])(
+test.each([384, 576])(
   "a photo %i dots wide takes half the time of 1 ms per 16 bytes on the good printer",
   async (width) => {
     const job = await jobFor("a long photo", width, "normal")
