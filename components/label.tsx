@@ -9,7 +9,6 @@ const VARIANTS = {
   body: "font-regular text-sm",
   control: "font-medium text-sm",
   small: "font-medium text-xs",
-  glyph: "font-bold text-[19px] leading-5",
   mono: "font-mono text-sm",
 }
 

@@ -1,6 +1,7 @@
 import type { ReactElement } from "react"
 import { View } from "react-native"
 
+import { BoldIcon } from "@/components/bold-icon"
 import { Icon, type IconName } from "@/components/icon"
 import { Label } from "@/components/label"
 import { Touchable } from "@/components/touchable"
@@ -8,8 +9,7 @@ import { palette } from "@/lib/palette"
 
 type ToolButtonProps = {
   label: string
-  /** A letter stands in where Ionicons has no picture. */
-  face: { icon: IconName } | { letter: string }
+  icon: IconName | "bold"
   onPress(): void
   /** The one that is used most. */
   isMain?: boolean
@@ -19,7 +19,7 @@ type ToolButtonProps = {
 /** An icon over its name, so that five fit across a small phone. */
 export function ToolButton({
   label,
-  face,
+  icon,
   onPress,
   isMain,
   disabled,
@@ -32,12 +32,10 @@ export function ToolButton({
       className={`grow items-center justify-center rounded-lg px-1 py-1 ${isMain ? "bg-indigo-100" : "bg-transparent"}`}
     >
       <View aria-hidden className="h-5 items-center justify-center">
-        {"icon" in face ? (
-          <Icon name={face.icon} color={palette.indigo[800]} />
+        {icon === "bold" ? (
+          <BoldIcon />
         ) : (
-          <Label variant="glyph" tone="indigo" allowFontScaling={false}>
-            {face.letter}
-          </Label>
+          <Icon name={icon} color={palette.indigo[800]} />
         )}
       </View>
       <Label variant="small" tone="indigo">

@@ -33,20 +33,20 @@ const Tools = memo(function Tools({ kind }: ToolsProps): ReactElement {
     <View className="flex-row flex-wrap p-1">
       <ToolButton
         isMain
-        face={{ icon: "clipboard-outline" }}
+        icon="clipboard-outline"
         label={t("print.paste")}
         onPress={() => reporting(pasteIntoDraft(kind))}
       />
       {kind === "text" && readsMarks && (
         <>
           <ToolButton
-            face={{ letter: "B" }}
+            icon="bold"
             label={t("print.bold")}
             disabled={isEmpty}
             onPress={() => reporting(toggleDraftMark("bold"))}
           />
           <ToolButton
-            face={{ icon: "text-outline" }}
+            icon="text-outline"
             label={t("print.large")}
             disabled={isEmpty}
             onPress={() => reporting(toggleDraftMark("large"))}
@@ -55,14 +55,14 @@ const Tools = memo(function Tools({ kind }: ToolsProps): ReactElement {
       )}
       {kind === "text" && (
         <ToolButton
-          face={{ icon: "bookmark-outline" }}
+          icon="bookmark-outline"
           label={t("common.save")}
           disabled={isEmpty}
           onPress={saveDraft}
         />
       )}
       <ToolButton
-        face={{ icon: "backspace-outline" }}
+        icon="backspace-outline"
         label={t("print.clear")}
         disabled={isEmpty}
         onPress={() => clearDraft(kind)}

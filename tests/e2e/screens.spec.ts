@@ -16,6 +16,10 @@ function layoutFaults() {
   const faults = []
   const isShown = (element) =>
     element.checkVisibility() && !element.closest("[aria-hidden=true], [inert]")
+  const scrollsSideways = (element) =>
+    element !== null &&
+    (getComputedStyle(element).overflowX === "auto" ||
+      scrollsSideways(element.parentElement))
   const controls =
     "[role=button], [role=radio], [role=switch], [role=tab], input, textarea"
   for (const control of [...document.querySelectorAll(controls)].filter(
@@ -36,9 +40,9 @@ function layoutFaults() {
     const isSnippet =
       getComputedStyle(label).textOverflow === "ellipsis" &&
       !label.closest("[role=tab]")
+    const isOffScreen = left < -1 || right > innerWidth + 1
     const spills =
-      left < -1 ||
-      right > innerWidth + 1 ||
+      (isOffScreen && !scrollsSideways(label)) ||
       right > holder.right + 1 ||
       bottom > holder.bottom + 1
     if (spills || (!isSnippet && label.scrollWidth > label.clientWidth + 1))
