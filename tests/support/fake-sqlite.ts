@@ -4,7 +4,7 @@ const SQLITE_ERROR = "ERR_INTERNAL_SQLITE_ERROR"
 
 /** expo-sqlite's native module, over a real SQLite that outlives the app. */
 export function createFakeSqlite(sqlJs, faults: Faults) {
-  const file = new sqlJs.Database()
+  let file = new sqlJs.Database()
   const unfinalized = new Set()
   const log: { sql: string; values: unknown[] }[] = []
 
@@ -76,6 +76,11 @@ export function createFakeSqlite(sqlJs, faults: Faults) {
       while (statement.step()) rows.push({ ...statement.getAsObject() })
       statement.free()
       return rows
+    },
+    /** Puts a database file in place, before the app starts. */
+    install(bytes: Uint8Array) {
+      file.close()
+      file = new sqlJs.Database(bytes)
     },
     close: () => file.close(),
   }
