@@ -8,15 +8,17 @@ import { bytesOf } from "@/lib/escpos/segment"
 import { Failure } from "@/lib/failure"
 import { createTranslator } from "@/lib/locales/translator"
 import { render } from "@/lib/message"
-import { allCopies } from "@/lib/slip/job"
+import type { Pace } from "@/lib/settings"
+import { allCopies, type Job } from "@/lib/slip/job"
 import { createJobBuilder } from "@/lib/slip/job-builder"
 import { slipSource } from "@/lib/slip/slip-source"
 import { languageOfJob, readJob, readJson } from "@/scripts/job-file"
 import { loadNodeRasterizer } from "@/scripts/node-rasterizer"
 import { paperPng } from "@/scripts/paper-png"
+import { sendToSerialPort } from "@/scripts/serial-job"
 import { traceJob } from "@/scripts/trace"
 
-const USAGE = `Usage: npm run -s slip -- JOB.json [--png FILE] [--trace]
+const USAGE = `Usage: npm run -s slip -- JOB.json [--png FILE] [--trace | --to PORT]
        npm run -s slip -- --command 'VALUE'`
 
 const translator = createTranslator()
@@ -31,11 +33,10 @@ function commandBytes(value: string): Uint8Array {
   throw new Error(render(describeParseError(parsed.error), translator.t))
 }
 
-async function jobOutput(
+async function buildJob(
   file: string,
   png: string | undefined,
-  trace: boolean,
-): Promise<Uint8Array | string> {
+): Promise<{ job: Job; pace: Pace; bytes: Uint8Array }> {
   const json = await readJson(file)
   await translator.changeLanguage(languageOfJob(json))
   const { slip, setup } = readJob(json, path.dirname(file))
@@ -51,9 +52,11 @@ async function jobOutput(
       fromCaller(png),
       paperPng(layJob(bytes, setup), builder.lineDrawer),
     )
-  if (!trace) return bytes
+  return { job, pace: setup.pace, bytes }
+}
 
-  const writes = await traceJob(job, setup.pace)
+async function traceLines(job: Job, pace: Pace): Promise<string> {
+  const writes = await traceJob(job, pace)
   return writes
     .map(
       ({ ms, bytes }) =>
@@ -68,12 +71,19 @@ async function main(): Promise<Uint8Array | string> {
     options: {
       command: { type: "string" },
       png: { type: "string" },
+      to: { type: "string" },
       trace: { type: "boolean", default: false },
     },
   })
   if (values.command !== undefined) return commandBytes(values.command)
-  if (positionals.length !== 1) throw new Error(USAGE)
-  return jobOutput(fromCaller(positionals[0]), values.png, values.trace)
+  const { png, to, trace } = values
+  if (positionals.length !== 1 || to === "" || (to && trace))
+    throw new Error(USAGE)
+  const build = (): ReturnType<typeof buildJob> =>
+    buildJob(fromCaller(positionals[0]), png)
+  if (to) return sendToSerialPort(to, build).then(() => "")
+  const { job, pace, bytes } = await build()
+  return trace ? traceLines(job, pace) : bytes
 }
 
 main().then(
