@@ -61,14 +61,18 @@ export function within<T>(
 ): Promise<T> {
   return new Promise((resolve, reject) => {
     let cancel: () => void
-    const start = (): void => {
-      const dueAt = clock.now() + ms
-      cancel = watch(clock, ms, stop, () => {
-        if (!stop?.aborted && clock.now() - dueAt > FROZEN_MS) start()
-        else reject(new Failure(code))
+    // In steps, or a freeze that ends just after the deadline would not show.
+    const waitUntil = (dueAt: number): void => {
+      const stepMs = Math.min(FROZEN_MS, dueAt - clock.now())
+      const stepEnd = clock.now() + stepMs
+      cancel = watch(clock, stepMs, stop, () => {
+        const now = clock.now()
+        const nextDueAt = now - stepEnd > FROZEN_MS ? now + ms : dueAt
+        if (stop?.aborted || now >= nextDueAt) reject(new Failure(code))
+        else waitUntil(nextDueAt)
       })
     }
-    start()
+    waitUntil(clock.now() + ms)
     work.finally(() => cancel()).then(resolve, reject)
   })
 }

@@ -25,7 +25,7 @@ import { recheckEntitlement, restoreEntitlement } from "@/store/entitlement"
 import { purgeHistory } from "@/store/history"
 import { restoreOutcomes } from "@/store/outcomes"
 import { pickImage } from "@/store/picked-image"
-import { restoreLastPrinter } from "@/store/printer"
+import { printerQueue, restoreLastPrinter } from "@/store/printer"
 import { restoreSettings } from "@/store/settings"
 
 const INTER = {
@@ -44,7 +44,7 @@ async function loadFirstScreen(): Promise<void> {
   await Promise.all([
     Promise.allSettled([
       loadAsync({ ...INTER, ...Ionicons.font }),
-      applyDirection(deviceIsRightToLeft()),
+      applyDirection(deviceIsRightToLeft(), printerQueue.release),
     ]),
     Promise.all([
       restoreCommands(),
@@ -96,7 +96,7 @@ export function StartupProvider({
   const mayReload = !useActivity(hasJobs) && stage === "ready"
   useEffect(() => {
     if (mayReload && isRightToLeft !== isMirrored())
-      void reporting(applyDirection(isRightToLeft))
+      void reporting(applyDirection(isRightToLeft, printerQueue.release))
   }, [mayReload, isRightToLeft])
 
   if (stage === "loading") return null

@@ -6,6 +6,7 @@ import { type Clock, within } from "@/lib/clock"
 import { codeOf, failingAs, Failure } from "@/lib/failure"
 import type { Access, Device, PrinterLink } from "@/lib/sending/printer-link"
 import { mayScan, mayUseBluetooth } from "@/services/bluetooth-permissions"
+import type { SocketKind, SocketKinds } from "@/services/storage/socket-kinds"
 
 /** Android ends a discovery after about 12 s, but the library may never say so. */
 const SCAN_MS = 20000
@@ -20,7 +21,17 @@ const toDevice = ({ name, address }: Device): Device => ({
   address,
 })
 
-export function createBluetoothLink(clock: Clock): PrinterLink {
+// The library reads `secure`, not the `secureSocket` of its types.
+const openSocket = (address: string, kind: SocketKind): Promise<unknown> =>
+  Bluetooth.connectToDevice(address, {
+    connectionType: "binary",
+    ...{ secure: kind === "secure" },
+  })
+
+export function createBluetoothLink(
+  clock: Clock,
+  socketKinds: SocketKinds,
+): PrinterLink {
   const attempts = new Map<string, Promise<void>>()
   const promptly = <T>(call: Promise<T>): Promise<T> =>
     within(clock, ANSWER_MS, "stalled", call)
@@ -39,22 +50,27 @@ export function createBluetoothLink(clock: Clock): PrinterLink {
   }
 
   function disconnect(address: string): Promise<void> {
-    return Bluetooth.disconnectFromDevice(address).then(ignore, ignore)
+    return promptly(Bluetooth.disconnectFromDevice(address)).then(
+      ignore,
+      ignore,
+    )
   }
 
   async function open(address: string): Promise<void> {
     await requireAccess()
+    const usual = await promptly(socketKinds.read(address)).catch(
+      (): SocketKind => "secure",
+    )
     await Bluetooth.cancelDiscovery()
     // The library would hand back a dead socket that it still holds.
     await disconnect(address)
-    // It reads `secure`, not the `secureSocket` of its types. A secure socket
-    // makes Android pair first; some clones accept only an insecure one.
-    const socket = (secure: boolean): Promise<unknown> =>
-      Bluetooth.connectToDevice(address, {
-        connectionType: "binary",
-        ...{ secure },
-      })
-    await socket(true).catch(() => socket(false))
+    // A secure socket makes Android pair first, and some clones accept only an
+    // insecure one. The wrong kind can use up all of auto-connect's time.
+    await openSocket(address, usual).catch(async () => {
+      const other = usual === "secure" ? "insecure" : "secure"
+      await openSocket(address, other)
+      void socketKinds.write(address, other).catch(ignore)
+    })
   }
 
   return {
@@ -76,9 +92,10 @@ export function createBluetoothLink(clock: Clock): PrinterLink {
       await requireAccess()
       if (!(await mayScan())) throw new Failure("scanDenied")
       if (stop.aborted) return
-      const subscription = Bluetooth.onDeviceDiscovered(({ device }) =>
-        onFound(toDevice(device)),
-      )
+      const subscription = Bluetooth.onDeviceDiscovered(({ device }) => {
+        // These have no serial port, so they can never connect.
+        if (device.type !== "LOW_ENERGY") onFound(toDevice(device))
+      })
       try {
         await within(
           clock,

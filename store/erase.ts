@@ -1,4 +1,5 @@
 import { emptyDatabase } from "@/services/storage/database"
+import { forgetSocketKinds } from "@/services/storage/socket-kinds"
 import { restoreCommands } from "@/store/commands"
 import { changeDraft, EMPTY_DRAFT } from "@/store/draft"
 import { history } from "@/store/history"
@@ -12,6 +13,7 @@ export async function eraseAllData(): Promise<void> {
   await printerQueue.release()
   await emptyDatabase()
   await Promise.all([
+    forgetSocketKinds(),
     restoreCommands(),
     restoreLastPrinter(),
     history.refresh(),

@@ -1,4 +1,4 @@
-import type { Clock } from "@/lib/clock"
+import { type Clock, within } from "@/lib/clock"
 import type { Device, PrinterLink } from "@/lib/sending/printer-link"
 
 export type ConnectionState =
@@ -23,7 +23,8 @@ export type Connection = {
   /** The state once no attempt is under way. */
   settled(): Promise<ConnectionState>
   connect(device: Device, timeoutMs: number): void
-  disconnect(): void
+  /** Takes effect at once, and resolves when the socket is closed. */
+  disconnect(): Promise<void>
   /** Catches a drop whose event was missed while the app was paused. */
   verify(): Promise<void>
 }
@@ -36,6 +37,7 @@ export function createConnection(
   let state: ConnectionState = { status: "disconnected" }
   let leave = (): void => {}
   let waiting: ((state: ConnectionState) => void)[] = []
+  let closing: Promise<void> = Promise.resolve()
   /** The printer whose socket is kept if it opens. Any other is closed. */
   let wanted: string | null = null
 
@@ -51,33 +53,34 @@ export function createConnection(
     for (const resolve of waiters) resolve(next)
   }
 
-  function isIn(status: "connecting" | "connected", address: string): boolean {
-    return state.status === status && state.device.address === address
+  function isConnectedTo(address: string): boolean {
+    return state.status === "connected" && state.device.address === address
   }
 
-  function disconnect(): void {
+  function disconnect(): Promise<void> {
     wanted = null
     enter({ status: "disconnected" })
+    return closing
   }
 
   async function verify(): Promise<void> {
     const before = state
     if (before.status !== "connected") return
     const isAlive = await link.isConnected(before.device.address)
-    if (!isAlive && state === before) disconnect()
+    if (!isAlive && state === before) void disconnect()
   }
 
   function opened(device: Device): void {
     const { address } = device
     if (wanted !== address) return void link.disconnect(address)
-    if (isIn("connected", address)) return
+    if (isConnectedTo(address)) return
 
     const ended = new AbortController()
     const stopListening = link.onDisconnect(address, disconnect)
     enter({ status: "connected", device, lost: ended.signal }, () => {
       stopListening()
       ended.abort()
-      void link.disconnect(address)
+      closing = link.disconnect(address)
     })
     // A socket can break before there is anyone to hear of it.
     void verify()
@@ -85,13 +88,16 @@ export function createConnection(
 
   function connect(device: Device, timeoutMs: number): void {
     const { address } = device
-    if (isIn("connected", address)) return
-    const giveUp = (): void => {
-      if (isIn("connecting", address)) enter({ status: "disconnected" })
-    }
+    if (isConnectedTo(address)) return
+    const left = new AbortController()
     wanted = address
-    enter({ status: "connecting", device }, clock.after(timeoutMs, giveUp))
-    link.connect(address).then(() => opened(device), giveUp)
+    enter({ status: "connecting", device }, () => left.abort())
+    const attempt = link.connect(address).then(() => opened(device))
+    within(clock, timeoutMs, "connectFailed", attempt, left.signal).catch(
+      () => {
+        if (!left.signal.aborted) enter({ status: "disconnected" })
+      },
+    )
   }
 
   return {

@@ -169,7 +169,7 @@ export function createPrinterQueue(ports: PrinterQueuePorts): PrinterQueue {
       picks++
       return queue(async () => {
         working = null
-        connection.disconnect()
+        await connection.disconnect()
       })
     },
     async wake(lastPrinter) {

@@ -3,7 +3,12 @@ import AsyncStorage from "@react-native-async-storage/async-storage"
 import { failingAs } from "@/lib/failure"
 
 type Key =
-  "settings" | "entitlement" | "draft" | "clockCheck" | "unsavedOutcomes"
+  | "settings"
+  | "entitlement"
+  | "draft"
+  | "clockCheck"
+  | "unsavedOutcomes"
+  | "socketKinds"
 
 /** Undefined where nothing is stored, and null where it is no longer JSON. */
 export async function readValue(key: Key): Promise<unknown> {

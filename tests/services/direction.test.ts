@@ -6,7 +6,10 @@ async function start(locale: string): Promise<"rtl" | "ltr"> {
   const { reloads } = phone.system
   killApp()
   const { applyDirection, isMirrored } = load("@/services/direction")
-  await applyDirection(load("@/services/device-locale").deviceIsRightToLeft())
+  await applyDirection(
+    load("@/services/device-locale").deviceIsRightToLeft(),
+    async () => {},
+  )
   if (phone.system.reloads > reloads && reloads < 10) return start(locale)
   return isMirrored() ? "rtl" : "ltr"
 }

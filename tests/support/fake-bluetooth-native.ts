@@ -5,7 +5,7 @@ import { createQueue } from "@/lib/queue"
 import type { Remote, Wire } from "@/tests/support/fake-bluetooth-printer"
 
 // RNBluetoothClassicModule.java of react-native-bluetooth-classic 1.73.0-rc.17,
-// for one run of the app.
+// for one run of its JavaScript. `isPatched` marks what patches/ changes.
 
 const INBOX_BYTES = 1024
 const FOUND_MS = 200
@@ -19,12 +19,14 @@ export const LOCATION = "android.permission.ACCESS_FINE_LOCATION"
 /** What outlives the app. */
 export type Phone = {
   apiLevel: number
+  isPatched: boolean
   clock: Clock
   remotes: Map<string, Remote>
   granted: Set<string>
   isRadioOn: boolean
   isPaused: boolean
   agreesToTurnOn: boolean
+  startsDiscovery: boolean
   calls: { method: string; args: unknown[] }[]
   whenRunning(call: () => void): void
 }
@@ -33,10 +35,14 @@ type Connection = Wire & { isListenedTo: boolean }
 type Options = { connectionType?: string; secure?: boolean }
 
 /** Fails the running test, however well the app catches errors. */
-function crash(reason: string): never {
+function noteCrash(reason: string): Error {
   const error = new Error(`The app would crash: ${reason}`)
   expect.getState().suppressedErrors.push(error)
-  throw error
+  return error
+}
+
+function crash(reason: string): never {
+  throw noteCrash(reason)
 }
 
 function reject(code: string): never {
@@ -44,23 +50,24 @@ function reject(code: string): never {
 }
 
 function mapOf({ printer }: Remote) {
-  const { name, address, isPaired } = printer
+  const { name, address, isPaired, type } = printer
   return {
     ...{ address, id: address, name: name ?? address, bonded: isPaired },
-    ...{ type: "CLASSIC", extra: {} },
+    ...{ type, extra: {} },
     ...(name && { deviceClass: { deviceClass: 1664, majorClass: 1536 } }),
   }
 }
 
 export function createNative(
   phone: Phone,
-  emit: (event: string, body: object) => void,
+  emitToApp: (event: string, body: object) => void,
 ) {
   const { clock, remotes } = phone
   const connections = new Map<string, Connection>()
   const connecting = new Set<string>()
   const killed = new AbortController()
   const thread = createQueue()
+  let isReloaded = false
   let discovery: { end(isHeard: boolean): void } | null = null
 
   function need(permission: string, method: string): void {
@@ -77,10 +84,22 @@ export function createNative(
     return connections.get(address) ?? reject("NOT_CURRENTLY_CONNECTED")
   }
 
+  function forget(address: string, closesSocket: boolean): void {
+    const connection = connections.get(address)
+    connections.delete(address)
+    if (connection && closesSocket) remotes.get(address)!.close(connection)
+  }
+
+  const isGone = (): boolean => isReloaded || killed.signal.aborted
+
+  function emit(event: string, body: object): void {
+    if (!isGone()) emitToApp(event, body)
+  }
+
   /** The broadcast that follows the end of any device's link. */
   function aclDisconnected(device: { address: string }): void {
     if (phone.isPaused) return
-    connections.delete(device.address)
+    forget(device.address, phone.isPatched)
     emit("DEVICE_DISCONNECTED", { device })
   }
 
@@ -122,6 +141,7 @@ export function createNative(
     if (!mayOpen || !remote?.accepts(isSecure)) reject("EUNSPECIFIED")
     if (isSecure) remote.printer.isPaired = true
     hold(remote, options.connectionType === "binary")
+    if (isReloaded) forget(address, phone.isPatched)
     return mapOf(remote)
   }
 
@@ -151,8 +171,10 @@ export function createNative(
   function setListenedTo(event: string, isListenedTo: boolean): void {
     const [type, address] = event.split("@")
     const connection = connections.get(address)
-    if (type === "DEVICE_READ" && connection)
-      connection.isListenedTo = isListenedTo
+    if (type !== "DEVICE_READ") return
+    if (connection) connection.isListenedTo = isListenedTo
+    else if (isListenedTo && !phone.isPatched)
+      noteCrash(`Cannot read from ${event}, not currently connected`)
   }
 
   /** Work that is handed to another thread is returned as `later`. */
@@ -173,7 +195,11 @@ export function createNative(
       needRadio()
       if (discovery) reject("BLUETOOTH_IN_DISCOVERY")
       need(SCAN, "startDiscovery")
-      return { later: new Promise(discover) }
+      if (phone.startsDiscovery) return { later: new Promise(discover) }
+      if (phone.isPatched) reject("DISCOVERY_FAILED")
+      // Its receiver waits for an end that never comes, until the app is left.
+      discovery = { end: (isHeard) => void (isHeard || (discovery = null)) }
+      return { later: new Promise(() => {}) }
     },
     cancelDiscovery() {
       needRadio()
@@ -192,9 +218,9 @@ export function createNative(
         : { later: connect(address, options) }
     },
     disconnectFromDevice(address: string) {
-      const connection = held(address)
-      remotes.get(address)!.close(connection)
-      return connections.delete(address)
+      held(address)
+      forget(address, true)
+      return true
     },
     isDeviceConnected(address: string) {
       needRadio()
@@ -217,8 +243,8 @@ export function createNative(
   function onThread(work: () => unknown): Promise<unknown> {
     return new Promise((resolve, fail) => {
       const ifAlive = (settle: (value: unknown) => void) => (value: unknown) =>
-        phone.whenRunning(() => killed.signal.aborted || settle(value))
-      thread(async () => killed.signal.aborted || work())
+        phone.whenRunning(() => isGone() || settle(value))
+      thread(async () => isGone() || work())
         .then((result) => (result as { later?: unknown })?.later ?? result)
         .then(ifAlive(resolve), ifAlive(fail))
     })
@@ -242,6 +268,12 @@ export function createNative(
     /** Its receiver is gone, so the promise of a discovery never settles. */
     abandonDiscovery: () => discovery?.end(false),
     isDiscovering: () => discovery !== null,
+    /** The process lives on, and with it the sockets and attempts to connect. */
+    reload() {
+      isReloaded = true
+      discovery?.end(false)
+      for (const address of connections.keys()) forget(address, phone.isPatched)
+    },
     kill() {
       killed.abort()
       discovery?.end(false)

@@ -13,6 +13,7 @@ export type PrinterTraits = {
   name: string | null
   /** An unpaired printer is found only by a scan, and pairs on connecting. */
   isPaired: boolean
+  type: "CLASSIC" | "DUAL" | "LOW_ENERGY" | "UNKNOWN"
   model: ModelName
   /** Its share of the model's speed. */
   speed: number
@@ -78,7 +79,6 @@ export function createRemote(traits: PrinterTraits, clock: Clock): Remote {
       remote.close(wire)
       bytesBeforeDrop = Infinity
       hasVanished = false
-      printer.stall(false)
       broken?.onBreak()
     },
     dropAfter: (bytes: number) => void (bytesBeforeDrop = bytes),
@@ -111,7 +111,10 @@ export function createRemote(traits: PrinterTraits, clock: Clock): Remote {
     wire: () => wire,
     isOn: () => !recording.faults().isOff && !hasVanished,
     accepts: (isSecure) =>
-      remote.isOn() && !wire && !(isSecure && printer.insecureOnly),
+      remote.isOn() &&
+      !wire &&
+      printer.type !== "LOW_ENERGY" &&
+      !(isSecure && printer.insecureOnly),
     open(opened) {
       wire = opened
       recording.open(opened.onData)
@@ -120,6 +123,7 @@ export function createRemote(traits: PrinterTraits, clock: Clock): Remote {
       if (wire !== closed) return
       wire = null
       recording.close()
+      printer.stall(false)
     },
     async write(to, chunk) {
       await stalled

@@ -36,13 +36,20 @@ export type FakeBluetooth = Pick<Freezer, "appClock" | "freeze"> & {
   /** The activity is paused: broadcasts go unheard. AppState is not touched. */
   pause(): void
   resume(): void
-  /** Another device, such as headphones, leaves the phone. */
+  /** Android refuses to scan, as some versions do with Location off. */
+  refuseDiscovery(refuses: boolean): void
+  /**
+   * Android says that a link has ended: by default another device's, such as
+   * headphones. A printer's socket may still be open.
+   */
   disconnectOther(address?: string): void
   /**
    * The app's process dies: its sockets close, its listeners go and its calls
    * never settle. Call it after `jest.resetModules()`, if that is used.
    */
   restartApp(): void
+  /** As `restartApp`, but only the JavaScript goes. */
+  reloadApp(): void
   /** The addresses of the printers that have a live socket. */
   sockets(): string[]
   /** JS listeners to the library's events. */
@@ -71,17 +78,24 @@ const reactNative = (): typeof ReactNative => jest.requireActual("react-native")
 export function installFakeBluetooth({
   apiLevel = 34,
   clock = timerClock,
-}: { apiLevel?: number; clock?: Clock } = {}): FakeBluetooth {
+  isPatched = true,
+}: {
+  apiLevel?: number
+  clock?: Clock
+  isPatched?: boolean
+} = {}): FakeBluetooth {
   const { appClock, freeze, whenRunning } = createFreezer(clock)
   const phone: Phone = {
     whenRunning,
     apiLevel,
+    isPatched,
     clock,
     remotes: new Map(),
     granted: new Set(),
     isRadioOn: true,
     isPaused: false,
     agreesToTurnOn: true,
+    startsDiscovery: true,
     calls: [],
   }
   const prompts: string[][] = []
@@ -141,6 +155,7 @@ export function installFakeBluetooth({
           address: `66:22:B3:00:00:${number}`,
           name: `Printer ${Number(number)}`,
           isPaired: true,
+          type: "CLASSIC",
           model: "good",
           speed: 1,
           answers: true,
@@ -177,11 +192,16 @@ export function installFakeBluetooth({
       native.abandonDiscovery()
     },
     resume: () => void (phone.isPaused = false),
+    refuseDiscovery: (refuses) => void (phone.startsDiscovery = !refuses),
     disconnectOther: (address = "F4:4E:FD:00:00:01") =>
       native.aclDisconnected({ address }),
     restartApp() {
       native.kill()
       phone.isPaused = false
+      native = launch()
+    },
+    reloadApp() {
+      native.reload()
       native = launch()
     },
     sockets: () =>

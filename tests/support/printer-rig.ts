@@ -43,6 +43,7 @@ export type Disk = {
   commands: CustomCommand[]
   entries: Map<string, HistoryEntry>
   notes: Map<string, PrinterNotes>
+  socketKinds: Map<string, "secure" | "insecure">
   lastPrinter: Device | null
   faults: Partial<Record<Table, "fails" | "hangs">>
 }
@@ -91,7 +92,10 @@ function launch(base: Clock, disk: Disk) {
   }
   const onStorageFault = () => screen.storageFaults++
   const record = createRecorder(clock, onStorageFault)
-  const link = createBluetoothLink(clock)
+  const link = createBluetoothLink(clock, {
+    read: async (address) => disk.socketKinds.get(address) ?? "secure",
+    write: async (address, kind) => void disk.socketKinds.set(address, kind),
+  })
   const queue = createPrinterQueue({
     ...{ link, clock, record, onStorageFault },
     pace: () => disk.settings.pace,
@@ -186,6 +190,7 @@ export function createRig(options: RigOptions = {}) {
     commands: [],
     entries: new Map(),
     notes: new Map(),
+    socketKinds: new Map(),
     lastPrinter: null,
     faults: {},
   }

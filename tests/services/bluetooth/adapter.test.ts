@@ -73,6 +73,29 @@ describe("connecting", () => {
     expect(bluetooth.sockets()).toEqual([address])
   })
 
+  test("after a restart, the kind of socket that worked is tried first", async () => {
+    const rig = createRig({ printer: { insecureOnly: true, connectMs: 5000 } })
+    async function connectMs() {
+      rig.restart()
+      const start = rig.clock.now()
+      await rig.run(rig.app.link.connect(rig.printer.address))
+      return rig.clock.now() - start
+    }
+    expect([await connectMs(), await connectMs()]).toEqual([10000, 5000])
+  })
+
+  test("the other kind is still tried, and a printer that is off changes nothing", async () => {
+    const { link, run, address, argsOf, disk, setPower } = setUp()
+    disk.socketKinds.set(address, "insecure")
+    setPower(false)
+    await expect(run(link.connect(address))).rejects.toThrow("connectFailed")
+    const tried = argsOf("connectToDevice").map(([, { secure }]) => secure)
+    expect([tried, disk.socketKinds.get(address)]).toEqual([
+      [false, true],
+      "insecure",
+    ])
+  })
+
   test("a second call joins the attempt under way", async () => {
     const { link, run, wait, address, argsOf } = setUp()
     const first = link.connect(address)
@@ -126,6 +149,15 @@ describe("listing and scanning", () => {
     bluetooth.addPrinter({ name: "New", isPaired: false })
     expect(new Set(await scan())).toEqual(new Set(["New"]))
     expect(bluetooth.listenerCount()).toBe(0)
+  })
+
+  test("a scan leaves out Low Energy devices, and nothing else", async () => {
+    const { bluetooth, scan } = setUp()
+    for (const type of ["CLASSIC", "DUAL", "LOW_ENERGY", "UNKNOWN"] as const)
+      bluetooth.addPrinter({ name: type, type, isPaired: false })
+    expect(new Set(await scan())).toEqual(
+      new Set(["CLASSIC", "DUAL", "UNKNOWN"]),
+    )
   })
 
   test("a scan ends although a pause has left the library's unsettled", async () => {
