@@ -46,15 +46,12 @@ test.describe("acceptance checks", () => {
     await shop.tap("Print 3 copies")
     await shop.sees("Printed 3 copies")
 
-    const status = "100402100404"
     const slip =
       "1b40 1b7400 1b6100 1d2100 48656c6c6f0a 1d2100 0a0a0a0a 1d5601".replaceAll(
         " ",
         "",
       )
-    expect((await shop.received()).toString("hex")).toBe(
-      (status + slip).repeat(3),
-    )
+    expect((await shop.received()).toString("hex")).toBe(slip.repeat(3))
 
     await shop.tap("History", "tab")
     const entries = shop.page.getByRole("button", { name: /^Hello/ })

@@ -3,6 +3,15 @@ import { readFile } from "node:fs/promises"
 import { test as base, expect, type Page } from "@playwright/test"
 
 import { layPaper } from "@/lib/emulator/paper"
+import { decode } from "@/lib/escpos/decoder"
+
+/** Where the sender puts its marks and status queries depends on timing. */
+const withoutQueries = (bytes: Buffer) =>
+  Buffer.concat(
+    decode(bytes)
+      .filter(({ id }) => id !== "status" && id !== "sensorStatus")
+      .map(({ start, end }) => bytes.subarray(start, end)),
+  )
 
 /** The app as its user meets it: by the roles and names of its controls. */
 export class Shop {
@@ -55,9 +64,9 @@ export class Shop {
     await this.tap(/^(Disconnected|Connected: )/)
     await this.pick(paper)
     await expect(this.control(`Connected: Virtual ${paper} mm`)).toBeVisible()
-    // Connecting ends with a status query, which is no part of what a test sends.
+    // Connecting ends with queries, which are no part of what a test sends.
     await this.atPrinter(async () => {
-      await this.sees("Bytes received: 6")
+      await this.sees("Bytes received: 17")
       await this.tap("Tear off")
     })
   }
@@ -98,14 +107,14 @@ export class Shop {
     return result
   }
 
-  /** Downloads what the virtual printer received, and tears the paper off. */
+  /** Downloads what the virtual printer received, less queries, and tears off. */
   received() {
     return this.atPrinter(async () => {
       const download = this.page.waitForEvent("download")
       await this.tap("Download bytes")
       const bytes = await readFile(await (await download).path())
       await this.tap("Tear off")
-      return bytes
+      return withoutQueries(bytes)
     })
   }
 

@@ -1,4 +1,5 @@
 import { PACE_LIMITS } from "@/lib/sending/pacing/paces"
+import { pictureOf } from "@/scripts/bench/drawn-picture"
 import { bill, ITEMS, photo } from "@/scripts/bench/inputs"
 import { builderWith, jobOf, orderOf } from "@/scripts/bench/slips"
 import { modelAt } from "@/scripts/model-printers"
@@ -10,12 +11,7 @@ const { normal } = PACE_LIMITS
 afterEach(() => void (PACE_LIMITS.normal = normal))
 
 const builder = builderWith({
-  openPicture: () => ({
-    width: 384,
-    height: 600,
-    strip: ({ width }, _top, rows) => photo(width, rows),
-    close() {},
-  }),
+  openPicture: (_, width) => pictureOf(photo(width, 600)),
 })
 
 async function lostBytes(name, text, change = {}) {
