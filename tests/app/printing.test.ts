@@ -106,6 +106,9 @@ test("text outside the code page is previewed and printed as a raster", async ()
   const printer = await launchConnected()
   await type("Text to print", "Rice\nஅரிசி")
   expectText("Turn on Strict mode for this language")
+  await fire(control(/^The slip as it will print/), "layout", {
+    nativeEvent: { layout: { width: 176, height: 144 } },
+  })
   expect(views("Image")[0].props.source.uri).toMatch(
     /^data:image\/bmp;base64,Qk/,
   )
