@@ -12,7 +12,7 @@ export function LocalBanner({ onPress }: LocalBannerProps): ReactElement {
   const { t } = useTranslation()
   return (
     <Touchable
-      aria-label={t("ad.local")}
+      aria-label={`${t("ad.label")} ${t("ad.local")}`}
       onPress={() => onPress()}
       className="flex-row items-center justify-center gap-2 bg-gray-100 px-3"
     >

@@ -56,6 +56,7 @@ export type AppPage = {
   launch(settings?: Partial<Settings>): Promise<void>
   connect(): Promise<void>
   pickImage(buffer: Buffer): Promise<void>
+  pickLogo(buffer: Buffer): Promise<void>
   runSql(source: string): Promise<void>
   metric(name: string): Promise<number>
 }
@@ -108,6 +109,16 @@ export async function openApp(
         .control("button", "Gallery")
         .and(page.locator(":enabled"))
         .waitFor()
+    },
+    async pickLogo(buffer) {
+      await app.control("tab", "Settings").click()
+      await app.control("button", /^Default text/).click()
+      await page.evaluate(chooseNextFile, buffer.toString("base64"))
+      await page.getByRole("button", { name: "Logo or image" }).first().click()
+      await app.control("button", "Gallery").click()
+      await app.control("button", "Replace image").waitFor()
+      await app.control("button", "Back").click()
+      await app.control("tab", "Print").click()
     },
     runSql: (source) =>
       page.evaluate((sql) => (window as Probed).runSql(sql), source),

@@ -1,8 +1,42 @@
 import { PNG } from "pngjs"
 
+import type { Settings } from "@/lib/settings"
+import { orderOf } from "@/scripts/bench/slips"
+
 export const WORDS = {
-  latin: ["Rice", "Toor dal", "Sugar", "Green tea", "Soap", "Lamp oil", "Salt"],
-  tamil: ["அரிசி", "துவரம் பருப்பு", "சர்க்கரை", "தேநீர்", "உப்பு", "எண்ணெய்"],
+  Latin: ["Rice", "Toor dal", "Sugar", "Green tea", "Soap", "Lamp oil", "Salt"],
+  Tamil: ["அரிசி", "துவரம் பருப்பு", "சர்க்கரை", "தேநீர்", "உப்பு", "எண்ணெய்"],
+}
+
+type Bill = { input: string; words: string[]; settings: Partial<Settings> }
+
+export const BILLS: Bill[] = [
+  { input: "Latin", words: WORDS.Latin, settings: {} },
+  { input: "Tamil", words: WORDS.Tamil, settings: {} },
+  {
+    input: "Strict High",
+    words: WORDS.Latin,
+    settings: { strictMode: true, strictQuality: "high" },
+  },
+]
+
+/** The length of a bill of ten lines. */
+export const TEN_LINES = 330
+
+export const UNSPACED = {
+  Thai: ["ขอบคุณ", "ที่ใช้บริการ", "ข้าวผัด", "น้ำเปล่า", "ราคา", "สินค้า", "ไม่รับคืน"],
+  Khmer: ["សូមអរគុណ", "អង្ករ", "ស្ករ", "តម្លៃ", "ទំនិញ", "សរុប", "វិក្កយបត្រ"],
+  Arabic: ["شكرا", "لزيارتكم", "سكر", "شاي", "المجموع", "فاتورة", "حليب"],
+}
+
+let seed = 1
+
+/** The words in a new order each time, with nothing between them. */
+export function unspaced(words: string[], length: number): string {
+  let text = ""
+  while (text.length < length)
+    text += words[(seed = (seed * 16807) % 0x7fffffff) % words.length]
+  return text.slice(0, length)
 }
 
 let linesMade = 0
@@ -35,13 +69,19 @@ const secondsAgo = (seconds: string): string =>
 
 /** Entries a second apart, the newest `daysOld` days old. */
 export function historySql(count: number, daysOld: number): string {
-  return `${counting(count)} INSERT INTO history
-    SELECT hex(randomblob(16)), 'text', 'Bill ' || i || char(10) || hex(zeroblob(150)), NULL, 1, '{}',
-      'sent', NULL, 1, 0, 'Printer', ${secondsAgo(`i + ${daysOld * 86400}`)} FROM n`
+  const options = JSON.stringify(orderOf("", {}).slip.options)
+  return `${counting(count)}
+    INSERT INTO history (id, kind, content, copies, options, status, copiesSent,
+      restTaken, printerName, createdAt)
+    SELECT hex(randomblob(16)), 'text', 'Bill ' || i || char(10) || hex(zeroblob(150)), 1,
+      '${options}', 'sent', 1, 0, 'Printer', ${secondsAgo(`i + ${daysOld * 86400}`)} FROM n`
 }
 
+/** The last of them is titled "The oldest note". */
 export function savedTextsSql(count: number): string {
-  return `${counting(count)} INSERT INTO savedTexts
-    SELECT i, 'Note ' || i || ' here', hex(zeroblob(150)), 'note ' || i || ' here' || hex(zeroblob(150)),
+  const title = `iif(i = ${count}, 'The oldest note', 'Note ' || i)`
+  return `${counting(count)}
+    INSERT INTO savedTexts (id, title, body, folded, createdAt, updatedAt)
+    SELECT i, ${title}, hex(zeroblob(150)), lower(${title}) || hex(zeroblob(150)),
       ${secondsAgo("i")}, ${secondsAgo("i")} FROM n`
 }

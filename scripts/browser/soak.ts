@@ -18,7 +18,7 @@ async function enterContent(app: AppPage, print: number): Promise<void> {
   await app.control("radio", "Text").click()
   await app
     .control("textbox", "Text to print")
-    .fill(freshBill(print % 2 ? WORDS.latin : WORDS.tamil, 200))
+    .fill(freshBill(print % 2 ? WORDS.Latin : WORDS.Tamil, 200))
 }
 
 /** Clears what is meant to grow, History and the paper, and reads the rest. */

@@ -49,7 +49,7 @@ test("an upgrade widens History from 48 hours to 30 days, and ends the ads", asy
 })
 
 test.each([
-  ["the banner", [BANNER]],
+  ["the banner", [`Ad ${BANNER}`]],
   ["History's note", ["History", "Upgrade"]],
 ])("%s leads to Upgrade, and buys nothing by itself", async (_, taps) => {
   await launch()
