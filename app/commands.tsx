@@ -45,18 +45,20 @@ export default function CommandsScreen(): ReactElement {
   const codePage = useSettings((settings) => settings.codePage)
 
   const showPresets = (): void => {
+    const byMaker = { hue: "amber", label: t("commands.byMaker") } as const
     const options = PRESETS.map(
-      ({ name: message, value, makerDependent }): Option => {
+      ({ name: message, value, makerDependent, asks }): Option => {
         const name = render(message, t)
         return {
           title: name,
           // The mark keeps hex of digits alone in order on a right-to-left phone.
-          hint: `\u200e${value}`,
-          badge: makerDependent
-            ? { hue: "amber", label: t("commands.byMaker") }
-            : undefined,
+          hint: asks ? undefined : `\u200e${value}`,
+          badge: makerDependent ? byMaker : undefined,
           onPress: () =>
-            navigation.navigate("CommandEditor", { start: { name, value } }),
+            navigation.navigate("CommandEditor", {
+              start: { name, value },
+              preset: asks,
+            }),
         }
       },
     )

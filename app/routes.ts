@@ -5,6 +5,7 @@ import {
 import type { NativeStackScreenProps } from "@react-navigation/native-stack"
 
 import { shieldTaps } from "@/components/tap-shield"
+import type { ContentPresetId } from "@/lib/commands/content-presets"
 import type { CustomCommand } from "@/lib/commands/custom-command"
 import type { Content } from "@/lib/slip/slip"
 import type { SavedText } from "@/services/storage/saved-texts"
@@ -24,8 +25,7 @@ export type StackRoutes = {
   CommandEditor: {
     original?: CustomCommand
     start?: Pick<CustomCommand, "name" | "value">
-    /** The id of a preset that asks for its content. */
-    preset?: string
+    preset?: ContentPresetId
   }
   SavedEditor: { original?: SavedText; body?: string }
   DefaultText: undefined

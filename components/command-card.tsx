@@ -7,8 +7,10 @@ import { Button } from "@/components/button"
 import { IconButton } from "@/components/icon-button"
 import { Label } from "@/components/label"
 import { ListCard } from "@/components/list-card"
+import { presetOfValue } from "@/lib/commands/content-presets"
 import type { CustomCommand } from "@/lib/commands/custom-command"
-import { reviewCommand } from "@/lib/commands/review"
+import { explainBytes } from "@/lib/commands/explain"
+import { parseCommand } from "@/lib/commands/parse"
 import { render } from "@/lib/message"
 import type { CodePage } from "@/lib/settings"
 
@@ -31,14 +33,19 @@ export function CommandCard({
 }: CommandCardProps): ReactElement {
   const { t } = useTranslation()
   const { name, value, pinned, attachment } = command
-  const { meanings } = useMemo(
-    () => reviewCommand(value, codePage),
-    [value, codePage],
-  )
-  const summary = meanings
-    .slice(0, SUMMED_UP)
-    .map(({ message }) => render(message, t))
-    .join(" · ")
+  const { content, meanings } = useMemo(() => {
+    const parsed = parseCommand(value)
+    return {
+      content: presetOfValue(value)?.content,
+      meanings: parsed.ok ? explainBytes(parsed.bytes, codePage) : [],
+    }
+  }, [value, codePage])
+  const summary =
+    content ??
+    meanings
+      .slice(0, SUMMED_UP)
+      .map(({ message }) => render(message, t))
+      .join(" · ")
   const badges = [
     ...(pinned
       ? [{ hue: "indigo", label: t("commands.pinned") } as const]

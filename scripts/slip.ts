@@ -15,11 +15,13 @@ import { slipSource } from "@/lib/slip/slip-source"
 import { languageOfJob, readJob, readJson } from "@/scripts/job-file"
 import { loadNodeRasterizer } from "@/scripts/node-rasterizer"
 import { paperPng } from "@/scripts/paper-png"
+import { reviewJson } from "@/scripts/review"
 import { sendToSerialPort } from "@/scripts/serial-job"
 import { traceJob } from "@/scripts/trace"
 
 const USAGE = `Usage: npm run -s slip -- JOB.json [--png FILE] [--trace | --to PORT]
-       npm run -s slip -- --command 'VALUE'`
+       npm run -s slip -- --command 'VALUE'
+       npm run -s slip -- --review 'VALUE'`
 
 const translator = createTranslator()
 
@@ -70,12 +72,14 @@ async function main(): Promise<Uint8Array | string> {
     allowPositionals: true,
     options: {
       command: { type: "string" },
+      review: { type: "string" },
       png: { type: "string" },
       to: { type: "string" },
       trace: { type: "boolean", default: false },
     },
   })
   if (values.command !== undefined) return commandBytes(values.command)
+  if (values.review !== undefined) return reviewJson(values.review)
   const { png, to, trace } = values
   if (positionals.length !== 1 || to === "" || (to && trace))
     throw new Error(USAGE)

@@ -1,11 +1,13 @@
+import type { ContentPresetId } from "@/lib/commands/content-presets"
 import { type Message, say } from "@/lib/message"
 
 export type Preset = {
-  /** Its key, such as `escpos.preset.drawer`, takes no values. */
   name: Message
   value: string
   /** Whether only some makers' printers know it. */
   makerDependent: boolean
+  /** For one whose value is made from content that the editor asks for. */
+  asks?: ContentPresetId
 }
 
 function common(name: Message, value: string): Preset {
@@ -18,6 +20,13 @@ function byMaker(name: Message, value: string): Preset {
 
 export const PRESETS: readonly Preset[] = [
   common(say("preset.drawer"), "1B 70 00 19 FA"),
+  { ...common(say("preset.barcode", { name: "EAN-13" }), ""), asks: "ean13" },
+  {
+    ...common(say("preset.barcode", { name: "Code 128" }), ""),
+    asks: "code128",
+  },
+  { ...byMaker(say("preset.qr"), ""), asks: "qr" },
+  { ...byMaker(say("preset.logo"), ""), asks: "logo" },
   common(say("preset.secondDrawer"), "1B 70 01 19 FA"),
   // Printers without a cutter print a stray B for the shorter `GS V 66 0`.
   common(say("preset.cut"), "1B 64 04 1D 56 01"),

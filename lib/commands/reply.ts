@@ -1,9 +1,21 @@
 import { toHex } from "@/lib/commands/parse"
-import { isCommand } from "@/lib/commands/warnings"
 import { decodeText } from "@/lib/escpos/code-pages"
 import { choiceOf } from "@/lib/escpos/command-spec"
 import { type Command, hasFlag } from "@/lib/escpos/command-table"
-import { decode } from "@/lib/escpos/decoder"
+import { decode, isCommand } from "@/lib/escpos/decoder"
+import {
+  AUTOMATIC_BITS,
+  AUTOMATIC_STATUS_BYTES,
+  ERROR_BITS,
+  isSensorByte,
+  isStatusByte,
+  PAPER_BITS,
+  PRINTER_BITS,
+  saysPaperLow,
+  SENSOR_BITS,
+  startsAutomaticStatus,
+  STOP_BITS,
+} from "@/lib/escpos/status"
 import { type Message, say } from "@/lib/message"
 
 /** What the start of a reply says, and how many bytes that took. */
@@ -17,17 +29,17 @@ const coverOpen = say("reply.coverOpen")
 const paperOut = say("reply.paperOut")
 const noProblem = say("reply.noProblem")
 
-const STOP_BITS: Bits = [
-  [0x04, coverOpen],
-  [0x08, say("reply.feedButton")],
-  [0x20, paperOut],
-  [0x40, say("reply.error")],
+const STOPS: Bits = [
+  [STOP_BITS.coverOpen, coverOpen],
+  [STOP_BITS.feedButton, say("reply.feedButton")],
+  [STOP_BITS.paperOut, paperOut],
+  [STOP_BITS.error, say("reply.error")],
 ]
 
-const ERROR_BITS: Bits = [
-  [0x08, say("reply.cutterJam")],
-  [0x24, say("reply.error")],
-  [0x40, say("reply.tooHot")],
+const ERRORS: Bits = [
+  [ERROR_BITS.cutterJam, say("reply.cutterJam")],
+  [ERROR_BITS.error, say("reply.error")],
+  [ERROR_BITS.tooHot, say("reply.tooHot")],
 ]
 
 function raised(byte: number, bits: Bits): Message[] {
@@ -39,7 +51,7 @@ function problems(byte: number, bits: Bits): Message[] {
   return found.length > 0 ? found : [noProblem]
 }
 
-function paper(isOut: number, isLow: number): Message {
+function paper(isOut: number, isLow: number | boolean): Message {
   if (isOut) return paperOut
   return isLow ? say("reply.paperLow") : say("reply.paperPresent")
 }
@@ -53,59 +65,55 @@ function oneByte(...messages: Message[]): Answer {
   return { messages, length: 1 }
 }
 
-/** Whether a byte has the fixed bits of an answer to `DLE EOT`. */
-export function isStatusByte(byte: number): boolean {
-  return (byte & 0x93) === 0x12
-}
-
 function realTimeStatus(n: number, byte: number): Answer | null {
   if (!isStatusByte(byte)) return null
   switch (n) {
     case 1:
       return oneByte(
-        byte & 0x08 ? offline : say("reply.online"),
-        drawer(byte & 0x04),
+        byte & PRINTER_BITS.offline ? offline : say("reply.online"),
+        drawer(byte & PRINTER_BITS.drawerHigh),
       )
     case 2:
-      return oneByte(...problems(byte, STOP_BITS))
+      return oneByte(...problems(byte, STOPS))
     case 3:
-      return oneByte(...problems(byte, ERROR_BITS))
+      return oneByte(...problems(byte, ERRORS))
     case 4:
-      return oneByte(paper(byte & 0x60, byte & 0x0c))
+      return oneByte(paper(byte & PAPER_BITS.out, saysPaperLow(byte)))
     default:
       return null
   }
 }
 
 function paperSensor(byte: number): Message {
-  return paper(byte & 0x0c, byte & 0x03)
+  return paper(byte & SENSOR_BITS.paperOut, byte & SENSOR_BITS.paperLow)
 }
 
 function sensorStatus(n: number, byte: number): Answer | null {
-  if (byte & 0x90) return null
+  if (!isSensorByte(byte)) return null
   if (n === 1) return oneByte(paperSensor(byte))
-  return n === 2 ? oneByte(drawer(byte & 0x01)) : null
+  return n === 2 ? oneByte(drawer(byte & SENSOR_BITS.drawerHigh)) : null
 }
 
 function automaticStatus(reply: Uint8Array): Answer | null {
   const [state, errors, sensors] = reply
-  if (reply.length < 4 || (state & 0x93) !== 0x10) return null
+  if (reply.length < AUTOMATIC_STATUS_BYTES || !startsAutomaticStatus(state))
+    return null
   const messages = [
     ...raised(state, [
-      [0x08, offline],
-      [0x20, coverOpen],
+      [AUTOMATIC_BITS.offline, offline],
+      [AUTOMATIC_BITS.coverOpen, coverOpen],
     ]),
-    ...raised(errors, ERROR_BITS),
+    ...raised(errors, ERRORS),
     paperSensor(sensors),
   ]
-  return { messages, length: 4 }
+  return { messages, length: AUTOMATIC_STATUS_BYTES }
 }
 
-const FIRST_TEXT_ID = 65
+const LAST_ONE_BYTE_ID = 3
 
 /** A number in one byte, or text between `_` and NUL. */
 function printerId(n: number, reply: Uint8Array): Answer | null {
-  if (n < FIRST_TEXT_ID) {
+  if (choiceOf(n) <= LAST_ONE_BYTE_ID) {
     return oneByte(say("reply.info", { text: toHex([reply[0]]) }))
   }
   const nul = reply.indexOf(0)
@@ -126,6 +134,8 @@ function answerTo({ id, args }: Command, reply: Uint8Array): Answer | null {
       return sensorStatus(2, reply[0])
     case "automaticStatus":
       return automaticStatus(reply)
+    case "statusNow":
+      return args[0] === 1 ? automaticStatus(reply) : null
     case "printerId":
       return printerId(args[0], reply)
     default:

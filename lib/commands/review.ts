@@ -1,9 +1,18 @@
+import { NO_BYTES } from "@/lib/bytes"
+import type { Attachment } from "@/lib/commands/custom-command"
 import { explainBytes, type Meaning } from "@/lib/commands/explain"
 import { parseCommand, type Parsed, toHex } from "@/lib/commands/parse"
-import { queriesIn } from "@/lib/commands/reply"
 import { findRewrites } from "@/lib/commands/rewrite"
-import { findWarnings, type Warning } from "@/lib/commands/warnings"
-import type { Message } from "@/lib/message"
+import { findSlipWarnings, losesSlip } from "@/lib/commands/slip-warnings"
+import {
+  anyHasFlag,
+  findWarnings,
+  headAfter,
+  type Warning,
+} from "@/lib/commands/warnings"
+import { decode, type Token } from "@/lib/escpos/decoder"
+import { PAPER_WIDTHS } from "@/lib/geometry"
+import { type Message, say } from "@/lib/message"
 import type { CodePage } from "@/lib/settings"
 
 /** A value to put in place of the typed one, if the user agrees. */
@@ -13,41 +22,50 @@ export type Review = {
   parsed: Parsed
   meanings: Meaning[]
   warnings: Warning[]
-  /** The most likely first. */
+  /** The most likely first. One alone is sure. */
   offers: Offer[]
   /** Such as the m of `ESC p m`, which the user must replace with a number. */
   placeholders: string[]
-  /** False for a command that would spoil the print it is attached to. */
-  attachable: boolean
-  /** Whether it has an effect on prints only when attached to them. */
-  suggestAttach: boolean
+  /** Why it cannot be attached, if it would spoil the print. */
+  cannotAttach: Message | null
   permanent: boolean
   expectsReply: boolean
 }
 
+function whyNotAttach(tokens: Token[], warnings: Warning[]): Message | null {
+  const isUnfinished = warnings.some(
+    ({ code }) => code === "missingBytes" || code === "noLineFeed",
+  )
+  if (isUnfinished) return say("error.attachUnfinished")
+  return losesSlip(tokens) ? say("error.attachLosesSlip") : null
+}
+
 /** All that the editor says about a value as it is typed. */
-export function reviewCommand(value: string, codePage: CodePage): Review {
+export function reviewCommand(
+  value: string,
+  codePage: CodePage,
+  widthDots: number = PAPER_WIDTHS[0],
+  attachment: Attachment = "none",
+): Review {
   const parsed = parseCommand(value)
-  const bytes = parsed.ok ? parsed.bytes : new Uint8Array(0)
+  const bytes = parsed.ok ? parsed.bytes : NO_BYTES
+  const tokens = decode(bytes)
+  const head = headAfter(bytes, tokens, widthDots)
+  const warnings = findWarnings(tokens, head)
   const { readings, placeholders } = findRewrites(value, codePage)
-  const warnings = findWarnings(bytes)
-  const warns = (code: Warning["code"]): boolean =>
-    warnings.some((warning) => warning.code === code)
-  const attachable = parsed.ok && !warns("missingBytes") && !warns("noLineFeed")
 
   return {
     parsed,
     meanings: explainBytes(bytes, codePage),
-    warnings,
+    warnings: [...warnings, ...findSlipWarnings(tokens, head, attachment)],
     offers: readings.map((reading) => ({
       hex: toHex(reading.bytes),
       notation: reading.notation,
       meanings: explainBytes(reading.bytes, codePage),
     })),
     placeholders,
-    attachable,
-    suggestAttach: attachable && warns("undoneByNextPrint"),
-    permanent: warns("permanent"),
-    expectsReply: queriesIn(bytes).length > 0,
+    cannotAttach: whyNotAttach(tokens, warnings),
+    permanent: anyHasFlag(tokens, "permanent"),
+    expectsReply: anyHasFlag(tokens, "reply"),
   }
 }

@@ -1,110 +1,154 @@
-import { MAX_COMMAND_BYTES, parseCommand, toHex } from "@/lib/commands/parse"
-import { readString } from "@/lib/commands/read-string"
-import { readWords, type WordReading } from "@/lib/commands/read-words"
-import { unprintedBytes } from "@/lib/commands/warnings"
+import { Buffer } from "buffer"
+
+import { MAX_COMMAND_BYTES, parseCommand } from "@/lib/commands/parse"
+import { type Base, readString, type Written } from "@/lib/commands/read-string"
+import { readWords, type Words } from "@/lib/commands/read-words"
+import { layPaper } from "@/lib/emulator/paper"
+import { hasFlag } from "@/lib/escpos/command-table"
 import { decode } from "@/lib/escpos/decoder"
+import { WIDEST_PAPER } from "@/lib/geometry"
 import { type Message, say } from "@/lib/message"
 import type { CodePage } from "@/lib/settings"
 
 /** One way to understand a value that is not in the app's own notation. */
-export type Reading = {
-  bytes: Uint8Array
-  notation: Message
-  /** How little sense the bytes make. Below 1, nothing is wrong with them. */
-  doubt: number
-}
+export type Reading = { bytes: Uint8Array; notation: Message }
 
 export type Rewrites = { readings: Reading[]; placeholders: string[] }
 
-const ODD_SPELLING_DOUBT = 0.5
+const BASES: Base[] = [10, 16]
 
-/** Counts the bytes that a printer would make nothing of. */
-function doubtOf(bytes: Uint8Array): number {
-  const tokens = decode(bytes)
-  let doubt = unprintedBytes(bytes, tokens)
-  for (const token of tokens) {
-    if (token.kind === "unknown") doubt += token.end - token.start
-    if (token.kind === "incomplete") doubt += 1
-  }
-  return doubt
+const LOOKS_LIKE_BYTES =
+  /(?:^|[\s,])(?:[\da-f]{2}h?|(?:0x|1[b-d]|chr\W)\S*|ESC|[FG]S|LF)(?![^\s,])/i
+const HAS_WORD = /[A-Za-z][a-z]{3}/
+
+// Nobody can tell whether these are part of the text or only separate it.
+const UNCLEAR_IN_STRING = /["']|[^\S ]| \\|\\(?:x..|.)[ ,]/i
+
+function sameBytes(one: Uint8Array, other: Uint8Array): boolean {
+  return Buffer.from(one).equals(Buffer.from(other))
 }
 
-function notationOf({ kinds }: WordReading): Message {
-  if (kinds.has("decimal")) return say("notation.decimal")
-  if (kinds.has("hex") || kinds.has("shortHex")) return say("notation.hex")
-  return kinds.has("name") ? say("notation.names") : say("notation.text")
+/** A damaged command leaves its letter and parameters behind as text. */
+function isMeantAsText(bytes: Uint8Array, from: Written[]): boolean {
+  if (from.every(({ kind }) => kind === "quoted")) return true
+  const text = Buffer.from(bytes).toString("latin1")
+  if (LOOKS_LIKE_BYTES.test(text)) return false
+  const isTyped = from.every(({ kind }) => kind === "character")
+  return isTyped ? text.length > 1 : HAS_WORD.test(text)
 }
 
-function fromWords(words: WordReading): Reading[] {
-  const { bytes, kinds } = words
-  if (!bytes) return []
-  const odd = kinds.has("shortHex") ? ODD_SPELLING_DOUBT : 0
-  return [{ bytes, notation: notationOf(words), doubt: doubtOf(bytes) + odd }]
+/** Whether a printer would make full use of every byte. */
+function isWhole(bytes: Uint8Array): boolean {
+  const options = { widthDots: WIDEST_PAPER, measureOnly: true }
+  return (
+    layPaper(bytes, options).leftover === 0 &&
+    !decode(bytes).some(
+      (token) => token.kind === "command" && hasFlag(token, "outOfRange"),
+    )
+  )
+}
+
+function notationOf(from: Written[], base: Base): Message {
+  const has = (wanted: Written["kind"]): boolean =>
+    from.some(({ kind }) => kind === wanted)
+  if (has("bare") ? base === 10 : has("decimal")) return say("notation.decimal")
+  if (has("character") || has("quoted")) return say("notation.text")
+  return has("bare") || has("hex") ? say("notation.hex") : say("notation.names")
+}
+
+/** The one rule for an offer: whole known commands, and text that was meant. */
+function readIn(base: Base, from: Written[]): Reading[] {
+  const numbers = from.map(({ byteIn }) => byteIn[base])
+  if (numbers.length === 0 || numbers.length > MAX_COMMAND_BYTES) return []
+  if (numbers.some(Number.isNaN)) return []
+  const bytes = Uint8Array.from(numbers)
+  const isRight =
+    isWhole(bytes) &&
+    decode(bytes).every(
+      ({ kind, start, end }) =>
+        kind !== "text" ||
+        isMeantAsText(bytes.subarray(start, end), from.slice(start, end)),
+    )
+  return isRight ? [{ bytes, notation: notationOf(from, base) }] : []
+}
+
+/** Decimal first, unless the numbers are padded as hex is. */
+function readInEitherBase(from: Written[]): Reading[] {
+  const [decimal, hex] = BASES.map((base) => readIn(base, from)[0])
+  if (!decimal || !hex) return [decimal ?? hex].filter(Boolean)
+  const hasBare = (pattern: RegExp): boolean =>
+    from.some(({ kind, word }) => kind === "bare" && pattern.test(word))
+  if (sameBytes(decimal.bytes, hex.bytes) || hasBare(/^\d$/)) return [decimal]
+  return hasBare(/^0\d$/) ? [hex, decimal] : [decimal, hex]
+}
+
+/** Manuals give one command in up to four notations: `GS V 1 (1D 56 01)`. */
+function readRepeated(from: Written[]): Reading[] {
+  const ways = [4, 3, 2].map((count) => {
+    const length = from.length / count
+    if (!Number.isInteger(length) || length === 0) return []
+    const parts = Array.from({ length: count }, (_, index) =>
+      from.slice(index * length, (index + 1) * length),
+    )
+    const starts = new Set(parts.map(([{ word }]) => word.toUpperCase()))
+    if (starts.size < count) return []
+    return readInEitherBase(parts[0]).filter(({ bytes }) =>
+      parts.every((part) =>
+        BASES.some((base) =>
+          part.every(({ byteIn }, at) => byteIn[base] === bytes[at]),
+        ),
+      ),
+    )
+  })
+  return ways.find((readings) => readings.length > 0) ?? []
+}
+
+function fromWords({ bytes, saysRepeated }: Words): Reading[] {
+  const once = readRepeated(bytes)
+  return once.length > 0 || saysRepeated ? once : readInEitherBase(bytes)
 }
 
 /** Plain words are not offered as text, or every typing slip would be. */
 function fromString(value: string, page: CodePage): Reading[] {
-  if (!/[\\\x10\x1b-\x1d]/.test(value)) return []
-  const inside = /^b?(["'])([^]*)\1;?$/.exec(value.trim())?.[2]
-  const read = readString(inside ?? value, page)
-  if (!read || read.length > MAX_COMMAND_BYTES) return []
-  const bytes = Uint8Array.from(read)
-  return [{ bytes, notation: say("notation.text"), doubt: doubtOf(bytes) }]
+  const isString = /[\\\x10\x1b-\x1d]/.test(value)
+  if (!isString || UNCLEAR_IN_STRING.test(value)) return []
+  return readIn(16, readString(value, "character", page) ?? [])
 }
 
-/** Every reading of a value, the most sensible first. */
-export function readEveryWay(value: string, page: CodePage): Rewrites {
-  const inDecimal = readWords(value, 10, page)
-  const inHex = readWords(value, 16, page)
-  const placeholders = [
-    ...new Set([...inDecimal.placeholders, ...inHex.placeholders]),
-  ]
-  if (placeholders.length > 0) return { readings: [], placeholders }
-
-  const distinct = new Map<string, Reading>()
-  for (const reading of [
-    ...fromWords(inDecimal),
-    ...fromWords(inHex),
-    ...fromString(value, page),
-  ]) {
-    const hex = toHex(reading.bytes)
-    if (!distinct.has(hex)) distinct.set(hex, reading)
-  }
-  const readings = [...distinct.values()].sort((a, b) => a.doubt - b.doubt)
-  return { readings, placeholders }
+function readEveryWay(statement: string, page: CodePage): Rewrites {
+  const words = readWords(statement, page)
+  const placeholders = words?.placeholders ?? []
+  const byWord = words && placeholders.length === 0 ? fromWords(words) : []
+  const readings = byWord.length > 0 ? byWord : fromString(statement, page)
+  return { readings, placeholders: readings.length > 0 ? [] : placeholders }
 }
 
-/** Valid hex, such as `27 64`, may have been copied from a decimal column. */
-function betterInDecimal(
-  value: string,
-  asHex: Uint8Array,
-  page: CodePage,
-): Reading[] {
-  if (/[a-f]/i.test(value)) return []
-  const asTyped = doubtOf(asHex)
-  return fromWords(readWords(value, 10, page)).filter(
-    ({ doubt }) => doubt < asTyped,
-  )
+/** The bytes that parse at the start, unless they are digits that may be decimal. */
+function settledBytes(statement: string): ArrayLike<number> {
+  const parsed = parseCommand(statement)
+  const error = parsed.ok ? null : parsed.error
+  const end = error?.code === "invalidByte" ? error.start : statement.length
+  const start = statement.slice(0, end)
+  const settled = /^[\d\s]*$/.test(start) ? null : parseCommand(start)
+  return settled?.ok ? settled.bytes : []
 }
 
 /** The readings worth offering, and the placeholders that prevent any. */
 export function findRewrites(value: string, page: CodePage): Rewrites {
   const parsed = parseCommand(value)
-  if (parsed.ok) {
-    return {
-      readings: betterInDecimal(value, parsed.bytes, page),
-      placeholders: [],
-    }
-  }
-  if (parsed.error.code !== "invalidByte") {
-    return { readings: [], placeholders: [] }
-  }
+  // Valid hex, such as `27 64`, may have been copied from a decimal column.
+  const isInDoubt = parsed.ok
+    ? !value.includes("\\") && !isWhole(parsed.bytes)
+    : parsed.error.code === "invalidByte"
+  if (!isInDoubt) return { readings: [], placeholders: [] }
 
-  // A reading with nothing wrong rules out worse ones. Otherwise all are shown.
-  const { readings, placeholders } = readEveryWay(value, page)
-  const least = readings[0]?.doubt ?? 0
+  const statement = value.trim().replace(/;$/, "")
+  const settled = settledBytes(statement)
+  const { readings, placeholders } = readEveryWay(statement, page)
   return {
-    readings: readings.filter(({ doubt }) => least >= 1 || doubt === least),
     placeholders,
+    readings: readings.filter(({ bytes }) =>
+      bytes.every((byte, at) => byte === (settled[at] ?? byte)),
+    ),
   }
 }

@@ -1,50 +1,63 @@
-import { createPrintHead } from "@/lib/emulator/paper"
+import { createPrintHead, type PrintHead } from "@/lib/emulator/paper"
+import type { SymbolFault } from "@/lib/emulator/symbols/symbols"
+import type { Flag } from "@/lib/escpos/command-spec"
 import { COMMANDS, hasFlag } from "@/lib/escpos/command-table"
-import { type CommandToken, decode, type Token } from "@/lib/escpos/decoder"
-import { DEVICE_COMMANDS } from "@/lib/escpos/device-commands"
-import { PICTURE_COMMANDS } from "@/lib/escpos/picture-commands"
-import { PAPER_WIDTHS } from "@/lib/geometry"
+import { isCommand, type Token } from "@/lib/escpos/decoder"
 import { type Message, say } from "@/lib/message"
 
 export type Warning = {
-  code: "missingBytes" | "noLineFeed" | "undoneByNextPrint" | "permanent"
+  code:
+    | "missingBytes"
+    | "noLineFeed"
+    | "outOfRange"
+    | SymbolFault["code"]
+    | "permanent"
+    | "undoneByNextPrint"
+    | "slipSetsAlignment"
+    | "slipSetsSize"
+    | "slipSetsCodePage"
+    | "unusedBySlips"
+    | "tooNarrow"
+    | "printerTextOnly"
+    | "resetsAttached"
+    | "cutsSlip"
+    | "replyNotShown"
   message: Message
+  /** Where the user gets what the command was meant to do. */
+  remedy?: "attach" | "printOptions" | "settings"
 }
 
-export function isCommand(token: Token): token is CommandToken {
-  return token.kind === "command"
-}
-
-/** Counts the bytes that are lost because their line is never ended. */
-export function unprintedBytes(bytes: Uint8Array, tokens: Token[]): number {
-  const widthDots = PAPER_WIDTHS[0]
+/** A printer after the bytes that it knows, so its leftover is unended lines. */
+export function headAfter(
+  bytes: Uint8Array,
+  tokens: Token[],
+  widthDots: number,
+): PrintHead {
   const head = createPrintHead({ widthDots, measureOnly: true })
   for (const token of tokens) {
     if (token.kind === "text" || isCommand(token)) head.take(bytes, token)
   }
-  return head.paper().leftover
+  return head
 }
 
-function prints(token: Token): boolean {
-  if (!isCommand(token)) return token.kind === "text"
-  return token.id in PICTURE_COMMANDS && !hasFlag(token, "setting")
+export function anyHasFlag(tokens: Token[], flag: Flag): boolean {
+  return tokens.some((token) => isCommand(token) && hasFlag(token, flag))
 }
 
-/** A command that prints something sets its styles for its own use. */
-function leavesSetting(tokens: Token[]): boolean {
-  const printsSomething = tokens.some(prints)
-  let left = false
-  for (const token of tokens.filter(isCommand)) {
-    if (token.id === "initialize") left = false
-    else if (hasFlag(token, "setting")) {
-      left ||= !printsSomething || token.id in DEVICE_COMMANDS
-    }
+function describeFault(fault: SymbolFault): Message {
+  switch (fault.code) {
+    case "badBarcode":
+      return say("warning.badBarcode", { name: fault.symbology })
+    case "badQr":
+      return say("warning.badQr")
+    case "tooWide":
+      return say("warning.tooWide", { width: fault.width, room: fault.room })
   }
-  return left
 }
 
-export function findWarnings(bytes: Uint8Array): Warning[] {
-  const tokens = decode(bytes)
+/** What is wrong with the bytes themselves, however they are sent. */
+export function findWarnings(tokens: Token[], head: PrintHead): Warning[] {
+  const { leftover, faults } = head.paper()
   const warnings: Warning[] = []
 
   const last = tokens[tokens.length - 1]
@@ -58,13 +71,17 @@ export function findWarnings(bytes: Uint8Array): Warning[] {
         : say("warning.missingAtLeast", { count }),
     })
   }
-  if (unprintedBytes(bytes, tokens) > 0) {
+  if (leftover > 0) {
     warnings.push({ code: "noLineFeed", message: say("warning.noLineFeed") })
   }
-  if (leavesSetting(tokens)) {
-    warnings.push({ code: "undoneByNextPrint", message: say("warning.undone") })
+  if (anyHasFlag(tokens, "outOfRange")) {
+    warnings.push({ code: "outOfRange", message: say("warning.outOfRange") })
   }
-  if (tokens.filter(isCommand).some((token) => hasFlag(token, "permanent"))) {
+  for (const fault of faults) {
+    if (warnings.some(({ code }) => code === fault.code)) continue
+    warnings.push({ code: fault.code, message: describeFault(fault) })
+  }
+  if (anyHasFlag(tokens, "permanent")) {
     warnings.push({ code: "permanent", message: say("warning.permanent") })
   }
   return warnings

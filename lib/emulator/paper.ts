@@ -83,11 +83,11 @@ export function createPrintHead(options: PaperOptions): PrintHead {
     line.bytes += bytes
   }
 
-  function moveTo(x: number): void {
+  function moveTo(x: number, { start, end }: Token): void {
     if (x < 0 || x > room()) return
     const columns = Math.round((x - line.x) / pitchOf(modes))
     if (!measureOnly) line.text += " ".repeat(Math.max(0, columns))
-    advance(x - line.x, 0, 0)
+    advance(x - line.x, 0, x === line.x ? 0 : end - start)
   }
 
   function printLine(feedRows: number): void {
@@ -182,12 +182,12 @@ export function createPrintHead(options: PaperOptions): PrintHead {
         return
       case "tab": {
         const stop = modes.tabStops.find((x) => x > line.x)
-        return moveTo(Math.min(stop ?? line.x, room()))
+        return moveTo(Math.min(stop ?? line.x, room()), token)
       }
       case "moveTo":
-        return moveTo(wordAt(args, 0))
+        return moveTo(wordAt(args, 0), token)
       case "moveBy":
-        return moveTo(line.x + ((wordAt(args, 0) << 16) >> 16))
+        return moveTo(line.x + ((wordAt(args, 0) << 16) >> 16), token)
       case "columnPicture":
         return takeColumns(token)
       case "raster":

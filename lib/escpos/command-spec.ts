@@ -5,9 +5,10 @@ import { type Message, say } from "@/lib/message"
  * - `setting`: `ESC @` undoes it.
  * - `permanent`: it writes memory that outlasts switching off.
  * - `reply`: the printer answers it.
- * - `effect`: it does something that the paper model cannot draw.
+ * - `effect`: it prints a code or a stored picture, or does what leaves no ink.
+ * - `outOfRange`: a parameter has a value that the manuals do not list.
  */
-export type Flag = "setting" | "permanent" | "reply" | "effect"
+export type Flag = "setting" | "permanent" | "reply" | "effect" | "outOfRange"
 
 /** `args` is always every byte of a complete command after its prefix. */
 export type FromArgs<T> = (args: Uint8Array) => T
@@ -86,6 +87,11 @@ export function lengthOfBlocks(
 /** Whether the byte at `index` is one of `values`. */
 export function argIn(index: number, ...values: number[]): FromArgs<boolean> {
   return (args) => values.includes(args[index])
+}
+
+/** For a command whose first parameter is a choice from 0 to `last`. */
+export function choicesUpTo(last: number): Details {
+  return { outOfRange: ([n]) => choiceOf(n) > last }
 }
 
 export function named(

@@ -15,6 +15,10 @@ export type Token = { start: number; end: number } & (
 
 export type CommandToken = Extract<Token, { kind: "command" }>
 
+export function isCommand(token: Token): token is CommandToken {
+  return token.kind === "command"
+}
+
 // A printer drops these together with a next byte that it does not know.
 const ESCAPES = spell("ESC FS GS")
 

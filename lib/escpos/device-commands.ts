@@ -1,6 +1,7 @@
 import {
   argIn,
   choiceOf,
+  choicesUpTo,
   command,
   COUNTED,
   dots,
@@ -47,7 +48,13 @@ export function cutFeeds(m: number): boolean {
   return [65, 66, 97, 98, 103, 104].includes(m)
 }
 
-function cutMeaning([m]: Uint8Array): Message {
+function isUnlistedCut([m]: Uint8Array): boolean {
+  return choiceOf(m) > 1 && !cutFeeds(m)
+}
+
+function cutMeaning(args: Uint8Array): Message {
+  const [m] = args
+  if (isUnlistedCut(args)) return say("meaning.unknown")
   if (!cutFeeds(m)) return choiceOf(m) === 0 ? fullCut : partialCut
   return say("pair", {
     first: say("meaning.feedToBlade"),
@@ -94,11 +101,17 @@ export const DEVICE_COMMANDS = {
 
   cut: command("GS V", "m", cutMeaning, {
     data: (bytes, at) => (cutFeeds(bytes[at]) ? 1 : 0),
+    outOfRange: isUnlistedCut,
   }),
   onePointCut: command("ESC i", "", partialCut),
   threePointCut: command("ESC m", "", partialCut),
 
-  drawer: effect("ESC p", "m t1 t2", ([m, t1]) => drawer(m, t1 * 2)),
+  drawer: effect(
+    "ESC p",
+    "m t1 t2",
+    ([m, t1]) => drawer(m, t1 * 2),
+    choicesUpTo(1),
+  ),
   drawerNow: effect("DLE DC4 SOH", "m t", ([m, t]) => drawer(m, t * 100)),
   bell: effect("BEL", "", beep),
   beep: effect("ESC B", "n t", ([n]) => named(beep, `${n}×`)),
@@ -170,9 +183,14 @@ export const DEVICE_COMMANDS = {
 
   status: query("DLE EOT", "n", ([n]) => (n === 4 ? askPaper : askStatus), {
     data: (bytes, at) => ([7, 8, 18].includes(bytes[at]) ? 1 : 0),
+    outOfRange: ([n]) => ![1, 2, 3, 4, 5, 7, 8, 18].includes(n),
   }),
-  sensorStatus: query("GS r", "n", ([n]) =>
-    choiceOf(n) === 2 ? askDrawer : askPaper,
+  statusNow: query("DLE DC4 BEL", "m", askStatus),
+  sensorStatus: query(
+    "GS r",
+    "n",
+    ([n]) => (choiceOf(n) === 2 ? askDrawer : askPaper),
+    choicesUpTo(4),
   ),
   paperStatus: query("ESC v", "", askPaper),
   drawerStatus: query("ESC u", "n", askDrawer),

@@ -1,5 +1,6 @@
 import {
   argIn,
+  choicesUpTo,
   chosen,
   command,
   type CommandSpec,
@@ -166,13 +167,19 @@ export const PICTURE_COMMANDS = {
     "GS v 0",
     "m xL xH yL yH",
     (args) => picture(wordAt(args, 1) * 8, wordAt(args, 3)),
-    { data: (bytes, at) => wordAt(bytes, at + 1) * wordAt(bytes, at + 3) },
+    {
+      ...choicesUpTo(3),
+      data: (bytes, at) => wordAt(bytes, at + 1) * wordAt(bytes, at + 3),
+    },
   ),
   columnPicture: command(
     "ESC *",
     "m nL nH",
     (args) => picture(wordAt(args, 1), columnBytes(args[0]) * 8),
-    { data: (bytes, at) => columnBytes(bytes[at]) * wordAt(bytes, at + 1) },
+    {
+      outOfRange: ([m]) => ![0, 1, 32, 33].includes(m),
+      data: (bytes, at) => columnBytes(bytes[at]) * wordAt(bytes, at + 1),
+    },
   ),
   rowPicture: effect("DC2 *", "r n", ([r, n]) => picture(n * 8, r), {
     data: (bytes, at) => bytes[at] * bytes[at + 1],
@@ -199,7 +206,10 @@ export const PICTURE_COMMANDS = {
   }),
   printLogo: effect("FS p", "n m", printStored),
 
-  barcode: effect("GS k", "m", barcodeMeaning, { data: barcodeLength }),
+  barcode: effect("GS k", "m", barcodeMeaning, {
+    data: barcodeLength,
+    outOfRange: (args) => readBarcode(args).name.startsWith("GS k"),
+  }),
   barcodeHeight: setting("GS h", "n", measured(say("name.barcodeHeight"))),
   barcodeWidth: setting("GS w", "n", measured(say("name.barcodeWidth"))),
   barcodeText: setting(
@@ -211,6 +221,7 @@ export const PICTURE_COMMANDS = {
       say("value.below"),
       say("pair", { first: say("value.above"), second: say("value.below") }),
     ]),
+    choicesUpTo(3),
   ),
   barcodeFont: setting("GS f", "n", barcodeSetting),
   barcodeMargin: setting("GS x", "n", barcodeSetting),

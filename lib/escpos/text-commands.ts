@@ -1,6 +1,7 @@
 import { pageOfTable } from "@/lib/escpos/code-pages"
 import {
   choiceOf,
+  choicesUpTo,
   chosen,
   command,
   COUNTED,
@@ -68,20 +69,34 @@ const pageMode = say("meaning.pageMode")
 /** Styles, spacing, margins and character sets. */
 export const TEXT_COMMANDS = {
   printMode: setting("ESC !", "n", printModeMeaning),
-  textSize: setting("GS !", "n", ([n]) =>
-    say("meaning.textSize", readTextSize(n)),
+  textSize: setting(
+    "GS !",
+    "n",
+    ([n]) => say("meaning.textSize", readTextSize(n)),
+    { outOfRange: ([n]) => (n & 0x88) !== 0 },
   ),
   bold: setting("ESC E", "n", switched(say("name.bold"))),
   doubleStrike: setting("ESC G", "n", switched(say("name.bold"))),
-  underline: setting("ESC -", "n", ([n]) =>
-    named(say("name.underline"), onOrOff(choiceOf(n))),
+  underline: setting(
+    "ESC -",
+    "n",
+    ([n]) => named(say("name.underline"), onOrOff(choiceOf(n))),
+    choicesUpTo(2),
   ),
   inverse: setting("GS B", "n", switched(say("name.inverse"))),
   upsideDown: setting("ESC {", "n", switched(say("name.upsideDown"))),
-  rotate: setting("ESC V", "n", ([n]) =>
-    named(say("name.rotate"), onOrOff(choiceOf(n))),
+  rotate: setting(
+    "ESC V",
+    "n",
+    ([n]) => named(say("name.rotate"), onOrOff(choiceOf(n))),
+    choicesUpTo(2),
   ),
-  font: setting("ESC M", "n", chosen(say("name.font"), ["A", "B", "C"])),
+  font: setting(
+    "ESC M",
+    "n",
+    chosen(say("name.font"), ["A", "B", "C", "D", "E"]),
+    { outOfRange: ([n]) => choiceOf(n) > 4 && n !== 97 && n !== 98 },
+  ),
   smoothing: setting("GS b", "n", otherStyle),
   colour: setting("ESC r", "n", otherStyle),
   wideLine: setting("ESC SO", "", otherStyle),
@@ -96,6 +111,7 @@ export const TEXT_COMMANDS = {
       say("value.center"),
       say("value.right"),
     ]),
+    choicesUpTo(2),
   ),
   characterSpacing: setting(
     "ESC SP",
@@ -117,6 +133,7 @@ export const TEXT_COMMANDS = {
   }),
   moveTo: command("ESC $", "nL nH", position),
   moveBy: command("ESC \\", "nL nH", position),
+  returnHome: command("ESC <", "", position),
   lineStart: command("GS T", "n", position),
 
   codeTable: setting("ESC t", "n", codeTableMeaning),

@@ -48,7 +48,7 @@ test("field case 26: missing bytes warn, and such a command cannot be attached",
 }) => {
   await startCommand(shop, "Short", "1B 70 00")
   await shop.sees(/^2 bytes are missing/)
-  await shop.tap("Once after the job", "radio")
+  await shop.tap(/^Once after the job/, "radio")
   await shop.tap("Save")
   await shop.sees("An unfinished command cannot be attached to prints.")
   await shop.tap("Never", "radio")
@@ -107,7 +107,7 @@ test("attached commands go with each print, and Reprint leaves the drawer shut",
   await shop.tap(/^Commands/)
   await shop.tap("Start from a preset")
   await shop.tap(/^Open cash drawer/)
-  await shop.tap("Once after the job", "radio")
+  await shop.tap(/^Once after the job/, "radio")
   await shop.tap("Show as a button on Print", "switch")
   await saveAndReturn(shop)
 

@@ -98,6 +98,14 @@ test.concurrent("prints a picture at the paper's width", async () => {
   expect(latin(out)).toContain(`\x1dv0\x00\x48\x00\x01\x00${"\xff".repeat(72)}`)
 })
 
+test.concurrent.each([
+  ["ESC @", { bytes: null, offers: ["1B 40"], warnings: [] }],
+  ["1b 70 00", { bytes: "1B 70 00", offers: [], warnings: ["missingBytes"] }],
+])("--review of %s is the editor's", async (value, expected) => {
+  const { code, out } = await slip(`--review "${value}"`)
+  expect([code, JSON.parse(out)]).toEqual([0, expected])
+})
+
 test.concurrent("--command writes the parsed bytes", async () => {
   const { code, out } = await slip('--command "1B 70 00 19 fa"')
   expect([code, latin(out)]).toEqual([0, "\x1bp\x00\x19\xfa"])

@@ -9,6 +9,8 @@ test.each([
   ["10 04 03", "1A", ["The cutter is stuck"]],
   ["10 04 04", "12", ["Paper is loaded"]],
   ["10 04 04", "1E", ["Paper is low"]],
+  ["10 04 04", "16", ["Paper is loaded"]],
+  ["10 14 07 01", "10 00 0C 00", ["Out of paper"]],
   ["10 04 04", "7E", ["Out of paper"]],
   ["1D 72 31", "0C", ["Out of paper"]],
   ["1D 72 02", "01", ["Drawer signal is high"]],

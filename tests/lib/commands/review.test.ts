@@ -5,18 +5,18 @@ import { reviewCommand } from "@/lib/commands/review"
 import { english } from "@/tests/lib/commands/helpers"
 import { commandBytes } from "@/tests/support/command-bytes"
 
-const review = (value) => reviewCommand(value, 437)
+const review = (value, attachment) => reviewCommand(value, 437, 384, attachment)
 const texts = (items) => items.map(({ message }) => english(message))
-const codes = (value) => review(value).warnings.map(({ code }) => code)
+const codes = (...given) => review(...given).warnings.map(({ code }) => code)
 
 test("field case 26: 1B 70 00 warns that two bytes are missing", () => {
-  const { parsed, warnings, meanings, attachable } = review("1B 70 00")
+  const { parsed, warnings, meanings, cannotAttach } = review("1B 70 00")
   expect(parsed.ok).toBe(true)
   expect(texts(warnings)).toEqual([
     "2 bytes are missing. The printer will take them from the next print.",
   ])
   expect(texts(meanings)).toEqual(["Unfinished command: ESC p m t1 t2"])
-  expect(attachable).toBe(false)
+  expect(english(cannotAttach)).toMatch(/^An unfinished command/)
 })
 
 test("field case 27: 27 64 is the text 'd, with an offer to read it as decimal", () => {
@@ -76,6 +76,13 @@ test.each([
   ["1D 28 45 02 00 06 05", []],
   ["1D 28 4C 04 00 30 42 20 20", ["permanent"]],
   ["1D 28 4C 02 00 30 32", []],
+  ["09", ["noLineFeed"]],
+  ["1D 56 66", ["outOfRange"]],
+  ["1B 61 49", ["outOfRange", "slipSetsAlignment"]],
+  ["1D 6B 02 41 42 00", ["badBarcode"]],
+  ["1D 6B 49 02 41 42", ["badBarcode"]],
+  ["1D 28 6B 03 00 31 51 30", ["badQr"]],
+  [`1D 77 06 1D 6B 02 ${"31 ".repeat(12)}00`, ["tooWide"]],
 ])("%s warns of %j", (value, expected) => {
   expect(codes(value)).toEqual(expected)
 })
@@ -87,25 +94,52 @@ test("an unknown length is given as the least that is missing", () => {
 })
 
 test.each([
-  ["1B 70 00 19 FA", ["attachable"]],
-  ["1B 45 01", ["attachable", "suggestAttach"]],
-  ["1B 45 01 1B", []],
-  ["48 69", []],
-  ["1C 71 00", ["attachable", "permanent"]],
-  ["10 04 04", ["attachable", "expectsReply"]],
-  ["ESC @", []],
-])("%s is %j", (value, flags) => {
-  const raised = Object.entries(review(value)).filter(
-    ([, flag]) => flag === true,
-  )
-  expect(raised.map(([name]) => name)).toEqual(flags)
+  ["1B 61 01", "none", ["slipSetsAlignment"], "printOptions"],
+  ["1B 61 01", "beforeCopy", ["slipSetsAlignment"], "printOptions"],
+  ["1D 21 11", "beforeCopy", ["slipSetsSize"], "printOptions"],
+  ["1B 21 30", "none", ["slipSetsSize"], "printOptions"],
+  ["1B 21 38", "none", ["slipSetsSize", "undoneByNextPrint"], "printOptions"],
+  ["1B 21 01", "beforeCopy", []],
+  ["1B 74 11", "beforeCopy", ["slipSetsCodePage"], "settings"],
+  ["1D 68 50", "beforeCopy", ["unusedBySlips"]],
+  ["1B 45 01", "beforeCopy", []],
+  ["1B 45 01", "afterCopy", ["undoneByNextPrint"], "attach"],
+  ["1B 45 01", "afterJob", ["undoneByNextPrint"], "attach"],
+  ["1D 4C 70 01", "none", ["tooNarrow"]],
+  ["1D 42 01", "beforeCopy", ["printerTextOnly"]],
+  ["1B 40 07", "beforeCopy", ["resetsAttached"]],
+  ["1D 56 01", "afterCopy", ["cutsSlip"], "settings"],
+  ["1B 64 04 1D 56 01", "afterCopy", []],
+  ["10 04 04", "afterJob", ["replyNotShown"]],
+  ["1B 61 01 48 69 0A", "beforeCopy", []],
+])("%s attached %s warns of %j", (value, attachment, expected, ...[remedy]) => {
+  expect(codes(value, attachment)).toEqual(expected)
+  expect(review(value, attachment).warnings[0]?.remedy).toBe(remedy)
 })
 
-test.each(PRESETS)("the preset $value is whole and known", ({ value }) => {
-  const { attachable, permanent, offers, meanings } = review(value)
-  expect([attachable, permanent, offers]).toEqual([true, false, []])
-  expect(texts(meanings)).not.toContain("Unknown")
+test.each([
+  ["1B 70 00 19 FA", []],
+  ["1B 45 01 1B", ["cannotAttach"]],
+  ["48 69", ["cannotAttach"]],
+  ["1B 4C", ["cannotAttach"]],
+  ["1B 4C 48 69 0A 0C", []],
+  ["1B 3D 00", ["cannotAttach"]],
+  ["10 14 02 01 08", ["cannotAttach", "expectsReply"]],
+  ["1C 71 00", ["permanent"]],
+  ["10 04 04", ["expectsReply"]],
+])("%s is %j", (value, flags) => {
+  const all = ["cannotAttach", "permanent", "expectsReply"]
+  expect(all.filter((flag) => review(value)[flag])).toEqual(flags)
 })
+
+test.each(PRESETS.filter(({ asks }) => !asks))(
+  "the preset $value is whole and known",
+  ({ value }) => {
+    const { cannotAttach, permanent, offers, meanings } = review(value)
+    expect([cannotAttach, permanent, offers]).toEqual([null, false, []])
+    expect(texts(meanings)).not.toContain("Unknown")
+  },
+)
 
 test("any bytes are explained in full, in words with no gaps", () => {
   fc.assert(

@@ -1,6 +1,14 @@
 import * as fc from "fast-check"
-import { toHex } from "@/lib/commands/parse"
-import { findRewrites, readEveryWay } from "@/lib/commands/rewrite"
+import { parseCommand, toHex } from "@/lib/commands/parse"
+import { findRewrites } from "@/lib/commands/rewrite"
+import { decode } from "@/lib/escpos/decoder"
+import {
+  bytesOfCommands,
+  knownCommands,
+  NOTATIONS,
+} from "@/tests/lib/commands/notations"
+
+const RUNS = 100
 
 const offered = (value, page = 437) =>
   findRewrites(value, page).readings.map(({ bytes }) => toHex(bytes))
@@ -66,6 +74,20 @@ test.each([
   ["1B 40 \\r", "1B 40 0D"],
   ["\\x1Ba1", "1B 61 31"],
   ["27 97 01", "1B 61 01"],
+  ["GS V 66 00", "1D 56 42 00"],
+  ["GS V 42 00", "1D 56 42 00"],
+  ["ESC a 49", "1B 61 31"],
+  ["ESC @ ESC @", "1B 40 1B 40"],
+  ["0x0A,0x0A", "0A 0A"],
+  ["0x1B,0x40,0x50,0x61,0x69,0x64,0x0A", "1B 40 50 61 69 64 0A"],
+  ["\\x1B@Total 12.50\\n", "1B 40 54 6F 74 61 6C 20 31 32 2E 35 30 0A"],
+  ["\\x1B\\x33(\\x0A", "1B 33 28 0A"],
+  ["\\x1B{\\x01", "1B 7B 01"],
+  ["\\x1B,\\x64,\\x0A", "1B 64 0A"],
+  ["ESC d 10 (1B 64 0A)", "1B 64 0A"],
+  ["ESC @\n1B 40\n27 64", "1B 40"],
+  ["1B 40 27 64", "1B 40"],
+  ["GS V 1 = 1D 56 01", "1D 56 01"],
 ])("%j is offered as %s", (value, expected) => {
   expect(offered(value)).toEqual([expected])
 })
@@ -75,8 +97,8 @@ test("a number that makes sense in both bases is offered in both", () => {
 })
 
 test("text is encoded in the code page, or not offered", () => {
-  expect(offered("ã\\n", 850)).toEqual(["C6 0A"])
-  expect(offered("₹\\n")).toEqual([])
+  expect(offered("pão\\n", 850)).toEqual(["70 C6 6F 0A"])
+  expect(offered("₹50\\n")).toEqual([])
 })
 
 test.each([
@@ -92,6 +114,17 @@ test.each([
   "ESC d 1.5",
   "1b4",
   "\\777",
+  "0x1B,0x70,0x00",
+  "0x1F,0x11,0x02",
+  "GS V 66",
+  "GS V 1 (1D 56 00)",
+  "ASCII ESC d 1 Hex 1B 64 02",
+  "ESC @ Hello\\n",
+  "27 97 1 Hello\\n",
+  "\\x1B\\x40Z\\x0A",
+  "Zx1B\\x40\\x0A",
+  "\\x1B\\x70\\x00\\x19;",
+  "print('\\x1b@\\n')",
 ])("%j gets no offer", (value) => {
   expect(findRewrites(value, 437)).toEqual({ readings: [], placeholders: [] })
 })
@@ -117,40 +150,58 @@ test.each([
   })
 })
 
+test("bytes that already parsed are never read as decimal", () => {
+  expect(offered("\\x1B\\x64 10;")).toEqual(["1B 64 10"])
+})
+
 test.each([
-  ["0x1B,0x40", (byte) => `0x${toHex([byte])}`, ","],
-  ["1b40", (byte) => toHex([byte]).toLowerCase(), ""],
-  ["1B,40", (byte) => toHex([byte]), ", "],
-  ["1Bh 40h", (byte) => `${toHex([byte])}h`, " "],
-  ["27 64", String, " "],
-  ["chr(27)+chr(64)", (byte) => `chr(${byte})`, "+"],
+  [39, "\\\\x1B\\\\xZZ", []],
+  [39, "\\\\x1B\\\\x70\\\\x0\\\\x19\\\\xFA", []],
+  [39, "\\x1B \\x40 Hello\\n", []],
+  [39, "1B 61 01 Hello \\n", []],
+  [39, "\\1B\\40", []],
+  [40, "ASCII ESC @ Hex 1B 40 Decimal 27 64", ["1B 40"]],
+  [40, "GS V 1 (1D 56 01)", ["1D 56 01"]],
+  [40, "\\x1B\\x70\\x00\\x19\\xFA;", ["1B 70 00 19 FA"]],
   [
-    "ESC 64",
-    (byte) =>
-      ({ 10: "LF", 27: "ESC", 29: "GS" })[byte] ?? `${byte}`.padStart(3, "0"),
-    " ",
+    41,
+    "GS k 2 890103089564 NUL",
+    ["1D 6B 02 38 39 30 31 30 33 30 38 39 35 36 34 00"],
   ],
   [
-    "\\x1B@",
-    (byte) =>
-      byte > 0x27 && byte < 0x5c
-        ? String.fromCharCode(byte)
-        : `\\x${toHex([byte])}`,
-    "",
+    41,
+    "1D 6B 02 890103089564 00",
+    ["1D 6B 02 38 39 30 31 30 33 30 38 39 35 36 34 00"],
   ],
-])("any bytes written like %s can be read back", (_, write, separator) => {
-  const anyBytes = fc.oneof(
-    fc.uint8Array({ maxLength: 8 }),
-    fc.uint8Array({ maxLength: 1023, size: "max" }),
-  )
-  fc.assert(
-    fc.property(anyBytes, (rest) => {
-      const bytes = [...rest, 0x0a]
-      const { readings } = readEveryWay(bytes.map(write).join(separator), 437)
-      expect(readings.map((reading) => toHex(reading.bytes))).toContain(
-        toHex(bytes),
-      )
-    }),
-    { seed: 5, numRuns: 30 },
-  )
+])("field case %i: %s is offered as %j", (_, value, expected) => {
+  expect(offered(value)).toEqual(expected)
+})
+
+describe.each(Object.entries(NOTATIONS))("written like %s", (_, write) => {
+  test("known commands get exactly their bytes as the first offer", () => {
+    fc.assert(
+      fc.property(knownCommands, (commands) => {
+        const value = write(commands)
+        fc.pre(!parseCommand(value).ok)
+        expect(offered(value)[0]).toBe(toHex(bytesOfCommands(commands)))
+      }),
+      { seed: 5, numRuns: RUNS },
+    )
+  })
+
+  test("one damaged character brings no stray text or unknown bytes", () => {
+    const slip = fc.constantFrom("", ..."ZGq?_ ,;\\079")
+    fc.assert(
+      fc.property(knownCommands, fc.nat(), slip, (commands, place, typed) => {
+        const value = write(commands)
+        const at = place % value.length
+        const damaged = value.slice(0, at) + typed + value.slice(at + 1)
+        for (const { bytes } of findRewrites(damaged, 437).readings) {
+          const strays = decode(bytes).filter(({ kind }) => kind !== "command")
+          expect([damaged, strays]).toEqual([damaged, []])
+        }
+      }),
+      { seed: 5, numRuns: 3 * RUNS },
+    )
+  })
 })

@@ -1,0 +1,19 @@
+import { toHex } from "@/lib/commands/parse"
+import { reviewCommand } from "@/lib/commands/review"
+import { defaultSettings } from "@/lib/settings"
+
+/** What the editor says about a value under the default settings, as JSON. */
+export function reviewJson(value: string): string {
+  const { codePage, paperWidthDots } = defaultSettings(false)
+  const { parsed, offers, warnings } = reviewCommand(
+    value,
+    codePage,
+    paperWidthDots,
+  )
+  const report = {
+    bytes: parsed.ok ? toHex(parsed.bytes) : null,
+    offers: offers.map(({ hex }) => hex),
+    warnings: warnings.map(({ code }) => code),
+  }
+  return `${JSON.stringify(report)}\n`
+}
