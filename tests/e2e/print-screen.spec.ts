@@ -178,3 +178,26 @@ test("the field wraps where the paper does", async ({ shop }) => {
   await expect(shop.control("Large", "radio")).toBeChecked()
   expect([await overflows(16), await overflows(17)]).toEqual([false, true])
 })
+
+test("Tidy layout sets a typed bill and its marks, and off prints it as typed", async ({
+  shop,
+}) => {
+  await shop.connect()
+  await shop.fill(TEXT, "Rice 2kg 120.00\nDal 45.00\nTotal 165.00")
+  await shop.tap("Bold")
+  await shop.print()
+  expect(await shop.printedLines()).toEqual([
+    "Rice 2kg                  120.00",
+    "Dal                        45.00",
+    "Total                     165.00",
+  ])
+
+  await shop.tap(/^Tidy layout/, "switch")
+  await expect(shop.control("Bold")).toHaveCount(0)
+  await shop.print()
+  expect(await shop.printedLines()).toEqual([
+    "Rice 2kg 120.00",
+    "Dal 45.00",
+    "*Total 165.00*",
+  ])
+})
