@@ -8,7 +8,7 @@ import {
   TRAVEL_MS,
   type VirtualPrinter,
 } from "@/lib/emulator/virtual-printer"
-import type { PrinterLink } from "@/lib/sending/printer-link"
+import type { Port } from "@/lib/sending/pacing/socket"
 
 type ReplyKind = Reply["kind"]
 
@@ -92,16 +92,15 @@ export function createRecordingPrinter(
   return printer
 }
 
-/** A link that reaches this printer at any address, and never drops. */
-export function linkTo(
-  printer: RecordingPrinter,
-): Pick<PrinterLink, "connect" | "write" | "onData"> {
+/** Opens a connection to the printer that never drops. */
+export function portTo(printer: RecordingPrinter): Port {
   const listeners = new Set<(bytes: Uint8Array) => void>()
+  printer.open((bytes) => listeners.forEach((listener) => listener(bytes)))
   return {
-    connect: async () =>
-      printer.open((bytes) => listeners.forEach((listener) => listener(bytes))),
-    write: (_address, bytes) => printer.write(bytes),
-    onData(_address, listener) {
+    write: printer.write,
+    close: printer.close,
+    lost: new AbortController().signal,
+    onData(listener) {
       listeners.add(listener)
       return () => void listeners.delete(listener)
     },

@@ -1,14 +1,13 @@
 import { sleep } from "@/lib/clock"
 import { connectPrinter } from "@/lib/sending/connected-printer"
 import { createNoteStore, NEW_PRINTER } from "@/lib/sending/pacing/notes"
-import type { Port } from "@/lib/sending/pacing/socket"
 import { sendJob } from "@/lib/sending/send-job"
 import type { Pace } from "@/lib/settings"
 import type { Job } from "@/lib/slip/job"
 import type { Model } from "@/scripts/model-printers"
 import {
   createRecordingPrinter,
-  linkTo,
+  portTo,
   type RecordingPrinter,
 } from "@/scripts/recording-printer"
 import { createSimulatedClock, onFrames } from "@/scripts/simulated-clock"
@@ -37,17 +36,9 @@ export async function timeJob(
 ): Promise<Timing> {
   const clock = createSimulatedClock()
   const printer = createRecordingPrinter(model, clock)
-  const link = linkTo(printer)
-  const port: Port = {
-    write: (bytes) => link.write("", bytes),
-    onData: (listener) => link.onData("", listener),
-    lost: new AbortController().signal,
-    close() {},
-  }
 
   async function print(): Promise<void> {
-    await link.connect("")
-    const sender = connectPrinter(port, {
+    const sender = connectPrinter(portTo(printer), {
       clock: onFrames(clock),
       notes: createNoteStore(NEW_PRINTER),
       pace: () => pace,
@@ -72,12 +63,11 @@ export async function timeFixedPause(
 ): Promise<number> {
   const clock = createSimulatedClock()
   const printer = createRecordingPrinter(model, clock)
-  const link = linkTo(printer)
+  const port = portTo(printer)
   async function send(): Promise<number> {
-    await link.connect("")
     const start = clock.now()
     for (let at = 0; at < bytes.length; at += BYTES_PER_MS) {
-      await link.write("", bytes.subarray(at, at + BYTES_PER_MS))
+      await port.write(bytes.subarray(at, at + BYTES_PER_MS))
       await sleep(clock, 1)
     }
     await printer.idle()

@@ -18,7 +18,7 @@ export type BufferReader = {
 }
 
 const HEADER_BYTES = 8
-const LINE_FEED = 0x0a
+const LF = 0x0a
 
 /** A full line of font B on the widest paper. */
 const LONGEST_RUN = 64
@@ -37,8 +37,7 @@ export function createBufferReader(): BufferReader {
     if (runEnd === bytes.length && runEnd <= LONGEST_RUN) return null
     let end = Math.min(runEnd, LONGEST_RUN)
     let rows = head.take(bytes, { kind: "text", start: 0, end })
-    if (bytes[end] === LINE_FEED)
-      rows += head.take(bytes, readToken(bytes, end++))
+    if (bytes[end] === LF) rows += head.take(bytes, readToken(bytes, end++))
     return { kind: "other", bytes: bytes.subarray(0, end), rows }
   }
 
