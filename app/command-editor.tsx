@@ -206,6 +206,7 @@ export default function CommandEditorScreen({
       <AttachmentCard
         attachment={attachment}
         error={attachError}
+        warnings={review.attachmentWarnings}
         onChange={(chosen) => change({ attachment: chosen })}
       />
     </StackedScreen>

@@ -1,5 +1,6 @@
 import type { ReactElement } from "react"
 import { useTranslation } from "react-i18next"
+import { View } from "react-native"
 
 import { Button } from "@/components/button"
 import { Label } from "@/components/label"
@@ -52,23 +53,26 @@ export function CommandRewrites({
         />
       )}
       {piece && offers.length + placeholders.length === 0 && (
-        <Label
-          variant="mono"
-          tone="gray"
-          numberOfLines={3}
-          className="rounded-lg bg-gray-100 p-3"
-        >
-          {value.slice(Math.max(0, piece.start - CONTEXT), piece.start)}
+        <View className="gap-1">
           <Label
-            testID="invalid-piece"
             variant="mono"
-            tone="red"
-            className="bg-red-100 underline"
+            tone="gray"
+            numberOfLines={3}
+            className="rounded-lg bg-gray-100 p-3"
           >
-            {value.slice(piece.start, piece.end)}
+            {value.slice(Math.max(0, piece.start - CONTEXT), piece.start)}
+            <Label
+              testID="invalid-piece"
+              variant="mono"
+              tone="red"
+              className="bg-red-100 underline"
+            >
+              {value.slice(piece.start, piece.end)}
+            </Label>
+            {value.slice(piece.end, piece.end + CONTEXT)}
           </Label>
-          {value.slice(piece.end, piece.end + CONTEXT)}
-        </Label>
+          <Label tone="soft">{t("commands.valueHint")}</Label>
+        </View>
       )}
     </>
   )

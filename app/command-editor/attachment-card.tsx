@@ -1,44 +1,59 @@
-import type { ReactElement } from "react"
+import { Fragment, type ReactElement } from "react"
 import { useTranslation } from "react-i18next"
 import { View } from "react-native"
 
+import { WarningList } from "@/app/command-editor/warning-list"
 import { ActionRow } from "@/components/action-row"
 import { Label } from "@/components/label"
 import { SectionCard } from "@/components/section-card"
 import { type Attachment, ATTACHMENTS } from "@/lib/commands/custom-command"
+import type { Warning } from "@/lib/commands/warnings"
 
 type AttachmentCardProps = {
   attachment: Attachment
   error: string | null
+  warnings: Warning[]
   onChange(attachment: Attachment): void
 }
 
+/** What is wrong with a choice stands right under it. */
 export function AttachmentCard({
   attachment,
   error,
+  warnings,
   onChange,
 }: AttachmentCardProps): ReactElement {
   const { t } = useTranslation()
+  const problems = (error !== null || warnings.length > 0) && (
+    <View className="gap-2 px-4 pb-3">
+      {error === null ? (
+        <WarningList warnings={warnings} />
+      ) : (
+        <Label role="alert" tone="danger">
+          {error}
+        </Label>
+      )}
+    </View>
+  )
   return (
     <SectionCard title={t("commands.attach")}>
       <View role="radiogroup" aria-label={t("commands.attach")}>
         {ATTACHMENTS.map((each) => (
-          <ActionRow
-            key={each}
-            title={t(`commands.attachment.${each}`)}
-            hint={
-              each === "none" ? undefined : t(`commands.attachmentHint.${each}`)
-            }
-            chosen={each === attachment}
-            onPress={() => onChange(each)}
-          />
+          <Fragment key={each}>
+            <ActionRow
+              title={t(`commands.attachment.${each}`)}
+              hint={
+                each === "none"
+                  ? undefined
+                  : t(`commands.attachmentHint.${each}`)
+              }
+              chosen={each === attachment}
+              onPress={() => onChange(each)}
+            />
+            {each === attachment && problems}
+          </Fragment>
         ))}
       </View>
-      {error !== null && (
-        <Label role="alert" tone="danger" className="px-4 pb-3">
-          {error}
-        </Label>
-      )}
     </SectionCard>
   )
 }

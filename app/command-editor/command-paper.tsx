@@ -64,19 +64,21 @@ export function CommandPaper({
         role="img"
         accessible
         aria-label={[t("commands.paper"), ...lines.filter(Boolean)].join("\n")}
-        className="rounded-lg bg-gray-200 py-2"
+        className="items-center rounded-lg bg-gray-200 py-2"
       >
-        {Array.from(
-          { length: Math.min(MOST_STRIPS, roll.strips) },
-          (_, strip) => (
-            <PaperStrip
-              key={strip}
-              roll={roll}
-              strip={strip}
-              printedWidth={256}
-            />
-          ),
-        )}
+        <View className="bg-white py-2">
+          {Array.from(
+            { length: Math.min(MOST_STRIPS, roll.strips) },
+            (_, strip) => (
+              <PaperStrip
+                key={strip}
+                roll={roll}
+                strip={strip}
+                printedWidth={256}
+              />
+            ),
+          )}
+        </View>
       </View>
     </SectionCard>
   )

@@ -123,9 +123,12 @@ const RULES: Rule[] = [
 ]
 
 const CONTROL_NAME = /ESC|[FG]S|DC[1-4]\b|(?!FF)[a-z]{2,3}\b/iy
-const NAME_GAP = />?[\s,]*/y
+const NAME_GAP = />?[\s,+]*/y
 const NAME_PART =
   /DC[1-4]\b|[A-Z]{2,3}\b|[A-Za-z](?![A-Za-z])|\d\b|[$%<\\](?!\w)|[^\w\s$%<\\]/y
+
+/** As manuals typeset `ESC -` and `ESC *`. */
+const TYPESET: Record<string, string> = { "–": "-", "−": "-", "✻": "*" }
 
 /** Reads a control name, and as much after it as names a command: `GS v 0`. */
 function readName(value: string, from: number, reader: Reader): number {
@@ -140,7 +143,10 @@ function readName(value: string, from: number, reader: Reader): number {
     if (node.id) reader.params = COMMANDS[node.id].params
     const start = skip(NAME_GAP, value, end)
     const part = matchAt(NAME_PART, value, start)?.[0] ?? ""
-    const next = part.length > 1 ? controlByte(part) : part.charCodeAt(0)
+    const next =
+      part.length > 1
+        ? controlByte(part)
+        : (TYPESET[part] ?? part).charCodeAt(0)
     if (next === undefined || !node.next[next]) break
     reader.bytes.push(written("name", next, part))
     node = node.next[next]

@@ -3,7 +3,11 @@ import type { Attachment } from "@/lib/commands/custom-command"
 import { explainBytes, type Meaning } from "@/lib/commands/explain"
 import { parseCommand, type Parsed, toHex } from "@/lib/commands/parse"
 import { findRewrites } from "@/lib/commands/rewrite"
-import { findSlipWarnings, losesSlip } from "@/lib/commands/slip-warnings"
+import {
+  findAttachmentWarnings,
+  findSettingWarnings,
+  losesSlip,
+} from "@/lib/commands/slip-warnings"
 import {
   anyHasFlag,
   findWarnings,
@@ -22,6 +26,7 @@ export type Review = {
   parsed: Parsed
   meanings: Meaning[]
   warnings: Warning[]
+  attachmentWarnings: Warning[]
   /** The most likely first. One alone is sure. */
   offers: Offer[]
   /** Such as the m of `ESC p m`, which the user must replace with a number. */
@@ -57,7 +62,8 @@ export function reviewCommand(
   return {
     parsed,
     meanings: explainBytes(bytes, codePage),
-    warnings: [...warnings, ...findSlipWarnings(tokens, head, attachment)],
+    warnings: [...warnings, ...findSettingWarnings(tokens, head, attachment)],
+    attachmentWarnings: findAttachmentWarnings(tokens, head, attachment),
     offers: readings.map((reading) => ({
       hex: toHex(reading.bytes),
       notation: reading.notation,

@@ -3,7 +3,7 @@ import { Buffer } from "buffer"
 import { MAX_COMMAND_BYTES, parseCommand } from "@/lib/commands/parse"
 import { type Base, readString, type Written } from "@/lib/commands/read-string"
 import { readWords, type Words } from "@/lib/commands/read-words"
-import { layPaper } from "@/lib/emulator/paper"
+import { layPaper, type Paper } from "@/lib/emulator/paper"
 import { hasFlag } from "@/lib/escpos/command-table"
 import { decode } from "@/lib/escpos/decoder"
 import { WIDEST_PAPER } from "@/lib/geometry"
@@ -37,11 +37,22 @@ function isMeantAsText(bytes: Uint8Array, from: Written[]): boolean {
   return isTyped ? text.length > 1 : HAS_WORD.test(text)
 }
 
+function paperOf(bytes: Uint8Array): Paper {
+  return layPaper(bytes, { widthDots: WIDEST_PAPER, measureOnly: true })
+}
+
+/** The 123 of `GS k 4 123 NUL` is three digits, though it could be a byte. */
+function misreadsBarcode(bytes: Uint8Array, from: Written[]): boolean {
+  return (
+    from.every(({ kind }) => kind === "name" || kind === "bare") &&
+    paperOf(bytes).faults.some(({ code }) => code === "badBarcode")
+  )
+}
+
 /** Whether a printer would make full use of every byte. */
 function isWhole(bytes: Uint8Array): boolean {
-  const options = { widthDots: WIDEST_PAPER, measureOnly: true }
   return (
-    layPaper(bytes, options).leftover === 0 &&
+    paperOf(bytes).leftover === 0 &&
     !decode(bytes).some(
       (token) => token.kind === "command" && hasFlag(token, "outOfRange"),
     )
@@ -51,9 +62,10 @@ function isWhole(bytes: Uint8Array): boolean {
 function notationOf(from: Written[], base: Base): Message {
   const has = (wanted: Written["kind"]): boolean =>
     from.some(({ kind }) => kind === wanted)
+  if (has("name")) return say("notation.names")
   if (has("bare") ? base === 10 : has("decimal")) return say("notation.decimal")
-  if (has("character") || has("quoted")) return say("notation.text")
-  return has("bare") || has("hex") ? say("notation.hex") : say("notation.names")
+  const hasText = has("character") || has("quoted")
+  return hasText ? say("notation.text") : say("notation.hex")
 }
 
 /** The one rule for an offer: whole known commands, and text that was meant. */
@@ -64,6 +76,7 @@ function readIn(base: Base, from: Written[]): Reading[] {
   const bytes = Uint8Array.from(numbers)
   const isRight =
     isWhole(bytes) &&
+    !misreadsBarcode(bytes, from) &&
     decode(bytes).every(
       ({ kind, start, end }) =>
         kind !== "text" ||
@@ -79,7 +92,11 @@ function readInEitherBase(from: Written[]): Reading[] {
   const hasBare = (pattern: RegExp): boolean =>
     from.some(({ kind, word }) => kind === "bare" && pattern.test(word))
   if (sameBytes(decimal.bytes, hex.bytes) || hasBare(/^\d$/)) return [decimal]
-  return hasBare(/^0\d$/) ? [hex, decimal] : [decimal, hex]
+  const both = [
+    { ...decimal, notation: say("notation.decimal") },
+    { ...hex, notation: say("notation.hex") },
+  ]
+  return hasBare(/^0\d$/) ? both.reverse() : both
 }
 
 /** Manuals give one command in up to four notations: `GS V 1 (1D 56 01)`. */

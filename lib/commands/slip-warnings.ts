@@ -91,32 +91,43 @@ export function losesSlip(tokens: Token[]): boolean {
   return isInPageMode || isDeselected
 }
 
-/** Where a command and the slips around it work against each other. */
-export function findSlipWarnings(
+/** Where a command's settings will not reach the slips as they stand. */
+export function findSettingWarnings(
   tokens: Token[],
   head: PrintHead,
   attachment: Attachment,
 ): Warning[] {
-  const modes = head.modes()
-  const { widthDots, cuts } = head.paper()
-  const isBefore = attachment === "beforeCopy"
-  const isNarrow = isTooNarrow(textModesOf(modes, widthDots))
-
-  const warnings = [
-    ...new Set(settingsLeft(tokens).flatMap(settingWarnings)),
-  ].filter((warning) => warning !== UNDONE || !(isBefore || isNarrow))
+  const { widthDots } = head.paper()
+  const isNarrow = isTooNarrow(textModesOf(head.modes(), widthDots))
+  const warnings = new Set(settingsLeft(tokens).flatMap(settingWarnings))
+  if (isNarrow || attachment === "beforeCopy") warnings.delete(UNDONE)
   if (isNarrow) {
-    warnings.push({ code: "tooNarrow", message: say("warning.tooNarrow") })
+    warnings.add({ code: "tooNarrow", message: say("warning.tooNarrow") })
   }
-  if (isBefore && (modes.inverse || modes.upsideDown || modes.sideways)) {
+  return [...warnings]
+}
+
+/** What goes wrong only because of where a command is attached. */
+export function findAttachmentWarnings(
+  tokens: Token[],
+  head: PrintHead,
+  attachment: Attachment,
+): Warning[] {
+  const { inverse, upsideDown, sideways } = head.modes()
+  const isBefore = attachment === "beforeCopy"
+  const warnings: Warning[] = []
+  if (isBefore && (inverse || upsideDown || sideways)) {
     const message = say("warning.printerTextOnly")
     warnings.push({ code: "printerTextOnly", message })
   }
-  if (isBefore && tokens.filter(isCommand).some(isInitialising)) {
+  if (
+    isBefore &&
+    tokens.filter(isCommand).some(({ id }) => id === "initialize")
+  ) {
     const message = say("warning.resetsAttached")
     warnings.push({ code: "resetsAttached", message })
   }
-  if (attachment === "afterCopy" && cuts.some((row) => row < 0)) {
+  if (attachment === "afterCopy" && head.paper().cuts.some((row) => row < 0)) {
     const message = say("warning.cutsSlip")
     warnings.push({ code: "cutsSlip", message, remedy: "settings" })
   }
@@ -125,8 +136,4 @@ export function findSlipWarnings(
     warnings.push({ code: "replyNotShown", message })
   }
   return warnings
-}
-
-function isInitialising({ id }: Command): boolean {
-  return id === "initialize"
 }

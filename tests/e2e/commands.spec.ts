@@ -1,3 +1,5 @@
+import { execFileSync } from "node:child_process"
+
 import { expect, test } from "./shop"
 
 const DRAWER = "1b700019fa"
@@ -155,4 +157,90 @@ test("leaving with unsaved changes asks first", async ({ shop }) => {
   await shop.tap("Back")
   await shop.tap("Discard changes")
   await shop.sees(/^No commands yet/)
+})
+
+test("a sure rewrite is in sight at once, and the error still blocks Save", async ({
+  shop,
+}) => {
+  await startCommand(shop, "Cut", "GS V 1 (1D 56 01)")
+  await expect(shop.control(/^Use this/)).toBeInViewport()
+  await shop.tap("Save")
+  await shop.sees("Invalid byte at position 1")
+  await shop.tap(/^Use this/)
+  await expect(shop.control("Bytes", "textbox")).toHaveValue("1D 56 01")
+  await shop.tap(/^At the end of each copy/, "radio")
+  await expect(shop.text(/^Before the feed, the blade/)).toBeInViewport()
+})
+
+test("a setting that slips override points to its option, and is not offered for attaching", async ({
+  shop,
+}) => {
+  await startCommand(shop, "Bold", "1B 45 01")
+  await shop.tap(/^Once after the job/, "radio")
+  await shop.sees(/^The next print resets this setting/)
+  await shop.fill("Bytes", "1B 61 01")
+  await shop.sees(/^Every slip sets its own alignment/)
+  await expect(shop.control("Attach it")).toHaveCount(0)
+  await shop.tap("Go to Print")
+  await shop.tap("Discard changes")
+  await expect(shop.control("Text to print", "textbox")).toBeVisible()
+})
+
+test.describe("on a sharp screen", () => {
+  test.use({ deviceScaleFactor: 3 })
+
+  async function scan(locator) {
+    const path = test.info().outputPath("paper.png")
+    await locator.screenshot({ path })
+    try {
+      return execFileSync("zbarimg", ["-q", "--nodbus", path], {
+        encoding: "utf8",
+      }).trim()
+    } catch {
+      return null
+    }
+  }
+
+  for (const [preset, field, content, expected] of [
+    [
+      "Barcode (EAN-13)",
+      "Barcode content",
+      "400638133393",
+      "EAN-13:4006381333931",
+    ],
+    [
+      "The printer's own QR code",
+      "QR content",
+      "https://example.com/menu",
+      "QR-Code:https://example.com/menu",
+    ],
+  ]) {
+    test(`${preset} is read back from the editor and the virtual paper`, async ({
+      shop,
+    }) => {
+      await shop.connect()
+      await shop.tap(/^Commands/)
+      await shop.tap("Start from a preset")
+      await shop.text(preset).click()
+      await shop.tap("Save")
+      await shop.fill(field, content)
+      await expect
+        .poll(() => scan(shop.control(/^On paper/, "img")))
+        .toBe(expected)
+      await shop.tap(/^At the end of each copy/, "radio")
+      await shop.tap("Save")
+
+      await shop.tap(`Actions for ${preset}`)
+      await shop.tap("Edit")
+      await expect(shop.control(field, "textbox")).toHaveValue(
+        expected.replace(/^.*?:/, ""),
+      )
+      await saveAndReturn(shop)
+
+      await shop.printText("Thank you")
+      await shop.tap("Virtual printer")
+      const paper = shop.control("The paper that came out", "group")
+      await expect.poll(() => scan(paper)).toBe(expected)
+    })
+  }
 })

@@ -7,7 +7,7 @@ import { commandBytes } from "@/tests/support/command-bytes"
 
 const review = (value, attachment) => reviewCommand(value, 437, 384, attachment)
 const texts = (items) => items.map(({ message }) => english(message))
-const codes = (...given) => review(...given).warnings.map(({ code }) => code)
+const codes = (value) => review(value).warnings.map(({ code }) => code)
 
 test("field case 26: 1B 70 00 warns that two bytes are missing", () => {
   const { parsed, warnings, meanings, cannotAttach } = review("1B 70 00")
@@ -113,8 +113,10 @@ test.each([
   ["10 04 04", "afterJob", ["replyNotShown"]],
   ["1B 61 01 48 69 0A", "beforeCopy", []],
 ])("%s attached %s warns of %j", (value, attachment, expected, ...[remedy]) => {
-  expect(codes(value, attachment)).toEqual(expected)
-  expect(review(value, attachment).warnings[0]?.remedy).toBe(remedy)
+  const { warnings, attachmentWarnings } = review(value, attachment)
+  const all = [...warnings, ...attachmentWarnings]
+  expect(all.map(({ code }) => code)).toEqual(expected)
+  expect(all[0]?.remedy).toBe(remedy)
 })
 
 test.each([
