@@ -27,11 +27,13 @@ export type MarkCheck = {
   areAnswered(): boolean
   /** It answers marks, which have not yet been seen to wait, or not to. */
   areUntried(): boolean
+  /** Sends a mark and then a status query, behind something that is printing. */
+  startTrial(): Promise<void>
   /**
-   * Sends a mark and then a status query, behind `paperMs` of printing. Marks
-   * wait for the paper if the query is answered first.
+   * Marks wait for the paper if the query was answered first. `paperMs` is how
+   * long the printing may take.
    */
-  tryOut(paperMs: number): Promise<boolean>
+  judgeTrial(paperMs: number): Promise<boolean>
 }
 
 export function createMarkCheck(
@@ -43,10 +45,13 @@ export function createMarkCheck(
   let isEchoed = false
   let lastMark: number | null = null
   let trials = 0
+  /** What has been heard since the trial started, in order of first arrival. */
+  const heard = new Set<Reply["kind"]>()
 
   const areTrusted = (): boolean => notes.current().trustsMarks
 
   socket.onReply(({ kind, bytes: [byte] }) => {
+    heard.add(kind)
     if (kind !== "mark" || !isProbed) return
     isEchoed ||= byte === lastMark && byte < 0x10
     lastMark = byte
@@ -62,20 +67,18 @@ export function createMarkCheck(
       await status.ask(PROBE)
       if (status.isAnswered()) await socket.until(() => isEchoed, PROBE_WAIT_MS)
     },
-    async tryOut(paperMs) {
+    startTrial() {
       trials++
-      const order: Reply["kind"][] = []
-      const hasMark = (): boolean => order.includes("mark")
-      const stopListening = socket.onReply(({ kind }) => void order.push(kind))
-      try {
-        await status.requireReady({ ahead: MARK })
-        for (let ms = 0; ms < 2 * paperMs + PATIENCE_MS; ms += POLL_MS) {
-          if (await socket.until(hasMark, POLL_MS)) break
-          await status.requireReady()
-        }
-      } finally {
-        stopListening()
+      heard.clear()
+      return status.startAsking(MARK)
+    },
+    async judgeTrial(paperMs) {
+      await status.requireAnswer()
+      for (let ms = 0; ms < 2 * paperMs + PATIENCE_MS; ms += POLL_MS) {
+        if (await socket.until(() => heard.has("mark"), POLL_MS)) break
+        await status.requireReady()
       }
+      const order = [...heard]
       if (order.indexOf("mark") < order.indexOf("status")) return false
       void notes.change({ trustsMarks: true })
       return true

@@ -28,6 +28,8 @@ const TRAVEL_MS = 40
 /** For a mark with no paper ahead of it. */
 const SPARE_MARK_MS = 300
 
+const MARK_ALONE: Batch = { bytes: NO_BYTES, rows: 0, ms: 0 }
+
 export type PacerParts = {
   socket: Socket
   status: StatusCheck
@@ -67,6 +69,7 @@ export function createPacer(parts: PacerParts): Pacer {
   const backlog = createBacklog()
   const writer = createWriter(socket, status, clock)
   let last: Sent | undefined
+  let beforeTrial: Sent | undefined
 
   const trustsMarks = (): boolean => notes.current().trustsMarks
   const oldest = (): Sent | undefined => backlog.all()[0]
@@ -95,11 +98,22 @@ export function createPacer(parts: PacerParts): Pacer {
     return sent
   }
 
-  async function tryMarks(): Promise<void> {
+  async function startTrial(): Promise<void> {
     if (!marks.areUntried() || !writer.isBetweenCommands()) return
     if (backlog.total("rows") < BATCH_ROWS) return
     await flush()
-    if (await marks.tryOut(backlog.total("ms"))) backlog.confirmDueBy(Infinity)
+    await marks.startTrial()
+    beforeTrial = backlog.all().at(-1)
+  }
+
+  async function endTrial(): Promise<void> {
+    if (!beforeTrial) return
+    const { dueAt } = beforeTrial
+    beforeTrial = undefined
+    await flush()
+    if (!(await marks.judgeTrial(backlog.total("ms")))) return
+    backlog.confirmDueBy(dueAt)
+    if (oldest()) await add(MARK_ALONE)
   }
 
   async function waitByMarks(sent: Sent): Promise<void> {
@@ -116,7 +130,7 @@ export function createPacer(parts: PacerParts): Pacer {
       polls = oldest() === before ? polls + 1 : 0
       if (polls === MARKLESS_POLLS) throw status.giveUp()
       // Answers are counted, so a spare one makes up for one that was missed.
-      if (polls > 1) await add({ bytes: NO_BYTES, rows: 0, ms: 0 }).then(flush)
+      if (polls > 1) await add(MARK_ALONE).then(flush)
     }
   }
 
@@ -130,8 +144,9 @@ export function createPacer(parts: PacerParts): Pacer {
       status.requireNoFault()
       const checkedAt = Math.max(wakeAt, clock.now())
       if (status.isAnswered() && writer.isBetweenCommands()) {
-        const meanwhile = checkedAt >= sent.dueAt ? next : undefined
-        await status.requireReady({ meanwhile })
+        await status.startAsking()
+        if (checkedAt >= sent.dueAt) await next()
+        await status.requireAnswer()
       } else {
         await socket.pause(TRAVEL_MS)
       }
@@ -150,7 +165,8 @@ export function createPacer(parts: PacerParts): Pacer {
       await next()
       await flush()
     }
-    await tryMarks()
+    if (!beforeTrial) await startTrial()
+    await endTrial()
     const isMarked = backlog.all().at(-1)?.hasMark
     if (isMarked) await sendNext()
     await flush()
@@ -174,7 +190,8 @@ export function createPacer(parts: PacerParts): Pacer {
     leadRows = limits().leadRows,
   ): Promise<void> {
     if (batch.waitsForAll) return finish()
-    await tryMarks()
+    // One batch goes behind a trial, so that the paper does not stop for it.
+    await (beforeTrial ? endTrial() : startTrial())
     const room = limits().windowBytes - batch.bytes.length - MARK.length
     const inTheWay = backlog.lastInTheWay(room, leadRows)
     if (inTheWay) await waitFor(inTheWay)
@@ -207,7 +224,7 @@ export function createPacer(parts: PacerParts): Pacer {
         if (!(await socket.until(() => oldest() !== next, ms))) break
       }
       backlog.forget()
-      last = undefined
+      last = beforeTrial = undefined
     },
   }
 }

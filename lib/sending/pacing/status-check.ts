@@ -22,20 +22,19 @@ const TRIES = 4
 /** For the answers to a repeated query, which follow a late one closely. */
 const SETTLE_MS = 100
 
-type Extras = {
-  /** Goes just ahead of the queries, in the same write. */
-  ahead?: Uint8Array
-  /** Runs once the queries are written, while the answer is on its way. */
-  meanwhile?: () => Promise<void>
-}
-
 /** What the printer says of itself. Ask only between commands. */
 export type StatusCheck = {
   isAnswered(): boolean
   /** Asks once, and takes silence. A printer that never answers costs no wait. */
   ask(ahead?: Uint8Array): Promise<void>
   /** Asks until a printer that answers does. Rejects on a fault or on silence. */
-  requireReady(extras?: Extras): Promise<void>
+  requireReady(): Promise<void>
+  /**
+   * Its two halves, for a printer that answers, so that sending can go on while
+   * the answer travels. `ahead` goes before the queries, in the same write.
+   */
+  startAsking(ahead?: Uint8Array): Promise<void>
+  requireAnswer(): Promise<void>
   /** By the latest report, asked for or not. */
   hasFault(): boolean
   requireNoFault(): void
@@ -143,8 +142,14 @@ export function createStatusCheck(
     readAnswers()
   }
 
+  function requireAnswer(): Promise<void> {
+    return awaitAnswer().then(requireNoFault)
+  }
+
   return {
     ask,
+    startAsking,
+    requireAnswer,
     giveUp,
     isAnswered,
     requireNoFault,
@@ -156,14 +161,9 @@ export function createStatusCheck(
       if (isProven && overlooked && faults.includes(overlooked))
         void notes.change({ falseFault: overlooked })
     },
-    async requireReady({ ahead, meanwhile } = {}) {
-      if (isAnswered()) {
-        await startAsking(ahead)
-        await meanwhile?.()
-        await awaitAnswer()
-      } else {
-        await ask(ahead)
-      }
+    async requireReady() {
+      if (isAnswered()) return startAsking().then(requireAnswer)
+      await ask()
       requireNoFault()
     },
   }
