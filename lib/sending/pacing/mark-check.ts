@@ -44,7 +44,7 @@ export function createMarkCheck(
   let isProbed = false
   let isEchoed = false
   let lastMark: number | null = null
-  let trials = 0
+  let failedTrials = 0
   /** What has been heard since the trial started, in order of first arrival. */
   const heard = new Set<Reply["kind"]>()
 
@@ -60,7 +60,7 @@ export function createMarkCheck(
   return {
     areAnswered: () => isEchoed || areTrusted(),
     areUntried: () =>
-      isEchoed && status.isAnswered() && !areTrusted() && trials < TRIALS,
+      isEchoed && status.isAnswered() && !areTrusted() && failedTrials < TRIALS,
     async probe() {
       if (isEchoed || areTrusted()) return
       isProbed = true
@@ -68,7 +68,6 @@ export function createMarkCheck(
       if (status.isAnswered()) await socket.until(() => isEchoed, PROBE_WAIT_MS)
     },
     startTrial() {
-      trials++
       heard.clear()
       return status.startAsking(MARK)
     },
@@ -79,9 +78,10 @@ export function createMarkCheck(
         await status.requireReady()
       }
       const order = [...heard]
-      if (order.indexOf("mark") < order.indexOf("status")) return false
-      void notes.change({ trustsMarks: true })
-      return true
+      const hasWaited = order.indexOf("mark") > order.indexOf("status")
+      if (hasWaited) void notes.change({ trustsMarks: true })
+      else failedTrials++
+      return hasWaited
     },
   }
 }

@@ -160,6 +160,20 @@ describe("learning whether marks can be trusted", () => {
     },
   )
 
+  test("jobs that run out of paper leave the question open", async () => {
+    const rig = await connectedRig({ printer: { model: "tired" } })
+    for (let job = 0; job < 2; job++) {
+      rig.printer.endPaperAfterRows(0)
+      expect(await rig.print(bill(10))).toMatchObject({ error: "paperOut" })
+      rig.printer.setPaperOut(false)
+      await rig.wait(3000)
+    }
+    await rig.print(photo(1000))
+    expect([rasterRowsOn(rig.printer), rig.printer.lostBytes()]).toEqual([
+      1000, 0,
+    ])
+  })
+
   test("a missed mark within a job costs a pause, and no count", async () => {
     const rig = await connectedRig()
     rig.atWrite(8, () => rig.printer.missReplies(1, "mark"))
