@@ -7,7 +7,8 @@ import * as v from "valibot"
 
 import { composeSetup } from "@/lib/commands/attached"
 import { ATTACHMENTS } from "@/lib/commands/custom-command"
-import { describeParseError, parseCommand } from "@/lib/commands/parse"
+import { describeParseError } from "@/lib/commands/parse"
+import { reviewCommand } from "@/lib/commands/review"
 import { deviceMoment, type Moment } from "@/lib/dates"
 import type { Setup } from "@/lib/escpos/encoder"
 import { Failure } from "@/lib/failure"
@@ -75,22 +76,19 @@ function fields<Entries extends v.ObjectEntries>(
   )
 }
 
-const commandSchema = fields({
-  value: v.pipe(
-    v.string(),
-    v.rawCheck(({ dataset, addIssue }) => {
-      const parsed = dataset.typed && parseCommand(dataset.value)
-      if (parsed && !parsed.ok)
-        addIssue({
-          message: render(
-            describeParseError(parsed.error),
-            createTranslator().t,
-          ),
-        })
-    }),
-  ),
-  attachment: v.picklist(ATTACHMENTS),
-})
+/** Refuses what the editor would not save. */
+const commandSchema = v.pipe(
+  fields({ value: v.string(), attachment: v.picklist(ATTACHMENTS) }),
+  v.rawCheck(({ dataset, addIssue }) => {
+    if (!dataset.typed) return
+    const { value, attachment } = dataset.value
+    const { parsed, cannotAttach } = reviewCommand(value, 437)
+    const refusal = parsed.ok
+      ? attachment !== "none" && cannotAttach
+      : describeParseError(parsed.error)
+    if (refusal) addIssue({ message: render(refusal, createTranslator().t) })
+  }),
+)
 
 const jobSchema = fields({
   kind: v.nullish(v.picklist(SLIP_KINDS), "text"),

@@ -43,13 +43,14 @@ test("a default text's picture is a path from the job's folder", () => {
   })
 })
 
-test("commands are attached, and one that does not parse is named", () => {
+test("commands are attached, and one that the editor refuses is named", () => {
   const job = (value) => ({ commands: [{ value, attachment: "afterJob" }] })
   const [{ bytes }] = read(job("1B 70 00 19 FA")).setup.attached.afterJob
   expect([...bytes]).toEqual([0x1b, 0x70, 0, 0x19, 0xfa])
   expect(() => read(job("1B ZZ"))).toThrow(
-    "commands.0.value: Invalid byte at position 2",
+    "commands.0: Invalid byte at position 2",
   )
+  expect(() => read(job("1B 70 00"))).toThrow(/^commands.0: .*unfinished/)
 })
 
 test.each([
