@@ -60,8 +60,11 @@ async function inkPaleShapes(
       if (opacity[at] < CLEAR) continue
       const start = at
       let isPale = true
-      for (; at < end && opacity[at] >= CLEAR; at++)
-        if (levels[at] < PALE) isPale = false
+      for (; at < end && opacity[at] >= CLEAR; at++) {
+        // Scaling mixes the hidden black of transparent pixels into an edge.
+        const fringe = (opacity[at] * (255 - opacity[at])) / 255
+        if (levels[at] + fringe < PALE) isPale = false
+      }
       found.push(start, at)
       isRunPale.push(isPale)
     }

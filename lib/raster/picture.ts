@@ -56,7 +56,7 @@ async function drawPhoto(
 export async function drawPicture(
   read: () => Promise<Uint8Array>,
   { widthDots, treatment }: { widthDots: number; treatment: Treatment },
-  rasterizer: PictureRasterizer,
+  rasterizer: Pick<PictureRasterizer, "openPicture">,
   yieldToScreen?: YieldToScreen,
 ): Promise<DrawnPicture> {
   // Skia copies the file, so nothing here may keep hold of it.

@@ -1,9 +1,11 @@
-import { halfBlack } from "@/tests/support/fake-images"
+import { storedSamples } from "@/scripts/bench/documents/samples"
+import { halfBlack, photoOf } from "@/tests/support/fake-images"
 import { phone } from "@/tests/support/phone"
 import {
   control,
   controls,
   expectText,
+  historyRows,
   launch,
   launchConnected,
   paperOf,
@@ -92,4 +94,76 @@ test.each([
   )
   expectText(message)
   expect(canPrint()).toBe(false)
+})
+
+describe("the treatment", () => {
+  const whole = photoOf(
+    storedSamples().find(({ name }) => name === "screen-dark.png").file,
+  )
+  /** Its large amount, with a margin above that a document drops. */
+  const screenshot = {
+    width: 384,
+    height: 96,
+    at: (x, y) => whole.at(156 + 2 * x, y < 30 ? 555 : 495 + 2 * y),
+  }
+  const chosen = () =>
+    ["Photo", "Document"].filter(
+      (name) => control(name).props.accessibilityState.checked,
+    )
+
+  async function rowsPrintedBy(printer, ...taps) {
+    printer.tearOff()
+    await tap(...taps)
+    await wait(2000)
+    return paperOf(printer).marks.reduce((total, { rows }) => total + rows, 0)
+  }
+
+  test("is picked for each new picture", async () => {
+    await launch()
+    await tap("Image")
+    expect(controls("Document")).toEqual([])
+    phone.images.next = screenshot
+    await tap("Gallery")
+    expect(chosen()).toEqual(["Document"])
+    phone.images.next = halfBlack(40, 10)
+    await tap("Gallery")
+    expect(chosen()).toEqual(["Photo"])
+  })
+
+  test("can be changed, and History keeps each print's own", async () => {
+    phone.images.next = screenshot
+    const printer = await launchConnected()
+    await tap("Image", "Gallery")
+    const short = await rowsPrintedBy(printer, "Print 1 copy")
+    expect(short).toBeLessThan(80)
+    expect(await rowsPrintedBy(printer, "Photo", "Print 1 copy")).toBe(96)
+    expect(
+      historyRows()
+        .map(({ options }) => JSON.parse(options).treatment)
+        .sort(),
+    ).toEqual(["document", "photo"])
+  })
+
+  test("holds through a restart, a Reprint and Copy to Print", async () => {
+    phone.images.next = screenshot
+    const printer = await launchConnected()
+    await tap("Image", "Gallery", "Photo")
+    await launch()
+    expect(chosen()).toEqual(["Photo"])
+    await rowsPrintedBy(printer, "Print 1 copy")
+    await tap("Document", "History", /^Image, /, "Copy to Print")
+    expect(chosen()).toEqual(["Photo"])
+    await tap("Document", "History", /^Image, /)
+    expect(await rowsPrintedBy(printer, /^Reprint/)).toBe(96)
+  })
+
+  test("that would leave no mark says so, and Print is off", async () => {
+    phone.images.next = { width: 40, height: 10, at: () => 0xf0f0f0ff }
+    await launch()
+    await tap("Image", "Gallery", "Document")
+    expectText("This image would print as blank paper")
+    expect(canPrint()).toBe(false)
+    await tap("Photo")
+    expect(canPrint()).toBe(true)
+  })
 })

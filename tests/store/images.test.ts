@@ -1,7 +1,8 @@
 import { PNG } from "pngjs"
 
-import { halfBlack } from "@/tests/support/fake-images"
+import { halfBlack, WHITE } from "@/tests/support/fake-images"
 import { load, phone } from "@/tests/support/phone"
+import { declaring, wholeFiles } from "@/tests/support/picture-files"
 import {
   cachedFiles,
   DAY_MS,
@@ -99,6 +100,45 @@ describe("a refused picture keeps the one before", () => {
       code,
     })
     expect([draftImage(), keptImages()]).toEqual([before, [before]])
+  })
+
+  async function expectRefusal(photo, code) {
+    const before = await pick(small)
+    phone.images.decodes = 0
+    await expect(pick(photo)).rejects.toMatchObject({ code })
+    expect([draftImage(), keptImages()]).toEqual([before, [before]])
+  }
+
+  test.each(["jpeg", "png", "webp", "gif"])(
+    "field case 38: half of a %s, which Android would decode",
+    async (format) => {
+      const whole = wholeFiles((await globalThis.loadEngines()).canvasKit)[
+        format
+      ]
+      const file = whole.slice(0, whole.length / 2)
+      await expectRefusal({ ...halfBlack(64, 64), file }, "imageUnreadable")
+      expect(phone.images.decodes).toBe(0)
+    },
+  )
+
+  test("field case 38: a tiny file that declares 20000×20000", async () => {
+    const file = declaring(20000, 20000)
+    await expectRefusal({ ...small, file }, "imageTooLarge")
+    expect(phone.images.decodes).toBe(0)
+  })
+
+  test("a whole photo that the phone lacks the memory for", async () => {
+    phone.images.mostPixels = 50e6
+    await expectRefusal(halfBlack(16320, 12240), "imageNoMemory")
+  })
+
+  test("a file that the phone lacks the memory to read", async () => {
+    phone.faults.add("files.memory")
+    await expect(pick(small)).rejects.toMatchObject({ code: "imageNoMemory" })
+  })
+
+  test("one that would leave no mark", async () => {
+    await expectRefusal({ ...small, at: () => WHITE }, "imageBlank")
   })
 
   test("the phone is full before the picker's copy", async () => {

@@ -7,7 +7,7 @@ import {
 
 /** Enough for a QR code at an end to be clear of the text next to it. */
 const MARGIN_ROWS = 12
-const LONGEST_GAP_ROWS = 48
+const LONGEST_GAP_ROWS = 32
 
 /** Drops the blank paper at both ends, and shortens long gaps between. */
 export function dropBlankRows(ink: Bitmap): Bitmap {

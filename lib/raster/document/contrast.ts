@@ -9,8 +9,13 @@ export type Contrast = {
   ofPixel: Uint8Array
   /** The most in each square of 4 by 4 pixels. */
   ofSquare: Uint8Array
-  /** For each row, the starts and ends of the stretches that may hold ink. */
+  /**
+   * For each row, the stretches that may hold ink: a start, an end, and 1 if it
+   * has the same ground on both sides.
+   */
   marks: number[][]
+  /** For each row, a bit for each ground that it crosses. */
+  groundsOfRow: Int32Array
 }
 
 /** A flat run this close in level to the paper above it is that paper too. */
@@ -26,6 +31,7 @@ export async function measureContrast(
   const ofPixel = new Uint8Array(levels.length)
   const ofSquare = new Uint8Array((width / 4) * Math.ceil(height / 4))
   const marks: number[][] = []
+  const groundsOfRow = new Int32Array(height)
   // In uneven light, dense writing can leave a row no ground nearby. These are
   // the levels last seen in each column of 8 pixels.
   const paperAbove = new Int16Array(width / 8).fill(UNSEEN)
@@ -70,17 +76,17 @@ export async function measureContrast(
       if (peak > ofSquare[square]) ofSquare[square] = peak
       if (peak > most) most = peak
     }
-    if (most >= FAINTEST / 3) marks[row].push(from, to)
+    if (most >= FAINTEST / 3) marks[row].push(from, to, isOneGround ? 1 : 0)
   }
 
   /** Passes over the table beside a photographed sheet, which is no mark. */
   function reachPaper(from: number, to: number, paper: number): number {
     const step = to > from ? 1 : -1
     for (let at = from; at !== to; at += step) {
-      const above = paperAbove[(at % width) >> 3]
-      const level = levels[at]
-      if (Math.min(Math.abs(level - paper), Math.abs(level - above)) < FAINTEST)
-        return at
+      const fromPaper = levels[at] - paper
+      if (fromPaper < FAINTEST && fromPaper > -FAINTEST) return at
+      const fromAbove = levels[at] - paperAbove[(at % width) >> 3]
+      if (fromAbove < FAINTEST && fromAbove > -FAINTEST) return at
     }
     return to
   }
@@ -90,6 +96,7 @@ export async function measureContrast(
     const rowStart = row * width
     let from = rowStart
     let ground = 0
+    let crossed = 0
     let left = atLeft
     const last = firstOfRow[row + 1]
     for (let run = firstOfRow[row]; run < last; run++) {
@@ -102,7 +109,7 @@ export async function measureContrast(
       const right = levels[start + inset]
       if (next === 0) {
         const above = paperAbove[(start + inset - rowStart) >> 3]
-        if (Math.abs(right - above) > SAME_PAPER) continue
+        if (right - above > SAME_PAPER || above - right > SAME_PAPER) continue
         next = ground || 1
       }
       if (ground === 0) {
@@ -118,7 +125,9 @@ export async function measureContrast(
       left = atRight = levels[end - 1 - inset]
       from = end
       ground = next
+      crossed |= 1 << next
     }
+    groundsOfRow[row] = crossed
     let to = rowStart + width
     if (isShaded) {
       to = reachPaper(to - 1, from - 1, atRight) + 1
@@ -134,5 +143,5 @@ export async function measureContrast(
     },
     yieldToScreen,
   )
-  return { ofPixel, ofSquare, marks }
+  return { ofPixel, ofSquare, marks, groundsOfRow }
 }

@@ -2,8 +2,8 @@ import type { YieldToScreen } from "@/lib/clock"
 import type { Bitmap, Greys } from "@/lib/raster/bitmap"
 import { dropBlankRows } from "@/lib/raster/document/blank-rows"
 import { measureContrast } from "@/lib/raster/document/contrast"
-import { enlargeQr } from "@/lib/raster/document/enlarge-qr"
-import { findQr, type QrPlace, scaled } from "@/lib/raster/document/find-qr"
+import { mendQr } from "@/lib/raster/document/mend-qr"
+import { findQr, scaled } from "@/lib/raster/document/find-qr"
 import { findGrounds } from "@/lib/raster/document/grounds"
 import { drawInk } from "@/lib/raster/document/ink"
 import { clearMarksOnShapes } from "@/lib/raster/document/marks-on-shapes"
@@ -49,10 +49,13 @@ export async function drawDocument(
   if (tones > MOST_TONES) return null
 
   let ink = await inkOf(studied, yieldToScreen)
-  const code: QrPlace | null = await findQr(ink, yieldToScreen)
+  const code = await findQr(ink, yieldToScreen)
   if (needsWriting && !code && !(await isWriting(ink, tones, yieldToScreen)))
     return null
   if (scale > 1) ink = await inkOf(greys, yieldToScreen)
-  if (code) ink = enlargeQr(ink, scaled(code, 1 / scale), picture)
+  if (code) {
+    const mayBeNegative = code.isNegative || scale > 1
+    ink = await mendQr(ink, scaled(code, 1 / scale), picture, mayBeNegative)
+  }
   return dropBlankRows(ink)
 }

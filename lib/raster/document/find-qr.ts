@@ -1,17 +1,17 @@
 import type { YieldToScreen } from "@/lib/clock"
 import type { Bitmap } from "@/lib/raster/bitmap"
-import { edgesInRow } from "@/lib/raster/document/edges"
+import { edgesInRow } from "@/lib/raster/document/ink-runs"
 import { inStrips } from "@/lib/raster/strips"
 
 type Point = { x: number; y: number }
 
-/** One of the three nested squares in a code's corners. */
-type Finder = Point & { module: number }
+/** One of the three nested squares in a code's corners. A negative one has a blank middle. */
+type Finder = Point & { module: number; isNegative: boolean }
 
 /** A QR code's middle, half of its side, and the middle of one finder, in dots. */
 export type QrPlace = Finder & { reach: number; finder: Point }
 
-const MOST_FINDERS = 24
+const MOST_FINDERS = 16
 
 /** Whether the five stripes between six edges are as 1, 1, 3, 1 and 1. */
 function crossesFinder(edges: number[], first: number): boolean {
@@ -24,7 +24,7 @@ function crossesFinder(edges: number[], first: number): boolean {
   return true
 }
 
-/** The six edges nearest to an inked dot, along a line through it. */
+/** The six edges nearest to a finder's middle, along a line through it. */
 function edgesThrough(
   { bits, bytesPerRow, rows }: Bitmap,
   x: number,
@@ -40,11 +40,12 @@ function edgesThrough(
       (bits[row * bytesPerRow + (column >> 3)] & (0x80 >> (column & 7))) > 0
     )
   }
+  const middle = isInked(0)
   const edges: number[] = []
   for (const way of [-1, 1]) {
     for (let step = way, passed = 0; passed < 3; step += way) {
       if (step * way > reach) return []
-      if (isInked(step) === (passed !== 1)) continue
+      if ((isInked(step) === middle) === (passed !== 1)) continue
       edges.push(way < 0 ? step + 1 : step)
       passed++
     }
@@ -54,11 +55,11 @@ function edgesThrough(
 
 function addFinders(bitmap: Bitmap, row: number, finders: Finder[]): void {
   const edges = edgesInRow(bitmap, row)
-  for (let first = 0; first + 5 < edges.length; first += 2) {
+  for (let first = 0; first + 5 < edges.length; first++) {
     const span = edges[first + 5] - edges[first]
     const middle = edges[first + 3] - edges[first + 2]
     if (span < 12 || 3 * middle < span || !crossesFinder(edges, first)) continue
-    const x = (edges[first] + edges[first + 5]) >> 1
+    const x = (edges[first + 2] + edges[first + 3]) >> 1
     if (finders.some((one) => Math.hypot(one.x - x, one.y - row) < span / 2))
       continue
     const down = edgesThrough(bitmap, x, row, 0, span)
@@ -66,7 +67,12 @@ function addFinders(bitmap: Bitmap, row: number, finders: Finder[]): void {
     const y = row + ((down[0] + down[5]) >> 1)
     const slanted = edgesThrough(bitmap, x, y, 1, span)
     if (slanted.length > 0 && crossesFinder(slanted, 0))
-      finders.push({ x, y, module: (span + down[5] - down[0]) / 14 })
+      finders.push({
+        x,
+        y,
+        module: (span + down[5] - down[0]) / 14,
+        isNegative: first % 2 === 1,
+      })
   }
 }
 
@@ -80,22 +86,35 @@ function codeOf(corner: Finder, one: Finder, other: Finder): QrPlace | null {
   const isCode =
     first > 10 * module &&
     isAbout(first, second) &&
-    Math.abs(between(one, other) / Math.hypot(first, second) - 1) < 0.1 &&
-    [corner, one, other].every((finder) => isAbout(finder.module, module))
+    Math.abs(between(one, other) / Math.hypot(first, second) - 1) < 0.13 &&
+    [corner, one, other].every(
+      (finder) =>
+        isAbout(finder.module, module) &&
+        finder.isNegative === corner.isNegative,
+    )
   if (!isCode) return null
   const [x, y] = [(one.x + other.x) / 2, (one.y + other.y) / 2]
   const furthest = Math.max(
-    ...[corner, one].flatMap((at) => [Math.abs(at.x - x), Math.abs(at.y - y)]),
+    ...[corner, one, other].flatMap((at) => [
+      Math.abs(at.x - x),
+      Math.abs(at.y - y),
+    ]),
   )
   // A finder's middle is three and a half modules inside. The rest is leeway.
   const reach = furthest * (1 + (8 * module) / first)
-  return { x, y, reach, module, finder: corner }
+  return { ...corner, x, y, reach, module, finder: corner }
 }
 
 export function scaled(place: QrPlace, by: number): QrPlace {
   const point = ({ x, y }: Point): Point => ({ x: x * by, y: y * by })
   const [reach, module] = [place.reach * by, place.module * by]
-  return { ...point(place), reach, module, finder: point(place.finder) }
+  return {
+    ...place,
+    ...point(place),
+    reach,
+    module,
+    finder: point(place.finder),
+  }
 }
 
 /** The largest QR code in a bitmap. */

@@ -5,6 +5,7 @@ import type { Greys } from "@/lib/raster/bitmap"
 /** The most that a flat pixel differs from those to its left and above it. */
 const FLAT_STEP = 8
 const SHORTEST_RUN = 2
+const HIGH_BITS = 0xf8f8f8f8 | 0
 
 /** Adds a row's runs to `found`, as a start and an end for each. */
 function scanRow(
@@ -20,10 +21,13 @@ function scanRow(
   let start = row * width
   let left = levels[start]
   let before = left * 0x01010101
-  for (let four = start / 4, last = four + width / 4; four < last; four++) {
+  const first = start / 4
+  for (let four = first, last = first + width / 4; four < last; four++) {
     const current = fours[four]
-    // Most of a screenshot is one colour, and passes four pixels at a time.
-    if (current === before && current === fours[four - upFours]) continue
+    // Most pixels differ only in their low bits, and pass four at a time.
+    const unlike = (current ^ before) | (current ^ fours[four - upFours])
+    if ((unlike & HIGH_BITS) === 0) continue
+    if (four > first) left = levels[four * 4 - 1]
     for (let at = four * 4, end = at + 4; at < end; at++) {
       const level = levels[at]
       let step = level - left

@@ -11,6 +11,9 @@ const SMALLEST_GROUND = 100
 const A_WORD = 12
 const A_PAGE = 600
 
+/** No more than this of a gap in an area is searched for strokes. */
+const LONGEST_GAP = 96
+
 /** What the writing stands on: the page, cards, buttons, a sheet of paper. */
 export type Grounds = {
   runs: Runs
@@ -73,7 +76,8 @@ function strokesIn(
   let furthest = 0
   let nearest = 0
   for (let at = from; at <= to; at++) {
-    const away = at === to ? 0 : Math.abs(levels[at] - ground)
+    const step = at === to ? 0 : levels[at] - ground
+    const away = step < 0 ? -step : step
     if (away > furthest) furthest = away
     else if (furthest - nearest >= FAINTEST && furthest - away >= FAINTEST) {
       strokes++
@@ -105,19 +109,20 @@ function holdsWriting(
       rowEnd = start - (start % width) + width
       strokes = covered = 0
       clearFrom = start
-    } else {
+    } else if (start - reached > 1) {
       // Grain breaks a run too, and is no stroke.
-      const more = strokesIn(levels, reached, start, levels[reached - 2])
+      const to = start - reached > LONGEST_GAP ? reached + LONGEST_GAP : start
+      const more = strokesIn(levels, reached, to, levels[reached - 2])
       if (more > 0) {
         strokes += more
-        covered += start - reached
+        covered += to - reached
         clearFrom = start
       }
     }
     reached = ends[run]
     if (reached - clearFrom >= 0.4 * areaWidth) {
       if (found >= enough) return true
-      longestClear = Math.max(longestClear, reached - clearFrom)
+      if (reached - clearFrom > longestClear) longestClear = reached - clearFrom
     }
   }
   return false
@@ -154,8 +159,10 @@ function isFadingShape(
   level: number,
   { width, levels }: Greys,
 ): boolean {
-  const startsApart = Math.abs(levels[start] - level) > 64
-  const endsApart = Math.abs(levels[end - 1] - level) > 64
+  const atStart = levels[start] - level
+  const atEnd = levels[end - 1] - level
+  const startsApart = atStart > 64 || atStart < -64
+  const endsApart = atEnd > 64 || atEnd < -64
   if (startsApart && start % width === 0) return false
   if (endsApart && end % width === 0) return false
   return startsApart || endsApart

@@ -59,7 +59,7 @@ function faintestIn({ ofSquare }: Contrast): number {
 
 function inkRow(
   greys: Greys,
-  { ofPixel, ofSquare, marks }: Contrast,
+  { ofPixel, ofSquare, marks, groundsOfRow }: Contrast,
   faintest: number,
   row: number,
   bits: Uint8Array,
@@ -73,18 +73,23 @@ function inkRow(
   const upper = (Math.max(row - 2, 0) >> 2) * columns
   const lower = (Math.min(row + 2, height - 1) >> 2) * columns
   const stretches = marks[row]
-  for (let index = 0; index < stretches.length; index += 2) {
+  if (stretches.length === 0) return
+  const isSteady = groundsOfRow
+    .subarray(Math.max(0, row - THICKEST_BORDER), row + THICKEST_BORDER + 1)
+    .every((crossed) => crossed === groundsOfRow[row])
+  for (let index = 0; index < stretches.length; index += 3) {
     const to = stretches[index + 1]
+    const mayBeBorder = !isSteady || stretches[index + 2] === 0
     for (let at = stretches[index]; at < to;) {
       const next = (at - rowStart + 2) >> 2
       const left = next > 0 ? next - 1 : 0
       const right = next < columns ? next : left
-      const peak = Math.max(
-        ofSquare[upper + left],
-        ofSquare[upper + right],
-        ofSquare[lower + left],
-        ofSquare[lower + right],
-      )
+      // Hermes would make a call of Math.max.
+      let peak = ofSquare[upper + left]
+      let other = ofSquare[upper + right]
+      if (other > peak) peak = other
+      if ((other = ofSquare[lower + left]) > peak) peak = other
+      if ((other = ofSquare[lower + right]) > peak) peak = other
       let end = rowStart + 4 * next + 2
       if (end > to) end = to
       if (peak < faintest) {
@@ -92,7 +97,8 @@ function inkRow(
         continue
       }
       const least = peak * INK_SHARE
-      const [surelyNot, surely] = [peak * 0.2, peak * 0.8]
+      const surelyNot = peak * 0.2
+      const surely = peak * 0.8
       for (; at < end; at++) {
         const away = ofPixel[at]
         if (away < surelyNot) continue
@@ -105,7 +111,7 @@ function inkRow(
             ofPixel[at + down]
           if (away + SHARPENING * (away - around / 4) < least) continue
         }
-        if (!isOnBorder(levels, ofPixel, width, at))
+        if (!mayBeBorder || !isOnBorder(levels, ofPixel, width, at))
           bits[at >> 3] |= 0x80 >> (at & 7)
       }
     }

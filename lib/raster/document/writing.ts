@@ -1,12 +1,7 @@
 import type { YieldToScreen } from "@/lib/clock"
-import {
-  type Area,
-  collectRuns,
-  findAreas,
-  type Runs,
-} from "@/lib/raster/areas"
+import type { Area, Runs } from "@/lib/raster/areas"
 import type { Bitmap } from "@/lib/raster/bitmap"
-import { edgesInRow } from "@/lib/raster/document/edges"
+import { findInkAreas } from "@/lib/raster/document/ink-runs"
 
 /** Ink that hangs together: a letter, a joined word, a bar or a shape. */
 type Blot = {
@@ -66,12 +61,13 @@ function inLines(blots: Blot[]): Blot[] {
   return blots.filter((_, index) => hasNeighbour[index])
 }
 
+function isBar({ height, runs, stroke }: Blot): boolean {
+  return height >= 15 && runs <= 1.1 * height && stroke < height / 4
+}
+
 /** Many upright bars of one height and of unlike widths. */
 function hasBarcode(blots: Blot[]): boolean {
-  const bars = blots.filter(
-    ({ height, runs, stroke }) =>
-      height >= 15 && runs <= 1.1 * height && stroke < height / 4,
-  )
+  const bars = blots.filter(isBar)
   if (bars.length < 15) return false
   const usual = bars.sort((a, b) => a.height - b.height)[bars.length >> 1]
   const widths = bars
@@ -95,22 +91,19 @@ export async function isWriting(
   yieldToScreen?: YieldToScreen,
 ): Promise<boolean> {
   const size = { width: 8 * ink.bytesPerRow, height: ink.rows }
-  const runs = await collectRuns(
-    size.height,
-    (row, found) => edgesInRow(ink, row, found, row * size.width),
-    yieldToScreen,
-  )
-  const areas = await findAreas(runs, size, SMALLEST_BLOT, yieldToScreen)
+  const { runs, areas } = await findInkAreas(ink, SMALLEST_BLOT, yieldToScreen)
   const blots = areas.map((area) => blotOf(area, runs, size.width))
   // Grain and ready-made dithering fall apart into specks.
   const runsInBlots = blots.reduce((sum, blot) => sum + blot.runs, 0)
-  if (runsInBlots < 0.55 * runs.starts.length) return false
+  const specks = runs.starts.length - runsInBlots
+  if (specks > Math.min(0.8 * runsInBlots, 20 + 6 * blots.length)) return false
 
   const strokes = blots.filter(
-    ({ height, stroke }) =>
-      height >= 4 &&
-      height <= 0.3 * size.width &&
-      stroke <= Math.max(5, height / 2.2),
+    (blot) =>
+      blot.height >= 4 &&
+      blot.height <= 0.3 * size.width &&
+      blot.stroke <= Math.max(5, blot.height / 2.2) &&
+      !isBar(blot),
   )
   const isHandwriting =
     tones < 0.25 && strokes.length >= 8 && dotsIn(strokes) > dotsIn(blots) / 2

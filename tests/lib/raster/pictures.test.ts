@@ -2,6 +2,7 @@ import jsQR from "jsqr"
 
 import { PAPER_WIDTHS } from "@/lib/geometry"
 import { planQr } from "@/lib/raster/qr-code"
+import { codesOn } from "@/scripts/bench/documents/readers"
 import {
   image,
   inkOf,
@@ -164,6 +165,25 @@ describe.each(PAPER_WIDTHS)("QR codes on %i dots", (paperWidthDots) => {
       width / moduleDots / 2,
     )
     expect(ink.top).toBe(4 * moduleDots)
+  })
+
+  test.each(["Café São João", "Ñandú 5 €", "Чай 150", "合計 ¥500", "அரிசி 🙂"])(
+    "%j reads back in zbar and in jsQR",
+    async (content) => {
+      const { dots } = await print(qr(content), { paperWidthDots })
+      expect(codesOn(dots())).toEqual([content])
+      expect((await scan(content)).text).toBe(content)
+    },
+  )
+
+  test("only a code beyond ASCII names its character set", async () => {
+    const kindsIn = async (content) => {
+      const sheet = (await print(qr(content), { paperWidthDots })).dots()
+      const { chunks } = jsQR(rgbaOf(sheet), paperWidthDots, sheet.rows)
+      return chunks.map(({ type }) => type)
+    }
+    expect(await kindsIn("cafe")).toEqual(["byte"])
+    expect(await kindsIn("café")).toEqual(["eci", "byte"])
   })
 
   test("500 Tamil letters read back, with a warning on narrow paper", async () => {

@@ -1,3 +1,10 @@
+import type { YieldToScreen } from "@/lib/clock"
+import {
+  type Area,
+  collectRuns,
+  findAreas,
+  type Runs,
+} from "@/lib/raster/areas"
 import type { Bitmap } from "@/lib/raster/bitmap"
 
 const SET_BITS = Array.from({ length: 256 }, (_, byte) =>
@@ -23,4 +30,19 @@ export function edgesInRow(
   }
   if (same !== 0) edges.push(first + 8 * bytesPerRow)
   return edges
+}
+
+/** The pieces of ink, each of at least `smallest` dots, and all its runs. */
+export async function findInkAreas(
+  ink: Bitmap,
+  smallest: number,
+  yieldToScreen?: YieldToScreen,
+): Promise<{ runs: Runs; areas: Area[] }> {
+  const size = { width: 8 * ink.bytesPerRow, height: ink.rows }
+  const runs = await collectRuns(
+    size.height,
+    (row, found) => edgesInRow(ink, row, found, row * size.width),
+    yieldToScreen,
+  )
+  return { runs, areas: await findAreas(runs, size, smallest, yieldToScreen) }
 }
