@@ -1,4 +1,4 @@
-import { type ReactElement, type ReactNode, useState } from "react"
+import { type ReactElement, type ReactNode, type Ref, useState } from "react"
 import { KeyboardAvoidingView, ScrollView, View } from "react-native"
 
 type FormScreenProps = {
@@ -10,6 +10,7 @@ type FormScreenProps = {
   topOffset?: number
   /** Kept clear for the system's navigation bar. */
   bottomInset?: number
+  scrollRef?: Ref<ScrollView>
   children: ReactNode
 }
 
@@ -20,6 +21,7 @@ export function FormScreen({
   footer,
   topOffset = 0,
   bottomInset = 0,
+  scrollRef,
   children,
 }: FormScreenProps): ReactElement {
   const [floatingHeight, setFloatingHeight] = useState(0)
@@ -37,6 +39,7 @@ export function FormScreen({
         {header}
         <View className="flex-1">
           <ScrollView
+            ref={scrollRef}
             keyboardShouldPersistTaps="handled"
             scrollEventThrottle={16}
             onScroll={({ nativeEvent: { contentOffset, layoutMeasurement } }) =>

@@ -1,5 +1,5 @@
 import { forgetCaret } from "@/app/print/caret"
-import { showTab } from "@/app/routes"
+import { showDraft } from "@/app/print/show-draft"
 import type { Content, SlipKind } from "@/lib/slip/slip"
 import { isBlank } from "@/lib/text"
 import { notify, reporting } from "@/providers/toast-host"
@@ -78,7 +78,7 @@ export function clearDraft(kind: TypedKind): void {
 /** Opens Print with this content. */
 export function loadIntoPrint(content: Content): void {
   void reporting(replaceDraft(content))
-  showTab("Print")
+  showDraft()
 }
 
 /** After a print that succeeded. The next Paste is then the next bill. */

@@ -1,7 +1,5 @@
-import { Keyboard } from "react-native"
-
 import { replaceDraft, replaceImage } from "@/app/actions/draft"
-import { showTab } from "@/app/routes"
+import { showDraft } from "@/app/print/show-draft"
 import { isBlank, isFlood } from "@/lib/text"
 import { notify, reporting } from "@/providers/toast-host"
 import type { Share } from "@/services/incoming-share"
@@ -11,8 +9,7 @@ import { takeImage } from "@/store/picked-image"
 const { t } = translator
 
 function showWhile(work: Promise<void>): void {
-  Keyboard.dismiss()
-  showTab("Print")
+  showDraft()
   void reporting(work)
 }
 

@@ -5,19 +5,14 @@ import { View } from "react-native"
 import { replaceImage } from "@/app/actions/draft"
 import { useBusy } from "@/app/hooks/use-busy"
 import { Button } from "@/components/button"
-import { ChipGroup } from "@/components/chip-group"
 import { IconButton } from "@/components/icon-button"
 import { SectionCard } from "@/components/section-card"
-import { reporting } from "@/providers/toast-host"
-import { changeDraft, useDraft } from "@/store/draft"
+import { useDraft } from "@/store/draft"
 import { pickImage, removeDraftImage } from "@/store/picked-image"
-
-const CHOICES = ["photo", "document"] as const
 
 export function ImageCard(): ReactElement {
   const { t } = useTranslation()
   const hasImage = useDraft((draft) => draft.imagePath !== null)
-  const treatment = useDraft((draft) => draft.treatment)
   const [isBusy, run] = useBusy()
   return (
     <SectionCard padded>
@@ -47,22 +42,6 @@ export function ImageCard(): ReactElement {
           />
         )}
       </View>
-      {hasImage && (
-        <View>
-          <ChipGroup
-            label={t("treatment.label")}
-            showsLabel={false}
-            chips={CHOICES.map((value) => ({
-              value,
-              label: t(`treatment.${value}`),
-            }))}
-            value={treatment}
-            onChange={(chosen) =>
-              void reporting(changeDraft({ treatment: chosen }))
-            }
-          />
-        </View>
-      )}
     </SectionCard>
   )
 }

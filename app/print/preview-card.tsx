@@ -4,6 +4,7 @@ import { View } from "react-native"
 
 import { setSettings } from "@/app/actions/settings"
 import { useDraftPreview } from "@/app/print/draft-preview"
+import { TreatmentChips } from "@/app/print/treatment-chips"
 import { navigation } from "@/app/routes"
 import { AlignChips } from "@/components/align-chips"
 import { Icon, type IconName } from "@/components/icon"
@@ -62,7 +63,7 @@ function Paper({ kind }: PaperProps): ReactElement {
 
 type PreviewCardProps = PaperProps & { height: number }
 
-/** The paper, with a text's size and alignment beside it. Its height is fixed. */
+/** The paper, at a fixed height, with the choices that change its look most. */
 export const PreviewCard = memo(function PreviewCard({
   kind,
   height,
@@ -90,6 +91,7 @@ export const PreviewCard = memo(function PreviewCard({
           </View>
         )}
       </View>
+      {kind === "image" && <TreatmentChips />}
     </SectionCard>
   )
 })

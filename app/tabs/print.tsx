@@ -11,6 +11,7 @@ import { usePinnedCommands } from "@/app/print/pinned-commands"
 import { PreviewCard } from "@/app/print/preview-card"
 import { PrintBar } from "@/app/print/print-bar"
 import { PrintHint } from "@/app/print/print-hint"
+import { useScrollToDraft } from "@/app/print/show-draft"
 import { TextInputCard } from "@/app/print/text-input-card"
 import { navigation } from "@/app/routes"
 import { ChipGroup } from "@/components/chip-group"
@@ -38,9 +39,14 @@ function useSizes(kind: SlipKind): {
   const pinned = usePinnedCommands().length > 0 ? PINNED_ROW_HEIGHT : 0
   const spare =
     useWindowDimensions().height - top - bottom - pinned - SMALL_PHONE_HEIGHT
+  // A picture gives way, to keep the chips under it in sight.
+  const extra =
+    kind === "image" && spare < 0
+      ? Math.max(spare, -72)
+      : Math.max(0, spare / 3)
   return {
     fieldLines: Math.max(3, 5 + Math.round(spare / 45)),
-    previewHeight: (kind === "text" ? 168 : 188) + Math.max(0, spare / 3),
+    previewHeight: (kind === "text" ? 168 : 188) + extra,
   }
 }
 
@@ -64,9 +70,11 @@ export default function PrintScreen(): ReactElement {
   const bladeIsInside = useSettings(cutsIntoSlip)
   const isTyping = useKeyboardHeight() > 0
   const { fieldLines, previewHeight } = useSizes(kind)
+  const scroll = useScrollToDraft()
   return (
     <DraftPreviewProvider>
       <FormScreen
+        scrollRef={scroll}
         header={<Header />}
         floating={!isTyping && <PrintHint />}
         footer={<PrintBar isCompact={isTyping} />}

@@ -257,6 +257,34 @@ test.describe("taps 100 to 400 ms apart", () => {
     expect(await shop.printedLines()).toEqual(["Voucher", "Voucher"])
   })
 
+  test("go on to the next copy, print the rest, and print anyway once", async ({
+    shop,
+  }) => {
+    const { open, answer, tap } = hurried(shop)
+    const togglePaper = () =>
+      shop.atPrinter(() => shop.tap("Paper out", "switch"))
+    await shop.launchWith({ copies: 3, waitBetweenCopies: true })
+    await shop.connect()
+    await shop.fill(TEXT, "Token")
+    await tap("Print 3 copies")
+    await tap("Print next")
+    await shop.sees("Tear off copy 2 of 3")
+    await togglePaper()
+    await open("Print next")
+    await answer("Close")
+    await open("Print 3 copies")
+    await tap(/^Print anyway/)
+    await shop.sees("The printer is out of paper")
+    await answer("Close")
+    await togglePaper()
+    await shop.tap("History", "tab")
+    await expect(rows(shop, /^Token, /)).toHaveCount(3)
+    await open(/^Token, /)
+    await answer("Print the remaining 1 copy")
+    await shop.sees("Printed 1 copy")
+    await expect(rows(shop, /^Token, /)).toHaveCount(4)
+  })
+
   test("answer the default text's questions once", async ({ shop, page }) => {
     const { open, answer } = hurried(shop)
     let choosers = 0

@@ -23,7 +23,7 @@ const expectInReach = (control) =>
   expect.poll(() => isUncovered(control)).toBe(true)
 
 async function scrollToEnd({ page }) {
-  await page.mouse.move(180, 400)
+  await page.mouse.move(180, 100)
   await page.mouse.wheel(0, 2000)
   await page.waitForTimeout(400)
 }
@@ -101,9 +101,24 @@ test("the preview of a picture and of a QR code is in sight", async ({
 }) => {
   await shop.pickImage(gradient(384, 2000))
   await expect(shop.preview()).toBeInViewport({ ratio: 1 })
+  await expectInReach(shop.control("Document", "radio"))
   await shop.tap("QR", "radio")
   await shop.fill("QR content", "upi://pay?pa=corner@bank")
   await expect(shop.preview()).toBeInViewport({ ratio: 0.8 })
+})
+
+test("a text that is loaded comes into sight, wherever the screen was scrolled", async ({
+  shop,
+}) => {
+  await shop.fill(TEXT, "One free tea")
+  await shop.tap("Save")
+  await shop.tap("Save")
+  await shop.tap("Print", "tab")
+  await scrollToEnd(shop)
+  await expect(shop.control(TEXT, "textbox")).not.toBeInViewport()
+  await shop.tap("Saved", "tab")
+  await shop.tap(/^One free tea/)
+  await expect(shop.control(TEXT, "textbox")).toBeInViewport({ ratio: 1 })
 })
 
 test("pinned commands need no scrolling, and no toast covers Paste, Clear or Print", async ({
