@@ -5,6 +5,7 @@ import {
   launch,
   launchConnected,
   linesOf,
+  paperOf,
   tap,
   type,
   wait,
@@ -17,9 +18,11 @@ test("the 512-dot paper holds 42 characters in a line", async () => {
   await tap("80 mm (512 dots), Characters in a line: 42", "Print")
   await type("Text to print", "x".repeat(43))
   await tap("Print 1 copy")
-  expect(Buffer.from(printer.printed()).toString("latin1")).toMatch(
-    /[^x]x{42}\nx\n/,
-  )
+  await wait()
+  expect(paperOf(printer, 512).lines.filter(Boolean)).toEqual([
+    "x".repeat(42),
+    "x",
+  ])
 })
 
 test("any ESC t number from 0 to 255 can be chosen, and reaches the printer", async () => {

@@ -147,12 +147,24 @@ test("an interrupted job offers its rest, unless that was printed", async () => 
   ).toEqual(["Bill 1045", "2/3", "Bill 1045", "3/3"])
 })
 
-/** The commands and lines of text among the bytes, less what paces the sending. */
+/**
+ * The commands, text and raster rows among the bytes. Queries, zeros and where
+ * one band ends and the next begins belong to the pacing.
+ */
 function slipIn(bytes: Uint8Array): string[] {
-  return decode(bytes)
-    .map(({ start, end }) => Buffer.from(bytes.subarray(start, end)))
-    .filter((token) => !/^(00|1004|1d72)/.test(token.toString("hex")))
-    .map((token) => token.toString(token[0] < 0x20 ? "hex" : "latin1"))
+  return decode(bytes).flatMap(({ start, end }) => {
+    const token = Buffer.from(bytes.subarray(start, end))
+    const hex = token.toString("hex")
+    if (/^(00|1004|1d72)/.test(hex)) return []
+    if (hex.startsWith("1d763000")) {
+      const row = new RegExp(`.{${2 * token.readUInt16LE(4)}}`, "g")
+      return hex
+        .slice(16)
+        .match(row)!
+        .map((dots) => `row ${dots}`)
+    }
+    return token[0] < 0x20 ? hex : token.toString("latin1")
+  })
 }
 
 test("every entry reprints to the bytes that it printed then", async () => {
