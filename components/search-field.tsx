@@ -19,7 +19,9 @@ export function SearchField({
 }: SearchFieldProps): ReactElement {
   const { t } = useTranslation()
   return (
-    <View className="flex-row items-center rounded-lg border border-gray-200 bg-white ps-3">
+    <View
+      className={`flex-row items-center rounded-lg border border-gray-200 bg-white ps-3 ${value ? "" : "pe-3"}`}
+    >
       <Icon name="search-outline" color={palette.gray[500]} />
       <TextInput
         role="searchbox"
