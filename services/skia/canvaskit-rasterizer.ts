@@ -44,20 +44,35 @@ export async function createCanvasKitRasterizer(
   const skia = JsiSkApi(canvasKit)
   const provider = skia.TypefaceFontProvider.Make()
   const files = await Promise.all(NOTO_FAMILIES.map(readFont))
-  NOTO_FAMILIES.forEach((family, index) => {
+  const typefaces = NOTO_FAMILIES.map((family, index) => {
     const typeface = skia.Typeface.MakeFreeTypeFaceFromData(
       skia.Data.fromBytes(files[index]),
-    )
-    provider.registerFont(typeface!, family)
+    )!
+    provider.registerFont(typeface, family)
+    return typeface
   })
-  const script = [...NOTO_FAMILIES]
+  const known = new Map<string, NotoFamily[]>()
+
+  function familiesWith(character: string): NotoFamily[] {
+    const families =
+      known.get(character) ??
+      NOTO_FAMILIES.filter((_, at) => typefaces[at].getGlyphIDs(character)[0])
+    known.set(character, families)
+    return families
+  }
+
+  // Skia shapes a word in one family after another, so the rest are left out.
+  function familiesFor(text: string, mono: boolean): string[] {
+    const useful = new Set([...text].flatMap(familiesWith))
+    return [
+      mono ? "noto-sans-mono" : "noto-sans",
+      ...NOTO_FAMILIES.filter((family) => useful.has(family)),
+    ]
+  }
+
   return createSkiaRasterizer(
     skia,
-    {
-      provider,
-      script,
-      mono: ["noto-sans-mono", ...script],
-    },
+    { provider, familiesFor },
     canvasKitLevels(canvasKit),
   )
 }

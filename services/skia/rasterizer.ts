@@ -6,7 +6,6 @@ import { createSkiaRasterizer } from "@/services/skia/skia-rasterizer"
 /** Skia falls back from these to whichever system font has a character. */
 export async function loadRasterizer(): Promise<Rasterizer> {
   return createSkiaRasterizer(Skia, {
-    mono: ["monospace"],
-    script: ["sans-serif"],
+    familiesFor: (_text, mono) => [mono ? "monospace" : "sans-serif"],
   })
 }

@@ -18,8 +18,8 @@ import {
 
 /** `provider` is left out on the phone, whose system fonts serve. */
 export type Fonts = {
-  mono: string[]
-  script: string[]
+  /** The families to try for this text, in order. */
+  familiesFor(text: string, mono: boolean): string[]
   provider?: SkTypefaceFontProvider
 }
 
@@ -46,7 +46,7 @@ export function createSkiaText(skia: SkiaApi, fonts: Fonts): TextRasterizer {
     builder.pushStyle({
       color: BLACK,
       fontSize: CELL_HEIGHT,
-      fontFamilies: mono ? fonts.mono : fonts.script,
+      fontFamilies: fonts.familiesFor(text, mono),
       fontFeatures: mono ? [{ name: "liga", value: 0 }] : [],
       // A key that is there with no value throws on the phone.
       ...(isJapanese && { locale: "ja-JP" }),

@@ -18,7 +18,7 @@ let kept
 beforeAll(async () => {
   const kit = await loadKit()
   skia = createFakeSkia(kit, await loadSystemFonts(kit), new Set())
-  const fonts = { mono: ["monospace"], script: ["sans-serif"] }
+  const fonts = { familiesFor: () => ["monospace"] }
   builder = createJobBuilder(
     createSkiaRasterizer(skia.api, fonts),
     async (path) => Uint8Array.from(FILES[path]),
