@@ -6,6 +6,8 @@ const RANGES: [NotoFamily, string][] = [
   ["noto-sans-bengali", "U+0964-0965, U+0980-09FF, U+200C-200D"],
   ["noto-sans-arabic", "U+0600-06FF"],
   ["noto-sans-hebrew", "U+0590-05FF"],
+  // The last that has a character is used.
+  ["noto-sans-sc", "U+4E00-9FFF"],
   ["noto-sans-jp", "U+3000-9FFF, U+FF00-FFEF"],
 ]
 

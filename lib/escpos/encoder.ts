@@ -54,7 +54,9 @@ export function* encodeSection(
   )
   for (const item of section) {
     if (item.kind === "text") {
-      yield* text.encode(item)
+      // On Hermes, an index is far cheaper than `yield*`.
+      const segments = text.encode(item)
+      for (let at = 0; at < segments.length; at++) yield segments[at]
     } else if (item.kind === "codeTable") {
       yield setupSegment([ESC, 0x74, item.table])
     } else {

@@ -98,22 +98,22 @@ export function createTextEncoder(
     alignLeft: () => restyle({ align: "left" }),
     finish: () => restyle({ bold: modes.bold }),
     encode({ lines, style, emphasis }) {
-      const segments = restyle({ ...style, bold: style.bold || modes.bold })
-      const lineRows = lineRowsOf(modes, style.size)
-      for (let from = 0; from < lines.length; from += SEGMENT_LINES) {
-        const some = lines.slice(from, from + SEGMENT_LINES)
-        let bytes = encodeLines(some, charset.bytes)
-        if (emphasis) {
-          const always =
-            (current.bold ? BOLD : 0) | (modes.underline ? UNDERLINED : 0)
-          bytes = emphasised(bytes, emphasis, always)
-        }
-        segments.push({
-          kind: "text",
-          bytes,
-          rows: some.length * lineRows,
-          cuts: 0,
-        })
+      const { align, size, bold } = style
+      const segments = restyle({ align, size, bold: bold || modes.bold })
+      const lineRows = lineRowsOf(modes, size)
+      const all = encodeLines(lines, charset.bytes)
+      if (emphasis) {
+        const always =
+          (current.bold ? BOLD : 0) | (modes.underline ? UNDERLINED : 0)
+        const bytes = emphasised(all, emphasis, always)
+        return [...segments, { kind: "text", bytes, rows: lineRows, cuts: 0 }]
+      }
+      for (let line = 0, start = 0, end = 0; line < lines.length; start = end) {
+        const count = Math.min(SEGMENT_LINES, lines.length - line)
+        for (const last = line + count; line < last; line++)
+          end += lines[line].length + 1
+        const bytes = all.subarray(start, end)
+        segments.push({ kind: "text", bytes, rows: count * lineRows, cuts: 0 })
       }
       return segments
     },

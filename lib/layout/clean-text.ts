@@ -1,7 +1,7 @@
 import { dropLoneSurrogates } from "@/lib/text"
 
-const NOT_SIMPLE =
-  /[^\t\n -~\xa0-\xac\xae-\u02ff\u0400-\u0482\u2010-\u2027\u20a0-\u20bf\u2500-\u25fc]/
+const SIMPLE =
+  /^[\t\n -~\xa0-\xac\xae-\u02ff\u0400-\u0482\u2010-\u2027\u20a0-\u20bf\u2500-\u25fc]*$/
 const LINE_BREAKS = /\r\n?|[\v\f\u0085\u2028\u2029]/g
 const NO_BREAK_SPACES = /[\u2007\u202f]/g
 const OTHER_SPACES = /[\u1680\u2000-\u200a\u205f]/g
@@ -27,7 +27,7 @@ const IDLE_JOINERS = new RegExp(
  * bills, which need no cleaning and take one column each.
  */
 export function isSimple(text: string): boolean {
-  return !NOT_SIMPLE.test(text)
+  return SIMPLE.test(text)
 }
 
 /** As `cleanText`, but it keeps `HIDDEN` characters and ideographic spaces. */

@@ -20,6 +20,18 @@ export function textOf(line: Line): string {
   return typeof line === "string" ? line : line.text
 }
 
+export function areStrings(lines: Line[]): lines is string[] {
+  for (let at = 0; at < lines.length; at++) {
+    if (typeof lines[at] !== "string") return false
+  }
+  return true
+}
+
+/** All their visible text, with nothing between. */
+export function joinLines(lines: Line[]): string {
+  return (areStrings(lines) ? lines : lines.map(textOf)).join("")
+}
+
 export function marked(line: Line): MarkedLine {
   if (typeof line !== "string") return line
   return {

@@ -1,5 +1,5 @@
 import type { Alignment, FontSize } from "@/lib/geometry"
-import { type Line, textOf } from "@/lib/layout/line"
+import { joinLines, type Line, textOf } from "@/lib/layout/line"
 
 export type TextStyle = { size: FontSize; align: Alignment; bold: boolean }
 
@@ -61,11 +61,11 @@ export type TextualPart = TextPart | RulePart | TablePart | SpacedPart
 function allText(part: TextualPart | Row): string {
   switch (part.kind) {
     case "text":
-      return part.lines.map(textOf).join("")
+      return joinLines(part.lines)
     case "rule":
       return part.character + textOf(part.label?.line ?? "")
     case "row":
-      return part.fields.map(textOf).join("") + part.leader
+      return joinLines(part.fields) + part.leader
     case "table":
       return part.rows.map(allText).join("")
     case "spaced":

@@ -18,7 +18,7 @@ import { createLineDrawer, type LineDrawer } from "@/lib/raster/line-drawer"
 import type { Rasterizer } from "@/lib/raster/rasterizer"
 import { type Artwork, createArtwork, type ReadImage } from "@/lib/slip/artwork"
 import type { JobSource, Part, Section } from "@/lib/slip/document"
-import type { Job } from "@/lib/slip/job"
+import { chain, type Job } from "@/lib/slip/job"
 
 export type BuiltJob = Job & {
   /** A QR code on it is too dense for the paper. */
@@ -45,7 +45,13 @@ export function pageOf(
   { attached, codePage }: Setup,
   { measure }: LineDrawer,
 ): Page {
-  const { areaDots: widthDots, ...modes } = attached.modes
+  const {
+    areaDots: widthDots,
+    cell,
+    lineRows,
+    bold,
+    underline,
+  } = attached.modes
   const { lacks } = charsetOf(codePage)
   let known: boolean | undefined
   const isJapanese = (): boolean =>
@@ -56,7 +62,17 @@ export function pageOf(
         .flat()
         .some((part) => isTextual(part) && contains(part, JAPANESE)))
   const { strict } = source
-  return { ...modes, widthDots, lacks, strict, isJapanese, measure }
+  return {
+    widthDots,
+    cell,
+    lineRows,
+    bold,
+    underline,
+    lacks,
+    strict,
+    isJapanese,
+    measure,
+  }
 }
 
 /** A raster is whole bytes wide. */
@@ -133,14 +149,15 @@ export function createJobBuilder(
     const ending = encodeEnding(setup)
     return {
       copies: source.copies,
-      *copy(index) {
-        yield* opening
-        for (const section of index === 0 ? first : source.document(index)) {
-          if (section.length > 0) yield* encoded(section)
-        }
-        yield* setup.attached.afterCopy
-        yield* ending
-      },
+      copy: (index) =>
+        chain([
+          opening,
+          ...(index === 0 ? first : source.document(index))
+            .filter((section) => section.length > 0)
+            .map(encoded),
+          setup.attached.afterCopy,
+          ending,
+        ]),
       ending,
       afterJob: setup.attached.afterJob,
       mayNotScan,

@@ -32,6 +32,7 @@ export const NOTO_FAMILIES = [
   "noto-sans-armenian",
   "noto-sans-georgian",
   "noto-sans-kr",
+  "noto-sans-sc",
 ] as const
 
 export type NotoFamily = (typeof NOTO_FAMILIES)[number]

@@ -1,5 +1,5 @@
 import type { Cell } from "@/lib/layout/cells"
-import type { Line } from "@/lib/layout/line"
+import { areStrings } from "@/lib/layout/line"
 import {
   createSetter,
   type Placed,
@@ -48,10 +48,6 @@ function* placeMixed(part: TextPart, setter: Setter): Generator<Placed> {
       yield place(cells)
   }
   if (plain.length > 0) yield wrapPlain(plain, part, columns)
-}
-
-function areStrings(lines: Line[]): lines is string[] {
-  return lines.every((line) => typeof line === "string")
 }
 
 export function placeText(part: TextPart, page: Page): Iterable<Placed> {

@@ -30,7 +30,9 @@ export type TypedLine = {
 }
 
 const GAP = /[ \t\xa0\u3000]{2,}|\t/g
-const MAY_HAVE_LEADER = /[.·] ?[.·]|…|[-–—─]{2}/
+// Searching for these is several times faster than a pattern is on Hermes.
+const GAP_SIGNS = ["\t", "  ", "\xa0", "\u3000"]
+const LEADER_SIGNS = ["..", ". .", "--", "…", "·", "–", "—", "─"]
 const LEADERS = /(?:[.·] ){2,}[.·]?|[.·…]{2,}|…|[-–—─]{2,}/g
 const RULE_CHARACTERS = "-=_*~.#+─━═—–·•＝－ー"
 const RULE = new RegExp(`^(?:[${RULE_CHARACTERS}] ?){3,}$`)
@@ -38,6 +40,24 @@ const RULE = new RegExp(`^(?:[${RULE_CHARACTERS}] ?){3,}$`)
 /** Fewer dots before a word are a pause in a sentence. */
 const SHORTEST_LEADER_TO_WORDS = 6
 const LONGEST_WORDS_AFTER_LEADER = 16
+
+/** Those of a whole text, so that its lines are searched for no others. */
+export type Signs = { gaps: string[]; leaders: string[] }
+
+export function signsIn(text: string): Signs {
+  const isThere = (sign: string): boolean => text.includes(sign)
+  return {
+    gaps: GAP_SIGNS.filter(isThere),
+    leaders: LEADER_SIGNS.filter(isThere),
+  }
+}
+
+function hasAny(text: string, signs: string[]): boolean {
+  for (let at = 0; at < signs.length; at++) {
+    if (text.includes(signs[at])) return true
+  }
+  return false
+}
 
 export function fieldOf(
   line: string,
@@ -111,16 +131,30 @@ function splitFields(typed: TypedLine, spaced: string, start: number): void {
   countTabs(end, text.length)
 }
 
-export function readFields(line: Line, isLarge: boolean): TypedLine {
+export function readFields(
+  line: Line,
+  isLarge: boolean,
+  signs: Signs,
+): TypedLine {
   const text = textOf(line)
   const start = text.length - text.trimStart().length
   const isRule = RULE_CHARACTERS.includes(text[start]) && RULE.test(text.trim())
-  const typed = { line, text, isLarge, isRule, fields: [], tabs: 0, leader: "" }
+  const typed: TypedLine = {
+    line,
+    text,
+    isLarge,
+    isRule,
+    fields: [],
+    tabs: 0,
+    leader: "",
+  }
   if (isRule || start === text.length) return typed
   let spaced = text
-  if (MAY_HAVE_LEADER.test(text))
+  if (hasAny(text, signs.leaders))
     ({ spaced, leader: typed.leader } = withoutLeaders(text))
-  splitFields(typed, spaced, start)
+  if (typed.leader || hasAny(text, signs.gaps))
+    splitFields(typed, spaced, start)
+  else typed.fields.push(fieldOf(text, start, text.trimEnd().length))
   return typed
 }
 

@@ -94,6 +94,13 @@ function readPrice(
   return { ...priced, start, otherStart, isSure, isLabel }
 }
 
+/** Whether other lines could make it a row of a price list. */
+export function endsInPrice(typed: TypedLine): boolean {
+  return (
+    typed.fields.length > 0 && readPrice(typed, "directly")?.isLabel === false
+  )
+}
+
 function valueIn({ typed, start }: Priced): number {
   const last = lastOf(typed)
   const amount = typed.text.slice(start ?? last.start, last.end)

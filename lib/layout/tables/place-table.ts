@@ -1,5 +1,5 @@
 import { type Cell, gridCells } from "@/lib/layout/cells"
-import { textOf } from "@/lib/layout/line"
+import { joinLines } from "@/lib/layout/line"
 import { createSetter, type Placed } from "@/lib/layout/lines/setter"
 import { TOLERANCE } from "@/lib/layout/lines/wrap"
 import type { Page } from "@/lib/layout/page"
@@ -80,7 +80,7 @@ export function* placeTable(
   const isPlain = setter.isPlain(
     rows
       .map((row) =>
-        row.kind === "row" ? row.fields.map(textOf).join("") + row.leader : "",
+        row.kind === "row" ? joinLines(row.fields) + row.leader : "",
       )
       .join(""),
   )
