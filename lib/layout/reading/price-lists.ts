@@ -33,7 +33,7 @@ type Priced = {
   follows: "directly" | "afterSpace" | "afterWords"
 }
 
-const LONGEST_NAME = 60
+const LONGEST_NAME = 80
 const MOST_LINES_OF_WORDS = 2
 const LEAST_BARE_PRICES = 4
 

@@ -94,7 +94,9 @@ export function planBoxes(
   let x = 0
   for (let column = 0; column <= nameColumn; column++) {
     const width = column < nameColumn ? widths[column] : 1
-    if (x + Math.min(widths[column], NARROWEST_NAMES) > columns) {
+    const least =
+      column < nameColumn ? width : Math.min(widths[column], NARROWEST_NAMES)
+    if (x + least > columns) {
       x = 0
       tier++
     }

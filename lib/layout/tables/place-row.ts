@@ -2,7 +2,7 @@ import { type Cell, widthOf } from "@/lib/layout/cells"
 import type { Line } from "@/lib/layout/line"
 import { type Setter, visualLines } from "@/lib/layout/lines/setter"
 import { directionOf } from "@/lib/layout/lines/visual-order"
-import { wrapText } from "@/lib/layout/lines/wrap"
+import { TOLERANCE, wrapText } from "@/lib/layout/lines/wrap"
 import type { Row, TablePart } from "@/lib/layout/parts"
 import { type Box, NARROWEST_NAMES } from "@/lib/layout/tables/boxes"
 
@@ -113,10 +113,14 @@ export function placeRow(row: Row, layout: TableLayout): Slot[][] {
     for (let index = 0; index < pieces.length; index++) {
       const piece = pieces[index]
       const width = widthOfPiece(piece)
-      if (!line || index > 0) lines.push((line = []))
+      // Right to left, a number's last digit is on the side read first.
+      const start =
+        isNumber && table.direction === "ltr" ? x + box.width - width : x
+      const before: Slot | undefined = line?.[line.length - 1]
+      const collides = before && before.x + before.width + 1 > start + TOLERANCE
+      if (!line || index > 0 || collides) lines.push((line = []))
       line.push({
-        // Right to left, a number's last digit is on the side read first.
-        x: isNumber && table.direction === "ltr" ? x + box.width - width : x,
+        x: start,
         width,
         piece,
         leader: next >= fields.length && line.length > 0 ? row.leader : "",

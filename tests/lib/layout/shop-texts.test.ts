@@ -1,0 +1,39 @@
+import { readdirSync, readFileSync } from "node:fs"
+import path from "node:path"
+
+import { sketchOf, wordsOf } from "@/tests/support/paper-words"
+import { boxes, linesOf } from "@/tests/support/slips"
+
+// Model-written, as shops in six regions would type or paste them.
+const FOLDER = path.join(__dirname, "shop-texts")
+const TEXTS = readdirSync(FOLDER).map((file) => [
+  path.basename(file, ".txt"),
+  readFileSync(path.join(FOLDER, file), "utf8"),
+])
+
+const NO_BILL = /address|parcel|delivery|chat|wifi/
+
+test.each(TEXTS)("%s on 58 mm and 80 mm", async (_, text) => {
+  const sketches = [
+    ...(await sketchOf(text)),
+    "",
+    ...(await sketchOf(text, { paperWidthDots: 576 })),
+  ]
+  expect(`\n${sketches.join("\n")}\n`).toMatchSnapshot()
+})
+
+test.each(TEXTS.filter(([name]) => NO_BILL.test(name)))(
+  "%s is not disturbed",
+  async (_, text) => {
+    expect(await linesOf(text)).toEqual(
+      await linesOf(text, { tidyLayout: false }),
+    )
+  },
+)
+
+test.each(TEXTS)("%s has the same places in Strict mode", async (_, text) => {
+  const wordEnds = async (changes) =>
+    (await wordsOf(text, changes)).map(({ words }) => words.at(-1)?.end)
+  expect(await wordEnds({ strictMode: true })).toEqual(await wordEnds({}))
+  expect([...boxes]).toEqual([])
+})
