@@ -62,7 +62,7 @@ export function isAmount(text: string): boolean {
 
 /** Like `2 kg`, `x3` or `18%`. */
 export function isQuantity(text: string): boolean {
-  return text.length <= 10 && QUANTITY.test(text)
+  return text.length < 10 && QUANTITY.test(text)
 }
 
 /** With no currency, decimals or separators, it could be any number. */

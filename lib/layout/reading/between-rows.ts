@@ -174,7 +174,6 @@ function countRowsOfWords(lines: TypedLine[], at: number): number {
     line !== undefined &&
     line.fields.length > 1 &&
     !line.isLarge &&
-    !hasFigures(line) &&
     (isTabbed
       ? line.tabs > 0
       : !line.tabs && startsOf(line) === startsOf(first))

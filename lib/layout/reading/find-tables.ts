@@ -107,14 +107,26 @@ function tableFrom(
   return { start, end, rows }
 }
 
+/** The end of the labels and values around a line, if few are figures, or 0. */
+function endOfForm(lines: TypedLine[], at: number, floor: number): number {
+  const isPair = (line?: TypedLine): boolean =>
+    line !== undefined && line.tabs > 0 && line.fields.length === 2
+  if (!isPair(lines[at])) return 0
+  let [start, end] = [at, at]
+  while (start > floor && isPair(lines[start - 1])) start--
+  while (isPair(lines[end])) end++
+  const rows = lines.slice(isHeading(lines[start]) ? start + 1 : start, end)
+  return 2 * rows.filter(hasFigures).length < rows.length ? end : 0
+}
+
 /** Rows with figures belong together across rules, blank lines and short notes. */
 export function findTables(lines: TypedLine[]): FoundTable[] {
   const tables: FoundTable[] = []
   for (let at = 0, floor = 0; at < lines.length; at++) {
     if (!hasFigures(lines[at]) || lines[at].isLarge) continue
-    const table = tableFrom(lines, at, floor)
-    tables.push(table)
-    floor = table.end
+    const formEnd = endOfForm(lines, at, floor)
+    if (formEnd === 0) tables.push(tableFrom(lines, at, floor))
+    floor = formEnd || tables[tables.length - 1].end
     at = floor - 1
   }
   return tables

@@ -41,8 +41,8 @@ const WORDING = /[^\s\d.,:+()/-]/
 const TIME = /^(?:1?\d|2[0-4])[.,][0-5]\d$/
 const DAY_OR_YEAR = /^(?:[12]?\d|3[01]|(?:19|20)\d\d)$/
 const DIGIT_GROUPS = /(?:^|[\s:])[+(]?\d+\)?(?:[\s-]\d+)+$/
-/** A long number that is not round. */
-const POSTCODE = /^\d{3,}(?!00)\d\d$/
+/** A long number that does not end as prices do. */
+const POSTCODE = /^\d{3,}(?!99)\d[1-9]$/
 /** Where thousands are parted by a space, decimals follow a comma. */
 const SPACES_THOUSANDS = /[а-яё€₽₴₸]|,\d\d|F$/i
 
@@ -143,10 +143,11 @@ function settleSum(run: Priced[]): [number, number] | null {
 /** Like `Step 1`, `Step 2`, `Step 3`. */
 function countsUp(run: Priced[]): boolean {
   const first = valueIn(run[0])
+  const nameOf = ({ typed }: Priced): string => typed.text.replace(/\d/g, "")
   return run.every(
     (priced, at) =>
       !priced.isSure &&
-      !TOTAL.test(priced.typed.text) &&
+      nameOf(priced) === nameOf(run[0]) &&
       valueIn(priced) === first + 100 * at,
   )
 }

@@ -26,9 +26,7 @@ function columnKinds(
   rows: TypedLine[],
   grid: Grid,
 ): Pick<TablePart, "endsOnEdge" | "nameColumn"> {
-  const body = rows.some(hasFigures)
-    ? grid.filter((_, index) => hasFigures(rows[index]))
-    : grid
+  const body = rows.length > 1 && !hasFigures(rows[0]) ? grid.slice(1) : grid
   const lengths: number[] = []
   const endsOnEdge = grid[0].map((_, column) => {
     let balance = 0

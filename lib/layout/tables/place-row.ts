@@ -63,7 +63,8 @@ function wrapWords(
 ): Piece[] | null {
   if (room < 1) return null
   const { pieces, isCut } = wrap(field, room, layout)
-  return isCut || (room < NARROWEST_NAMES && pieces.length > 2) ? null : pieces
+  const isNarrow = room < Math.max(NARROWEST_NAMES, layout.setter.columns / 2)
+  return isCut || (isNarrow && pieces.length > 2) ? null : pieces
 }
 
 /**

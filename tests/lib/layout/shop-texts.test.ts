@@ -1,25 +1,28 @@
-import { readdirSync, readFileSync } from "node:fs"
+import { readdirSync, readFileSync, writeFileSync } from "node:fs"
 import path from "node:path"
 
 import { sketchOf, wordsOf } from "@/tests/support/paper-words"
 import { boxes, linesOf } from "@/tests/support/slips"
 
-// Model-written, as shops in six regions would type or paste them.
-const FOLDER = path.join(__dirname, "shop-texts")
-const TEXTS = readdirSync(FOLDER).map((file) => [
-  path.basename(file, ".txt"),
-  readFileSync(path.join(FOLDER, file), "utf8"),
+// Model-written, as shops in six regions would type or paste them. Beside each
+// is a sketch of its paper. UPDATE=1 writes the sketches anew, to be read over.
+const fileOf = (name) => path.join(__dirname, "shop-texts", name)
+const TEXTS = readdirSync(fileOf("typed")).map((file) => [
+  file,
+  readFileSync(fileOf(`typed/${file}`), "utf8"),
 ])
 
 const NO_BILL = /address|parcel|delivery|chat|wifi/
 
-test.each(TEXTS)("%s on 58 mm and 80 mm", async (_, text) => {
+test.each(TEXTS)("%s on 58 mm and 80 mm", async (name, text) => {
   const sketches = [
     ...(await sketchOf(text)),
     "",
     ...(await sketchOf(text, { paperWidthDots: 576 })),
   ]
-  expect(`\n${sketches.join("\n")}\n`).toMatchSnapshot()
+  const paper = `${sketches.join("\n")}\n`
+  if (process.env.UPDATE) writeFileSync(fileOf(`printed/${name}`), paper)
+  expect(paper).toBe(readFileSync(fileOf(`printed/${name}`), "utf8"))
 })
 
 test.each(TEXTS.filter(([name]) => NO_BILL.test(name)))(

@@ -101,3 +101,16 @@ test.each(["skia.surface", "skia.readPixels"] as const)(
     expect(await draw()).not.toEqual([])
   },
 )
+
+test("Skia is told the locale of Japanese, and of nothing else", async () => {
+  const { prototype } = phone.canvasKit.ParagraphBuilder
+  const pushStyle = jest.spyOn(prototype, "pushStyle")
+  const locales = async (text) => {
+    pushStyle.mockClear()
+    await rastersOf(text)
+    return pushStyle.mock.calls.map(([style]) => style.locale)
+  }
+  expect(await locales("直売所のお米")).toEqual(["ja-JP"])
+  expect(await locales("欢迎光临")).toEqual([undefined])
+  pushStyle.mockRestore()
+})
