@@ -21,6 +21,8 @@ export type Printable =
   | Placed
   | { kind: "bitmap"; bitmap: Bitmap }
   | { kind: "codeTable"; table: number }
+  /** For bytes above 0x7F that the opening did not foresee. */
+  | { kind: "chineseOff" }
 
 /** Initialising, and the commands attached before a copy. */
 export function encodeOpening(setup: Setup, hasHighBytes: boolean): Segment[] {
@@ -57,6 +59,8 @@ export function* encodeSection(
       // On Hermes, an index is far cheaper than `yield*`.
       const segments = text.encode(item)
       for (let at = 0; at < segments.length; at++) yield segments[at]
+    } else if (item.kind === "chineseOff") {
+      yield setupSegment([FS, 0x2e])
     } else if (item.kind === "codeTable") {
       yield setupSegment([ESC, 0x74, item.table])
     } else {

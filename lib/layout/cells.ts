@@ -113,9 +113,13 @@ function countFitting(
 ): number {
   let fits = 1
   let tooWide = word.length + 1
-  for (let end = word.length; end > fits; end = (fits + tooWide) >> 1) {
-    if (measure(word.slice(0, end).join("")) <= columns) fits = end
+  for (let end = word.length; end > fits;) {
+    const width = measure(word.slice(0, end).join(""))
+    if (width <= columns) fits = end
     else tooWide = end
+    // Letters are about even in width, so this comes close in a step or two.
+    const guess = Math.floor((end * columns) / width)
+    end = Math.min(tooWide - 1, Math.max(fits + 1, guess))
   }
   for (let end = fits; end > 0 && end < word.length; end--) {
     if (canCutBetween(word[end - 1], word[end])) return end
@@ -212,7 +216,7 @@ export function readCells(
 
   return (index) => {
     // The width of a space is settled by the word after it.
-    while (at < text.length && cells.length < index + 3) {
+    while (at < text.length && !cells[index + (isGap(cells[index]) ? 2 : 0)]) {
       const grapheme: string = graphemes.next().value
       if (grapheme.length <= LONGEST_GRAPHEME) take(grapheme)
       else grapheme.match(GRAPHEME_PARTS)!.forEach((part) => take(part))

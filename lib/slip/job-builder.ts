@@ -37,6 +37,9 @@ export type JobBuilder = {
   ): Promise<BuiltJob>
 }
 
+/** How far the first byte waits on layout, to know how a copy must open. */
+const MOST_LINES_AHEAD = 24
+
 /** Kana, and signs of a bill that Chinese writes otherwise. */
 const JAPANESE = /[\u3041-\u30fa\uff66-\uff9f円込〒様収価]/
 
@@ -107,6 +110,7 @@ export function createJobBuilder(
     const pictures = new Map<string, Bitmap>()
     let mayNotScan = false
     let sendsHighBytes = false
+    let isUnsure = false
     for (const part of first.flat()) {
       if (part.kind === "picture") {
         const { bitmap } = await artwork.picture(part, width, yieldToScreen)
@@ -120,16 +124,29 @@ export function createJobBuilder(
         contains(part, charset.high)
       ) {
         // Only its layout tells whether such a letter is set or drawn.
+        let count = 0
         for (const item of placed(part)) {
           if ((sendsHighBytes = hasHighBytes(item, charset))) break
+          if ((isUnsure ||= ++count > MOST_LINES_AHEAD)) break
           await yieldToScreen?.()
         }
       }
     }
 
+    function* leavingChinese(items: Iterable<Placed>): Generator<Printable> {
+      let hasLeft = false
+      for (const item of items) {
+        if (!hasLeft && (hasLeft = hasHighBytes(item, charset)))
+          yield { kind: "chineseOff" }
+        yield item
+      }
+    }
     function* printables(section: Section): Generator<Printable> {
       for (const part of section) {
-        if (isTextual(part)) yield* placed(part)
+        if (isTextual(part))
+          yield* isUnsure && !sendsHighBytes
+            ? leavingChinese(placed(part))
+            : placed(part)
         else if (part.kind === "codeTable") yield part
         else if (part.kind === "ruler")
           yield { kind: "text", lines: [part.line], style: PLAIN }

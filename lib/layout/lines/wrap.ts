@@ -60,7 +60,7 @@ function breakCells(
     if (!cell) break
     offsets.push((text += cell.text).length)
     // Measuring the words of further lines would only delay this one.
-    if (index > end && cell.face === "script") break
+    if (index >= end && cell.face === "script") break
   }
   const overflow: Overflow = {
     text,

@@ -169,21 +169,20 @@ function startsOf({ text, fields }: TypedLine): string {
 /** How many lines from `at` on are words in columns, like labels and values. */
 function countRowsOfWords(lines: TypedLine[], at: number): number {
   const first = lines[at]
-  const isTabbed = first.tabs > 0
-  const isRow = (line: TypedLine | undefined): boolean =>
+  const starts = startsOf(first)
+  const isRow = (line: TypedLine | undefined): line is TypedLine =>
     line !== undefined &&
     line.fields.length > 1 &&
     !line.isLarge &&
-    (isTabbed
-      ? line.tabs > 0
-      : !line.tabs && startsOf(line) === startsOf(first))
+    (first.tabs > 0 ? line.tabs > 0 : !line.tabs && startsOf(line) === starts)
+  // Two spaces after a full stop can fall under one another by chance.
+  const next = lines[at + 1]
+  const isPadded =
+    isRow(next) && Math.max(gapBefore(first, 1), gapBefore(next, 1)) > 2
+  if (first.tabs === 0 && !isPadded) return 0
   let count = 0
   while (isRow(lines[at + count])) count++
-  if (isTabbed) return count
-  const isPadded = lines
-    .slice(at, at + count)
-    .some((line) => gapBefore(line, 1) > 2)
-  return count > 1 && isPadded ? count : 0
+  return count
 }
 
 function readRowsOfWords(rows: TypedLine[], style: TextStyle): TextualPart[] {

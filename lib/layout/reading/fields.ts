@@ -37,6 +37,9 @@ const LEADERS = /(?:[.·] ){2,}[.·]?|[.·…]{2,}|…|[-–—─]{2,}/g
 const RULE_CHARACTERS = "-=_*~.#+─━═—–·•＝－ー"
 const RULE = new RegExp(`^(?:[${RULE_CHARACTERS}] ?){3,}$`)
 
+/** No receipt has room for more columns. */
+const MOST_FIELDS = 16
+
 /** Fewer dots before a word are a pause in a sentence. */
 const SHORTEST_LEADER_TO_WORDS = 6
 const LONGEST_WORDS_AFTER_LEADER = 16
@@ -154,7 +157,8 @@ export function readFields(
     ({ spaced, leader: typed.leader } = withoutLeaders(text))
   if (typed.leader || hasAny(text, signs.gaps))
     splitFields(typed, spaced, start)
-  else typed.fields.push(fieldOf(text, start, text.trimEnd().length))
+  if (typed.fields.length === 0 || typed.fields.length > MOST_FIELDS)
+    typed.fields = [fieldOf(text, start, text.trimEnd().length)]
   return typed
 }
 

@@ -33,8 +33,8 @@ function columnKinds(
     let length = 0
     for (let index = 0; index < body.length; index++) {
       const field = body[index][column]
-      if (!field || (!field.isFigure && body[index][column + 1] === null))
-        continue
+      const runsOn = column === 0 && body[index][1] === null
+      if (!field || (runsOn && !field.isFigure)) continue
       balance += field.isFigure ? 1 : -1
       length += field.text.length
     }

@@ -39,19 +39,20 @@ function widest(fields: Line[], { columns, cellsOf }: Setter): number {
   return Math.min(columns, Math.ceil(most - TOLERANCE))
 }
 
-/** Words before an empty field run on into its room, and so need no width. */
+/** A name before an empty field runs on into its room, and so needs no width. */
 function wantedWidths(
-  { rows, endsOnEdge }: TablePart,
+  { rows, endsOnEdge, nameColumn }: TablePart,
   setter: Setter,
   isPlain: boolean,
 ): number[] {
   const all = rows.filter((row): row is Row => row.kind === "row")
-  return endsOnEdge.map((isNumbers, column) => {
+  return endsOnEdge.map((_, column) => {
     const fields: Line[] = []
     let longest = 1
     for (let index = 0; index < all.length; index++) {
       const row = all[index].fields
-      if (row[column + 1] === "" && (!isNumbers || column === 0)) continue
+      if (row[column + 1] === "" && (column === 0 || column === nameColumn))
+        continue
       fields.push(row[column])
       longest = Math.max(longest, textOf(row[column]).length)
     }

@@ -8,22 +8,28 @@ test.each([
   ["a left margin", "1D 4C 30 00", 28, 384],
   ["a narrow print area", "1D 57 2C 01", 25, 300],
   ["letter spacing", "1B 20 04", 24, 380],
-])("under %s, drawn and printed prices end together", async (_, value, columns, edge) => {
-  const { paper, dots } = await print(BILL, {}, before(value))
-  expect(paper.lines).toEqual([
-    `Rice 2kg${"1,120.00".padStart(columns - 8)}`,
-    `Total${"1,265.00".padStart(columns - 5)}`,
-  ])
-  const sheet = dots()
-  expect(sheet.rows).toBeLessThan(100)
-  for (const top of [0, 30, 60]) {
-    const { right } = inkOf(sheet, { top, bottom: top + 25 })
-    expect(Math.abs(right - edge)).toBeLessThanOrEqual(2)
-  }
-})
+])(
+  "under %s, drawn and printed prices end together",
+  async (_, value, columns, edge) => {
+    const { paper, dots } = await print(BILL, {}, before(value))
+    expect(paper.lines).toEqual([
+      `Rice 2kg${"1,120.00".padStart(columns - 8)}`,
+      `Total${"1,265.00".padStart(columns - 5)}`,
+    ])
+    const sheet = dots()
+    expect(sheet.rows).toBeLessThan(100)
+    for (const top of [0, 30, 60]) {
+      const { right } = inkOf(sheet, { top, bottom: top + 25 })
+      expect(Math.abs(right - edge)).toBeLessThanOrEqual(2)
+    }
+  },
+)
 
 test("an attached bold outlasts a bold heading and bold words", async () => {
-  const changes = { defaultText: "Shop", defaultTextLook: { size: "S", align: null, bold: true } }
+  const changes = {
+    defaultText: "Shop",
+    defaultTextLook: { size: "S", align: null, bold: true },
+  }
   const { paper } = await print("*Tea* 15\nBye", changes, before("1B 45 01"))
   expect(marksOf(paper, "text").filter(({ bold }) => !bold)).toEqual([])
 })

@@ -1,12 +1,23 @@
 import { slipSource } from "@/lib/slip/slip-source"
-import { blocksOf, compose, freshBuilder, inkOf, run } from "@/tests/support/slips"
+import {
+  blocksOf,
+  compose,
+  freshBuilder,
+  inkOf,
+  latin,
+  print,
+  run,
+} from "@/tests/support/slips"
 
 const scattered = (first, count, length, seed = 0) =>
   Array.from({ length }, (_, n) =>
-    String.fromCodePoint(first + ((((n + seed) * (n + seed + 7)) % 8191) % count)),
+    String.fromCodePoint(
+      first + ((((n + seed) * (n + seed + 7)) % 8191) % count),
+    ),
   ).join("")
 const tamilWord = (n) => scattered(0xbae, 8, 6, 10 * n)
-const rows = (write) => Array.from({ length: 280 }, (_, n) => write(n)).join("\n")
+const rows = (write) =>
+  Array.from({ length: 280 }, (_, n) => write(n)).join("\n")
 
 /** The characters handed to Skia for each of the first ten segments' lines. */
 async function firstWork(text, changes) {
@@ -29,13 +40,25 @@ async function firstWork(text, changes) {
 
 describe.each([
   ["a Tamil price list", rows((n) => `${tamilWord(n)} ${n}.50`), {}],
-  ["a padded Tamil bill", rows((n) => `${tamilWord(n)}    ${n}.50`), { tidyLayout: false }],
-  ["a Tamil bill with a letter of the page", rows((n) => `${tamilWord(n)} ½\t${n}`), {}],
+  [
+    "a padded Tamil bill",
+    rows((n) => `${tamilWord(n)}    ${n}.50`),
+    { tidyLayout: false },
+  ],
+  [
+    "a Tamil bill with a letter of the page",
+    rows((n) => `${tamilWord(n)} ½\t${n}`),
+    {},
+  ],
   ["a Tamil paragraph", rows(tamilWord).replaceAll("\n", " "), {}],
   ["unspaced Thai", scattered(0xe01, 46, 5000), {}],
   ["unspaced Khmer", scattered(0x1780, 35, 5000), {}],
   ["unspaced Arabic", scattered(0x628, 18, 5000), {}],
-  ["Strict High", rows((n) => `Item\t${n}.50`), { strictMode: true, strictQuality: "high" }],
+  [
+    "Strict High",
+    rows((n) => `Item\t${n}.50`),
+    { strictMode: true, strictQuality: "high" },
+  ],
 ])("the first lines of %s", (_, text, changes) => {
   test("take no more shaping than a short text's", async () => {
     const total = (steps) => steps.reduce((sum, step) => sum + step)
@@ -46,23 +69,36 @@ describe.each([
   })
 })
 
+test("Chinese mode is left for a letter far down a drawn slip, and only for one that is sent", async () => {
+  const drawn = "合計 ¥500\n".repeat(30)
+  expect(latin((await print(drawn)).bytes)).not.toMatch(/\x1c\.[\x1b\x1d]/)
+  const { bytes } = await print(`${drawn}\n\nCafé`)
+  expect(latin(bytes)).toMatch(/\x1c\.\x1d!\0\n\nCaf\x82\n/)
+})
+
 test.each([
   ["合計 コーヒー", "en", true],
   ["コーヒー\n合計", "en", true],
   ["合計 500円", "en", true],
   ["合計", "ja", true],
   ["欢迎光临", "en", false],
-])("the kanji of %j in an app set to %s are Japanese: %s", async (text, language, expected) => {
-  const blocks = await blocksOf(text, { language })
-  expect(blocks.at(-1).line.isJapanese).toBe(expected)
-})
+])(
+  "the kanji of %j in an app set to %s are Japanese: %s",
+  async (text, language, expected) => {
+    const blocks = await blocksOf(text, { language })
+    expect(blocks.at(-1).line.isJapanese).toBe(expected)
+  },
+)
 
 test("a pale emoji survives Strict Medium, and pale letters are still thresholded", async () => {
   const pale = (rasterizer) => ({
     ...rasterizer,
     drawLine(...args) {
       const pixels = rasterizer.drawLine(...args)
-      return { ...pixels, data: pixels.data.map((level) => Math.max(level, 190)) }
+      return {
+        ...pixels,
+        data: pixels.data.map((level) => Math.max(level, 190)),
+      }
     },
   })
   const composed = compose("Tea 🙂", { strictMode: true })

@@ -49,18 +49,40 @@ describe("one space", () => {
 })
 
 test.each([
-  ["tabs typed for padding", "Tea\t\t2.00 / Coffee cake\t3.00", ["Tea|2.00", "Coffee cake|3.00"]],
-  ["two spaces in a name", "Basmati  rice  120 / Dal  80 / Tea  5", ["Basmati  rice|120", "Dal|80", "Tea|5"]],
-  ["a heading", "Item   Price / Tea  15 / Dosa  120", ["Item|Price", "Tea|15", "Dosa|120"]],
-  ["a word for an amount", "Tea\t15 / Dosa\t120 / Water\tFree", ["Tea|15", "Dosa|120", "Water|Free"]],
-  ["a row with one space", "Tea    15.00 / Bun    20.00 / Total 35.00", ["Tea|15.00", "Bun|20.00", "Total|35.00"]],
+  [
+    "tabs typed for padding",
+    "Tea\t\t2.00 / Coffee cake\t3.00",
+    ["Tea|2.00", "Coffee cake|3.00"],
+  ],
+  [
+    "two spaces in a name",
+    "Basmati  rice  120 / Dal  80 / Tea  5",
+    ["Basmati  rice|120", "Dal|80", "Tea|5"],
+  ],
+  [
+    "a heading",
+    "Item   Price / Tea  15 / Dosa  120",
+    ["Item|Price", "Tea|15", "Dosa|120"],
+  ],
+  [
+    "a word for an amount",
+    "Tea\t15 / Dosa\t120 / Water\tFree",
+    ["Tea|15", "Dosa|120", "Water|Free"],
+  ],
+  [
+    "a row with one space",
+    "Tea    15.00 / Bun    20.00 / Total 35.00",
+    ["Tea|15.00", "Bun|20.00", "Total|35.00"],
+  ],
 ])("a table takes %s", async (_, text, rows) => {
   expect(await read(text)).toEqual(rows.map(spread))
 })
 
 test("a spreadsheet's empty cells keep their columns", async () => {
   expect(
-    await read("Date\tWhat\tOut\tIn / 01/03\tOpening\t\t500 / 02/03\tRice\t120\t"),
+    await read(
+      "Date\tWhat\tOut\tIn / 01/03\tOpening\t\t500 / 02/03\tRice\t120\t",
+    ),
   ).toEqual([
     "Date    What           Out    In",
     "01/03   Opening              500",
@@ -79,7 +101,9 @@ test("labels and values are no bill, though one value is a number", async () => 
 test("padding shrinks, then a name wraps, then it takes its own line", async () => {
   const rows = (name) => read(`${name}\t2\t1,250.00\t2,500.00`)
   expect(await rows("Rice")).toEqual(["Rice     2   1,250.00   2,500.00"])
-  expect(await rows("Basmati rice")).toEqual(["Basmati rice 2 1,250.00 2,500.00"])
+  expect(await rows("Basmati rice")).toEqual([
+    "Basmati rice 2 1,250.00 2,500.00",
+  ])
   expect(await rows("Basmati rice premium")).toEqual([
     "Basmati rice",
     "premium      2 1,250.00 2,500.00",
@@ -117,19 +141,32 @@ test.each([
   ["-=".repeat(24), "-=".repeat(16)],
   ["_".repeat(12), "_".repeat(12)],
   ["...", "..."],
-  [`${"=".repeat(20)} BILL ${"=".repeat(20)}`, `${"=".repeat(13)} BILL ${"=".repeat(13)}`],
+  [
+    `${"=".repeat(20)} BILL ${"=".repeat(20)}`,
+    `${"=".repeat(13)} BILL ${"=".repeat(13)}`,
+  ],
   [`Name: ${"_".repeat(40)}`, `Name: ${"_".repeat(26)}`],
 ])("the rule %s prints as %s", async (typed, printed) => {
   expect(await read(typed)).toEqual([printed])
 })
 
 test("a bill that was padded for narrower paper stays as typed", async () => {
-  const lines = ["         CORNER STORES", "-".repeat(32), spread("Tea|15.00"), spread("Dosa|120.00")]
-  expect(await linesOf(lines.join("\n"), { paperWidthDots: 576 })).toEqual(lines)
+  const lines = [
+    "         CORNER STORES",
+    "-".repeat(32),
+    spread("Tea|15.00"),
+    spread("Dosa|120.00"),
+  ]
+  expect(await linesOf(lines.join("\n"), { paperWidthDots: 576 })).toEqual(
+    lines,
+  )
 })
 
 test.each([
-  ["A well-known made-to-measure shirt", ["A well-known", "made-to-measure", "shirt"]],
+  [
+    "A well-known made-to-measure shirt",
+    ["A well-known", "made-to-measure", "shirt"],
+  ],
   ["abcdefghijkl\u200bmnopqrstuv", ["abcdefghijkl", "mnopqrstuv"]],
   ["Merci et bientot !", ["Merci et", "bientot !"]],
   ["Please pay us Rp 15.000", ["Please pay us", "Rp 15.000"]],
