@@ -19,7 +19,7 @@ const tamilWord = (n) => scattered(0xbae, 8, 6, 10 * n)
 const rows = (write) =>
   Array.from({ length: 280 }, (_, n) => write(n)).join("\n")
 
-/** The characters handed to Skia for each of the first ten segments' lines. */
+/** The characters handed to Skia for each of the first ten lines. */
 async function firstWork(text, changes) {
   const steps = [0]
   const count = (some) => (steps[steps.length - 1] += some.length)
@@ -34,7 +34,8 @@ async function firstWork(text, changes) {
   }))
   const { slip, setup } = compose(text, changes)
   const job = await builder.build(slipSource(slip), setup)
-  for (const _ of job.copy(0)) if (steps.length > 10) break
+  const segments = job.copy(0)[Symbol.iterator]()
+  while (steps.length <= 10 && !segments.next().done);
   return steps
 }
 
