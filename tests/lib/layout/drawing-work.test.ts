@@ -73,7 +73,7 @@ describe.each([
 test("Chinese mode is left for a letter far down a drawn slip, and only for one that is sent", async () => {
   const drawn = "合計 ¥500\n".repeat(30)
   expect(latin((await print(drawn)).bytes)).not.toMatch(/\x1c\.[\x1b\x1d]/)
-  const { bytes } = await print(`${drawn}\n\nCafé`)
+  const { bytes } = await print(`${drawn}\n\nCafé`, { tidyLayout: false })
   expect(latin(bytes)).toMatch(/\x1c\.\x1d!\0\n\nCaf\x82\n/)
 })
 

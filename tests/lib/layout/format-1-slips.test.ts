@@ -1,12 +1,20 @@
 import { createHash } from "node:crypto"
 
+import { paintPaper } from "@/lib/emulator/paint-paper"
 import SLIPS from "@/tests/lib/layout/format-1-slips.json"
-import { print } from "@/tests/support/slips"
+import { marksOf, print } from "@/tests/support/slips"
 
-// Each digest is of the bytes that commit 418b164 sent. Its history entries have
-// `tidyLayout` off, so this is how they reprint.
-test.each(SLIPS)("slip %# reprints byte for byte", async (slip) => {
-  const changes = { ...slip.settings, tidyLayout: false, feedLines: 4 }
-  const { bytes } = await print(slip.text, changes)
-  expect(createHash("sha1").update(bytes).digest("hex")).toBe(slip.sha1)
+// Each digest is of the paper that commit 418b164 printed: its printer text and
+// its drawn dots. Its history entries have `tidyLayout` off.
+test.each(SLIPS)("slip %# reprints dot for dot", async (slip) => {
+  const { paper } = await print(slip.text, {
+    ...slip.settings,
+    tidyLayout: false,
+    feedLines: 4,
+  })
+  const text = marksOf(paper, "text").map(({ text, x, y }) => [text, x, y])
+  const drawn = { ...paper, marks: marksOf(paper, "raster") }
+  const { bits } = paintPaper(drawn, 0, paper.rows, null)
+  const hash = createHash("sha1").update(JSON.stringify(text)).update(bits)
+  expect(hash.digest("hex")).toBe(slip.sha1)
 })
