@@ -1,3 +1,4 @@
+import { assumeCutOff } from "@/lib/sending/clearing"
 import { NEW_PRINTER, type PrinterNotes } from "@/lib/sending/pacing/notes"
 import type { Printer } from "@/lib/sending/printer"
 import type { Device } from "@/lib/sending/printer-link"
@@ -55,8 +56,7 @@ async function adopt(device: Device): Promise<PrinterNotes> {
   if (useSettings.getState().profileOf !== device.address)
     await changeSettings((settings) => handOverProfile(settings, device, known))
   const notes = known?.notes ?? NEW_PRINTER
-  // Storage that takes no writes may also have missed that it needs clearing.
-  return isSaved ? notes : { ...notes, needsClearing: true }
+  return isSaved ? notes : assumeCutOff(notes)
 }
 
 export const printerQueue: PrinterQueue = createPrinterQueue({

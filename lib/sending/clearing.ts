@@ -3,6 +3,7 @@ import { spell } from "@/lib/escpos/control-codes"
 import { type Segment, setupSegment } from "@/lib/escpos/segment"
 import { WIDEST_PAPER } from "@/lib/geometry"
 import { CLOSING_BATCH, openBatches } from "@/lib/sending/pacing/batches"
+import type { PrinterNotes } from "@/lib/sending/pacing/notes"
 import { rowsMs, SHORT_SLIP_ROWS } from "@/lib/sending/pacing/paces"
 import type { Pacer, PacerParts } from "@/lib/sending/pacing/pacer"
 
@@ -27,6 +28,11 @@ export type Clearing = {
   clear(): Promise<void>
   /** Parts what is left of a stopped slip from the next one, if need be. */
   feedOut(ending: Segment[]): Promise<void>
+}
+
+/** For when storage fails, which may have missed a job that was cut off. */
+export function assumeCutOff(notes: PrinterNotes): PrinterNotes {
+  return { ...notes, needsClearing: true }
 }
 
 /** `lastOpenAt` is when an earlier connection could last have sent anything. */

@@ -3,6 +3,7 @@ import type { Fault } from "@/lib/escpos/status"
 import { Failure } from "@/lib/failure"
 import { loadOnce } from "@/lib/once"
 import { createQueue } from "@/lib/queue"
+import { assumeCutOff } from "@/lib/sending/clearing"
 import {
   type ConnectedPrinter,
   connectPrinter,
@@ -91,7 +92,7 @@ export function createPrinterQueue(ports: PrinterQueuePorts): PrinterQueue {
     const { address } = device
     const stored = await requireStored(clock, ports.adopt(device)).catch(() => {
       ports.onStorageFault()
-      return { ...NEW_PRINTER, needsClearing: true }
+      return assumeCutOff(NEW_PRINTER)
     })
     const save = async (notes: PrinterNotes): Promise<void> =>
       void (await ports.record(ports.saveNotes(address, notes)))
