@@ -80,7 +80,7 @@ export function createPacer(parts: PacerParts): Pacer {
 
   async function flush(): Promise<void> {
     // Without marks, even an empty buffer fills at only twice the byte rate.
-    await writer.flush(trustsMarks() ? 0 : bytesMs(0.5, limits()))
+    await writer.flush(evidence() === "marks" ? 0 : bytesMs(0.5, limits()))
     backlog.noteWritten(clock.now())
   }
 
