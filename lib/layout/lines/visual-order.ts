@@ -16,7 +16,7 @@ const DEEPEST = 125
 // Among stand-ins, where every digit is 0: a phone, card or token number.
 const GROUP = "(?:\\(\\+?0+\\)|0+)"
 const DIGIT_GROUPS = new RegExp(
-  `(^|[^0.,:/]|[^0][.,:/])(\\+?${GROUP}(?:[ -]${GROUP})+|\\+0{7,})(?!0|[.,:/]0)`,
+  `(^|[^0.,:/]|[^0][.,:/])(\\+?${GROUP}(?:[ -]${GROUP})+|\\+0{7,}|\\+0+$)(?!0|[.,:/]0)`,
   "g",
 )
 

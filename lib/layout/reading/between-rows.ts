@@ -133,7 +133,7 @@ function alignmentOf(typed: TypedLine, width: number): Alignment | null {
   const { start } = typed.fields[0]
   if (start === 0 || width === 0 || typed.tabs > 0) return null
   const spare = width - typedWidth(typed.text.trimEnd())
-  if (start > 1 && Math.abs(spare - start) <= 2) return "center"
+  if (start > 1 && Math.abs(spare - start) <= 3) return "center"
   if (start === 1 && spare >= 0 && spare <= 2) return "center"
   return start >= width / 3 && Math.abs(spare) <= 1 ? "right" : null
 }

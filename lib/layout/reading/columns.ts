@@ -190,7 +190,8 @@ export function linesUp(rows: TypedLine[], grid: Grid): boolean {
       Math.abs(heading.end - end) <= 1 ||
       heading.start < start === heading.end > end
     // Names of one length line up their prices by chance.
-    const hasEdge = share("end") || (share("start") && !share("gap"))
+    const isChance = share("gap") && grid.some((row) => row[column]?.isFigure)
+    const hasEdge = share("end") || (share("start") && !isChance)
     return hasEdge && headings.every(standsOver)
   })
 }

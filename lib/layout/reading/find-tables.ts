@@ -44,6 +44,15 @@ function isRowOfWords(line: TypedLine): boolean {
   )
 }
 
+/** Like `Items: 3   Qty: 16   Total 90.00`, whose words would widen a column. */
+function isSummary({ fields, tabs }: TypedLine): boolean {
+  return (
+    tabs === 0 &&
+    fields.length > 2 &&
+    fields.slice(1).some(({ text }) => text.includes(": "))
+  )
+}
+
 /** The heading over a row, across a rule or a section's name, or -1. */
 function headingOver(lines: TypedLine[], row: number, floor: number): number {
   let words = 0
@@ -99,6 +108,7 @@ function tableFrom(
     .filter(
       (line) =>
         !line.isLarge &&
+        !isSummary(line) &&
         (hasFigures(line) ||
           headings.has(line) ||
           isRowOfWords(line) ||
@@ -123,7 +133,8 @@ function endOfForm(lines: TypedLine[], at: number, floor: number): number {
 export function findTables(lines: TypedLine[]): FoundTable[] {
   const tables: FoundTable[] = []
   for (let at = 0, floor = 0; at < lines.length; at++) {
-    if (!hasFigures(lines[at]) || lines[at].isLarge) continue
+    const line = lines[at]
+    if (!hasFigures(line) || line.isLarge || isSummary(line)) continue
     const formEnd = endOfForm(lines, at, floor)
     if (formEnd === 0) tables.push(tableFrom(lines, at, floor))
     floor = formEnd || tables[tables.length - 1].end

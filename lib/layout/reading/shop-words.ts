@@ -9,7 +9,7 @@ const TOTALS = anyOf(`
 
 const NUMBERED = anyOf(`
   no nr nos? num number n[º°] № # x × @ qty id pin pincode zip cep ph phone tel
-  mob mobile otp code ref
+  mob mobile otp code ref card ending [*x•]{2,}
   table token bill invoice order receipt counter seat gate page line step item
   flat room floor block plot sector phase ward door shop stall house apt unit
   meja nota antrian blok rt rw lantai kav

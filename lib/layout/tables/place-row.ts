@@ -107,7 +107,7 @@ export function placeRow(row: Row, layout: TableLayout): Slot[][] {
           x = 0
         }
         pieces = wrap(field, setter.columns - x, layout).pieces
-        isAlone = true
+        isAlone = pieces.length > 1
       }
     }
 

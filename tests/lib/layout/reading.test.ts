@@ -22,6 +22,7 @@ describe("one space", () => {
     "Pizza 2|120,00 / Suco 1|10,00 / Total|130,00",
     "Vin|1 250,00 / Pain|10,00 / Total|1 260,00",
     "Tea|15.00 / (no sugar) / Bun|20.00 / Discount|(5.00)",
+    "Tea|$1.50 / Bun|$2.00 / Card **** 4421",
     "Tea|15.00 / Bun|20.00 / Date 3 March 2025 / Time 14.05",
     "Tea|15.00 / Bun|20.00 / Call 050 123 4567 / Phone 9876543210",
   ])("parts the prices of %s", async (list) => {
@@ -114,14 +115,26 @@ test("padding shrinks, then a name wraps, then it takes its own line", async () 
   ])
 })
 
+test("a line of counts under an invoice does not widen its columns", async () => {
+  const lines = [
+    "Description              Qty      Rate    Amount",
+    "Sugar                      5     44.00    220.00",
+    "Items: 1   Qty: 5               Total     220.00",
+  ]
+  expect(await linesOf(lines.join("\n"))).toEqual([
+    "Description   Qty   Rate  Amount",
+    "Sugar           5  44.00  220.00",
+    "Items: 1   Qty: 5  Total  220.00",
+  ])
+})
+
 test("numbers that cannot share a line stay under their headings", async () => {
   const text = "Item\tQty\tRate\tAmount / Rice\t2\t1,450.00\t2,900.00"
   expect(await read(text, { fontSize: "L" })).toEqual([
     "Item",
     "    Qty     Rate",
     "          Amount",
-    "Rice",
-    "      2 1,450.00",
+    "Rice  2 1,450.00",
     "        2,900.00",
   ])
 })
@@ -183,6 +196,7 @@ test.each([
   ["אב \u2066-5 x\u2069", "-5 x בא"],
   ["אב 050 123 4567", "050 123 4567 בא"],
   ["אב (04) 123 4567", "(04) 123 4567 בא"],
+  ["אב +971", "+971 בא"],
   ["אב 2 12.50", "12.50 2 בא"],
 ])("%j is sent as %j, tidy or not", async (text, line) => {
   for (const tidyLayout of [true, false])

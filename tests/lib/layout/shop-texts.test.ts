@@ -34,6 +34,14 @@ test.each(TEXTS.filter(([name]) => NO_BILL.test(name)))(
   },
 )
 
+test.each(TEXTS.filter(([name]) => /invoice|cupom/.test(name)))(
+  "%s stays as typed on paper that it fits",
+  async (_, text) => {
+    const paper = { paperWidthDots: 576, codePage: 850 }
+    expect(await linesOf(text, paper)).toEqual(text.trimEnd().split("\n"))
+  },
+)
+
 test.each(TEXTS)("%s has the same places in Strict mode", async (_, text) => {
   const wordEnds = async (changes) =>
     (await wordsOf(text, changes)).map(({ words }) => words.at(-1)?.end)
