@@ -1,17 +1,15 @@
-import { matchAt } from "@/lib/commands/parse"
 import { charsetOf } from "@/lib/escpos/code-pages"
 import type { CodePage } from "@/lib/settings"
 
-export type Base = 10 | 16
-
 /** One byte of a value, as it was written. */
 export type Written = {
-  /** A `bare` number does not say its base. `digits` is a barcode's number. */
-  kind: "name" | "hex" | "decimal" | "bare" | "digits" | "character" | "quoted"
-  /** The byte when bare numbers are in this base, or NaN. */
-  byteIn: Record<Base, number>
-  /** The word that it is part of. */
+  /** A `bare` number, such as 10, does not say its base. */
+  kind: "name" | "hex" | "bare" | "character" | "quoted" | "placeholder"
+  /** Its word, or for part of a string or of packed hex, just that. */
   word: string
+  /** The byte when bare numbers are in each base, or NaN. */
+  decimal: number
+  hex: number
 }
 
 export function written(
@@ -19,61 +17,34 @@ export function written(
   byte: number,
   word: string,
 ): Written {
-  return { kind, byteIn: { 10: byte, 16: byte }, word }
+  return { kind, word, decimal: byte, hex: byte }
 }
 
 export const ESCAPE =
-  /\\\\?(?:(?:[xX]|u00)([\da-fA-F]{2})|([0-3][0-7]{2}|[0-7](?![^\\\s,]))|([aefnrt"']))/y
+  /\\\\?(?:(?:[xX]|u00)([\da-fA-F]{2})|([0-3][0-7]{2}|[0-7](?![^\\\s,]))|([enrt]))/
 
-const LETTER_ESCAPES: Record<string, number> = {
-  a: 0x07,
-  t: 0x09,
-  n: 0x0a,
-  f: 0x0c,
-  r: 0x0d,
-  e: 0x1b,
-}
+const PIECES = new RegExp(`${ESCAPE.source}|[^]`, "g")
+const LETTERS: Record<string, number> = { t: 0x09, n: 0x0a, r: 0x0d, e: 0x1b }
+const LOST_BACKSLASH = /(?:^|[^\\])x(?:\d[\da-f]|[\da-f]{2}(?![^\\]))/i
 
-export function escapedByte([, hex, octal, letter]: RegExpExecArray): number {
+function byteOf([piece, hex, octal, letter]: string[], page: CodePage): number {
   if (hex) return parseInt(hex, 16)
   if (octal) return parseInt(octal, 8)
-  return LETTER_ESCAPES[letter] ?? letter.charCodeAt(0)
+  if (letter) return LETTERS[letter]
+  if (piece === "\\") return NaN
+  const unit = piece.charCodeAt(0)
+  return unit < 0x80 ? unit : charsetOf(page).bytes[unit] || NaN
 }
 
-const ESCAPES = new RegExp(ESCAPE.source, "g")
-const BARE_HEX_ESCAPE = /(?:x|u00)(?:[01][\da-f]|[\da-f]{2}(?![^\\]))/i
-
-/** Whether what stands between the escapes is an escape without its backslash. */
-function lostBackslash(text: string): boolean {
-  const between = text.replace(ESCAPES, "\\")
-  if (between === text) return false
-  const bareOctal = /\\\d{3}/.test(text) ? /\d{3}/ : /\b03[345]/
-  return BARE_HEX_ESCAPE.test(between) || bareOctal.test(between)
-}
-
-/**
- * Reads the inside of a string literal from source code, such as `\x1B@Hi\r\n`.
- * Gives null for a broken escape or a character that the page lacks.
- */
+/** Reads the inside of a string literal, such as `\x1B@Hi\r\n`. */
 export function readString(
   text: string,
   kind: "character" | "quoted",
   page: CodePage,
-): Written[] | null {
-  if (lostBackslash(text)) return null
-  const bytes: Written[] = []
-  for (let at = 0; at < text.length;) {
-    if (text[at] === "\\") {
-      const match = matchAt(ESCAPE, text, at)
-      if (!match) return null
-      bytes.push(written("hex", escapedByte(match), text))
-      at += match[0].length
-    } else {
-      const unit = text.charCodeAt(at++)
-      const byte = unit < 0x80 ? unit : charsetOf(page).bytes[unit]
-      if (byte === 0 && unit !== 0) return null
-      bytes.push(written(kind, byte, text))
-    }
-  }
-  return bytes
+): Written[] {
+  const isBroken = text.includes("\\") && LOST_BACKSLASH.test(text)
+  if (isBroken) return [written(kind, NaN, text)]
+  return Array.from(text.matchAll(PIECES), (piece) =>
+    written(piece[0].length > 1 ? "hex" : kind, byteOf(piece, page), "string"),
+  )
 }

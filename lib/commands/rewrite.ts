@@ -1,11 +1,9 @@
-import { Buffer } from "buffer"
-
 import { MAX_COMMAND_BYTES, parseCommand } from "@/lib/commands/parse"
-import { type Base, readString, type Written } from "@/lib/commands/read-string"
-import { readWords, type Words } from "@/lib/commands/read-words"
-import { layPaper, type Paper } from "@/lib/emulator/paper"
+import { readString, type Written } from "@/lib/commands/read-string"
+import { readWords } from "@/lib/commands/read-words"
+import { layPaper } from "@/lib/emulator/paper"
 import { hasFlag } from "@/lib/escpos/command-table"
-import { decode } from "@/lib/escpos/decoder"
+import { decode, isCommand } from "@/lib/escpos/decoder"
 import { WIDEST_PAPER } from "@/lib/geometry"
 import { type Message, say } from "@/lib/message"
 import type { CodePage } from "@/lib/settings"
@@ -15,139 +13,105 @@ export type Reading = { bytes: Uint8Array; notation: Message }
 
 export type Rewrites = { readings: Reading[]; placeholders: string[] }
 
-const BASES: Base[] = [10, 16]
+type Base = "decimal" | "hex"
 
-const LOOKS_LIKE_BYTES =
-  /(?:^|[\s,])(?:[\da-f]{2}h?|(?:0x|1[b-d]|chr\W)\S*|ESC|[FG]S|LF)(?![^\s,])/i
-const HAS_WORD = /[A-Za-z][a-z]{3}/
+const BASES: Base[] = ["decimal", "hex"]
 
 // Nobody can tell whether these are part of the text or only separate it.
 const UNCLEAR_IN_STRING = /["']|[^\S ]| \\|\\(?:x..|.)[ ,]/i
-
-function sameBytes(one: Uint8Array, other: Uint8Array): boolean {
-  return Buffer.from(one).equals(Buffer.from(other))
-}
+const LOOKS_LIKE_BYTES =
+  /(?:^|[\s,])(?:[\da-f]{2}h?|(?:0x|1[b-d]|chr\W)\S*|ESC|[FG]S|LF)(?![^\s,])/i
 
 /** A damaged command leaves its letter and parameters behind as text. */
-function isMeantAsText(bytes: Uint8Array, from: Written[]): boolean {
+function isMeantAsText(from: Written[], base: Base): boolean {
   if (from.every(({ kind }) => kind === "quoted")) return true
-  const text = Buffer.from(bytes).toString("latin1")
-  if (LOOKS_LIKE_BYTES.test(text)) return false
+  const text = String.fromCharCode(...from.map((one) => one[base]))
   const isTyped = from.every(({ kind }) => kind === "character")
-  return isTyped ? text.length > 1 : HAS_WORD.test(text)
-}
-
-function paperOf(bytes: Uint8Array): Paper {
-  return layPaper(bytes, { widthDots: WIDEST_PAPER, measureOnly: true })
-}
-
-/** The 123 of `GS k 4 123 NUL` is three digits, though it could be a byte. */
-function misreadsBarcode(bytes: Uint8Array, from: Written[]): boolean {
-  return (
-    from.every(({ kind }) => kind === "name" || kind === "bare") &&
-    paperOf(bytes).faults.some(({ code }) => code === "badBarcode")
-  )
+  const word = isTyped ? /[a-z\x80-\xff]{2}/i : /[A-Za-z][a-z]{3}/
+  return word.test(text) && !LOOKS_LIKE_BYTES.test(text)
 }
 
 /** Whether a printer would make full use of every byte. */
 function isWhole(bytes: Uint8Array): boolean {
+  const paper = layPaper(bytes, { widthDots: WIDEST_PAPER, measureOnly: true })
   return (
-    paperOf(bytes).leftover === 0 &&
-    !decode(bytes).some(
-      (token) => token.kind === "command" && hasFlag(token, "outOfRange"),
+    paper.leftover === 0 &&
+    paper.faults.every(({ code }) => code !== "badBarcode") &&
+    !decode(bytes).some((one) => isCommand(one) && hasFlag(one, "outOfRange"))
+  )
+}
+
+function spelling({ word }: Written): string {
+  return word.toUpperCase()
+}
+
+function bytesIn(base: Base, from: Written[]): Uint8Array {
+  return Uint8Array.from(from, (one) => one[base])
+}
+
+/** The one rule: whole known commands in one notation, and text that was meant. */
+function isRightIn(base: Base, from: Written[]): boolean {
+  if (from.length === 0 || from.length > MAX_COMMAND_BYTES) return false
+  if (from.some((one) => Number.isNaN(one[base]))) return false
+  const bytes = bytesIn(base, from)
+  const tokens = decode(bytes)
+  const starts = tokens.filter(isCommand).map(({ start }) => from[start])
+  const spellings = new Map(starts.map((one) => [one[base], spelling(one)]))
+  return (
+    isWhole(bytes) &&
+    starts.every((one) => spelling(one) === spellings.get(one[base])) &&
+    tokens.every(
+      ({ kind, start, end }) =>
+        kind !== "text" || isMeantAsText(from.slice(start, end), base),
     )
   )
 }
 
-function notationOf(from: Written[], base: Base): Message {
-  const has = (wanted: Written["kind"]): boolean =>
-    from.some(({ kind }) => kind === wanted)
-  if (has("name")) return say("notation.names")
-  if (has("bare") ? base === 10 : has("decimal")) return say("notation.decimal")
-  const hasText = has("character") || has("quoted")
+function notationOf(from: Written[], base: Base, isSure: boolean): Message {
+  const kinds = from.map(({ kind }) => kind)
+  if (isSure && kinds.includes("name")) return say("notation.names")
+  if (kinds.includes("bare")) {
+    return base === "hex" ? say("notation.hex") : say("notation.decimal")
+  }
+  const hasText = kinds.includes("character") || kinds.includes("quoted")
   return hasText ? say("notation.text") : say("notation.hex")
 }
 
-/** The one rule for an offer: whole known commands, and text that was meant. */
-function readIn(base: Base, from: Written[]): Reading[] {
-  const numbers = from.map(({ byteIn }) => byteIn[base])
-  if (numbers.length === 0 || numbers.length > MAX_COMMAND_BYTES) return []
-  if (numbers.some(Number.isNaN)) return []
-  const bytes = Uint8Array.from(numbers)
-  const isRight =
-    isWhole(bytes) &&
-    !misreadsBarcode(bytes, from) &&
-    decode(bytes).every(
-      ({ kind, start, end }) =>
-        kind !== "text" ||
-        isMeantAsText(bytes.subarray(start, end), from.slice(start, end)),
-    )
-  return isRight ? [{ bytes, notation: notationOf(from, base) }] : []
+/** Decimal first, unless numbers are padded as in hex. A lone digit rules hex out. */
+function readingsOf(from: Written[]): Reading[] {
+  const bare = from.filter(({ kind }) => kind === "bare")
+  const isHexToo =
+    bare.some(({ decimal, hex }) => decimal !== hex) &&
+    bare.every(({ word }) => word.length > 1)
+  const bases = BASES.filter((base) => isRightIn(base, from))
+  if (!isHexToo) bases.splice(1)
+  if (bare.some(({ word }) => word.startsWith("0"))) bases.reverse()
+  return bases.map((base) => ({
+    bytes: bytesIn(base, from),
+    notation: notationOf(from, base, bases.length === 1),
+  }))
 }
 
-/** Decimal first, unless the numbers are padded as hex is. */
-function readInEitherBase(from: Written[]): Reading[] {
-  const [decimal, hex] = BASES.map((base) => readIn(base, from)[0])
-  if (!decimal || !hex) return [decimal ?? hex].filter(Boolean)
-  const hasBare = (pattern: RegExp): boolean =>
-    from.some(({ kind, word }) => kind === "bare" && pattern.test(word))
-  if (sameBytes(decimal.bytes, hex.bytes) || hasBare(/^\d$/)) return [decimal]
-  const both = [
-    { ...decimal, notation: say("notation.decimal") },
-    { ...hex, notation: say("notation.hex") },
-  ]
-  return hasBare(/^0\d$/) ? both.reverse() : both
-}
-
-/** Manuals give one command in up to four notations: `GS V 1 (1D 56 01)`. */
-function readRepeated(from: Written[]): Reading[] {
-  const ways = [4, 3, 2].map((count) => {
-    const length = from.length / count
-    if (!Number.isInteger(length) || length === 0) return []
-    const parts = Array.from({ length: count }, (_, index) =>
-      from.slice(index * length, (index + 1) * length),
-    )
-    const starts = new Set(parts.map(([{ word }]) => word.toUpperCase()))
-    if (starts.size < count) return []
-    return readInEitherBase(parts[0]).filter(({ bytes }) =>
-      parts.every((part) =>
-        BASES.some((base) =>
-          part.every(({ byteIn }, at) => byteIn[base] === bytes[at]),
-        ),
-      ),
-    )
-  })
-  return ways.find((readings) => readings.length > 0) ?? []
-}
-
-function fromWords({ bytes, saysRepeated }: Words): Reading[] {
-  const once = readRepeated(bytes)
-  return once.length > 0 || saysRepeated ? once : readInEitherBase(bytes)
+/** Reads a command given in `count` notations, as in `GS V 1 (1D 56 01)`. */
+function readOnce(from: Written[], count: number): Reading[] {
+  const length = from.length / count
+  if (!Number.isInteger(length) || length === 0) return []
+  const parts = Array.from({ length: count }, (_, index) =>
+    from.slice(index * length, (index + 1) * length),
+  )
+  if (new Set(parts.map(([start]) => spelling(start))).size < count) return []
+  return readingsOf(parts[0]).filter(({ bytes }) =>
+    parts.every((part) =>
+      BASES.some((base) => part.every((one, at) => one[base] === bytes[at])),
+    ),
+  )
 }
 
 /** Plain words are not offered as text, or every typing slip would be. */
-function fromString(value: string, page: CodePage): Reading[] {
+function readUnquoted(value: string, page: CodePage): Reading[] {
   const isString = /[\\\x10\x1b-\x1d]/.test(value)
   if (!isString || UNCLEAR_IN_STRING.test(value)) return []
-  return readIn(16, readString(value, "character", page) ?? [])
-}
-
-function readEveryWay(statement: string, page: CodePage): Rewrites {
-  const words = readWords(statement, page)
-  const placeholders = words?.placeholders ?? []
-  const byWord = words && placeholders.length === 0 ? fromWords(words) : []
-  const readings = byWord.length > 0 ? byWord : fromString(statement, page)
-  return { readings, placeholders: readings.length > 0 ? [] : placeholders }
-}
-
-/** The bytes that parse at the start, unless they are digits that may be decimal. */
-function settledBytes(statement: string): ArrayLike<number> {
-  const parsed = parseCommand(statement)
-  const error = parsed.ok ? null : parsed.error
-  const end = error?.code === "invalidByte" ? error.start : statement.length
-  const start = statement.slice(0, end)
-  const settled = /^[\d\s]*$/.test(start) ? null : parseCommand(start)
-  return settled?.ok ? settled.bytes : []
+  return readingsOf(readString(value, "character", page))
 }
 
 /** The readings worth offering, and the placeholders that prevent any. */
@@ -155,17 +119,20 @@ export function findRewrites(value: string, page: CodePage): Rewrites {
   const parsed = parseCommand(value)
   // Valid hex, such as `27 64`, may have been copied from a decimal column.
   const isInDoubt = parsed.ok
-    ? !value.includes("\\") && !isWhole(parsed.bytes)
+    ? !isWhole(parsed.bytes)
     : parsed.error.code === "invalidByte"
   if (!isInDoubt) return { readings: [], placeholders: [] }
 
   const statement = value.trim().replace(/;$/, "")
-  const settled = settledBytes(statement)
-  const { readings, placeholders } = readEveryWay(statement, page)
+  const words = readWords(statement, page)
+  const readings = [4, 3, 2, 1]
+    .map((count) => readOnce(words, count))
+    .concat([readUnquoted(statement, page)])
+    .find((found) => found.length > 0)
+  if (readings) return { readings, placeholders: [] }
+  const missing = words.filter(({ kind }) => kind === "placeholder")
   return {
-    placeholders,
-    readings: readings.filter(({ bytes }) =>
-      bytes.every((byte, at) => byte === (settled[at] ?? byte)),
-    ),
+    readings: [],
+    placeholders: [...new Set(missing.map(({ word }) => word))],
   }
 }
