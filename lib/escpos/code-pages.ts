@@ -80,7 +80,9 @@ export function charsetOf(page: CodePage): Charset {
   bytes[0xa0] = 0x20
 
   const lacks = new RegExp(`[^\\t\\n -~\u00a0${upperHalf}]`)
-  const charset = { page, bytes, lacks, high: new RegExp(`[${upperHalf}]`) }
+  // Hermes tries the characters of a class in turn, so ASCII is ruled out first.
+  const high = new RegExp(`[^\\0-~](?<=[${upperHalf}])`)
+  const charset = { page, bytes, lacks, high }
   charsets.set(page, charset)
   return charset
 }
