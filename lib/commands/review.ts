@@ -37,12 +37,16 @@ export type Review = {
   expectsReply: boolean
 }
 
-function whyNotAttach(tokens: Token[], warnings: Warning[]): Message | null {
+function whyNotAttach(
+  tokens: Token[],
+  warnings: Warning[],
+  attachment: Attachment,
+): Message | null {
   const isUnfinished = warnings.some(
     ({ code }) => code === "missingBytes" || code === "noLineFeed",
   )
   if (isUnfinished) return say("error.attachUnfinished")
-  return losesSlip(tokens) ? say("error.attachLosesSlip") : null
+  return losesSlip(tokens, attachment) ? say("error.attachLosesSlip") : null
 }
 
 /** All that the editor says about a value as it is typed. */
@@ -70,7 +74,7 @@ export function reviewCommand(
       meanings: explainBytes(reading.bytes, codePage),
     })),
     placeholders,
-    cannotAttach: whyNotAttach(tokens, warnings),
+    cannotAttach: whyNotAttach(tokens, warnings, attachment),
     permanent: anyHasFlag(tokens, "permanent"),
     expectsReply: anyHasFlag(tokens, "reply"),
   }

@@ -76,11 +76,20 @@ function settingsLeft(tokens: Token[]): Command[] {
   )
 }
 
+/** The printer restarts after these, and drops what it has received since. */
+function restarts({ id, args }: Command): boolean {
+  return id === "setup"
+    ? args[2] === 2
+    : ["testPrint", "storeLogos"].includes(id)
+}
+
 /** Whether the printer would drop or hold back a slip sent with these. */
-export function losesSlip(tokens: Token[]): boolean {
+export function losesSlip(tokens: Token[], attachment: Attachment): boolean {
+  const commands = tokens.filter(isCommand)
+  if (attachment !== "afterJob" && commands.some(restarts)) return true
   let isInPageMode = false
   let isDeselected = false
-  for (const { id, args } of tokens.filter(isCommand)) {
+  for (const { id, args } of commands) {
     if (id === "powerOff" || id === "clearBuffers") return true
     if (id === "selectDevice") isDeselected = (args[0] & 1) === 0
     if (id === "pageMode") isInPageMode = true

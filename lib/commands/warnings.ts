@@ -11,6 +11,7 @@ export type Warning = {
     | "noLineFeed"
     | "outOfRange"
     | SymbolFault["code"]
+    | "cutWaits"
     | "permanent"
     | "undoneByNextPrint"
     | "slipSetsAlignment"
@@ -80,6 +81,9 @@ export function findWarnings(tokens: Token[], head: PrintHead): Warning[] {
   for (const fault of faults) {
     if (warnings.some(({ code }) => code === fault.code)) continue
     warnings.push({ code: fault.code, message: describeFault(fault) })
+  }
+  if (head.modes().waitingCut !== null) {
+    warnings.push({ code: "cutWaits", message: say("warning.cutWaits") })
   }
   if (anyHasFlag(tokens, "permanent")) {
     warnings.push({ code: "permanent", message: say("warning.permanent") })

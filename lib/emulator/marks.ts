@@ -29,7 +29,8 @@ export type TextMark = Box & {
 export type Mark = TextMark | (Box & { kind: "raster"; bitmap: Bitmap })
 
 export function textMark(text: string, x: number, modes: Modes): TextMark {
-  const { bold, underline, inverse, sideways, upsideDown } = modes
+  const { bold, inverse, sideways, upsideDown } = modes
+  const underline = modes.underline && !sideways
   const font = fontOf(modes)
   return {
     kind: "text",

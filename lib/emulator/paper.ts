@@ -15,10 +15,10 @@ import {
   type SymbolFault,
 } from "@/lib/emulator/symbols/symbols"
 import { decodeText, pageOfTable } from "@/lib/escpos/code-pages"
-import { wordAt } from "@/lib/escpos/command-spec"
+import { choiceOf, wordAt } from "@/lib/escpos/command-spec"
 import { type CommandId, hasFlag } from "@/lib/escpos/command-table"
 import { type CommandToken, decode, type Token } from "@/lib/escpos/decoder"
-import { cutFeeds } from "@/lib/escpos/device-commands"
+import { cutKind } from "@/lib/escpos/device-commands"
 import { BLADE_LINES, LINE_ROWS } from "@/lib/geometry"
 import type { CodePage } from "@/lib/settings"
 
@@ -156,8 +156,16 @@ export function createPrintHead(options: PaperOptions): PrintHead {
   }
 
   function takeCut({ id, args }: CommandToken): void {
-    if (id === "cut" && cutFeeds(args[0])) y += BLADE_ROWS + args[1]
-    cuts.push(y - BLADE_ROWS)
+    const kind = id === "cut" && cutKind(args[0])
+    if (kind === "feeds") y += BLADE_ROWS + args[1]
+    if (kind === "waits") modes.waitingCut = y + args[1]
+    else cuts.push(y - BLADE_ROWS)
+  }
+
+  function cutIfDue(): void {
+    if (modes.waitingCut === null || modes.waitingCut > y - BLADE_ROWS) return
+    cuts.push(modes.waitingCut)
+    modes.waitingCut = null
   }
 
   function atLineStart(token: Token, take: () => void): void {
@@ -180,6 +188,10 @@ export function createPrintHead(options: PaperOptions): PrintHead {
         line = emptyLine()
         modes = initialModes(widthDots)
         return
+      case "lineStart":
+        if (choiceOf(args[0]) === 1 && line.rows > 0) return feedLine()
+        leftover += line.bytes
+        return void (line = emptyLine())
       case "tab": {
         const stop = modes.tabStops.find((x) => x > line.x)
         return moveTo(Math.min(stop ?? line.x, room()), token)
@@ -212,6 +224,7 @@ export function createPrintHead(options: PaperOptions): PrintHead {
       if (token.kind === "command") takeCommand(token)
       else if (token.kind === "text") takeText(bytes, token.start, token.end)
       else leftover += token.end - token.start
+      cutIfDue()
       return y - before
     },
     modes: () => ({ ...modes }),

@@ -45,6 +45,8 @@ export type Modes = {
   qrDots: number
   qrLevel: QrLevel
   qrData: Uint8Array
+  /** The row that is cut when it reaches the blade. */
+  waitingCut: number | null
 }
 
 type Size = { width: number; height: number }
@@ -84,6 +86,7 @@ export function initialModes(widthDots: number): Modes {
     qrDots: 3,
     qrLevel: "L",
     qrData: NO_BYTES,
+    waitingCut: null,
   }
 }
 
@@ -116,7 +119,8 @@ export function printArea(
 
 /** From the start of one character to the start of the next. */
 export function pitchOf(modes: Modes): number {
-  return glyphWidth(modes) + modes.characterSpacing * modes.width
+  const across = modes.sideways ? modes.height : modes.width
+  return glyphWidth(modes) + modes.characterSpacing * across
 }
 
 function qrChange(args: Uint8Array): Partial<Modes> | undefined {

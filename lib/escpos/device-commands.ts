@@ -43,21 +43,28 @@ function paddingLength(bytes: Uint8Array, at: number): number {
   return end - at
 }
 
-/** The forms of `GS V m` that take an n and feed up to the blade first. */
-export function cutFeeds(m: number): boolean {
-  return [65, 66, 97, 98, 103, 104].includes(m)
+/**
+ * How the forms of `GS V m` that take an n get the paper to the blade: they
+ * feed it, or wait for later printing to.
+ */
+export function cutKind(m: number): "feeds" | "waits" | null {
+  if ([65, 66, 103, 104].includes(m)) return "feeds"
+  return m === 97 || m === 98 ? "waits" : null
 }
 
 function isUnlistedCut([m]: Uint8Array): boolean {
-  return choiceOf(m) > 1 && !cutFeeds(m)
+  return choiceOf(m) > 1 && !cutKind(m)
 }
 
 function cutMeaning(args: Uint8Array): Message {
   const [m] = args
   if (isUnlistedCut(args)) return say("meaning.unknown")
-  if (!cutFeeds(m)) return choiceOf(m) === 0 ? fullCut : partialCut
+  if (!cutKind(m)) return choiceOf(m) === 0 ? fullCut : partialCut
   return say("pair", {
-    first: say("meaning.feedToBlade"),
+    first:
+      cutKind(m) === "feeds"
+        ? say("meaning.feedToBlade")
+        : say("meaning.atBlade"),
     second: m & 1 ? fullCut : partialCut,
   })
 }
@@ -69,7 +76,7 @@ function printControlMeaning([, , fn, m]: Uint8Array): Message {
   return fn === 50 ? named(say("name.speed"), choiceOf(m)) : otherSetting
 }
 
-const readsSetup = argIn(2, 4, 6, 12, 14, 16)
+const readsSetup = argIn(2, 4, 6, 12, 14, 16, 50)
 
 function setupMeaning(args: Uint8Array): Message {
   const [, , fn, item] = args
@@ -100,7 +107,7 @@ export const DEVICE_COMMANDS = {
   reverseRows: command("ESC K", "n", ([n]) => named(feedBack, dots(n))),
 
   cut: command("GS V", "m", cutMeaning, {
-    data: (bytes, at) => (cutFeeds(bytes[at]) ? 1 : 0),
+    data: (bytes, at) => (cutKind(bytes[at]) ? 1 : 0),
     outOfRange: isUnlistedCut,
   }),
   onePointCut: command("ESC i", "", partialCut),
@@ -154,7 +161,7 @@ export const DEVICE_COMMANDS = {
     (args) => (readsLogos(args) ? say("meaning.askInfo") : storedSetting),
     {
       ...COUNTED,
-      permanent: argIn(2, 60, 62, 63, 64),
+      permanent: argIn(2, 60, 62, 63, 64, 65),
       reply: readsLogos,
     },
   ),
@@ -173,7 +180,7 @@ export const DEVICE_COMMANDS = {
   oneDirection: setting("ESC U", "n", otherSetting),
   defineMacro: command("GS :", "", macro),
   runMacro: effect("GS ^", "r t m", macro),
-  recover: command("DLE ENQ", "n", say("meaning.recover")),
+  recover: command("DLE ENQ", "n", say("meaning.recover"), choicesUpTo(3)),
   powerOff: query("DLE DC4 STX", "a b", say("meaning.powerOff")),
   clearBuffers: query(
     "DLE DC4 BS",

@@ -1,5 +1,6 @@
 import {
   argIn,
+  choiceOf,
   choicesUpTo,
   chosen,
   command,
@@ -189,7 +190,7 @@ export const PICTURE_COMMANDS = {
   downloadPicture: setting("GS *", "x y", store, {
     data: (bytes, at) => bytes[at] * bytes[at + 1] * 8,
   }),
-  printDownloaded: effect("GS /", "m", printStored),
+  printDownloaded: effect("GS /", "m", printStored, choicesUpTo(3)),
   storeLogos: command("FS q", "n", store, {
     permanent: true,
     data: (bytes, at) =>
@@ -204,13 +205,17 @@ export const PICTURE_COMMANDS = {
     // A Windows bitmap file, which gives its length in its third to sixth bytes.
     data: (bytes, at) => Math.max(6, longAt(bytes, at + 9)),
   }),
-  printLogo: effect("FS p", "n m", printStored),
+  printLogo: effect("FS p", "n m", printStored, {
+    outOfRange: ([n, m]) => n === 0 || choiceOf(m) > 3,
+  }),
 
   barcode: effect("GS k", "m", barcodeMeaning, {
     data: barcodeLength,
     outOfRange: (args) => readBarcode(args).name.startsWith("GS k"),
   }),
-  barcodeHeight: setting("GS h", "n", measured(say("name.barcodeHeight"))),
+  barcodeHeight: setting("GS h", "n", measured(say("name.barcodeHeight")), {
+    outOfRange: argIn(0, 0),
+  }),
   barcodeWidth: setting("GS w", "n", measured(say("name.barcodeWidth"))),
   barcodeText: setting(
     "GS H",

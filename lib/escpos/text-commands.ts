@@ -6,7 +6,6 @@ import {
   command,
   COUNTED,
   lengthOfBlocks,
-  lengthToNul,
   measured,
   named,
   numbered,
@@ -58,6 +57,18 @@ function codeTableMeaning([table]: Uint8Array): Message {
   return page
     ? say("meaning.knownCodeTable", { table, page })
     : say("meaning.codeTable", { table })
+}
+
+const MOST_TAB_STOPS = 32
+
+/** The list ends with the first column that does not rise, usually NUL. */
+function tabStopsLength(bytes: Uint8Array, at: number): number {
+  for (let count = 0, last = 0; count < MOST_TAB_STOPS; count++) {
+    const column = bytes[at + count] ?? 0
+    if (column <= last) return count + 1
+    last = column
+  }
+  return MOST_TAB_STOPS
 }
 
 const otherStyle = say("meaning.otherStyle")
@@ -129,12 +140,12 @@ export const TEXT_COMMANDS = {
   motionUnits: setting("GS P", "x y", say("meaning.otherSetting")),
   tab: command("HT", "", say("meaning.tab")),
   tabStops: setting("ESC D", "", say("meaning.tabStops"), {
-    data: lengthToNul,
+    data: tabStopsLength,
   }),
   moveTo: command("ESC $", "nL nH", position),
   moveBy: command("ESC \\", "nL nH", position),
   returnHome: command("ESC <", "", position),
-  lineStart: command("GS T", "n", position),
+  lineStart: command("GS T", "n", position, choicesUpTo(1)),
 
   codeTable: setting("ESC t", "n", codeTableMeaning),
   country: setting("ESC R", "n", numbered(say("name.country"))),
@@ -152,7 +163,7 @@ export const TEXT_COMMANDS = {
   chineseOn: setting("FS &", "", named(say("name.chinese"), onOrOff(true))),
   chineseOff: setting("FS .", "", named(say("name.chinese"), onOrOff(false))),
   chinesePrintMode: setting("FS !", "n", chinese),
-  chineseUnderline: setting("FS -", "n", chinese),
+  chineseUnderline: setting("FS -", "n", chinese, choicesUpTo(2)),
   chineseSpacing: setting("FS S", "n1 n2", chinese),
   chineseQuadruple: setting("FS W", "n", chinese),
   chineseCodeSystem: setting("FS C", "n", chinese),
@@ -161,7 +172,7 @@ export const TEXT_COMMANDS = {
 
   pageMode: setting("ESC L", "", pageMode),
   standardMode: command("ESC S", "", pageMode),
-  pageDirection: setting("ESC T", "n", pageMode),
+  pageDirection: setting("ESC T", "n", pageMode, choicesUpTo(3)),
   pageArea: setting("ESC W", "xL xH yL yH dxL dxH dyL dyH", pageMode),
   pageMoveTo: command("GS $", "nL nH", pageMode),
   pageMoveBy: command("GS \\", "nL nH", pageMode),

@@ -13,7 +13,7 @@ test("field case 26: 1B 70 00 warns that two bytes are missing", () => {
   const { parsed, warnings, meanings, cannotAttach } = review("1B 70 00")
   expect(parsed.ok).toBe(true)
   expect(texts(warnings)).toEqual([
-    "2 bytes are missing. The printer will take them from the next print.",
+    "2 bytes are missing. Before the next print, the app fills the gap with zeros.",
   ])
   expect(texts(meanings)).toEqual(["Unfinished command: ESC p m t1 t2"])
   expect(english(cannotAttach)).toMatch(/^An unfinished command/)
@@ -44,6 +44,8 @@ test.each([
   ["1B 64 01", "Feed: 1 line"],
   ["1D 56 00", "Full cut"],
   ["1D 56 42 00", "Feed to the cutter, Partial cut"],
+  ["1D 56 61 00", "When the paper reaches the cutter, Full cut"],
+  ["1D 28 45 02 00 32 40", "Ask for printer details"],
   ["12 23 0A", "Darkness: 100%"],
   ["1D 28 4B 02 00 31 FA", "Darkness: -6"],
   ["1D 6B 43 01 31", "Print a barcode: EAN-13"],
@@ -76,6 +78,14 @@ test.each([
   ["1D 28 45 02 00 06 05", []],
   ["1D 28 4C 04 00 30 42 20 20", ["permanent"]],
   ["1D 28 4C 02 00 30 32", []],
+  ["1C 28 45 04 00 41 02 30 30", ["permanent"]],
+  ["48 69 1D 54 01", []],
+  ["48 69 1D 54 00 0A", ["noLineFeed"]],
+  ["1D 56 62 00", ["cutWaits"]],
+  ["1D 56 62 00 1B 64 04", []],
+  ["1C 70 00 00", ["outOfRange"]],
+  ["1D 2F 04", ["outOfRange"]],
+  ["1D 68 00", ["outOfRange", "unusedBySlips"]],
   ["09", ["noLineFeed"]],
   ["1D 56 66", ["outOfRange"]],
   ["1B 61 49", ["outOfRange", "slipSetsAlignment"]],
@@ -127,17 +137,30 @@ test.each([
   ["1B 4C 48 69 0A 0C", []],
   ["1B 3D 00", ["cannotAttach"]],
   ["10 14 02 01 08", ["cannotAttach", "expectsReply"]],
-  ["1C 71 00", ["permanent"]],
+  ["1C 71 00", ["cannotAttach", "permanent"]],
+  ["1D 28 45 04 00 02 4F 55 54", ["cannotAttach", "permanent"]],
+  ["1D 28 45 04 00 05 05 01 00", ["permanent"]],
   ["10 04 04", ["expectsReply"]],
 ])("%s is %j", (value, flags) => {
   const all = ["cannotAttach", "permanent", "expectsReply"]
   expect(all.filter((flag) => review(value)[flag])).toEqual(flags)
 })
 
+test("Epson's self-test restarts the printer, so it can only follow the job", () => {
+  const selfTest = "1D 28 41 02 00 00 02"
+  expect(english(review(selfTest, "afterCopy").cannotAttach)).toMatch(
+    /^This would stop/,
+  )
+  expect(review(selfTest, "afterJob").cannotAttach).toBeNull()
+})
+
 test.each(PRESETS.filter(({ asks }) => !asks))(
   "the preset $value is whole and known",
   ({ value }) => {
-    const { cannotAttach, permanent, offers, meanings } = review(value)
+    const { cannotAttach, permanent, offers, meanings } = review(
+      value,
+      "afterJob",
+    )
     expect([cannotAttach, permanent, offers]).toEqual([null, false, []])
     expect(texts(meanings)).not.toContain("Unknown")
   },

@@ -170,6 +170,20 @@ test.each([
   expect(lay(text)).toMatchObject({ rows, cuts })
 })
 
+test.each([
+  ["A\n\x1dVb\x00", 30, []],
+  ["A\n\x1dVb\x00\n\n\n\n", 150, [30]],
+  ["A\n\x1dVa\x0a\n\n\n\n", 150, []],
+  ["A\n\x1dVa\x0a\x1bd\x09", 300, [40]],
+  ["A\n\x1dVb\x00\x1b@\n\n\n\n", 150, []],
+])("GS V 97 and 98 wait for the paper, until ESC @: %j", (text, rows, cuts) => {
+  expect(lay(text)).toMatchObject({ rows, cuts })
+})
+
+test("sideways letters are not underlined", () => {
+  expect(lay("\x1b-\x01\x1bV\x01A\n").marks[0].underline).toBe(false)
+})
+
 test("what cannot be drawn is listed", () => {
   expect(lay("\x1bp\x00\x19\xfa\n\x07").effects).toEqual([
     { id: "drawer", y: 0 },

@@ -44,7 +44,13 @@ describe.each([
   ["barcode", "1D 6B 20 00 01 41 00"],
   ["symbol", "1D 28 6B 04 00 31 50 30 0A"],
   ["tabStops", "1B 44 08 0A 00"],
+  ["tabStops", "1B 44 08 10 10"],
+  [
+    "tabStops",
+    `1B 44 ${Buffer.from(Array.from({ length: 32 }, (_, at) => at + 1)).toString("hex")}`,
+  ],
   ["cut", "1D 56 31"],
+  ["cut", "1D 56 62 0A"],
   ["cut", "1D 56 42 0A"],
   ["status", "10 04 04"],
   ["status", "10 04 07 01"],
