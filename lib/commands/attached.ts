@@ -1,9 +1,14 @@
 import { joinBytes } from "@/lib/bytes"
-import type { Attachment, CustomCommand } from "@/lib/commands/custom-command"
+import {
+  type Attachment,
+  ATTACHMENTS,
+  type CustomCommand,
+} from "@/lib/commands/custom-command"
 import { parseCommand } from "@/lib/commands/parse"
 import { createPrintHead, type PrintHead } from "@/lib/emulator/paper"
 import {
   fontOf,
+  glyphRows,
   type Modes,
   pitchOf,
   printArea,
@@ -39,7 +44,9 @@ export function textModesOf(left: Modes, widthDots: number): TextModes {
   return {
     areaDots: printArea(modes, widthDots).room,
     cell: { width: pitchOf(modes), height: fontOf(modes).height },
+    glyphRows: glyphRows(modes),
     lineRows: modes.lineSpacing,
+    sideways: modes.sideways,
     bold: modes.bold,
     underline: modes.underline,
   }
@@ -112,6 +119,27 @@ export function attachedCommands(
     afterCopy: afterSlip("afterCopy"),
     afterJob: afterSlip("afterJob"),
   }
+}
+
+/** The commands whose barcode or QR code has no room where it would print. */
+export function findTooWide<T extends Command>(
+  commands: T[],
+  widthDots: number,
+): T[] {
+  const options = { widthDots, measureOnly: true }
+  const inSlip = createPrintHead(options)
+  return ATTACHMENTS.flatMap((attachment) =>
+    commands.filter((command) => command.attachment === attachment),
+  ).filter((command) => {
+    const head =
+      command.attachment === "none" ? createPrintHead(options) : inSlip
+    const known = head.paper().faults.length
+    measured(bytesFor([command], command.attachment), head)
+    return head
+      .paper()
+      .faults.slice(known)
+      .some(({ code }) => code === "tooWide")
+  })
 }
 
 export function composeSetup(settings: Settings, commands: Command[]): Setup {

@@ -21,6 +21,9 @@ const SEGMENT_LINES = 4
 
 export const SIZE_BITS: Record<FontSize, number> = { S: 0x00, M: 0x01, L: 0x11 }
 
+/** A sideways letter's width runs down the paper, so M doubles that. */
+const SIDEWAYS_SIZE_BITS = { ...SIZE_BITS, M: 0x10 }
+
 /** Knows the styles that it has set, and sets none twice. */
 export type TextEncoder = {
   encode(text: PrinterText): Segment[]
@@ -35,10 +38,10 @@ export function hasHighBytes(placed: Placed, { high }: Charset): boolean {
 }
 
 export function lineRowsOf(
-  { lineRows, cell }: TextModes,
+  { lineRows, glyphRows }: TextModes,
   size: FontSize,
 ): number {
-  return Math.max(lineRows, cell.height * SCALES[size].y)
+  return Math.max(lineRows, glyphRows * SCALES[size].y)
 }
 
 function encodeLines(lines: string[], byteFor: Uint8Array): Uint8Array {
@@ -79,6 +82,7 @@ export function createTextEncoder(
   modes: TextModes,
 ): TextEncoder {
   const current: Partial<TextStyle> = { bold: modes.bold }
+  const sizeBits = modes.sideways ? SIDEWAYS_SIZE_BITS : SIZE_BITS
 
   function restyle({ align, size, bold }: Partial<TextStyle>): Segment[] {
     const bytes: number[] = []
@@ -86,7 +90,7 @@ export function createTextEncoder(
       bytes.push(ESC, 0x61, ALIGNMENTS.indexOf((current.align = align)))
     }
     if (size && size !== current.size) {
-      bytes.push(GS, 0x21, SIZE_BITS[(current.size = size)])
+      bytes.push(GS, 0x21, sizeBits[(current.size = size)])
     }
     if (bold !== undefined && bold !== current.bold) {
       bytes.push(ESC, 0x45, Number((current.bold = bold)))

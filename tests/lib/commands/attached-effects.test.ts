@@ -15,6 +15,7 @@ const before = (...values) =>
 const FONT_B = "1B 4D 01"
 const MARGIN_48 = "1D 4C 30 00"
 const SPACING_4 = "1B 20 04"
+const SIDEWAYS = "1B 56 01"
 const BILL =
   "Basmati rice long grain 5kg\t1,445.50\nDal\t120.00\nTotal\t1,565.50"
 
@@ -25,6 +26,8 @@ test.each([
   ["a left margin", 28, MARGIN_48, {}],
   ["a print width", 20, "1D 57 F0 00", {}],
   ["letter spacing", 24, SPACING_4, {}],
+  ["sideways text", 16, SIDEWAYS, {}],
+  ["sideways text at size M", 16, SIDEWAYS, { fontSize: "M" }],
 ])("%s ends each price at column %i", async (_, columns, value, changes) => {
   const { paper } = await print(BILL, changes, before(value))
   for (const price of ["1,445.50", " 120.00", "1,565.50"]) {
@@ -103,6 +106,7 @@ test("whatever font, margins and spacing are attached, the printer wraps no line
   const byte = (most) =>
     fc.nat(most).map((n) => n.toString(16).padStart(2, "0"))
   const setting = fc.oneof(
+    fc.constantFrom(SIDEWAYS),
     fc.constantFrom(FONT_B, "1B 21 B9", "1B 40", "1B 74 11", "1D 21 77"),
     byte(40).map((n) => `1B 20 ${n}`),
     byte(90).map((n) => `1B 33 ${n}`),
