@@ -4,6 +4,7 @@ import { useTranslation } from "react-i18next"
 import { showItemMenu } from "@/app/actions/item-menu"
 import { runNow } from "@/app/actions/run-command"
 import { navigation } from "@/app/routes"
+import { TooWideCodes } from "@/app/too-wide-codes"
 import { Button } from "@/components/button"
 import { CommandCard } from "@/components/command-card"
 import { EmptyState } from "@/components/empty-state"
@@ -82,6 +83,7 @@ export default function CommandsScreen(): ReactElement {
   )
   return (
     <StackedScreen buttons={buttons}>
+      <TooWideCodes />
       {commands.length === 0 && (
         <EmptyState icon="code-slash-outline" text={t("commands.empty")} />
       )}

@@ -14,6 +14,7 @@ import { PrintHint } from "@/app/print/print-hint"
 import { useScrollToDraft } from "@/app/print/show-draft"
 import { TextInputCard } from "@/app/print/text-input-card"
 import { navigation } from "@/app/routes"
+import { TooWideCodes } from "@/app/too-wide-codes"
 import { ChipGroup } from "@/components/chip-group"
 import { FormScreen } from "@/components/form-screen"
 import { Notice } from "@/components/notice"
@@ -101,6 +102,7 @@ export default function PrintScreen(): ReactElement {
           />
         )}
         <PreviewCard kind={kind} height={previewHeight} />
+        <TooWideCodes inUseOnly />
         {bladeIsInside && <Notice text={t("preview.bladeInside")} />}
         <OptionsCard kind={kind} />
       </FormScreen>

@@ -33,6 +33,9 @@ export type ContentPreset = {
   read(command: Command): string | undefined
 }
 
+/** Codes are sized for it, so that they survive a change of paper. */
+const [NARROWEST] = PAPER_WIDTHS
+
 const BAR_ROWS = 80
 const TEXT_BELOW = 2
 const QUIET_MODULES = 10
@@ -63,13 +66,9 @@ function modulesOf(symbology: Symbology, data: string): number {
   return encodeBarcode(symbology, data)?.modules.length ?? Infinity
 }
 
-function barcode(
-  symbology: Symbology,
-  data: string,
-  widthDots: number,
-): number[] {
+function barcode(symbology: Symbology, data: string): number[] {
   const fitsWide =
-    (modulesOf(symbology, data) + 2 * QUIET_MODULES) * 3 <= widthDots
+    (modulesOf(symbology, data) + 2 * QUIET_MODULES) * 3 <= NARROWEST
   return centred([
     ...[...spell("GS h"), BAR_ROWS],
     ...[...spell("GS w"), fitsWide ? 3 : 2],
@@ -87,12 +86,12 @@ function barcodeText({ id, args }: Command): string | undefined {
   return symbology && encodeBarcode(symbology, text)?.text
 }
 
-function ean13(content: string, widthDots: number): number[] | Message {
+function ean13(content: string): number[] | Message {
   const digits = plainDigits(content)
   if (!/^\d{12,13}$/.test(digits)) return say("error.ean13")
   const whole = encodeBarcode("EAN-13", digits.slice(0, 12))!.text
   return whole.startsWith(digits)
-    ? barcode("EAN-13", whole, widthDots)
+    ? barcode("EAN-13", whole)
     : say("error.checkDigit", { digit: whole[12] })
 }
 
@@ -114,7 +113,7 @@ function code128(content: string, widthDots: number): number[] | Message {
   const data = [plain, compact].find(
     (each) => modulesOf("Code 128", each) * 2 <= widthDots,
   )
-  return data ? barcode("Code 128", data, widthDots) : say("error.codeTooLong")
+  return data ? barcode("Code 128", data) : say("error.codeTooLong")
 }
 
 function qrFunction(fn: number, ...args: number[]): number[] {
@@ -129,14 +128,14 @@ function qrFunction(fn: number, ...args: number[]): number[] {
   ]
 }
 
-function qrCode(content: string, widthDots: number): number[] | Message {
+function qrCode(content: string): number[] | Message {
   if (exceeds(content, LIMITS.qr)) return say("error.codeTooLong")
   // A printer obeys real-time commands even inside a code's content.
   const text = dropLoneSurrogates(content).replace(/[\0-\b\v-\x1f]/g, "")
   const data = Buffer.from(text.trim())
   if (data.length > MOST_QR_BYTES) return say("error.codeTooLong")
   const size = qrSize(data, "M")
-  const dots = Math.round((widthDots * QR_SHARE_OF_PAPER) / size)
+  const dots = Math.round((NARROWEST * QR_SHARE_OF_PAPER) / size)
   return centred([
     LF,
     ...qrFunction(QR_MODEL, ...spell("2 NUL")),

@@ -244,3 +244,28 @@ test.describe("on a sharp screen", () => {
     })
   }
 })
+
+test("a barcode that narrower paper cannot hold is named in Settings and on Print", async ({
+  shop,
+}) => {
+  const warning = /^The code in “Barcode \(Code 128\)” is too wide/
+  await shop.launchWith({ paperWidthDots: 576 })
+  await shop.tap(/^Commands/)
+  await shop.tap("Start from a preset")
+  await shop.tap(/^Barcode \(Code 128\)/)
+  await shop.fill("Barcode content", "ORDER-FOR-TABLE-NINE")
+  await shop.tap(/^At the end of each copy/, "radio")
+  await saveAndReturn(shop)
+  await shop.seesNo(warning)
+  await shop.tap("Settings", "tab")
+  await shop.tap(/^Paper width/)
+  await shop.tap(/^58 mm/, "radio")
+  await expect(shop.text(warning)).toBeInViewport()
+  await shop.tap("Print", "tab")
+  await shop.sees(warning)
+  await shop.tap("Edit")
+  await shop.fill("Barcode content", "TABLE-NINE")
+  await shop.tap("Save")
+  await expect(shop.control("Text to print", "textbox")).toBeVisible()
+  await shop.seesNo(warning)
+})

@@ -1,4 +1,5 @@
 import * as fc from "fast-check"
+import { findTooWide } from "@/lib/commands/attached"
 import { fillPreset, presetOfValue } from "@/lib/commands/content-presets"
 import { reviewCommand } from "@/lib/commands/review"
 import { english, hex } from "@/tests/lib/commands/helpers"
@@ -36,6 +37,30 @@ describe.each([384, 576])("on %i dots", (width) => {
     expect(reviewCommand(value, 437, width, "afterCopy").warnings).toEqual([])
     expect(await scan(value, width)).toBe(expected)
   })
+})
+
+test.each([
+  ["code128", "INV-2041-0007", "CODE-128:INV-2041-0007"],
+  ["qr", "மொத்தம் ₹450".repeat(23), `QR-Code:${"மொத்தம் ₹450".repeat(23)}`],
+])("a %s made on 80 mm still prints on 58 mm", async (id, content, read) => {
+  expect(await scan(fill(id, content, 576).value, 384)).toBe(read)
+})
+
+test("a code that narrower paper or an attached margin leaves no room for is found", () => {
+  const long = {
+    value: fill("code128", "ORDER-FOR-TABLE-NINE", 576).value,
+    attachment: "none",
+  }
+  const ean = {
+    value: fill("ean13", "400638133393").value,
+    attachment: "afterCopy",
+  }
+  const margin = { value: "1D 4C 80 00", attachment: "beforeCopy" }
+  expect(findTooWide([long, ean], 576)).toEqual([])
+  expect(findTooWide([long, ean], 384)).toEqual([long])
+  expect(
+    findTooWide([ean, { ...ean, attachment: "none" }, margin], 384),
+  ).toEqual([ean])
 })
 
 test("a barcode's bytes carry its length and check digit", () => {
