@@ -80,6 +80,7 @@ export default function PrintScreen(): ReactElement {
         floating={!isTyping && <PrintHint />}
         footer={<PrintBar isCompact={isTyping} />}
       >
+        <TooWideCodes inUseOnly />
         <View>
           <ChipGroup
             label={t("kind.label")}
@@ -102,7 +103,6 @@ export default function PrintScreen(): ReactElement {
           />
         )}
         <PreviewCard kind={kind} height={previewHeight} />
-        <TooWideCodes inUseOnly />
         {bladeIsInside && <Notice text={t("preview.bladeInside")} />}
         <OptionsCard kind={kind} />
       </FormScreen>
