@@ -14,6 +14,7 @@ import { useTranslation } from "react-i18next"
 import { useSafeAreaInsets } from "react-native-safe-area-context"
 
 import { openShare } from "@/app/actions/share"
+import CodeTableScreen from "@/app/code-table"
 import CommandEditorScreen from "@/app/command-editor"
 import CommandsScreen from "@/app/commands"
 import DefaultTextScreen from "@/app/default-text"
@@ -167,6 +168,11 @@ export function Navigator(): ReactElement {
           name="DefaultText"
           component={DefaultTextScreen}
           options={{ title: t("defaultText.title") }}
+        />
+        <Stack.Screen
+          name="CodeTable"
+          component={CodeTableScreen}
+          options={{ title: t("settings.otherTable") }}
         />
         <Stack.Screen
           name="WholeSlip"

@@ -29,6 +29,7 @@ export type StackRoutes = {
   }
   SavedEditor: { original?: SavedText; body?: string }
   DefaultText: undefined
+  CodeTable: undefined
   WholeSlip: Content
 }
 

@@ -5,16 +5,16 @@ import { View } from "react-native"
 import { startTestPrint } from "@/app/actions/print"
 import { chooseSetting, setSettings } from "@/app/actions/settings"
 import { navigation } from "@/app/routes"
-import { CodeTableRow } from "@/app/settings/code-table-row"
 import { Button } from "@/components/button"
 import { LinkRow } from "@/components/link-row"
 import { SectionCard } from "@/components/section-card"
 import { SwitchRow } from "@/components/switch-row"
-import { sampleOf } from "@/lib/escpos/code-pages"
+import { codeTableOf, sampleOf, tablesOf } from "@/lib/escpos/code-pages"
 import { PAPER_WIDTHS, type PaperWidth } from "@/lib/geometry"
 import { columnsOf } from "@/lib/layout/page"
 import { CODE_PAGES, PACES } from "@/lib/settings"
 import { testSlipSource } from "@/lib/slip/test-slip"
+import { ask, type Option } from "@/providers/sheet-host"
 import { useActivity } from "@/store/activity"
 import { currentLanguage } from "@/store/language"
 import { useSettings } from "@/store/settings"
@@ -50,6 +50,26 @@ export function PrinterCard(): ReactElement {
         hint: sampleOf(value),
       })),
     )
+
+  const chooseTable = (): void => {
+    const current = codeTableOf(settings)
+    const tables = new Set([...tablesOf(settings.codePage), current])
+    const options: Option[] = [...tables].map((codeTable) => ({
+      title: `ESC t ${codeTable}`,
+      chosen: codeTable === current,
+      onPress: () => setSettings({ codeTable }),
+    }))
+    options.push({
+      title: t("settings.otherTable"),
+      hint: t("settings.otherTableHint"),
+      onPress: () => navigation.navigate("CodeTable"),
+    })
+    ask({
+      title: t("settings.codeTable"),
+      message: t("settings.codeTableHint"),
+      options,
+    })
+  }
 
   const choosePace = (): void =>
     chooseSetting(
@@ -104,7 +124,12 @@ export function PrinterCard(): ReactElement {
         hint={String(settings.codePage)}
         onPress={choosePage}
       />
-      <CodeTableRow />
+      <LinkRow
+        icon="keypad-outline"
+        title={t("settings.codeTable")}
+        hint={String(codeTableOf(settings))}
+        onPress={chooseTable}
+      />
       <LinkRow
         icon="speedometer-outline"
         hue="green"

@@ -29,12 +29,12 @@ test("any ESC t number from 0 to 255 can be chosen, and reaches the printer", as
   const printer = await launchConnected()
   await tap("Settings", /^Code page number/, /^Another number/)
   for (const wrong of ["256", "-1", "1.5", "0x10"]) {
-    await type("Another number", wrong)
+    await type("Code page number (ESC t)", wrong)
     expectText("Enter a whole number from 0 to 255")
     await tap("Save")
     expect(storedValue("settings").codeTable).toBeNull()
   }
-  await type("Another number", " ২৫৫")
+  await type("Code page number (ESC t)", " ২৫৫")
   await tap("Save")
 
   await launch()

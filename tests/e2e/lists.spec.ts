@@ -121,6 +121,20 @@ test("an entry is copied to Print, swiped away, and the rest cleared after a que
   await shop.sees("Nothing printed yet.")
 })
 
+test("a code page number that the list lacks is typed on a screen of its own", async ({
+  shop,
+}) => {
+  await shop.tap("Settings", "tab")
+  await shop.tap(/^Code page number/)
+  await shop.tap(/^Another number/)
+  await shop.fill("Code page number (ESC t)", "300")
+  await shop.sees("Enter a whole number from 0 to 255")
+  await shop.fill("Code page number (ESC t)", "71")
+  await expect(shop.control("Save")).toBeInViewport({ ratio: 1 })
+  await shop.tap("Save")
+  await expect(shop.control("Code page number (ESC t), 71")).toBeVisible()
+})
+
 test.describe("mirrored", () => {
   test.use({ locale: "ar-SA" })
 
