@@ -11,6 +11,8 @@ import {
 
 async function withRows(open: Open, sql: string): Promise<AppPage> {
   const app = await open()
+  // An install that has printed has stored its counter.
+  await app.launch({ nextSlipNumber: 1 })
   await app.runSql(sql)
   return app
 }
