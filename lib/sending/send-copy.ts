@@ -68,7 +68,9 @@ export async function sendCopy(
 
   async function sendEnding(): Promise<void> {
     for (const batch of batchesOf(job.ending, pacer.evidence, limits())) {
-      await pacer.send(batch, () => watcher.onRowsPrinted(batch.rows))
+      await pacer.send({ ...batch, isEnding: true }, () =>
+        watcher.onRowsPrinted(batch.rows),
+      )
     }
   }
 

@@ -4,6 +4,7 @@ export type Sent = {
   rows: number
   ms: number
   hasMark: boolean
+  isEnding?: boolean
   /** When the slowest printer has finished it. Infinity until it is written. */
   dueAt: number
   isConfirmed: boolean

@@ -35,6 +35,8 @@ export type Batch = {
   /** All before it must be confirmed first. */
   waitsForAll?: boolean
   isLast?: boolean
+  /** A copy's feed and cut, which no count depends on. */
+  isEnding?: boolean
 }
 
 /** Follows open batches, and is confirmed as any other is. */

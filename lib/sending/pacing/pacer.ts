@@ -85,12 +85,12 @@ export function createPacer(parts: PacerParts): Pacer {
   }
 
   async function add(batch: Batch, onConfirmed?: () => void): Promise<Sent> {
-    const { rows, ms, isOpen = false } = batch
+    const { rows, ms, isEnding, isOpen = false } = batch
     const hasMark = trustsMarks() && !isOpen
     const bytes = hasMark ? joinBytes([batch.bytes, MARK]) : batch.bytes
     if (!writer.hasRoomFor(bytes.length)) await flush()
     const sent: Sent = {
-      ...{ bytes: bytes.length, rows, ms, hasMark, onConfirmed },
+      ...{ bytes: bytes.length, rows, ms, hasMark, isEnding, onConfirmed },
       ...{ dueAt: Infinity, isConfirmed: false },
     }
     backlog.add(sent)
@@ -138,19 +138,23 @@ export function createPacer(parts: PacerParts): Pacer {
     sent: Sent,
     next: () => Promise<void>,
   ): Promise<void> {
+    // The check of an ending travels while its last blank paper moves.
+    const checkAt = sent.dueAt - (sent.isEnding ? TRAVEL_MS : 0)
     while (!sent.isConfirmed) {
-      const wakeAt = Math.min(sent.dueAt, clock.now() + POLL_MS)
+      const wakeAt = Math.min(checkAt, clock.now() + POLL_MS)
       await socket.until(status.hasFault, wakeAt - clock.now())
       status.requireNoFault()
       const checkedAt = Math.max(wakeAt, clock.now())
+      const isLastCheck = checkedAt >= checkAt
       if (status.isAnswered() && writer.isBetweenCommands()) {
         await status.startAsking()
-        if (checkedAt >= sent.dueAt) await next()
+        if (isLastCheck) await next()
         await status.requireAnswer()
       } else {
         await socket.pause(TRAVEL_MS)
       }
-      backlog.confirmDueBy(checkedAt)
+      if (isLastCheck) await socket.pause(sent.dueAt - clock.now())
+      backlog.confirmDueBy(Math.max(checkedAt, isLastCheck ? sent.dueAt : 0))
     }
   }
 
@@ -190,8 +194,9 @@ export function createPacer(parts: PacerParts): Pacer {
     leadRows = limits().leadRows,
   ): Promise<void> {
     if (batch.waitsForAll) return finish()
-    // One batch goes behind a trial, so that the paper does not stop for it.
-    await (beforeTrial ? endTrial() : startTrial())
+    if (!beforeTrial) await startTrial()
+    // As much goes behind a trial as before it, so that the paper does not stop.
+    else if (backlog.total("rows") >= 2 * BATCH_ROWS) await endTrial()
     const room = limits().windowBytes - batch.bytes.length - MARK.length
     const inTheWay = backlog.lastInTheWay(room, leadRows)
     if (inTheWay) await waitFor(inTheWay)

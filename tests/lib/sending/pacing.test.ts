@@ -110,6 +110,23 @@ test.each([384, 576])(
   },
 )
 
+test.each(["basic", "silent", "eager"])(
+  "ten copies of one line are within 1.4x of the floor on %s",
+  async (model) => {
+    const job = await jobOf(builder, orderOf("Token 5", { copies: 10 }))
+    expect(await send(job, modelAt(model))).toBeLessThan(1.4)
+  },
+)
+
+test.each(["basic", "silent", "eager"])(
+  "ten drawn copies are whole on %s at three quarters of its speed",
+  async (model) => {
+    const text = bill(ITEMS.plain).split("\n", 8).join("\n")
+    const order = orderOf(text, { copies: 10, strictMode: true })
+    await send(await jobOf(builder, order), modelAt(model, 0.75))
+  },
+)
+
 test("Fast keeps a good printer busy that gives no replies, and overruns a cheap one", async () => {
   const job = await jobFor("a long photo", 576, "fast")
   const mute = {
