@@ -4,7 +4,7 @@ import { ScrollView, type TextInputProps, View } from "react-native"
 
 import { Button } from "@/components/button"
 import { TextField } from "@/components/text-field"
-import { type Field, FIELDS } from "@/lib/slip/default-text"
+import { type FieldName, FIELDS } from "@/lib/slip/default-text"
 import { insertAt, type Selection } from "@/lib/text"
 
 type FieldInputProps = Pick<
@@ -23,7 +23,7 @@ export function FieldInput(input: FieldInputProps): ReactElement {
   const { t } = useTranslation()
   const selection = useRef<Selection | null>(null)
 
-  const insert = (field: Field): void => {
+  const insert = (field: FieldName): void => {
     const { text, caret } = insertAt(
       input.value,
       selection.current,

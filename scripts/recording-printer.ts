@@ -2,7 +2,7 @@ import { joinBytes } from "@/lib/bytes"
 import { type Clock, sleep } from "@/lib/clock"
 import type { Piece } from "@/lib/emulator/buffer-reader"
 import type { Model } from "@/lib/emulator/model"
-import type { Reply } from "@/lib/emulator/model-printer"
+import type { ModelReply } from "@/lib/emulator/model-printer"
 import {
   createVirtualPrinter,
   TRAVEL_MS,
@@ -10,7 +10,7 @@ import {
 } from "@/lib/emulator/virtual-printer"
 import type { Port } from "@/lib/sending/pacing/socket"
 
-type ReplyKind = Reply["kind"]
+type ReplyKind = ModelReply["kind"]
 
 /** A virtual printer that notes all that happens, and can be made to misbehave. */
 export type RecordingPrinter = VirtualPrinter & {

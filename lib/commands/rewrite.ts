@@ -9,9 +9,9 @@ import { type Message, say } from "@/lib/message"
 import type { CodePage } from "@/lib/settings"
 
 /** One way to understand a value that is not in the app's own notation. */
-export type Reading = { bytes: Uint8Array; notation: Message }
+export type Rewrite = { bytes: Uint8Array; notation: Message }
 
-export type Rewrites = { readings: Reading[]; placeholders: string[] }
+export type Rewrites = { readings: Rewrite[]; placeholders: string[] }
 
 type Base = "decimal" | "hex"
 
@@ -78,7 +78,7 @@ function notationOf(from: Written[], base: Base, isSure: boolean): Message {
 }
 
 /** Decimal first, unless numbers are padded as in hex. A lone digit rules hex out. */
-function readingsOf(from: Written[]): Reading[] {
+function readingsOf(from: Written[]): Rewrite[] {
   const bare = from.filter(({ kind }) => kind === "bare")
   const isHexToo =
     bare.some(({ decimal, hex }) => decimal !== hex) &&
@@ -93,7 +93,7 @@ function readingsOf(from: Written[]): Reading[] {
 }
 
 /** Reads a command given in `count` notations, as in `GS V 1 (1D 56 01)`. */
-function readOnce(from: Written[], count: number): Reading[] {
+function readOnce(from: Written[], count: number): Rewrite[] {
   const length = from.length / count
   if (!Number.isInteger(length) || length === 0) return []
   const parts = Array.from({ length: count }, (_, index) =>
@@ -108,7 +108,7 @@ function readOnce(from: Written[], count: number): Reading[] {
 }
 
 /** Plain words are not offered as text, or every typing slip would be. */
-function readUnquoted(value: string, page: CodePage): Reading[] {
+function readUnquoted(value: string, page: CodePage): Rewrite[] {
   const isString = /[\\\x10\x1b-\x1d]/.test(value)
   if (!isString || UNCLEAR_IN_STRING.test(value)) return []
   return readingsOf(readString(value, "character", page))

@@ -13,10 +13,13 @@ export type Faults = {
   isCoverOpen: boolean
 }
 
-export type Reply = { kind: "status" | "mark" | "unasked"; bytes: number[] }
+export type ModelReply = {
+  kind: "status" | "mark" | "unasked"
+  bytes: number[]
+}
 
 export type PrinterEvents = {
-  onReply(reply: Reply): void
+  onReply(reply: ModelReply): void
   /** Is called as the printer finishes it. */
   onPiece(piece: Piece): void
 }

@@ -8,7 +8,7 @@ import type { Block } from "@/lib/emulator/symbols/symbols"
 import { alignedLeft } from "@/lib/geometry"
 
 /** What waits in the printer for a line feed. Its marks are placed from x = 0. */
-export type Line = {
+export type PendingLine = {
   marks: Mark[]
   text: string
   x: number
@@ -17,7 +17,7 @@ export type Line = {
   bytes: number
 }
 
-export function emptyLine(): Line {
+export function emptyLine(): PendingLine {
   return { marks: [], text: "", x: 0, width: 0, rows: 0, bytes: 0 }
 }
 
@@ -29,7 +29,7 @@ function startOf(width: number, modes: Modes, widthDots: number): number {
 
 /** A line's marks on the paper, from the top down. */
 export function placeLine(
-  line: Line,
+  line: PendingLine,
   y: number,
   modes: Modes,
   widthDots: number,

@@ -5,7 +5,7 @@ import type { Model } from "@/lib/emulator/model"
 import {
   createModelPrinter,
   type ModelPrinter,
-  type Reply,
+  type ModelReply,
 } from "@/lib/emulator/model-printer"
 import { createPrintedBytes } from "@/lib/emulator/printed-bytes"
 
@@ -29,7 +29,7 @@ const RESET = typed("\x1b@")
 export type Observers = {
   onPiece?(piece: Piece): void
   /** Stands between the printer and its radio, which `send` reaches. */
-  onReply?(reply: Reply): void
+  onReply?(reply: ModelReply): void
 }
 
 /** A model printer at the far end of a radio link. */
@@ -114,7 +114,7 @@ export function createVirtualPrinter(
     if (onData) toPhone.add(bytes, TRAVEL_MS + delayMs)
   }
 
-  const onReply = observers.onReply ?? (({ bytes }: Reply) => send(bytes))
+  const onReply = observers.onReply ?? (({ bytes }: ModelReply) => send(bytes))
   const printer = createModelPrinter(model, clock, {
     onReply,
     onPiece(piece) {

@@ -12,14 +12,14 @@ import { mayHaveMarks, readMarks } from "@/lib/layout/reading/marks"
 import { endsInPrice, splitPriceLists } from "@/lib/layout/reading/price-lists"
 import { readBill } from "@/lib/layout/reading/read-bill"
 
-export type Reading = {
+export type ReadingOptions = {
   /** Off, the text stays as typed. */
   tidy: boolean
   /** Whether one space may part a name from its price. */
   findsPriceLists: boolean
 }
 
-export const AS_TYPED: Reading = { tidy: false, findsPriceLists: false }
+export const AS_TYPED: ReadingOptions = { tidy: false, findsPriceLists: false }
 
 /**
  * The length that every row was padded to, if no other line needs tidying, and
@@ -43,7 +43,7 @@ function paddedLength(text: string, lines: string[]): number {
 export function readText(
   pasted: string,
   style: TextStyle,
-  { tidy, findsPriceLists }: Reading,
+  { tidy, findsPriceLists }: ReadingOptions,
 ): TextualPart[] {
   const unix = pasted.split("\r\n").join("\n")
   const isClean = isSimple(unix)

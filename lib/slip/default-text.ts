@@ -7,7 +7,7 @@ import { copyNumberText } from "@/lib/slip/slip-number"
 import { isBlank } from "@/lib/text"
 
 export const FIELDS = ["date", "time", "no", "copy", "copies"] as const
-export type Field = (typeof FIELDS)[number]
+export type FieldName = (typeof FIELDS)[number]
 
 const FIELD = new RegExp(`\\{(${FIELDS.join("|")})\\}`, "g")
 
@@ -19,7 +19,10 @@ const FIRST_LINE = /^[\s\p{Cf}]*[^\n\r\v\f\x85\u2028\u2029]*(?:\r\n|[^])?/u
 // Nothing is larger than L, so there the first line stands out in bold alone.
 const LARGER: Record<FontSize, FontSize> = { S: "M", M: "L", L: "L" }
 
-export function usesField({ top, bottom }: SlipOptions, field: Field): boolean {
+export function usesField(
+  { top, bottom }: SlipOptions,
+  field: FieldName,
+): boolean {
   return [top, bottom].some((end) =>
     [end?.text, end?.qr].some((text) => text?.includes(`{${field}}`)),
   )
@@ -28,14 +31,14 @@ export function usesField({ top, bottom }: SlipOptions, field: Field): boolean {
 /** `index` counts this job's copies from 0. */
 export function fillFields(text: string, slip: Slip, index: number): string {
   const { date, time, firstCopy } = slip.options
-  const values: Record<Field, string | number> = {
+  const values: Record<FieldName, string | number> = {
     date,
     time,
     no: copyNumberText(slip, index),
     copy: firstCopy + index,
     copies: firstCopy + slip.copies - 1,
   }
-  return text.replace(FIELD, (_, field: Field) => String(values[field]))
+  return text.replace(FIELD, (_, field: FieldName) => String(values[field]))
 }
 
 function textParts(text: string, look: Look, options: SlipOptions): Part[] {

@@ -13,7 +13,7 @@ import type { Row, TablePart } from "@/lib/layout/parts"
  * A column's place, in whole characters from where reading starts. Columns that
  * cannot share a line are on different tiers.
  */
-export type Box = { x: number; width: number; tier: number }
+export type ColumnBox = { x: number; width: number; tier: number }
 
 /** Names wrap badly in less than this. */
 export const NARROWEST_NAMES = 10
@@ -81,7 +81,7 @@ export function planBoxes(
   table: TablePart,
   setter: Setter,
   isPlain: boolean,
-): Box[] {
+): ColumnBox[] {
   const { endsOnEdge, nameColumn } = table
   const { columns } = setter
   const widths = wantedWidths(table, setter, isPlain)
@@ -90,7 +90,7 @@ export function planBoxes(
   const gap = Math.max(1, Math.min(WIDEST_GAP, Math.floor(spare / gaps)))
   narrowWords(widths, table, columns - gaps * gap)
 
-  const boxes: Box[] = []
+  const boxes: ColumnBox[] = []
   let tier = 0
   let x = 0
   for (let column = 0; column <= nameColumn; column++) {
@@ -112,7 +112,7 @@ export function planBoxes(
   const spans = endsOnEdge.slice(nameColumn).includes(true)
   const right =
     spans || nameColumn === gaps ? columns : Math.min(columns, natural)
-  const after: Box[] = []
+  const after: ColumnBox[] = []
   let tiersUp = 0
   x = right + gap
   for (let column = gaps; column > nameColumn; column--) {

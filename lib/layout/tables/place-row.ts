@@ -4,53 +4,62 @@ import { type Setter, visualLines } from "@/lib/layout/lines/setter"
 import { directionOf } from "@/lib/layout/lines/visual-order"
 import { TOLERANCE, wrapText } from "@/lib/layout/lines/wrap"
 import type { Row, TablePart } from "@/lib/layout/parts"
-import { type Box, NARROWEST_NAMES } from "@/lib/layout/tables/boxes"
+import { type ColumnBox, NARROWEST_NAMES } from "@/lib/layout/tables/boxes"
 
 /** One line of a field: plain text, or cells in visual order. */
-export type Piece = string | Cell[]
+export type FieldLine = string | Cell[]
 
 /** `x` counts from where reading starts. `leader` fills the gap before it. */
-export type Slot = { x: number; width: number; piece: Piece; leader: string }
+export type Slot = {
+  x: number
+  width: number
+  fieldLine: FieldLine
+  leader: string
+}
 
 export type TableLayout = {
   table: TablePart
-  boxes: Box[]
+  boxes: ColumnBox[]
   setter: Setter
   /** Known of every field, which saves asking of each. */
   isPlain: boolean
 }
 
-type Wrapped = { pieces: Piece[]; isCut: boolean }
+type Wrapped = { fieldLines: FieldLine[]; isCut: boolean }
 
 /** A drawn number a little wider than its column is narrowed, not wrapped. */
 const MOST_SQUEEZED = 0.8
 
-function widthOfPiece(piece: Piece): number {
-  return typeof piece === "string" ? piece.length : widthOf(piece)
+function widthOfFieldLine(fieldLine: FieldLine): number {
+  return typeof fieldLine === "string" ? fieldLine.length : widthOf(fieldLine)
 }
 
 function wrap(field: Line, room: number, layout: TableLayout): Wrapped {
   const { setter, table, isPlain } = layout
   if (typeof field === "string" && (isPlain || setter.isPlain(field))) {
-    if (field.length <= room) return { pieces: [field], isCut: false }
-    const pieces: string[] = []
-    return { pieces, isCut: wrapText(field, room, true, pieces) }
+    if (field.length <= room) return { fieldLines: [field], isCut: false }
+    const fieldLines: string[] = []
+    return { fieldLines, isCut: wrapText(field, room, true, fieldLines) }
   }
   const own = directionOf(field)
   const direction = own && table.direction === "rtl" ? "rtl" : own
   const cellAt = setter.cellsOf(field, room)
   const lines = [...visualLines(cellAt, room, direction, true)]
   return {
-    pieces: lines.map(({ cells }) => cells),
+    fieldLines: lines.map(({ cells }) => cells),
     isCut: lines.some(({ isCut }) => isCut),
   }
 }
 
-function wrapNumber(field: Line, room: number, layout: TableLayout): Piece[] {
-  const { pieces } = wrap(field, room, layout)
-  if (pieces.length === 1) return pieces
-  const [whole, more] = wrap(field, room / MOST_SQUEEZED, layout).pieces
-  if (more || typeof whole === "string") return pieces
+function wrapNumber(
+  field: Line,
+  room: number,
+  layout: TableLayout,
+): FieldLine[] {
+  const { fieldLines } = wrap(field, room, layout)
+  if (fieldLines.length === 1) return fieldLines
+  const [whole, more] = wrap(field, room / MOST_SQUEEZED, layout).fieldLines
+  if (more || typeof whole === "string") return fieldLines
   const factor = room / widthOf(whole)
   return [whole.map((cell) => ({ ...cell, width: cell.width * factor }))]
 }
@@ -60,11 +69,11 @@ function wrapWords(
   field: Line,
   room: number,
   layout: TableLayout,
-): Piece[] | null {
+): FieldLine[] | null {
   if (room < 1) return null
-  const { pieces, isCut } = wrap(field, room, layout)
+  const { fieldLines, isCut } = wrap(field, room, layout)
   const isNarrow = room < Math.max(NARROWEST_NAMES, layout.setter.columns / 2)
-  return isCut || (isNarrow && pieces.length > 2) ? null : pieces
+  return isCut || (isNarrow && fieldLines.length > 2) ? null : fieldLines
 }
 
 /**
@@ -89,16 +98,16 @@ export function placeRow(row: Row, layout: TableLayout): Slot[][] {
     const runsOn = next > column + 1 && column <= table.nameColumn
     const isNumber = table.endsOnEdge[column] && !(runsOn && column === 0)
     let x = box.x
-    let pieces: Piece[] | null
+    let fieldLines: FieldLine[] | null
     let isAlone = false
     if (isNumber) {
-      pieces = wrapNumber(field, box.width, layout)
+      fieldLines = wrapNumber(field, box.width, layout)
     } else {
       const bound =
         boxes[next]?.tier === tier ? boxes[next].x - 1 : setter.columns
       if (lines.length === 0 && x + row.indent < bound) x += row.indent
-      pieces = wrapWords(field, bound - x, layout)
-      if (!pieces) {
+      fieldLines = wrapWords(field, bound - x, layout)
+      if (!fieldLines) {
         if (
           setter.columns - x < NARROWEST_NAMES ||
           column !== table.nameColumn
@@ -106,14 +115,14 @@ export function placeRow(row: Row, layout: TableLayout): Slot[][] {
           line = null
           x = 0
         }
-        pieces = wrap(field, setter.columns - x, layout).pieces
-        isAlone = pieces.length > 1
+        fieldLines = wrap(field, setter.columns - x, layout).fieldLines
+        isAlone = fieldLines.length > 1
       }
     }
 
-    for (let index = 0; index < pieces.length; index++) {
-      const piece = pieces[index]
-      const width = widthOfPiece(piece)
+    for (let index = 0; index < fieldLines.length; index++) {
+      const fieldLine = fieldLines[index]
+      const width = widthOfFieldLine(fieldLine)
       // Right to left, a number's last digit is on the side read first.
       const start =
         isNumber && table.direction === "ltr" ? x + box.width - width : x
@@ -123,7 +132,7 @@ export function placeRow(row: Row, layout: TableLayout): Slot[][] {
       line.push({
         x: start,
         width,
-        piece,
+        fieldLine,
         leader: next >= fields.length && line.length > 0 ? row.leader : "",
       })
     }

@@ -34,13 +34,13 @@ function mirrored(slots: Slot[], columns: number): Slot[] {
     .reverse()
 }
 
-/** Null unless every piece is plain text. */
+/** Null unless every field is plain text. */
 function joinPlain(slots: Slot[]): string | null {
   let text = ""
   for (let index = 0; index < slots.length; index++) {
-    const { x, piece, leader } = slots[index]
-    if (typeof piece !== "string") return null
-    text += filling(leader, x - text.length) + piece
+    const { x, fieldLine, leader } = slots[index]
+    if (typeof fieldLine !== "string") return null
+    text += filling(leader, x - text.length) + fieldLine
   }
   return text
 }
@@ -48,8 +48,8 @@ function joinPlain(slots: Slot[]): string | null {
 function joinCells(slots: Slot[]): Cell[] {
   const cells: Cell[] = []
   let end = 0
-  for (const { x, width, piece, leader } of slots) {
-    const own = typeof piece === "string" ? gridCells(piece) : piece
+  for (const { x, width, fieldLine, leader } of slots) {
+    const own = typeof fieldLine === "string" ? gridCells(fieldLine) : fieldLine
     const emphasis =
       (cells[cells.length - 1]?.emphasis ?? 0) & (own[0]?.emphasis ?? 0)
     const addFraction = (fraction: number): void => {
