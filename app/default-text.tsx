@@ -22,7 +22,7 @@ import type { Content } from "@/lib/slip/slip"
 import { markedAsTest, slipSource } from "@/lib/slip/slip-source"
 import { notify } from "@/providers/toast-host"
 import { useKeyboardHeight } from "@/providers/use-keyboard-height"
-import { sampleSlip } from "@/store/new-slip"
+import { currentSetup, sampleSlip } from "@/store/new-slip"
 import { useSettings } from "@/store/settings"
 
 const ENDS = ["top", "bottom"] as const
@@ -58,12 +58,13 @@ export default function DefaultTextScreen(): ReactElement {
   }
 
   const printSample = (): Promise<void> =>
-    startTestPrint(() =>
-      markedAsTest(
+    startTestPrint(() => ({
+      source: markedAsTest(
         slipSource(sampleSlip(sample, SHOWN)),
         t("defaultText.testMark"),
       ),
-    )
+      setup: currentSetup(),
+    }))
 
   const contentCard = (
     key: DefaultTextKey,

@@ -5,7 +5,7 @@ import { isFault } from "@/lib/escpos/status"
 import type { FailureCode } from "@/lib/failure"
 import { copiesLeft, type HistoryEntry } from "@/lib/sending/history-entry"
 import type { SendOptions } from "@/lib/sending/printer-queue"
-import type { TestSource } from "@/lib/sending/spooler"
+import type { ComposeTest } from "@/lib/sending/spooler"
 import type { Content } from "@/lib/slip/slip"
 import { firstLine } from "@/lib/text"
 import { ask, type Option } from "@/providers/sheet-host"
@@ -151,9 +151,9 @@ export function startPrint(content: Content): Promise<void> {
   return start(DRAFT_JOB, () => printContent(content))
 }
 
-export function startTestPrint(source: TestSource): Promise<void> {
+export function startTestPrint(compose: ComposeTest): Promise<void> {
   return sendOfferingAnyway("test", t("job.anyway"), async (options) => {
-    await printTest(source, options)
+    await printTest(compose, options)
     announceSuccess(t("job.testPrinted"))
   })
 }

@@ -9,6 +9,7 @@ import { Button } from "@/components/button"
 import { LinkRow } from "@/components/link-row"
 import { SectionCard } from "@/components/section-card"
 import { SwitchRow } from "@/components/switch-row"
+import { composeSetup } from "@/lib/commands/attached"
 import { codeTableOf, sampleOf, tablesOf } from "@/lib/escpos/code-pages"
 import { PAPER_WIDTHS, type PaperWidth } from "@/lib/geometry"
 import { columnsOf } from "@/lib/layout/page"
@@ -83,17 +84,17 @@ export function PrinterCard(): ReactElement {
     )
 
   const printTestSlip = (): Promise<void> =>
-    startTestPrint((setup) =>
-      testSlipSource(
-        setup,
-        {
-          ruler: t("settings.testRuler"),
-          sizes: t("settings.testSizes"),
-          tables: t("settings.testTables"),
-        },
-        currentLanguage(),
-      ),
-    )
+    startTestPrint(() => {
+      // An attached font or margin would make the rulers lie.
+      const setup = composeSetup(useSettings.getState(), [])
+      const words = {
+        ruler: t("settings.testRuler"),
+        widths: t("settings.testWidths"),
+        sizes: t("settings.testSizes"),
+        tables: t("settings.testTables"),
+      }
+      return { source: testSlipSource(setup, words, currentLanguage()), setup }
+    })
 
   return (
     <SectionCard title={t("settings.printer")}>

@@ -21,7 +21,8 @@ import { slipSource } from "@/lib/slip/slip-source"
 
 const DRAWING_SLICE_MS = 30
 
-export type TestSource = (setup: Setup) => JobSource
+/** Is called in the test's turn, when the printer's profile is in force. */
+export type ComposeTest = () => { source: JobSource; setup: Setup }
 
 export type SpoolerPorts = {
   queue: PrinterQueue
@@ -47,7 +48,7 @@ export type Spooler = {
   /** With no copy left, it sends what is due and marks the entry itself as sent. */
   printRest(entry: HistoryEntry, options?: SendOptions): Promise<HistoryEntry>
   /** Takes no number, writes no entry and sends no after-job commands. */
-  printTest(source: TestSource, options?: SendOptions): Promise<void>
+  printTest(compose: ComposeTest, options?: SendOptions): Promise<void>
 }
 
 type Order = {
@@ -169,13 +170,13 @@ export function createSpooler(ports: SpoolerPorts): Spooler {
   }
 
   function sendTest(
-    source: TestSource,
+    compose: ComposeTest,
     printer: () => ConnectedPrinter,
   ): Promise<void> {
     return tracker.track(null, async (tracked) => {
-      const setup = ports.setup()
+      const { source, setup } = compose()
       const { build } = await ports.builder()
-      const job = await build(source(setup), setup)
+      const job = await build(source, setup)
       await printer().requireReady()
       await sendJob({ ...job, afterJob: [] }, printer(), tracked)
     })
@@ -197,7 +198,7 @@ export function createSpooler(ports: SpoolerPorts): Spooler {
         options,
       )
     },
-    printTest: (source, options) =>
-      queue.enqueue((printer) => sendTest(source, printer), options),
+    printTest: (compose, options) =>
+      queue.enqueue((printer) => sendTest(compose, printer), options),
   }
 }

@@ -6,6 +6,7 @@ import {
   launchConnected,
   linesOf,
   paperOf,
+  pressBack,
   tap,
   type,
   wait,
@@ -23,6 +24,25 @@ test("the 512-dot paper holds 42 characters in a line", async () => {
     "x".repeat(42),
     "x",
   ])
+})
+
+test("the test slip tells the paper's width although a font is attached", async () => {
+  const printer = await launchConnected()
+  await tap(/^Commands/, "Add command")
+  await type("Name", "Font B")
+  await type("Bytes", "1B 4D 01")
+  await tap(/^Before each copy/, "Save")
+  await pressBack()
+  await type("Text to print", "x".repeat(42))
+  await tap("Print 1 copy", "Settings", "Print a test slip")
+  await wait(3000)
+  expect(linesOf(printer)).toEqual(
+    expect.arrayContaining([
+      "x".repeat(42),
+      `|${"-".repeat(30)}|`,
+      `${"-".repeat(29)}384`,
+    ]),
+  )
 })
 
 test("any ESC t number from 0 to 255 can be chosen, and reaches the printer", async () => {

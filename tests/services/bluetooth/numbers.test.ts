@@ -1,3 +1,4 @@
+import { composeSetup } from "@/lib/commands/attached"
 import { withNumber } from "@/lib/slip/compose"
 import { slipSource } from "@/lib/slip/slip-source"
 import { connectedRig, type Rig } from "@/tests/support/printer-rig"
@@ -80,7 +81,10 @@ describe("the slip number", () => {
   test("is not spent by a test print, which has no entry", async () => {
     const rig = await numbered()
     const slip = withNumber(rig.slip(text("A")), 7)
-    await rig.run(rig.app.spooler.printTest(() => slipSource(slip)))
+    const setup = composeSetup(rig.disk.settings, [])
+    await rig.run(
+      rig.app.spooler.printTest(() => ({ source: slipSource(slip), setup })),
+    )
     expect(rig.entries()).toEqual([])
     await rig.print(text("B"))
     expect(numbersOn(rig).join()).toBe("7,7")
