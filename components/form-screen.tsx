@@ -1,4 +1,10 @@
-import { type ReactElement, type ReactNode, type Ref, useState } from "react"
+import {
+  type ReactElement,
+  type ReactNode,
+  type Ref,
+  useEffect,
+  useState,
+} from "react"
 import { KeyboardAvoidingView, ScrollView, View } from "react-native"
 
 type FormScreenProps = {
@@ -11,6 +17,8 @@ type FormScreenProps = {
   /** Kept clear for the system's navigation bar. */
   bottomInset?: number
   scrollRef?: Ref<ScrollView>
+  /** Is told the height of the footer and of what floats over it. */
+  onFooterHeight?(height: number): void
   children: ReactNode
 }
 
@@ -22,9 +30,15 @@ export function FormScreen({
   topOffset = 0,
   bottomInset = 0,
   scrollRef,
+  onFooterHeight,
   children,
 }: FormScreenProps): ReactElement {
   const [floatingHeight, setFloatingHeight] = useState(0)
+  const [footerHeight, setFooterHeight] = useState(0)
+  useEffect(
+    () => onFooterHeight?.(footerHeight + floatingHeight),
+    [onFooterHeight, footerHeight, floatingHeight],
+  )
   // Content that got shorter than this would slide down under the finger.
   const [scrolledTo, setScrolledTo] = useState(0)
 
@@ -73,6 +87,7 @@ export function FormScreen({
         <View
           className={footer ? "border-t border-gray-200 bg-white" : ""}
           style={{ paddingBottom: bottomInset }}
+          onLayout={(event) => setFooterHeight(event.nativeEvent.layout.height)}
         >
           {footer}
         </View>

@@ -1,5 +1,4 @@
-import { useIsFocused } from "@react-navigation/native"
-import { type ReactElement, useEffect, useState } from "react"
+import type { ReactElement } from "react"
 import { useTranslation } from "react-i18next"
 import { View } from "react-native"
 
@@ -14,7 +13,6 @@ import { Button } from "@/components/button"
 import { Stepper } from "@/components/stepper"
 import { MAX_COPIES } from "@/lib/limits"
 import { refusalOf } from "@/lib/slip/slip"
-import { useFooterHeight } from "@/providers/toast-host"
 import { contentOf, useDraft } from "@/store/draft"
 import { useEntitlement } from "@/store/entitlement"
 import { useIsImageLoading } from "@/store/picked-image"
@@ -56,17 +54,8 @@ export function PrintBar({ isCompact }: PrintBarProps): ReactElement {
   const { t } = useTranslation()
   const copies = useSettings((settings) => settings.copies)
   const isPaid = useEntitlement((entitlement) => entitlement.isPaid)
-
-  // Toasts stay clear of the Print button.
-  const [height, setHeight] = useState(0)
-  const isFocused = useIsFocused()
-  useEffect(
-    () => useFooterHeight.setState(isFocused ? height : 0),
-    [isFocused, height],
-  )
-
   return (
-    <View onLayout={(event) => setHeight(event.nativeEvent.layout.height)}>
+    <View>
       {!isCompact && <PinnedCommands />}
       <View className="flex-row items-center gap-2 px-3 py-2">
         <Stepper

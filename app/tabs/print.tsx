@@ -1,4 +1,5 @@
-import type { ReactElement } from "react"
+import { useIsFocused } from "@react-navigation/native"
+import { type ReactElement, useCallback } from "react"
 import { useTranslation } from "react-i18next"
 import { useWindowDimensions, View } from "react-native"
 import { useSafeAreaInsets } from "react-native-safe-area-context"
@@ -23,6 +24,7 @@ import { TabHeader } from "@/components/tab-header"
 import { cutsIntoSlip } from "@/lib/settings"
 import { SLIP_KINDS, type SlipKind } from "@/lib/slip/slip"
 import { reporting } from "@/providers/toast-host"
+import { useFooterHeight } from "@/providers/toast-host"
 import { useKeyboardHeight } from "@/providers/use-keyboard-height"
 import { useActivity } from "@/store/activity"
 import { changeDraft, useDraft } from "@/store/draft"
@@ -51,6 +53,15 @@ function useSizes(kind: SlipKind): {
   }
 }
 
+/** Keeps toasts clear of the Print button and the hint, while this tab shows. */
+function useToastsAbove(): (height: number) => void {
+  const isFocused = useIsFocused()
+  return useCallback(
+    (height) => useFooterHeight.setState(isFocused ? height : 0),
+    [isFocused],
+  )
+}
+
 function Header(): ReactElement {
   const { t } = useTranslation()
   const connection = useActivity((state) => state.connection)
@@ -72,10 +83,12 @@ export default function PrintScreen(): ReactElement {
   const isTyping = useKeyboardHeight() > 0
   const { fieldLines, previewHeight } = useSizes(kind)
   const scroll = useScrollToDraft()
+  const keepToastsAbove = useToastsAbove()
   return (
     <DraftPreviewProvider>
       <FormScreen
         scrollRef={scroll}
+        onFooterHeight={keepToastsAbove}
         header={<Header />}
         floating={!isTyping && <PrintHint />}
         footer={<PrintBar isCompact={isTyping} />}
