@@ -6,7 +6,7 @@ import { Icon } from "@/components/icon"
 import { Label } from "@/components/label"
 import { PaperStrip } from "@/components/paper-strip"
 import { Touchable } from "@/components/touchable"
-import { GLANCE_STRIPS, type Preview } from "@/lib/emulator/preview"
+import { glanceStrips, type Preview, STRIP_ROWS } from "@/lib/emulator/preview"
 import { DOTS_PER_MM } from "@/lib/geometry"
 import { palette } from "@/lib/palette"
 
@@ -19,18 +19,38 @@ const MARGINS = 24
 
 type Size = { width: number; height: number }
 
-function printedWidthIn(room: Size, { paper }: Preview): number {
-  const toFit = ((room.height - 8) * paper.widthDots) / paper.rows
-  return Math.min(
-    Math.max(toFit, LEAST_WIDTH),
+type GlanceProps = { preview: Preview; room: Size }
+
+function Glance({ preview, room }: GlanceProps): ReactElement {
+  const { rows, widthDots } = preview.paper
+  const height = room.height - 8
+  const width = Math.min(
+    Math.max((height * widthDots) / rows, LEAST_WIDTH),
     MOST_WIDTH,
     room.width - MARGINS,
+  )
+  const scale = width / widthDots
+  const top = Math.max(0, Math.min(preview.glanceTop, rows - height / scale))
+  return (
+    <View
+      className="self-center bg-white pt-1"
+      style={{ marginTop: -(top % STRIP_ROWS) * scale }}
+    >
+      {glanceStrips(preview, top).map((strip) => (
+        <PaperStrip
+          key={strip}
+          roll={preview}
+          strip={strip}
+          printedWidth={width}
+        />
+      ))}
+    </View>
   )
 }
 
 type PaperWindowProps = { preview: Preview; onShowAll(): void }
 
-/** The start of a slip, fitted to its parent, whose size it never changes. */
+/** A slip, or the start of its body, fitted to its parent, whose size it never changes. */
 export const PaperWindow = memo(function PaperWindow({
   preview,
   onShowAll,
@@ -61,20 +81,7 @@ export const PaperWindow = memo(function PaperWindow({
         className="flex-1 overflow-hidden"
         onLayout={(event) => setRoom(event.nativeEvent.layout)}
       >
-        <View className="self-center bg-white pt-1">
-          {!!room?.width &&
-            Array.from(
-              { length: Math.min(GLANCE_STRIPS, preview.strips) },
-              (_, strip) => (
-                <PaperStrip
-                  key={strip}
-                  roll={preview}
-                  strip={strip}
-                  printedWidth={printedWidthIn(room, preview)}
-                />
-              ),
-            )}
-        </View>
+        {!!room?.width && <Glance preview={preview} room={room} />}
       </View>
       <Touchable
         aria-label={t("preview.showAll")}

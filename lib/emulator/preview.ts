@@ -4,14 +4,18 @@ import { layPaper, type Paper } from "@/lib/emulator/paper"
 import { codeTableOf } from "@/lib/escpos/code-pages"
 import type { Setup } from "@/lib/escpos/encoder"
 import { bytesOf, type Segment } from "@/lib/escpos/segment"
+import { LINE_ROWS } from "@/lib/geometry"
 import { bitmapUri } from "@/lib/raster/bmp"
 import type { LineDrawer } from "@/lib/raster/line-drawer"
 import type { BuiltJob } from "@/lib/slip/job-builder"
 
 export const STRIP_ROWS = 240
 
-/** How many strips a preview shows before it is opened in full. */
-export const GLANCE_STRIPS = 3
+/** The most paper that a preview shows before it is opened in full. */
+const GLANCE_ROWS = 3 * STRIP_ROWS
+
+/** More of a logo and heading would leave the body out of sight. */
+const GLANCE_ROWS_ABOVE_BODY = 3 * LINE_ROWS
 
 /** Paper as a column of pictures, each painted when it is first asked for. */
 export type Roll = {
@@ -21,13 +25,22 @@ export type Roll = {
 }
 
 export type Preview = Roll & {
-  /** False while the paper below the first strips is still being drawn. */
+  /** False while the paper below the glance is still being drawn. */
   isWhole: boolean
+  /** The row to show from, where there is no room for the whole slip. */
+  glanceTop: number
   mayNotScan: boolean
 }
 
 export function stripRows(paper: Paper, strip: number): number {
   return Math.min(STRIP_ROWS, paper.rows - strip * STRIP_ROWS)
+}
+
+/** The strips that a glance from the row `top` needs. */
+export function glanceStrips({ strips }: Roll, top: number): number[] {
+  const first = Math.floor(top / STRIP_ROWS)
+  const end = Math.min(strips, Math.ceil((top + GLANCE_ROWS) / STRIP_ROWS))
+  return Array.from({ length: end - first }, (_, index) => first + index)
 }
 
 export function rollOf(paper: Paper, lineDrawer: LineDrawer): Roll {
@@ -65,17 +78,24 @@ export async function makePreview(
   yieldToScreen: YieldToScreen,
   show: (preview: Preview) => void,
 ): Promise<void> {
+  let bodyTop = 0
+  for (const { rows } of job.aboveBody()) {
+    bodyTop += rows
+    await yieldToScreen()
+  }
+  const glanceTop = Math.max(0, bodyTop - GLANCE_ROWS_ABOVE_BODY)
+
   const segments: Segment[] = []
   const showSoFar = async (isWhole: boolean): Promise<void> => {
     const roll = rollOf(layJob(bytesOf(segments), setup), lineDrawer)
-    for (let strip = 0; strip < Math.min(GLANCE_STRIPS, roll.strips); strip++) {
+    for (const strip of glanceStrips(roll, glanceTop)) {
       await yieldToScreen()
       roll.uriOf(strip)
     }
-    show({ ...roll, isWhole, mayNotScan: job.mayNotScan })
+    show({ ...roll, isWhole, glanceTop, mayNotScan: job.mayNotScan })
   }
 
-  let rowsToGlance = GLANCE_STRIPS * STRIP_ROWS
+  let rowsToGlance = glanceTop + GLANCE_ROWS
   for (const segment of job.copy(0)) {
     segments.push(segment)
     rowsToGlance -= segment.rows

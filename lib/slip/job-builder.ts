@@ -23,6 +23,8 @@ import { chain, type Job } from "@/lib/slip/job"
 export type BuiltJob = Job & {
   /** A QR code on it is too dense for the paper. */
   mayNotScan: boolean
+  /** The first copy up to the end of its first section, which a slip's body follows. */
+  aboveBody(): Iterable<Segment>
 }
 
 /** The one path from a document to bytes, for the printer and the preview alike. */
@@ -178,6 +180,7 @@ export function createJobBuilder(
       ending,
       afterJob: setup.attached.afterJob,
       mayNotScan,
+      aboveBody: () => chain([opening, encoded(first[0])]),
     }
   }
 

@@ -1,3 +1,5 @@
+import { PNG } from "pngjs"
+
 import { gradient } from "./pictures"
 import { expect, test } from "./shop"
 
@@ -107,6 +109,18 @@ test("the preview of a picture and of a QR code is in sight", async ({
   await expect(shop.preview()).toBeInViewport({ ratio: 0.8 })
 })
 
+test("a tall heading leaves the draft in the preview's window", async ({
+  shop,
+}) => {
+  await shop.launchWith({ defaultText: "Shop\n".repeat(30) })
+  await shop.pickImage(gradient(384, 2000))
+  const darkShare = async () => {
+    const { data } = PNG.sync.read(await shop.preview().screenshot())
+    return data.filter((level) => level < 128).length / data.length
+  }
+  await expect.poll(darkShare).toBeGreaterThan(0.05)
+})
+
 test("a text that is loaded comes into sight, wherever the screen was scrolled", async ({
   shop,
 }) => {
@@ -180,6 +194,13 @@ test("the Strict hint turns Strict mode on, or is dismissed for good", async ({
   await expect(shop.preview()).toBeVisible()
   await shop.seesNo(hint)
   await expect(shop.control(/^Strict mode/, "switch")).not.toBeChecked()
+})
+
+test("a toast stands above the Strict hint", async ({ shop }) => {
+  await shop.connect()
+  await shop.printText("Rice ₹450")
+  const toast = await shop.text("Printed 1 copy").boundingBox()
+  expect(toast.y + toast.height).toBeLessThan((await boxOf(shop, "Turn on")).y)
 })
 
 test("the field wraps where the paper does", async ({ shop }) => {

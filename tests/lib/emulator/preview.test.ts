@@ -94,6 +94,18 @@ test("it shows one copy, the blade inside a short feed, and attached commands", 
   expect(paper.effects).toHaveLength(1)
 })
 
+test.each([
+  [0, 0],
+  [3, 0],
+  [10, 210],
+])(
+  "under a heading of %i lines, a glance starts at row %i",
+  async (lines, row) => {
+    const defaultText = "Shop\n".repeat(lines)
+    expect((await preview(compose("Tea", { defaultText }))).glanceTop).toBe(row)
+  },
+)
+
 test("a preview that has gone stale stops at its next pause", async () => {
   const yieldToScreen = jest.fn(() => Promise.reject(new Error("stale")))
   await expect(preview(compose("₹1\n₹2"), yieldToScreen)).rejects.toThrow(
