@@ -51,7 +51,10 @@ export async function timeJob(
     await printer.idle()
   }
 
-  await clock.run(print())
+  await clock.run(print()).catch((error: unknown) => {
+    // Lost marks can end the job. The loss is then the result.
+    if (printer.lostBytes() === 0) throw error
+  })
   const ms = printer.lastDotMs() - printer.writes[0].ms
   return { ms, lostBytes: printer.lostBytes(), printer }
 }
