@@ -21,8 +21,8 @@ export async function sendToPort(
   try {
     await printer.prepare()
     printer.status.requireNoFault()
-    // An earlier run may have left it inside a band, which swallows the marks.
-    if (!printer.marks.areAnswered()) {
+    // An earlier run may have left it inside a band.
+    if (!printer.marks.hasProbeWaited()) {
       printer.clearing.noteUnfinished()
       await printer.clearing.clear()
       await printer.marks.probe()

@@ -105,10 +105,10 @@ test.concurrent.each(["cheap", "silent"])(
   },
 )
 
-test.concurrent(
-  "a printer that an earlier run left inside a band prints text",
-  async () => {
-    const { out, lines } = await slipTo("cheap", BILL, (printer) =>
+test.concurrent.each(["cheap", "eager", "silent"])(
+  "the %s printer, left inside a band by an earlier run, prints text",
+  async (model) => {
+    const { out, lines } = await slipTo(model, BILL, (printer) =>
       printer.write(Uint8Array.of(0x1d, 0x76, 0x30, 0, 48, 0, 24, 0)),
     )
     expect([out, lines]).toEqual([SENT, [...LINES, ...LINES, ...LINES]])

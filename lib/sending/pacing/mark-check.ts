@@ -24,7 +24,8 @@ const PATIENCE_MS = 2000
 export type MarkCheck = {
   /** Asks whether it answers at all, unless that is known. It moves no paper. */
   probe(): Promise<void>
-  areAnswered(): boolean
+  /** Its answers came through the buffer, so no unfinished command is in there. */
+  hasProbeWaited(): boolean
   /** It answers marks, which have not yet been seen to wait, or not to. */
   areUntried(): boolean
   /** Sends a mark and then a status query, behind something that is printing. */
@@ -45,10 +46,17 @@ export function createMarkCheck(
   let isEchoed = false
   let lastMark: number | null = null
   let failedTrials = 0
-  /** What has been heard since the trial started, in order of first arrival. */
+  /** What has been heard since the probe or trial, in order of first arrival. */
   const heard = new Set<Reply["kind"]>()
 
   const areTrusted = (): boolean => notes.current().trustsMarks
+
+  function wasOvertaken(): boolean {
+    const order = [...heard]
+    return (
+      heard.has("status") && order.indexOf("mark") > order.indexOf("status")
+    )
+  }
 
   socket.onReply(({ kind, bytes: [byte] }) => {
     heard.add(kind)
@@ -58,12 +66,13 @@ export function createMarkCheck(
   })
 
   return {
-    areAnswered: () => isEchoed || areTrusted(),
+    hasProbeWaited: () => isEchoed && wasOvertaken(),
     areUntried: () =>
       isEchoed && status.isAnswered() && !areTrusted() && failedTrials < TRIALS,
     async probe() {
       if (isEchoed || areTrusted()) return
       isProbed = true
+      heard.clear()
       await status.ask(PROBE)
       if (status.isAnswered()) await socket.until(() => isEchoed, PROBE_WAIT_MS)
     },
@@ -77,8 +86,7 @@ export function createMarkCheck(
         if (await socket.until(() => heard.has("mark"), POLL_MS)) break
         await status.requireReady()
       }
-      const order = [...heard]
-      const hasWaited = order.indexOf("mark") > order.indexOf("status")
+      const hasWaited = wasOvertaken()
       if (hasWaited) void notes.change({ trustsMarks: true })
       else failedTrials++
       return hasWaited
