@@ -15,7 +15,7 @@ export const STRIP_ROWS = 240
 const GLANCE_ROWS = 3 * STRIP_ROWS
 
 /** More of a logo and heading would leave the body out of sight. */
-const GLANCE_ROWS_ABOVE_BODY = 3 * LINE_ROWS
+const GLANCE_ROWS_ABOVE_BODY = 4 * LINE_ROWS
 
 /** Paper as a column of pictures, each painted when it is first asked for. */
 export type Roll = {

@@ -96,8 +96,8 @@ test("it shows one copy, the blade inside a short feed, and attached commands", 
 
 test.each([
   [0, 0],
-  [3, 0],
-  [10, 210],
+  [4, 0],
+  [10, 180],
 ])(
   "under a heading of %i lines, a glance starts at row %i",
   async (lines, row) => {
