@@ -22,7 +22,7 @@ const oneWay = (folders) =>
 
 const zones = [
   ...oneWay(["scripts", ...layers]),
-  ...oneWay([...libFolders, "lib/locales"]),
+  ...oneWay([...libFolders, "lib/calendar", "lib/locales"]),
   { target: "./lib/*.ts", from: libFolders.map((folder) => `./${folder}`) },
   {
     target: "./components",

@@ -6,7 +6,7 @@ import { Badge } from "@/components/badge"
 import { IconHolder } from "@/components/icon-holder"
 import { Label } from "@/components/label"
 import { ListCard } from "@/components/list-card"
-import type { HistoryEntry } from "@/lib/sending/history-entry"
+import type { HistoryEntry } from "@/lib/sending/history/history-entry"
 import { slipNumberText } from "@/lib/slip/slip-number"
 import { firstLine } from "@/lib/text"
 

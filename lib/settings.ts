@@ -1,6 +1,6 @@
 import * as v from "valibot"
 
-import { DATE_FORMATS } from "@/lib/dates"
+import { DATE_FORMATS } from "@/lib/calendar/dates"
 import {
   type Alignment,
   ALIGNMENTS,

@@ -1,6 +1,6 @@
 import { timerClock } from "@/lib/clock"
 import { failingAs, Failure } from "@/lib/failure"
-import type { Outcome } from "@/lib/sending/history-entry"
+import type { Outcome } from "@/lib/sending/history/history-entry"
 import { sendToPort } from "@/lib/sending/send-to-port"
 import type { Pace } from "@/lib/settings"
 import type { Job } from "@/lib/slip/job"

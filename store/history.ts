@@ -1,6 +1,6 @@
-import { checkClock, clockCheckSchema } from "@/lib/clock-check"
-import { daysAgo, FREE_DAYS, KEPT_DAYS } from "@/lib/days"
-import type { HistoryEntry } from "@/lib/sending/history-entry"
+import { checkClock, clockCheckSchema } from "@/lib/calendar/clock-check"
+import { daysAgo, FREE_DAYS, KEPT_DAYS } from "@/lib/calendar/days"
+import type { HistoryEntry } from "@/lib/sending/history/history-entry"
 import { imagesOf } from "@/lib/slip/slip"
 import { withValidFields } from "@/lib/valid-fields"
 import {

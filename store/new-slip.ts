@@ -1,5 +1,5 @@
+import { deviceMoment } from "@/lib/calendar/dates"
 import { composeSetup } from "@/lib/commands/attached"
-import { deviceMoment } from "@/lib/dates"
 import type { Setup } from "@/lib/escpos/encoder"
 import type { Settings } from "@/lib/settings"
 import { composeSlip, withNumber } from "@/lib/slip/compose"

@@ -5,8 +5,8 @@ import {
   createEntryLog,
   type EntryLog,
   type Outcomes,
-} from "@/lib/sending/entry-log"
-import type { HistoryEntry } from "@/lib/sending/history-entry"
+} from "@/lib/sending/history/entry-log"
+import type { HistoryEntry } from "@/lib/sending/history/history-entry"
 import { putAfterJobDone, putOutcome } from "@/services/storage/outcomes"
 import { readValue, writeValue } from "@/services/storage/values"
 import { record, useActivity } from "@/store/activity"

@@ -1,14 +1,14 @@
 import { randomUUID } from "expo-crypto"
 
 import { customSegments } from "@/lib/commands/attached"
-import type { HistoryEntry } from "@/lib/sending/history-entry"
+import type { HistoryEntry } from "@/lib/sending/history/history-entry"
+import { createSaleNumbers } from "@/lib/sending/history/sale-numbers"
 import type { SendOptions } from "@/lib/sending/printer-queue"
 import {
   createProgressTracker,
   type ProgressTracker,
 } from "@/lib/sending/progress"
 import { runCommand } from "@/lib/sending/run-command"
-import { createSaleNumbers } from "@/lib/sending/sale-numbers"
 import { createSpooler } from "@/lib/sending/spooler"
 import { type Content, imagesOf, type Slip } from "@/lib/slip/slip"
 import { clock } from "@/services/clock"

@@ -3,7 +3,10 @@ import { withPrinter } from "@/app/actions/printer-gate"
 import { anywayOption, sendOfferingAnyway } from "@/app/actions/send-anyway"
 import { isFault } from "@/lib/escpos/status"
 import type { FailureCode } from "@/lib/failure"
-import { copiesLeft, type HistoryEntry } from "@/lib/sending/history-entry"
+import {
+  copiesLeft,
+  type HistoryEntry,
+} from "@/lib/sending/history/history-entry"
 import type { SendOptions } from "@/lib/sending/printer-queue"
 import type { ComposeTest } from "@/lib/sending/spooler"
 import type { Content } from "@/lib/slip/slip"

@@ -3,7 +3,7 @@ import {
   type DateFormat,
   deviceMoment,
   writeMoment,
-} from "@/lib/dates"
+} from "@/lib/calendar/dates"
 import type { Settings } from "@/lib/settings"
 import { ask } from "@/providers/sheet-host"
 import { reporting } from "@/providers/toast-host"

@@ -26,7 +26,7 @@ import type { Settings } from "@/lib/settings"
 type Command = Pick<CustomCommand, "value" | "attachment">
 
 /** Margins and spacing that leave fewer columns than this are undone. */
-export const LEAST_COLUMNS = 8
+const LEAST_COLUMNS = 8
 
 const CHANGE_CODE_TABLE: CommandId[] = ["initialize", "codeTable", "chineseOn"]
 

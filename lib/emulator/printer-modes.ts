@@ -98,7 +98,7 @@ function glyphSide(modes: Modes, side: keyof Size): number {
   return fontOf(modes)[side] * modes[side]
 }
 
-export function glyphWidth(modes: Modes): number {
+function glyphWidth(modes: Modes): number {
   return glyphSide(modes, modes.sideways ? "height" : "width")
 }
 

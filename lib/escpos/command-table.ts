@@ -11,7 +11,7 @@ export type CommandId = keyof typeof TABLE
 /** Every ESC/POS command that the app knows. */
 export const COMMANDS: Record<CommandId, CommandSpec> = TABLE
 
-export const COMMAND_IDS = Object.keys(COMMANDS) as CommandId[]
+const COMMAND_IDS = Object.keys(COMMANDS) as CommandId[]
 
 /** A complete command: `args` is every byte after the prefix. */
 export type Command = { id: CommandId; args: Uint8Array }

@@ -1,4 +1,4 @@
-import type { HistoryEntry } from "@/lib/sending/history-entry"
+import type { HistoryEntry } from "@/lib/sending/history/history-entry"
 import type { PrinterQueue } from "@/lib/sending/printer-queue"
 import type { JobWatcher } from "@/lib/sending/send-job"
 

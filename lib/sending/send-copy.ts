@@ -1,7 +1,7 @@
 import type { Segment } from "@/lib/escpos/segment"
 import { codeOf, Failure } from "@/lib/failure"
 import type { ConnectedPrinter } from "@/lib/sending/connected-printer"
-import type { UnfinishedCopy } from "@/lib/sending/history-entry"
+import type { UnfinishedCopy } from "@/lib/sending/history/history-entry"
 import type { Sent } from "@/lib/sending/pacing/backlog"
 import { batchesOf } from "@/lib/sending/pacing/batches"
 import { SHORT_SLIP_ROWS } from "@/lib/sending/pacing/paces"

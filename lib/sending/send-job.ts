@@ -2,7 +2,7 @@ import { type Clock, sleep, yieldingEvery } from "@/lib/clock"
 import type { Segment } from "@/lib/escpos/segment"
 import { Failure } from "@/lib/failure"
 import type { ConnectedPrinter } from "@/lib/sending/connected-printer"
-import type { Count } from "@/lib/sending/history-entry"
+import type { Count } from "@/lib/sending/history/history-entry"
 import { sendCopy } from "@/lib/sending/send-copy"
 import type { Job } from "@/lib/slip/job"
 

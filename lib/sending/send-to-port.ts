@@ -1,7 +1,7 @@
 import type { Clock } from "@/lib/clock"
 import { codeOf } from "@/lib/failure"
 import { connectPrinter } from "@/lib/sending/connected-printer"
-import type { Outcome } from "@/lib/sending/history-entry"
+import type { Outcome } from "@/lib/sending/history/history-entry"
 import { createNoteStore, NEW_PRINTER } from "@/lib/sending/pacing/notes"
 import type { Port } from "@/lib/sending/pacing/socket"
 import { sendJob } from "@/lib/sending/send-job"

@@ -2,16 +2,16 @@ import { type Clock, yieldingEvery } from "@/lib/clock"
 import type { Setup } from "@/lib/escpos/encoder"
 import { codeOf, Failure } from "@/lib/failure"
 import type { ConnectedPrinter } from "@/lib/sending/connected-printer"
-import type { EntryLog } from "@/lib/sending/entry-log"
+import type { EntryLog } from "@/lib/sending/history/entry-log"
 import {
   copiesLeft,
   type HistoryEntry,
   newEntry,
   restOf,
-} from "@/lib/sending/history-entry"
+} from "@/lib/sending/history/history-entry"
+import type { SaleNumbers } from "@/lib/sending/history/sale-numbers"
 import type { PrinterQueue, SendOptions } from "@/lib/sending/printer-queue"
 import type { ProgressTracker, TrackedJob } from "@/lib/sending/progress"
-import type { SaleNumbers } from "@/lib/sending/sale-numbers"
 import { sendAfterJob, sendJob } from "@/lib/sending/send-job"
 import { requireStored } from "@/lib/sending/storage-wait"
 import type { JobSource } from "@/lib/slip/document"

@@ -1,4 +1,4 @@
-import { type Moment, timePatternOf, writeMoment } from "@/lib/dates"
+import { type Moment, timePatternOf, writeMoment } from "@/lib/calendar/dates"
 import { charsetOf } from "@/lib/escpos/code-pages"
 import type { Setup } from "@/lib/escpos/encoder"
 import { cleanText } from "@/lib/layout/clean-text"

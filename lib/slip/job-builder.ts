@@ -81,7 +81,7 @@ export function pageOf(
 }
 
 /** A raster is whole bytes wide. */
-export function rasterWidthOf({ attached }: Setup): number {
+function rasterWidthOf({ attached }: Setup): number {
   return attached.modes.areaDots & ~7
 }
 

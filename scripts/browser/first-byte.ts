@@ -41,7 +41,7 @@ async function timeFirstByte(
 }
 
 /** From a tap on Print until the printer gets something to print. Then cancels. */
-export async function tapPrint(app: AppPage, pasted?: string): Promise<number> {
+async function tapPrint(app: AppPage, pasted?: string): Promise<number> {
   await app.page.waitForTimeout(2 * SETTLE_MS)
   const ms = await app
     .control("button", /^Print \d/)

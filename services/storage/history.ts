@@ -1,4 +1,4 @@
-import type { HistoryEntry } from "@/lib/sending/history-entry"
+import type { HistoryEntry } from "@/lib/sending/history/history-entry"
 import { execute, put, query, remove } from "@/services/storage/database"
 import {
   readOptions,

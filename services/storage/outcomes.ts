@@ -1,4 +1,4 @@
-import type { Outcome } from "@/lib/sending/history-entry"
+import type { Outcome } from "@/lib/sending/history/history-entry"
 import { execute } from "@/services/storage/database"
 
 /** Does nothing if the entry is gone. What was handed on or sent stays so. */

@@ -1,6 +1,6 @@
 import * as v from "valibot"
 
-import { deviceMoment } from "@/lib/dates"
+import { deviceMoment } from "@/lib/calendar/dates"
 import { LANGUAGES } from "@/lib/locales/languages"
 import { TREATMENTS } from "@/lib/raster/picture"
 import { defaultSettings, settingsSchema } from "@/lib/settings"

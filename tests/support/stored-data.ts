@@ -1,5 +1,5 @@
-import { deviceMoment } from "@/lib/dates"
-import type { HistoryEntry } from "@/lib/sending/history-entry"
+import { deviceMoment } from "@/lib/calendar/dates"
+import type { HistoryEntry } from "@/lib/sending/history/history-entry"
 import { defaultSettings } from "@/lib/settings"
 import { composeSlip } from "@/lib/slip/compose"
 import { CACHE, DOCUMENTS } from "@/tests/support/fake-files"

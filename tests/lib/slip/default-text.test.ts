@@ -2,7 +2,7 @@ import * as v from "valibot"
 
 import { joinBytes } from "@/lib/bytes"
 import { bytesOf } from "@/lib/escpos/segment"
-import { restOf } from "@/lib/sending/history-entry"
+import { restOf } from "@/lib/sending/history/history-entry"
 import { defaultSettings, settingsSchema } from "@/lib/settings"
 import { outgrowsCodePage } from "@/lib/slip/compose"
 import {

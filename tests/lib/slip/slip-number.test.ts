@@ -1,4 +1,4 @@
-import { restOf } from "@/lib/sending/history-entry"
+import { restOf } from "@/lib/sending/history/history-entry"
 import { readCounter, slipNumberText } from "@/lib/slip/slip-number"
 import { compose, run } from "@/tests/support/slips"
 

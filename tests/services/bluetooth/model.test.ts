@@ -1,6 +1,6 @@
 import * as fc from "fast-check"
 
-import type { HistoryEntry } from "@/lib/sending/history-entry"
+import type { HistoryEntry } from "@/lib/sending/history/history-entry"
 import { createRig } from "@/tests/support/printer-rig"
 import {
   bill,

@@ -1,4 +1,4 @@
-import { copiesLeft } from "@/lib/sending/history-entry"
+import { copiesLeft } from "@/lib/sending/history/history-entry"
 import { connectedRig, createRig, type Rig } from "@/tests/support/printer-rig"
 import {
   bill,

@@ -1,7 +1,7 @@
 import jsQR from "jsqr"
 
+import { deviceMoment } from "@/lib/calendar/dates"
 import { composeSetup } from "@/lib/commands/attached"
-import { deviceMoment } from "@/lib/dates"
 import { layPaper } from "@/lib/emulator/paper"
 import { bytesOf } from "@/lib/escpos/segment"
 import { bitmapUri } from "@/lib/raster/bmp"

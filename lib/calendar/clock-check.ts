@@ -1,6 +1,6 @@
 import * as v from "valibot"
 
-import { DAY_MS } from "@/lib/days"
+import { DAY_MS } from "@/lib/calendar/days"
 
 const LONGEST_GAP_MS = 180 * DAY_MS
 

@@ -1,4 +1,4 @@
-import { DATE_FORMATS, deviceMoment, writeMoment } from "@/lib/dates"
+import { DATE_FORMATS, deviceMoment, writeMoment } from "@/lib/calendar/dates"
 import { LANGUAGES } from "@/lib/locales/languages"
 
 const at = (iso, offset = "+00:00") => ({ date: new Date(iso), offset })

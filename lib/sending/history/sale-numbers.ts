@@ -1,4 +1,4 @@
-import type { HistoryEntry } from "@/lib/sending/history-entry"
+import type { HistoryEntry } from "@/lib/sending/history/history-entry"
 import type { Slip } from "@/lib/slip/slip"
 
 export type SaleNumberPorts = {

@@ -2,7 +2,7 @@ import {
   type HistoryEntry,
   type Outcome,
   outcomeOf,
-} from "@/lib/sending/history-entry"
+} from "@/lib/sending/history/history-entry"
 import type { Recorder } from "@/lib/sending/storage-wait"
 
 /** By the entry's id. */
