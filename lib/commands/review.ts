@@ -60,7 +60,7 @@ export function reviewCommand(
   const bytes = parsed.ok ? parsed.bytes : NO_BYTES
   const tokens = decode(bytes)
   const head = headAfter(bytes, tokens, widthDots)
-  const warnings = findWarnings(tokens, head)
+  const warnings = findWarnings(bytes, tokens, head)
   const { readings, placeholders } = findRewrites(value, codePage)
 
   return {

@@ -1,3 +1,4 @@
+import { MOST_ZEROS, zerosToFinish } from "@/lib/commands/unfinished"
 import { createPrintHead, type PrintHead } from "@/lib/emulator/paper"
 import type { SymbolFault } from "@/lib/emulator/symbols/symbols"
 import type { Flag } from "@/lib/escpos/command-spec"
@@ -56,20 +57,30 @@ function describeFault(fault: SymbolFault): Message {
   }
 }
 
+function describeMissing(
+  bytes: Uint8Array,
+  { id, missing: count }: Extract<Token, { kind: "incomplete" }>,
+): Message {
+  if (zerosToFinish(bytes) > MOST_ZEROS) return say("warning.missingTooMany")
+  return id !== null && !COMMANDS[id].data
+    ? say("warning.missing", { count })
+    : say("warning.missingAtLeast", { count })
+}
+
 /** What is wrong with the bytes themselves, however they are sent. */
-export function findWarnings(tokens: Token[], head: PrintHead): Warning[] {
+export function findWarnings(
+  bytes: Uint8Array,
+  tokens: Token[],
+  head: PrintHead,
+): Warning[] {
   const { leftover, faults } = head.paper()
   const warnings: Warning[] = []
 
   const last = tokens[tokens.length - 1]
   if (last?.kind === "incomplete") {
-    const count = last.missing
-    const exact = last.id !== null && !COMMANDS[last.id].data
     warnings.push({
       code: "missingBytes",
-      message: exact
-        ? say("warning.missing", { count })
-        : say("warning.missingAtLeast", { count }),
+      message: describeMissing(bytes, last),
     })
   }
   if (leftover > 0) {

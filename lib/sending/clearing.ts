@@ -1,3 +1,4 @@
+import { MOST_ZEROS } from "@/lib/commands/unfinished"
 import { BAND_HEADER_BYTES, MAX_BAND_ROWS } from "@/lib/escpos/bands"
 import { spell } from "@/lib/escpos/control-codes"
 import { type Segment, setupSegment } from "@/lib/escpos/segment"
@@ -9,9 +10,6 @@ import type { Pacer, PacerParts } from "@/lib/sending/pacing/pacer"
 
 /** Fills whatever band was cut off. A printer ignores the zeros left over. */
 const CLEARING_BYTES = BAND_HEADER_BYTES + (MAX_BAND_ROWS * WIDEST_PAPER) / 8
-
-/** A command can announce gigabytes. Only switching off cures that. */
-const MOST_CLEARING_BYTES = 65536
 
 type Sending = "slip" | "command"
 
@@ -41,8 +39,7 @@ export function createClearing(
   { socket, status, notes, clock, limits }: PacerParts,
   lastOpenAt: number,
 ): Clearing {
-  let { needsClearing, needsFeed } = notes.current()
-  let missingBytes = 0
+  let { needsClearing, missingBytes, needsFeed } = notes.current()
   let hasSent = false
   const underWay: Sending[] = []
   /** Since when it has been printing what an earlier connection left in it. */
@@ -51,6 +48,7 @@ export function createClearing(
   function store(): Promise<void> {
     return notes.change({
       needsClearing: needsClearing || underWay.length > 0,
+      missingBytes,
       needsFeed: needsFeed || underWay.includes("slip"),
     })
   }
@@ -97,10 +95,7 @@ export function createClearing(
       // An unfinished command would take a query for its parameters.
       if (printingSince > -Infinity || !pacer.isIdle() || status.hasFault())
         await waitForKeptBytes()
-      const length = Math.min(
-        MOST_CLEARING_BYTES,
-        CLEARING_BYTES + missingBytes,
-      )
+      const length = CLEARING_BYTES + Math.min(missingBytes, MOST_ZEROS)
       const zeros = { ...setupSegment([]), bytes: new Uint8Array(length) }
       hasSent = true
       await pacer.sendAll([...openBatches(zeros, limits()), CLOSING_BATCH])

@@ -1,4 +1,5 @@
 import { queriesIn } from "@/lib/commands/reply"
+import { zerosToFinish } from "@/lib/commands/unfinished"
 import { controlByte } from "@/lib/escpos/control-codes"
 import { decode } from "@/lib/escpos/decoder"
 import type { Segment } from "@/lib/escpos/segment"
@@ -61,8 +62,7 @@ export async function runCommand(
 ): Promise<Uint8Array> {
   const { clearing, pacer, socket, limits } = printer
   const { bytes, rows } = command
-  const last = decode(bytes).at(-1)
-  const missing = last?.kind === "incomplete" ? last.missing : 0
+  const missing = zerosToFinish(bytes)
 
   if (!missing && isRealTime(bytes)) {
     await printer.prepare().catch((error: unknown) => {

@@ -8,7 +8,7 @@ import { withValidFields } from "@/lib/valid-fields"
 import { execute, query } from "@/services/storage/database"
 
 type Row = Pick<Printer, "id" | "name" | "address" | "lastConnectedAt"> &
-  Pick<PrinterNotes, "statusReplies" | "falseFault"> &
+  Pick<PrinterNotes, "statusReplies" | "falseFault" | "missingBytes"> &
   Record<"isLast" | "trustsMarks" | "needsClearing" | "needsFeed", number> & {
     profileJson: string | null
   }
@@ -31,6 +31,7 @@ async function readWhere(
       falseFault,
       trustsMarks: row.trustsMarks === 1,
       needsClearing: row.needsClearing === 1,
+      missingBytes: row.missingBytes,
       needsFeed: row.needsFeed === 1,
     },
     profile: row.profileJson

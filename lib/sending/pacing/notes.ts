@@ -10,6 +10,8 @@ export type PrinterNotes = {
   falseFault: Fault | null
   /** It may be waiting for the rest of a band or a command. */
   needsClearing: boolean
+  /** What an unfinished command of the user's still lacks. */
+  missingBytes: number
   /** Its paper may hold part of a slip, which has not been fed out. */
   needsFeed: boolean
 }
@@ -19,6 +21,7 @@ export const NEW_PRINTER: PrinterNotes = {
   trustsMarks: false,
   falseFault: null,
   needsClearing: false,
+  missingBytes: 0,
   needsFeed: false,
 }
 

@@ -19,6 +19,15 @@ test("field case 26: 1B 70 00 warns that two bytes are missing", () => {
   expect(english(cannotAttach)).toMatch(/^An unfinished command/)
 })
 
+test.each([
+  ["1D 76 30 00 30 00 C8", /^At least 1 byte.*with zeros/],
+  ["1D 76 30 00 FF FF FF", /switch the printer off and on/],
+])("%s is promised zeros only if they can finish it", (value, warning) => {
+  expect(texts(review(value).warnings)).toEqual([
+    expect.stringMatching(warning),
+  ])
+})
+
 test("field case 27: 27 64 is the text 'd, with an offer to read it as decimal", () => {
   const { parsed, meanings, offers } = review("27 64")
   expect([...parsed.bytes]).toEqual([0x27, 0x64])

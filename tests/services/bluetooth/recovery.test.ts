@@ -75,6 +75,7 @@ describe("clearing", () => {
     ["a drawer command", [0x1b, 0x70, 0x00]],
     ["a lone ESC", [0x1b]],
     ["a raster longer than a band", [0x1d, 0x76, 0x30, 0, 48, 0, 200, 0]],
+    ["a raster with half of its height", [0x1d, 0x76, 0x30, 0, 48, 0, 200]],
   ])("after %s that is unfinished", async (_name, bytes) => {
     const rig = await connectedRig()
     await rig.run(rig.command(bytes))
@@ -82,12 +83,15 @@ describe("clearing", () => {
     await expectNextPrints(rig)
   })
 
-  test("after an unfinished command and a restart", async () => {
-    const rig = await connectedRig()
-    await rig.run(rig.command([0x1d, 0x76, 0x30, 0, 48, 0, 2, 0]))
-    rig.restart()
-    await expectNextPrints(rig)
-  })
+  test.each([2, 200])(
+    "after a raster that lacks %i rows and a restart",
+    async (rows) => {
+      const rig = await connectedRig()
+      await rig.run(rig.command([0x1d, 0x76, 0x30, 0, 48, 0, rows, 0]))
+      rig.restart()
+      await expectNextPrints(rig)
+    },
+  )
 
   test("not after a job and a command that ended well", async () => {
     const rig = await connectedRig()
