@@ -79,7 +79,11 @@ function splitAtEdges(
 }
 
 /** The column that each field stands in, or null if one stands in none. */
-function columnsByPlace(fields: Field[], extents: Extent[]): number[] | null {
+function columnsByPlace(
+  fields: Field[],
+  isNumbered: boolean,
+  extents: Extent[],
+): number[] | null {
   const columns = fields.map((field, at) =>
     at === 0 && !field.isFigure && field.start < extents[1].start
       ? 0
@@ -91,8 +95,7 @@ function columnsByPlace(fields: Field[], extents: Extent[]): number[] | null {
   )
   // A label set over to the right would widen the numbers that it stands under.
   if (!fields[0].isFigure && fields.some(({ isFigure }) => isFigure))
-    columns[0] =
-      columns[0] === 1 && fields[0].start === extents[1].start ? 1 : 0
+    columns[0] = isNumbered && fields[0].start === extents[1].start ? 1 : 0
   const isInOrder = columns.every((one, at) => one > (columns[at - 1] ?? -1))
   return isInOrder ? columns : null
 }
@@ -140,6 +143,7 @@ export function toGrid(rows: TypedLine[]): Grid {
   const isPadded =
     tabs === 0 &&
     extents.every(({ start }, at) => at === 0 || start >= extents[at - 1].end)
+  const isNumbered = full[full.length - 1][0].isFigure
   const edges = extents.slice(1).map(({ end }) => end)
 
   return rows.map((row, index) => {
@@ -150,10 +154,10 @@ export function toGrid(rows: TypedLine[]): Grid {
       if (new Set(columns).size < columns.length) columns = null
     } else if (isPadded && fields.length < count) {
       const split = splitAtEdges(row, fields, edges)
-      columns = columnsByPlace(split, extents)
+      columns = columnsByPlace(split, isNumbered, extents)
       if (columns) fields = split
     }
-    columns ??= columnsByKind(fields, full[full.length - 1][0].isFigure, width)
+    columns ??= columnsByKind(fields, isNumbered, width)
     const placed = new Array<Field | null>(width).fill(null)
     columns.forEach((column, at) => (placed[column] = fields[at]))
     return placed

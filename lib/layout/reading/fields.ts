@@ -44,6 +44,9 @@ const MOST_FIELDS = 16
 const SHORTEST_LEADER_TO_WORDS = 6
 const LONGEST_WORDS_AFTER_LEADER = 16
 
+/** The dashes of `|------|` lead to nothing. */
+const NOT_A_BORDER = /[^\s|+:\u2500-\u257f]/
+
 /** Those of a whole text, so that its lines are searched for no others. */
 export type Signs = { gaps: string[]; leaders: string[] }
 
@@ -83,7 +86,7 @@ function withoutLeaders(text: string): { spaced: string; leader: string } {
   const after = text.slice(end).trim()
   const leadsToWords =
     last[0].length >= SHORTEST_LEADER_TO_WORDS &&
-    after.length > 0 &&
+    NOT_A_BORDER.test(after) &&
     after.length <= LONGEST_WORDS_AFTER_LEADER
   if (!isAmount(after) && !leadsToWords) return none
 

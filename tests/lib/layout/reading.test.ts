@@ -175,6 +175,26 @@ test("a bill that was padded for narrower paper stays as typed", async () => {
   )
 })
 
+test("labels that were set over to the right all start in one column", async () => {
+  const invoice = [
+    "Item                      Qty     Rate    Amount",
+    "Atta                        2   265.00    530.00",
+    "                          Sub total:      530.00",
+    "                              TOTAL:      530.00",
+  ]
+  expect((await read(invoice.join("\n"))).slice(2)).toEqual(
+    ["Sub total:|530.00", "TOTAL:|530.00"].map(spread),
+  )
+})
+
+test.each([
+  "|--------|--------|",
+  "|:-------|-------:|",
+  "┌────────┬────────┐",
+])("the border %s keeps its dashes where it wraps", async (border) => {
+  expect((await read(border, { fontSize: "L" })).join("")).toBe(border)
+})
+
 test.each([
   [
     "A well-known made-to-measure shirt",
