@@ -199,8 +199,11 @@ test("the Strict hint turns Strict mode on, or is dismissed for good", async ({
 test("a toast stands above the Strict hint", async ({ shop }) => {
   await shop.connect()
   await shop.printText("Rice ₹450")
-  const toast = await shop.text("Printed 1 copy").boundingBox()
-  expect(toast.y + toast.height).toBeLessThan((await boxOf(shop, "Turn on")).y)
+  const toastBottom = async () => {
+    const { y, height } = await shop.text("Printed 1 copy").boundingBox()
+    return y + height
+  }
+  await expect.poll(toastBottom).toBeLessThan((await boxOf(shop, "Turn on")).y)
 })
 
 test("the field wraps where the paper does", async ({ shop }) => {
