@@ -51,6 +51,16 @@ export async function collectRuns(
   return { starts, ends, firstOfRow }
 }
 
+/** `earlier` leads from each run towards the first of its area. False if it was one already. */
+export function join(earlier: Int32Array, run: number, other: number): boolean {
+  while (earlier[run] !== run) run = earlier[run] = earlier[earlier[run]]
+  while (earlier[other] !== other)
+    other = earlier[other] = earlier[earlier[other]]
+  if (other < run) earlier[run] = other
+  else earlier[other] = run
+  return run !== other
+}
+
 /** Leads each run of a row to the earliest run that it is known to be joined to. */
 function joinRow(
   { starts, ends, firstOfRow }: Runs,
@@ -75,20 +85,24 @@ function joinRow(
   }
 }
 
-/** The areas of at least `smallest` pixels. */
+/** The areas of at least `smallest` pixels. `joinMore` may join a row's runs to others. */
 export async function findAreas(
   runs: Runs,
   { width, height }: Size,
   smallest: number,
   yieldToScreen?: YieldToScreen,
+  joinMore?: (row: number, earlier: Int32Array) => void,
 ): Promise<Area[]> {
   const { starts, ends, firstOfRow } = runs
   const roots = new Int32Array(starts.length)
   const pixels = new Int32Array(starts.length)
   const areas = new Map<number, Area>()
 
-  function join(top: number, bottom: number): void {
-    for (let row = top; row < bottom; row++) joinRow(runs, width, row, roots)
+  function connect(top: number, bottom: number): void {
+    for (let row = top; row < bottom; row++) {
+      joinRow(runs, width, row, roots)
+      joinMore?.(row, roots)
+    }
   }
   function measure(top: number, bottom: number): void {
     for (let run = firstOfRow[top], end = firstOfRow[bottom]; run < end; run++)
@@ -103,7 +117,7 @@ export async function findAreas(
       else areas.get(root)!.runs.push(run)
     }
   }
-  for (const step of [join, measure, collect])
+  for (const step of [connect, measure, collect])
     await inStrips(height, step, yieldToScreen)
   return Array.from(areas.values())
 }

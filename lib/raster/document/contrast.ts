@@ -1,6 +1,8 @@
 import type { YieldToScreen } from "@/lib/clock"
 import type { Greys } from "@/lib/raster/bitmap"
-import { FAINTEST, type Grounds } from "@/lib/raster/document/grounds"
+import { FAINTEST } from "@/lib/raster/document/flat-areas"
+import type { Grounds } from "@/lib/raster/document/grounds"
+import { SAME_PAPER, THICKEST_RULING } from "@/lib/raster/document/ruling"
 import { inStrips } from "@/lib/raster/strips"
 
 /** How far each pixel stands out from the ground beside it. */
@@ -18,13 +20,11 @@ export type Contrast = {
   groundsOfRow: Int32Array
 }
 
-/** A flat run this close in level to the paper above it is that paper too. */
-const SAME_PAPER = 12
 const UNSEEN = -1000
 
 export async function measureContrast(
   { width, height, levels }: Greys,
-  { runs, groundOfRun, level: mainLevel, isShaded }: Grounds,
+  { runs, groundOfRun, level: mainLevel, isShaded, rulingDarkness }: Grounds,
   yieldToScreen?: YieldToScreen,
 ): Promise<Contrast> {
   const { starts, ends, firstOfRow } = runs
@@ -37,6 +37,18 @@ export async function measureContrast(
   const paperAbove = new Int16Array(width / 8).fill(UNSEEN)
   // A row with no ground at all takes that of the row above.
   let [atLeft, atRight] = [mainLevel, mainLevel]
+
+  /** A ruled line right across a sheet leaves only the table at a gap's ends. */
+  function crossesSheet(from: number, to: number, darkerEnd: number): boolean {
+    let onSheet = 0
+    for (let at = from, column = (from % width) >> 3; at < to; at += 8) {
+      const above = paperAbove[column++]
+      if (above < darkerEnd + FAINTEST) continue
+      const change = levels[at + THICKEST_RULING * width] - above
+      if (change < FAINTEST && change > -FAINTEST) onSheet += 8
+    }
+    return onSheet > (to - from) / 3
+  }
 
   /**
    * Measures the pixels between two runs of ground. Within one ground the level
@@ -54,6 +66,8 @@ export async function measureContrast(
     const slope = (right - left) / (to - from)
     const isSlope = isOneGround && slope <= 1 && slope >= -1
     const looksUp = isShaded && to - from > 16
+    const isOnSheet =
+      looksUp && crossesSheet(from, to, left < right ? left : right)
     const rowStart = row * width
     const toSquare = (row >> 2) * width - rowStart
     let most = 0
@@ -61,9 +75,23 @@ export async function measureContrast(
       let low = left < right ? left : right
       let high = left + right - low
       if (isSlope) low = high = left + slope * (at - from)
-      const above = looksUp ? paperAbove[(at - rowStart) >> 3] : UNSEEN
-      if (above > high) high = above
-      else if (above < low && above !== UNSEEN) low = above
+      if (looksUp) {
+        const column = (at - rowStart) >> 3
+        const above = paperAbove[column]
+        if (above > high) high = above
+        else if (above < low && above !== UNSEEN) low = above
+        if (isOnSheet) {
+          const paper = Math.min(
+            paperAbove[column - 1],
+            above,
+            paperAbove[column + 1],
+          )
+          if (paper > low) low = paper
+        }
+      }
+      // Half of the ruling is ground, which keeps a line from clinging to the letters on it.
+      const halfRuling = (low * rulingDarkness) / 2
+      low -= halfRuling
 
       const square = (at + toSquare) >> 2
       let peak = 1
@@ -73,6 +101,7 @@ export async function measureContrast(
         if (away > peak) peak = away
         ofPixel[at] = away > 1 ? away : 1
       }
+      if (peak <= halfRuling) continue
       if (peak > ofSquare[square]) ofSquare[square] = peak
       if (peak > most) most = peak
     }
@@ -118,11 +147,15 @@ export async function measureContrast(
       }
       if (start > from)
         measureGap(row, from, start, left, right, next === ground)
-      if (isShaded) {
-        for (let at = (start + 5) & ~7; at + 6 <= end; at += 8)
-          paperAbove[(at - rowStart) >> 3] = levels[at + 4]
-      }
       left = atRight = levels[end - 1 - inset]
+      if (isShaded && end - start > 4) {
+        // Its end columns too, or one along an upright line would keep the table's level.
+        let column = (start - rowStart) >> 3
+        paperAbove[column] = right
+        for (let at = (start & ~7) + 12; at < end; at += 8)
+          paperAbove[++column] = levels[at]
+        paperAbove[(end - 1 - rowStart) >> 3] = left
+      }
       from = end
       ground = next
       crossed |= 1 << next

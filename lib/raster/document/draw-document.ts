@@ -2,11 +2,15 @@ import type { YieldToScreen } from "@/lib/clock"
 import type { Bitmap, Greys } from "@/lib/raster/bitmap"
 import { dropBlankRows } from "@/lib/raster/document/blank-rows"
 import { measureContrast } from "@/lib/raster/document/contrast"
-import { mendQr } from "@/lib/raster/document/mend-qr"
+import { findFineBarcode } from "@/lib/raster/document/find-barcode"
 import { findQr, scaled } from "@/lib/raster/document/find-qr"
 import { findGrounds } from "@/lib/raster/document/grounds"
 import { drawInk } from "@/lib/raster/document/ink"
 import { clearMarksOnShapes } from "@/lib/raster/document/marks-on-shapes"
+import { mendBarcode } from "@/lib/raster/document/mend-barcode"
+import { mendQr } from "@/lib/raster/document/mend-qr"
+import { clearSpecks } from "@/lib/raster/document/specks"
+import { clearSurroundings } from "@/lib/raster/document/surroundings"
 import { measureTones } from "@/lib/raster/document/tones"
 import { isWriting } from "@/lib/raster/document/writing"
 import { readGreys } from "@/lib/raster/greys"
@@ -25,6 +29,7 @@ async function inkOf(
   const contrast = await measureContrast(greys, grounds, yieldToScreen)
   const ink = await drawInk(greys, contrast, yieldToScreen)
   await clearMarksOnShapes(ink, greys, grounds, contrast, yieldToScreen)
+  await clearSurroundings(ink, greys, grounds, yieldToScreen)
   return ink
 }
 
@@ -53,9 +58,18 @@ export async function drawDocument(
   if (needsWriting && !code && !(await isWriting(ink, tones, yieldToScreen)))
     return null
   if (scale > 1) ink = await inkOf(greys, yieldToScreen)
+  await clearSpecks(ink, yieldToScreen)
+
+  // A mended code moves what is below it, so the lower one goes first.
+  const bars = await findFineBarcode(ink, yieldToScreen)
+  const areBarsLower =
+    bars && code && bars.top + bars.height > (code.y + code.reach) / scale
+  if (areBarsLower) ink = mendBarcode(ink, bars, picture, greys)
   if (code) {
     const mayBeNegative = code.isNegative || scale > 1
-    ink = await mendQr(ink, scaled(code, 1 / scale), picture, mayBeNegative)
+    const place = scaled(code, 1 / scale)
+    ink = await mendQr(ink, place, picture, greys, mayBeNegative)
   }
+  if (bars && !areBarsLower) ink = mendBarcode(ink, bars, picture, greys)
   return dropBlankRows(ink)
 }

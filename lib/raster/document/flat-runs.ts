@@ -3,9 +3,8 @@ import { collectRuns, type Runs } from "@/lib/raster/areas"
 import type { Greys } from "@/lib/raster/bitmap"
 
 /** The most that a flat pixel differs from those to its left and above it. */
-const FLAT_STEP = 8
+export const FLAT_STEP = 8
 const SHORTEST_RUN = 2
-const HIGH_BITS = 0xf8f8f8f8 | 0
 
 /** Adds a row's runs to `found`, as a start and an end for each. */
 function scanRow(
@@ -19,15 +18,18 @@ function scanRow(
   const most = FLAT_STEP
   const least = -most
   let start = row * width
-  let left = levels[start]
-  let before = left * 0x01010101
   const first = start / 4
+  let before = (levels[start] >> 1) << 24
   for (let four = first, last = first + width / 4; four < last; four++) {
-    const current = fours[four]
-    // Most pixels differ only in their low bits, and pass four at a time.
-    const unlike = (current ^ before) | (current ^ fours[four - upFours])
-    if ((unlike & HIGH_BITS) === 0) continue
-    if (four > first) left = levels[four * 4 - 1]
+    // Most pixels pass four at a time. Their levels are halved, so that no difference
+    // wraps around, and one from -3 to 4 leaves a byte's five high bits clear.
+    const own = (fours[four] >> 1) & 0x7f7f7f7f
+    const raised = own + 0x03030303
+    const fromLeft = raised - ((own << 8) | (before >> 24))
+    const fromAbove = raised - ((fours[four - upFours] >> 1) & 0x7f7f7f7f)
+    before = own
+    if (((fromLeft | fromAbove) & ~0x07070707) === 0) continue
+    let left = levels[four > first ? four * 4 - 1 : start]
     for (let at = four * 4, end = at + 4; at < end; at++) {
       const level = levels[at]
       let step = level - left
@@ -39,7 +41,6 @@ function scanRow(
       if (at - start >= SHORTEST_RUN) found.push(start, at)
       start = at + 1
     }
-    before = (left * 0x01010101) | 0
   }
   const end = (row + 1) * width
   if (end - start >= SHORTEST_RUN) found.push(start, end)

@@ -1,18 +1,22 @@
 import type { YieldToScreen } from "@/lib/clock"
 import { type Area, findAreas, type Runs } from "@/lib/raster/areas"
 import type { Greys } from "@/lib/raster/bitmap"
+import {
+  holdsWriting,
+  type Outline,
+  outlineOf,
+  toneOf,
+} from "@/lib/raster/document/flat-areas"
 import { findFlatRuns } from "@/lib/raster/document/flat-runs"
+import { findRuling } from "@/lib/raster/document/ruling"
 
-/** The least difference in level that is taken for writing. */
-export const FAINTEST = 28
 const SMALLEST_GROUND = 100
+/** What has less than this share of the paper's light is something else. */
+export const DIMMEST_PAPER = 0.8
 
 /** Strokes, counted in each row that crosses them. */
 const A_WORD = 12
 const A_PAGE = 600
-
-/** No more than this of a gap in an area is searched for strokes. */
-const LONGEST_GAP = 96
 
 /** What the writing stands on: the page, cards, buttons, a sheet of paper. */
 export type Grounds = {
@@ -25,128 +29,10 @@ export type Grounds = {
   isShaded: boolean
   /** The flat areas that are no ground. */
   shapes: Area[]
-}
-
-type Outline = {
-  area: Area
-  width: number
-  height: number
-  /** How much of its bounding box it fills, holes included. */
-  fill: number
-  /** Its pixels along the picture's border. */
-  border: number
-}
-
-function outlineOf(area: Area, runs: Runs, greys: Greys): Outline {
-  const { starts, ends } = runs
-  const { width } = greys
-  const lastRowStart = greys.levels.length - width
-  let [left, right, height, spanned] = [width, 0, 0, 0]
-  let [border, rowStart, rowEnd, reached] = [0, 0, 0, 0]
-  for (let index = 0, count = area.runs.length; index < count; index++) {
-    const run = area.runs[index]
-    const start = starts[run]
-    const end = ends[run]
-    if (start >= rowEnd) {
-      rowStart = start - (start % width)
-      rowEnd = rowStart + width
-      reached = start
-      height++
-      if (start - rowStart < left) left = start - rowStart
-      if (start === rowStart) border++
-    }
-    if (end - rowStart > right) right = end - rowStart
-    if (end === rowEnd) border++
-    if (rowStart === 0 || rowStart === lastRowStart) border += end - start
-    spanned += end - reached
-    reached = end
-  }
-  const fill = spanned / ((right - left) * height)
-  return { area, width: right - left, height, fill, border }
-}
-
-/** How often the pixels from `from` up to `to` leave the level `ground`. */
-function strokesIn(
-  levels: Uint8Array,
-  from: number,
-  to: number,
-  ground: number,
-): number {
-  let strokes = 0
-  let furthest = 0
-  let nearest = 0
-  for (let at = from; at <= to; at++) {
-    const step = at === to ? 0 : levels[at] - ground
-    const away = step < 0 ? -step : step
-    if (away > furthest) furthest = away
-    else if (furthest - nearest >= FAINTEST && furthest - away >= FAINTEST) {
-      strokes++
-      furthest = nearest = away
-    } else if (away < nearest) furthest = nearest = away
-  }
-  return strokes
-}
-
-/**
- * Whether rows of fine strokes lie inside an area, with clear rows above and
- * below them. A bold letter or a block of QR modules has gaps too, but those are
- * few, coarse or open at one end.
- */
-function holdsWriting(
-  { area, width: areaWidth }: Outline,
-  enough: number,
-  { starts, ends }: Runs,
-  { width, levels }: Greys,
-): boolean {
-  let [found, strokes, covered, rowEnd, reached] = [0, 0, 0, 0, 0]
-  let [clearFrom, longestClear] = [0, 0]
-  for (let index = 0, count = area.runs.length; index < count; index++) {
-    const run = area.runs[index]
-    const start = starts[run]
-    if (start >= rowEnd) {
-      if (strokes >= 3 && (6 * covered) / strokes <= longestClear)
-        found += strokes
-      rowEnd = start - (start % width) + width
-      strokes = covered = 0
-      clearFrom = start
-    } else if (start - reached > 1) {
-      // Grain breaks a run too, and is no stroke.
-      const to = start - reached > LONGEST_GAP ? reached + LONGEST_GAP : start
-      const more = strokesIn(levels, reached, to, levels[reached - 2])
-      if (more > 0) {
-        strokes += more
-        covered += to - reached
-        clearFrom = start
-      }
-    }
-    reached = ends[run]
-    if (reached - clearFrom >= 0.4 * areaWidth) {
-      if (found >= enough) return true
-      if (reached - clearFrom > longestClear) longestClear = reached - clearFrom
-    }
-  }
-  return false
-}
-
-/** An area's commonest level, and whether most of the area has it. */
-function toneOf(
-  area: Area,
-  { starts, ends }: Runs,
-  { levels }: Greys,
-): { level: number; isEven: boolean } {
-  const counts = new Int32Array(256)
-  let samples = 0
-  for (let index = 0; index < area.runs.length; index += 3) {
-    const run = area.runs[index]
-    for (let at = starts[run] + 1, end = ends[run]; at < end; at += 16) {
-      counts[levels[at]]++
-      samples++
-    }
-  }
-  const level = counts.indexOf(Math.max(...counts))
-  const near = counts.subarray(Math.max(0, level - 1), level + 2)
-  const isEven = near.reduce((sum, count) => sum + count, 0) > samples / 2
-  return { level, isEven }
+  /** In a photo of writing, every area that may be paper, and no part of a pattern. */
+  sheet: Area[]
+  /** A mark that takes no more than this share of the paper's light is its ruling. */
+  rulingDarkness: number
 }
 
 /**
@@ -173,7 +59,14 @@ export async function findGrounds(
   yieldToScreen?: YieldToScreen,
 ): Promise<Grounds> {
   const runs = await findFlatRuns(greys, yieldToScreen)
-  const areas = await findAreas(runs, greys, SMALLEST_GROUND, yieldToScreen)
+  const ruling = findRuling(greys, runs)
+  const areas = await findAreas(
+    runs,
+    greys,
+    SMALLEST_GROUND,
+    yieldToScreen,
+    ruling.joinRow,
+  )
   const written: Outline[] = []
   const bare: Outline[] = []
   for (const area of areas.sort((a, b) => b.pixels - a.pixels)) {
@@ -192,14 +85,24 @@ export async function findGrounds(
     written[0] ?? bare.find(({ border }) => border > greys.width + greys.height)
   const groundOfRun = new Uint16Array(runs.starts.length)
   if (!main)
-    return { runs, groundOfRun, level: 255, isShaded: false, shapes: areas }
+    return {
+      runs,
+      groundOfRun,
+      level: 255,
+      isShaded: false,
+      shapes: areas,
+      sheet: [],
+      rulingDarkness: 0,
+    }
 
   const { level, isEven } = toneOf(main.area, runs, greys)
   const isSurround = ({ border }: Outline): boolean =>
     border >= (isEven ? 0.75 * greys.width : 12)
+  const isLarge = ({ area }: Outline): boolean =>
+    area.pixels > greys.levels.length / 25
   /** Paper that lies askew on a table has no straight edge to be known by. */
   const isSheet = (outline: Outline): boolean =>
-    outline.area.pixels > greys.levels.length / 25 &&
+    isLarge(outline) &&
     toneOf(outline.area, runs, greys).level > level &&
     (!isEven || holdsWriting(outline, A_WORD, runs, greys))
   const grounds = written.length > 0 ? written : [main]
@@ -218,5 +121,22 @@ export async function findGrounds(
       if (!isShape) groundOfRun[run] = index + 1
     })
   })
-  return { runs, groundOfRun, level, isShaded: !isEven, shapes }
+  const mayBePaper = (outline: Outline): boolean =>
+    isLarge(outline) ||
+    (outline.border === 0 && written.includes(outline)) ||
+    (outline.area.pixels > greys.levels.length / 100 &&
+      toneOf(outline.area, runs, greys).level > DIMMEST_PAPER * level)
+  const sheet =
+    isEven || written.length === 0
+      ? []
+      : [...written, ...bare].filter(mayBePaper).map(({ area }) => area)
+  return {
+    runs,
+    groundOfRun,
+    level,
+    isShaded: !isEven,
+    shapes,
+    sheet,
+    rulingDarkness: isEven ? 0 : ruling.darkness(groundOfRun),
+  }
 }

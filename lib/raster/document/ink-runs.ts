@@ -11,6 +11,8 @@ const SET_BITS = Array.from({ length: 256 }, (_, byte) =>
   [0, 1, 2, 3, 4, 5, 6, 7].filter((dot) => byte & (0x80 >> dot)),
 )
 
+export const dotsIn = (byte: number): number => SET_BITS[byte].length
+
 /** Adds to `edges` the columns, counted from `first`, at which a row's ink starts and stops. */
 export function edgesInRow(
   { bits, bytesPerRow }: Bitmap,

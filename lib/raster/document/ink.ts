@@ -1,12 +1,12 @@
 import type { YieldToScreen } from "@/lib/clock"
 import { type Bitmap, blankBitmap, type Greys } from "@/lib/raster/bitmap"
 import type { Contrast } from "@/lib/raster/document/contrast"
-import { FAINTEST } from "@/lib/raster/document/grounds"
+import { FAINTEST } from "@/lib/raster/document/flat-areas"
 import { inStrips } from "@/lib/raster/strips"
 
 /** A pixel is ink from this share of the strongest contrast around it. */
 const INK_SHARE = 0.42
-const SHARPENING = 1.5
+const SHARPENING = 0.5
 const THICKEST_BORDER = 5
 
 /** Whether a pixel is only where one ground gives way to another. */
@@ -26,6 +26,9 @@ function isOnBorder(
   if (!hasAbove && !hasBelow) return false
 
   const level = levels[at]
+  const next = at - above < below - at ? above : below
+  const isNextTo = next >= at - 2 * width && next <= at + 2 * width
+  if (isNextTo && Math.abs(levels[next] - level) < ofPixel[at] / 2) return true
   const near = levels[hasAbove ? above : below] - level
   if (hasAbove && hasBelow && below - above <= reach + width) {
     const far = levels[below] - level

@@ -1,7 +1,8 @@
 import type { YieldToScreen } from "@/lib/clock"
 import type { Bitmap, Greys } from "@/lib/raster/bitmap"
 import type { Contrast } from "@/lib/raster/document/contrast"
-import { FAINTEST, type Grounds } from "@/lib/raster/document/grounds"
+import { FAINTEST } from "@/lib/raster/document/flat-areas"
+import type { Grounds } from "@/lib/raster/document/grounds"
 
 /**
  * Dark letters on an orange badge stand out from the page just as the badge

@@ -3,10 +3,8 @@ import {
   blankBitmap,
   copyOnto,
   type Greys,
-  inkedBytes,
-  sliceRows,
-  stackBitmaps,
 } from "@/lib/raster/bitmap"
+import { onOwnLine } from "@/lib/raster/document/blank-rows"
 import { findInkAreas } from "@/lib/raster/document/ink-runs"
 import { type QrPlace, scaled } from "@/lib/raster/document/find-qr"
 import type {
@@ -18,7 +16,6 @@ import type {
 /** Its modules are no whole number of dots, so they need more than a drawn code's. */
 const FINEST_MODULE_DOTS = 3.5
 const MODULE_DOTS = 4.5
-const QUIET_ROWS = 16
 /** The edge of a white shape on a transparent ground is no darker than this. */
 const FRINGE = 184
 
@@ -133,9 +130,9 @@ export async function mendQr(
   ink: Bitmap,
   place: QrPlace,
   picture: OpenPicture,
+  size: Size,
   mayBeNegative: boolean,
 ): Promise<Bitmap> {
-  const size = { width: 8 * ink.bytesPerRow, height: ink.rows }
   const scale = Math.min(
     Math.max(1, MODULE_DOTS / place.module),
     size.width / (2 * place.reach),
@@ -143,20 +140,6 @@ export async function mendQr(
   const isTooFine = place.module < FINEST_MODULE_DOTS && scale > 1.15
   if (!isTooFine && !mayBeNegative) return ink
   await erase(ink, place, mayBeNegative)
-
-  // It goes between two lines of whatever stood beside it.
-  const isBlank = (row: number): boolean => inkedBytes(ink, row) === 0
-  let to = Math.min(ink.rows, Math.round(place.y + place.reach))
-  while (to < ink.rows && !isBlank(to)) to++
-  let from = to
-  while (from > 0 && isBlank(from - 1)) from--
-  while (to < ink.rows && isBlank(to)) to++
-  const quiet = blankBitmap(size.width, QUIET_ROWS)
-  return stackBitmaps([
-    sliceRows(ink, 0, from),
-    quiet,
-    drawCode(picture, size, place, scale),
-    quiet,
-    sliceRows(ink, to, ink.rows),
-  ])
+  const code = drawCode(picture, size, place, scale)
+  return onOwnLine(ink, Math.round(place.y + place.reach), code)
 }

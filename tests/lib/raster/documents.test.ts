@@ -1,60 +1,23 @@
-import jsQR from "jsqr"
-
 import { dither } from "@/lib/raster/dither"
-import { drawPicture } from "@/lib/raster/picture"
-import { defaultSettings } from "@/lib/settings"
 import {
   codesOn,
   isAmount,
   missingFrom,
   wordsOn,
 } from "@/scripts/bench/documents/readers"
-import { madeSample, storedSamples } from "@/scripts/bench/documents/samples"
-import { startSketch } from "@/scripts/bench/documents/sketch"
+import { madeSample } from "@/scripts/bench/documents/samples"
 import { photo } from "@/scripts/bench/inputs"
 import { photoFile } from "@/scripts/bench/photo-file"
 import {
-  image,
-  inkOf,
-  isInked,
-  loadKit,
-  loadRasterizer,
-  png,
-  print,
-  rgbaOf,
-} from "@/tests/support/slips"
-
-const STORED = storedSamples()
-const stored = (name) => STORED.find((sample) => sample.name === name)
-const PAYMENT = "upi://pay?pa=shop@example&pn=Corner Store"
-
-const draw = async (file, treatment = "auto", widthDots = 384) =>
-  drawPicture(
-    async () => file,
-    { widthDots, treatment },
-    await loadRasterizer(),
-  )
-const dotsOf = async (file, changes?) =>
-  (await print(image(file), changes)).dots()
-const shareOf = (dots, area?) =>
-  inkOf(dots, area).dots /
-  (area
-    ? (area.right - area.left) * (area.bottom - area.top)
-    : dots.bits.length * 8)
-const scan = (dots) =>
-  jsQR(rgbaOf(dots), dots.bytesPerRow * 8, dots.rows, {
-    inversionAttempts: "dontInvert",
-  })?.data
-
-/** A picture three pixels to the dot. With no `ground` it is transparent. */
-async function sketched(ground, height, paint, ...jpeg) {
-  const sketch = startSketch(await loadKit(), 1152, height)
-  if (ground) sketch.fill([0, 0, 1152, height], ground)
-  paint(sketch)
-  return sketch.finish(...jpeg)
-}
-
-const heading = (colour) => ({ size: 110, colour, bold: true, anchor: 0.5 })
+  dotsOf,
+  draw,
+  heading,
+  shareOf,
+  sketched,
+  STORED,
+  stored,
+} from "@/tests/lib/raster/sketches"
+import { inkOf, isInked, loadKit, png } from "@/tests/support/slips"
 
 describe("field case 36", () => {
   test.each(STORED)("$name prints black words on white", async (sample) => {
@@ -73,7 +36,12 @@ describe("field case 36", () => {
       ),
     )
     for (const other of others) {
-      const bits = light.bits.map((byte, at) => byte ^ other.bits[at])
+      // The disc's rim may add a row, which moves all that is under the heading.
+      const added = other.rows - light.rows
+      expect(Math.abs(added)).toBeLessThanOrEqual(1)
+      const bits = light.bits.map(
+        (byte, at) => byte ^ other.bits[at < 48 * 48 ? at : at + 48 * added],
+      )
       expect(inkOf({ ...light, bits }).dots).toBeLessThan(
         inkOf(light).dots / 20,
       )
@@ -127,56 +95,6 @@ test("a sheet that lies askew on a table is paper, not a shape", async () => {
   const { bitmap } = await draw(file, "document")
   expect(inkOf(bitmap).dots).toBeGreaterThan(500)
   expect(inkOf(bitmap).dots).toBeLessThan(3000)
-})
-
-describe("a QR code in a picture scans", () => {
-  const onCard = (side, padding) => (sketch) => {
-    const [left, card] = [576 - side / 2, side + 2 * padding]
-    sketch.fill([left - padding, 200 - padding, card, card], "#ffffff")
-    sketch.qr(PAYMENT, left, 200, side)
-  }
-
-  test.each([
-    ["alone on a dark page", "#121212", onCard(600, 60)],
-    ["with a thin white edge", "#121212", onCard(850, 14)],
-    ["when it is too fine for the paper", "#ffffff", onCard(200, 0)],
-    ["white on purple", "#5f259f", (s) => s.qr(PAYMENT, 300, 200, 550, "#fff")],
-    ["white on nothing", null, (s) => s.qr(PAYMENT, 300, 200, 250, "#fff")],
-  ])("%s", async (_, ground, paint) => {
-    const dots = await dotsOf(await sketched(ground, 1300, paint))
-    expect([scan(dots), ...codesOn(dots)]).toEqual([PAYMENT, PAYMENT])
-  })
-
-  test("enlarged, it covers none of the words beside it", async () => {
-    const file = await sketched("#ffffff", 600, (sketch) => {
-      sketch.qr(PAYMENT, 880, 100, 200)
-      for (const [line, word] of ["Green", "Market", "Street"].entries())
-        sketch.write(word, 60, 150 + 90 * line, { size: 60, colour: "#000" })
-    })
-    const dots = await dotsOf(file)
-    expect(scan(dots)).toBe(PAYMENT)
-    expect(missingFrom(wordsOn(dots), ["Green", "Market", "Street"])).toEqual(
-      [],
-    )
-  })
-
-  describe.each(["small", "medium", "full"])(
-    "in a %s default text picture",
-    (pictureSize) => {
-      test.each([
-        ["a screenshot", async () => stored("screen-qr.png")],
-        ["a photo", async () => madeSample(await loadKit(), 5)],
-      ])("from %s", async (_, load) => {
-        const { file, codes } = await load()
-        const { defaultTextLook } = defaultSettings(false)
-        const { dots } = await print("Tea 15", {
-          defaultTextPicture: image(file).imagePath,
-          defaultTextLook: { ...defaultTextLook, pictureSize, align: "center" },
-        })
-        expect([scan(dots()), ...codesOn(dots())]).toEqual([...codes, ...codes])
-      })
-    },
-  )
 })
 
 describe("field case 37", () => {
