@@ -48,7 +48,7 @@ async function buildJob(
   )
   const job = await builder.build(slipSource(slip), setup)
   const bytes = bytesOf([...allCopies(job), ...job.afterJob])
-  if (job.mayNotScan) console.error(translator.t("print.mayNotScan"))
+  if (job.mayNotScan()) console.error(translator.t("print.mayNotScan"))
   if (png)
     await writeFile(
       fromCaller(png),

@@ -92,7 +92,7 @@ export async function makePreview(
       await yieldToScreen()
       roll.uriOf(strip)
     }
-    show({ ...roll, isWhole, glanceTop, mayNotScan: job.mayNotScan })
+    show({ ...roll, isWhole, glanceTop, mayNotScan: job.mayNotScan() })
   }
 
   let rowsToGlance = glanceTop + GLANCE_ROWS

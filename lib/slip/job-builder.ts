@@ -22,7 +22,7 @@ import { chain, type Job } from "@/lib/slip/job"
 
 export type BuiltJob = Job & {
   /** A QR code on it is too dense for the paper. */
-  mayNotScan: boolean
+  mayNotScan(): boolean
   /** The first copy up to the end of its first section, which a slip's body follows. */
   aboveBody(): Iterable<Segment>
 }
@@ -31,7 +31,7 @@ export type BuiltJob = Job & {
 export type JobBuilder = {
   lineDrawer: LineDrawer
   artwork: Artwork
-  /** Draws the pictures. Text is laid out and drawn as the job is read. */
+  /** Draws the pictures. Text and codes are laid out and drawn as the job is read. */
   build(
     source: JobSource,
     setup: Setup,
@@ -110,15 +110,12 @@ export function createJobBuilder(
 
     const first = source.document(0)
     const pictures = new Map<string, Bitmap>()
-    let mayNotScan = false
     let sendsHighBytes = false
     let isUnsure = false
     for (const part of first.flat()) {
       if (part.kind === "picture") {
         const { bitmap } = await artwork.picture(part, width, yieldToScreen)
         pictures.set(JSON.stringify(part), bitmap)
-      } else if (part.kind === "qr") {
-        mayNotScan ||= artwork.qr(part.content, width).mayNotScan
       } else if (
         isTextual(part) &&
         !sendsHighBytes &&
@@ -179,7 +176,13 @@ export function createJobBuilder(
         ]),
       ending,
       afterJob: setup.attached.afterJob,
-      mayNotScan,
+      mayNotScan: () =>
+        first
+          .flat()
+          .some(
+            (part) =>
+              part.kind === "qr" && artwork.qr(part.content, width).mayNotScan,
+          ),
       aboveBody: () => chain([opening, encoded(first[0])]),
     }
   }

@@ -91,7 +91,7 @@ export async function run({ slip, setup }, builder?) {
   const bytes = bytesOf(allCopies(job))
   const paper = layJob(bytes, setup)
   const dots = () => paintPaper(paper, 0, paper.rows, builder.lineDrawer)
-  return { job, bytes, paper, dots, mayNotScan: job.mayNotScan }
+  return { job, bytes, paper, dots, mayNotScan: job.mayNotScan() }
 }
 
 /** Prints with no feed, unless `changes` asks for one. */

@@ -123,6 +123,19 @@ test("a logo and a code are drawn once, whatever is printed between them", async
   expect(drawn).toEqual({ pictures: 1, codes: 1 + 10 })
 })
 
+test("the code at the foot is not drawn before the first line can go", async () => {
+  let codes = 0
+  const builder = await freshBuilder((rasterizer) => ({
+    ...rasterizer,
+    drawModules: (...args) => (codes++, rasterizer.drawModules(...args)),
+  }))
+  const { slip, setup } = compose("Tea", { secondTextQr: "Bill {no}" })
+  const job = await builder.build(slipSource(slip), setup)
+  const codesBy = {}
+  for (const { kind } of job.copy(0)) codesBy[kind] ??= codes
+  expect(codesBy).toMatchObject({ text: 0, band: 1 })
+})
+
 test("a picture that is gone is named as the default text's", async () => {
   await expect(
     print("Tea", { defaultTextPicture: "gone.png" }),
