@@ -6,7 +6,7 @@ import { inStrips } from "@/lib/raster/strips"
 
 /** A pixel is ink from this share of the strongest contrast around it. */
 const INK_SHARE = 0.42
-const SHARPENING = 0.5
+const SHARPENING = 1
 const THICKEST_BORDER = 5
 
 /** Whether a pixel is only where one ground gives way to another. */

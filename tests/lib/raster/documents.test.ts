@@ -36,12 +36,7 @@ describe("field case 36", () => {
       ),
     )
     for (const other of others) {
-      // The disc's rim may add a row, which moves all that is under the heading.
-      const added = other.rows - light.rows
-      expect(Math.abs(added)).toBeLessThanOrEqual(1)
-      const bits = light.bits.map(
-        (byte, at) => byte ^ other.bits[at < 48 * 48 ? at : at + 48 * added],
-      )
+      const bits = light.bits.map((byte, at) => byte ^ other.bits[at])
       expect(inkOf({ ...light, bits }).dots).toBeLessThan(
         inkOf(light).dots / 20,
       )
