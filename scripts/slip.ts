@@ -8,6 +8,7 @@ import { bytesOf } from "@/lib/escpos/segment"
 import { Failure } from "@/lib/failure"
 import { createTranslator } from "@/lib/locales/translator"
 import { render } from "@/lib/message"
+import { checkPngPixels } from "@/lib/raster/png-checksums"
 import type { Pace } from "@/lib/settings"
 import { allCopies, type Job } from "@/lib/slip/job"
 import { createJobBuilder } from "@/lib/slip/job-builder"
@@ -35,6 +36,12 @@ function commandBytes(value: string): Uint8Array {
   throw new Error(render(describeParseError(parsed.error), translator.t))
 }
 
+async function readImage(image: string): Promise<Uint8Array> {
+  const file = await readFile(image)
+  await checkPngPixels(file)
+  return file
+}
+
 async function buildJob(
   file: string,
   png: string | undefined,
@@ -43,9 +50,7 @@ async function buildJob(
   await translator.changeLanguage(languageOfJob(json))
   const { slip, setup } = readJob(json, path.dirname(file))
 
-  const builder = createJobBuilder(await loadNodeRasterizer(), (image) =>
-    readFile(image),
-  )
+  const builder = createJobBuilder(await loadNodeRasterizer(), readImage)
   const job = await builder.build(slipSource(slip), setup)
   const bytes = bytesOf([...allCopies(job), ...job.afterJob])
   if (job.mayNotScan()) console.error(translator.t("print.mayNotScan"))

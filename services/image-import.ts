@@ -12,11 +12,14 @@ import {
   requestCameraPermissionsAsync,
 } from "expo-image-picker"
 
+import { yieldingEvery } from "@/lib/clock"
 import { failingAs, Failure, type FailureCode } from "@/lib/failure"
 import { WIDEST_PAPER } from "@/lib/geometry"
 import { printedRows, scaledRows } from "@/lib/raster/picture"
 import { checkFile, decodingFailure } from "@/lib/raster/picture-file"
 import type { Size } from "@/lib/raster/picture-rasterizer"
+import { checkPngPixels } from "@/lib/raster/png-checksums"
+import { clock } from "@/services/clock"
 import { discardTemporary, keepImage, readChosen } from "@/services/image-files"
 
 /** `interrupted` is a capture during which Android closed the app. */
@@ -24,6 +27,8 @@ export type ImageSource = "gallery" | "camera" | "interrupted"
 
 /** Kept at the widest paper's width, so that it can be reprinted on either. */
 const KEPT_WIDTH = WIDEST_PAPER
+
+const SLICE_MS = 30
 
 /** The picker's errors that are no fault of the picture. */
 const PICKER_FAILURES: Record<string, FailureCode> = {
@@ -97,7 +102,10 @@ function orNoMemory(error: unknown, otherwise: Failure): Failure {
 /** Re-encoding would hide that a file is cut short, so it is judged first. */
 async function judge(uri: string, paperWidthDots: number): Promise<Size> {
   try {
-    return checkFile(await readChosen(uri), paperWidthDots)
+    const file = await readChosen(uri)
+    const size = checkFile(file, paperWidthDots)
+    await checkPngPixels(file, yieldingEvery(clock, SLICE_MS))
+    return size
   } catch (error) {
     throw orNoMemory(error, new Failure("imageMissing", error))
   }

@@ -121,6 +121,13 @@ describe("a refused picture keeps the one before", () => {
     },
   )
 
+  test("a PNG of full length with one wrong bit among its pixels", async () => {
+    const file = wholeFiles((await globalThis.loadEngines()).canvasKit).png
+    file[file.length >> 1] ^= 1
+    await expectRefusal({ ...halfBlack(64, 64), file }, "imageUnreadable")
+    expect(phone.images.decodes).toBe(0)
+  })
+
   test("field case 38: a tiny file that declares 20000×20000", async () => {
     const file = declaring(20000, 20000)
     await expectRefusal({ ...small, file }, "imageTooLarge")
