@@ -1,3 +1,4 @@
+import { withLatinDigits } from "@/lib/digits"
 import { Buffer } from "buffer"
 
 import { parseCommand, toHex } from "@/lib/commands/parse"
@@ -45,17 +46,9 @@ const QR_DOTS = { least: 3, most: 8 }
 const MOST_QR_BYTES = 900
 const MOST_LOGOS = 255
 
-const ZEROS = [0x30, 0x660, 0x6f0, 0x966, 0x9e6, 0xbe6, 0xff10]
-
 /** A number as people paste it: grouped, or in their own script's digits. */
 function plainDigits(content: string): string {
-  return content
-    .replace(/[\s\p{Pd}\p{Cf}]/gu, "")
-    .replace(/\p{Nd}/gu, (digit) => {
-      const unit = digit.charCodeAt(0)
-      const zero = ZEROS.find((each) => unit >= each && unit < each + 10)
-      return zero ? String(unit - zero) : digit
-    })
+  return withLatinDigits(content.replace(/[\s\p{Pd}\p{Cf}]/gu, ""))
 }
 
 function centred(bytes: number[]): number[] {

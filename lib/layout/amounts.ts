@@ -1,5 +1,7 @@
 // Sums of money, as shops around the world write them.
 
+import { withLatinDigits } from "@/lib/digits"
+
 /** Latin, Arabic, Persian, Devanagari, Bengali, Tamil, Thai and full-width. */
 const ZEROS = [0x30, 0x660, 0x6f0, 0x966, 0x9e6, 0xbe6, 0xe50, 0xff10]
 const D = `[${ZEROS.map((zero) => String.fromCharCode(zero, 0x2d, zero + 9)).join("")}]`
@@ -34,7 +36,6 @@ const QUANTITY = new RegExp(
   "i",
 )
 const DIGITS_ALONE = new RegExp(`^${D}+$`)
-const OTHER_DIGITS = new RegExp(`(?!\\d)${D}`, "g")
 
 /** A zero in front, or more digits than any price has. */
 const CODE = /^\+?(?:0\d|\d{10})|^\+\d{1,3} \d|^\+\d{7}/
@@ -42,13 +43,6 @@ const CODE = /^\+?(?:0\d|\d{10})|^\+\d{1,3} \d|^\+\d{7}/
 export const DIGIT = new RegExp(D)
 
 const LONGEST_AMOUNT = 24
-
-export function withLatinDigits(text: string): string {
-  return text.replace(OTHER_DIGITS, (digit) => {
-    const code = digit.charCodeAt(0)
-    return String(code - ZEROS.find((zero) => code < zero + 10)!)
-  })
-}
 
 export function isAmount(text: string): boolean {
   if (USUAL_AMOUNT.test(text)) return true

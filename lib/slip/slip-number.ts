@@ -1,3 +1,4 @@
+import { withLatinDigits } from "@/lib/digits"
 import { cleanText } from "@/lib/layout/clean-text"
 import { MAX_NUMBER_DIGITS } from "@/lib/limits"
 import type { Settings } from "@/lib/settings"
@@ -33,23 +34,12 @@ export function slipNumberText(slip: Numbered): string | null {
   return first === last ? first || null : `${first}–${last}`
 }
 
-const DIGIT = /\p{Nd}/u
-const DIGITS = /\p{Nd}/gu
-
-/** Unicode keeps each script's digits together, from 0 to 9. */
-function valueOfDigit(digit: string): string {
-  const code = digit.codePointAt(0)!
-  let start = code
-  while (DIGIT.test(String.fromCodePoint(start - 1))) start--
-  return String((code - start) % 10)
-}
-
 /** Thousands, or India's lakhs, with one kind of separator. `12,50` is neither. */
 const WHOLE_NUMBER = /^(?:\d+|\d{1,3}([,.'’\s٬，،])(?:\d{2,3}\1)*\d{3})$/
 
 /** Null unless it is plainly a whole number. Zeros in front set its length. */
 export function readCounter(typed: string): Counter | null {
-  const text = cleanText(typed).trim().replace(DIGITS, valueOfDigit)
+  const text = withLatinDigits(cleanText(typed).trim())
   const digits = text.replace(/\D/g, "")
   if (!WHOLE_NUMBER.test(text) || digits.length > MAX_NUMBER_DIGITS) return null
   return {

@@ -1,9 +1,9 @@
+import { withLatinDigits } from "@/lib/digits"
 import {
   isAmount,
   isBare,
   lastAmountStart,
   valueOf,
-  withLatinDigits,
 } from "@/lib/layout/amounts"
 import {
   fieldOf,
