@@ -7,7 +7,7 @@ import { SectionCard } from "@/components/section-card"
 import { SizeChips } from "@/components/size-chips"
 import { SwitchRow } from "@/components/switch-row"
 import type { Alignment } from "@/lib/geometry"
-import type { Look } from "@/lib/settings"
+import type { Look } from "@/lib/default-text-settings"
 
 const SWITCHES = ["bold", "largeFirstLine", "divider"] as const
 

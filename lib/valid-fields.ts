@@ -1,5 +1,10 @@
 import * as v from "valibot"
 
+export const integer = v.pipe(v.number(), v.integer())
+
+export const between = (least: number, most: number): v.GenericSchema<number> =>
+  v.pipe(integer, v.minValue(least), v.maxValue(most))
+
 /** Takes each field of `stored` that is sound, and the rest from `defaults`. */
 export function withValidFields<T extends object>(
   schema: { entries: Record<keyof T, v.GenericSchema> },

@@ -16,12 +16,8 @@ import { type Language, languageFor } from "@/lib/locales/languages"
 import { createTranslator } from "@/lib/locales/translator"
 import { render } from "@/lib/message"
 import { TREATMENTS } from "@/lib/raster/picture"
-import {
-  defaultSettings,
-  type Look,
-  PACES,
-  settingsSchema,
-} from "@/lib/settings"
+import { type Look } from "@/lib/default-text-settings"
+import { defaultSettings, PACES, settingsSchema } from "@/lib/settings"
 import { composeSlip, withNumber } from "@/lib/slip/compose"
 import { type Slip, SLIP_KINDS } from "@/lib/slip/slip"
 

@@ -1,5 +1,5 @@
 import { yieldingEvery } from "@/lib/clock"
-import type { DefaultTextKey } from "@/lib/settings"
+import type { DefaultTextKey } from "@/lib/default-text-settings"
 import { clock } from "@/services/clock"
 import {
   chooseImage,

@@ -1,6 +1,6 @@
 import { failingAs } from "@/lib/failure"
 import { createQueue } from "@/lib/queue"
-import { DEFAULT_TEXTS } from "@/lib/settings"
+import { DEFAULT_TEXTS } from "@/lib/default-text-settings"
 import { listImages, removeImage } from "@/services/image-files"
 import { imagesInHistory } from "@/services/storage/named-images"
 import { useDraft } from "@/store/draft"

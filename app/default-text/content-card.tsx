@@ -15,7 +15,7 @@ import { FieldInput } from "@/components/field-input"
 import { IconButton } from "@/components/icon-button"
 import { SectionCard } from "@/components/section-card"
 import { LIMITS } from "@/lib/limits"
-import { type DefaultTextKey, PICTURE_SIZES } from "@/lib/settings"
+import { type DefaultTextKey, PICTURE_SIZES } from "@/lib/default-text-settings"
 import { useSettings } from "@/store/settings"
 
 type ContentCardProps = {

@@ -1,4 +1,4 @@
-import type { DefaultTextKey } from "@/lib/settings"
+import type { DefaultTextKey } from "@/lib/default-text-settings"
 import { ask } from "@/providers/sheet-host"
 import { notify } from "@/providers/toast-host"
 import type { ImageSource } from "@/services/image-import"

@@ -2,11 +2,8 @@ import { useState } from "react"
 
 import { exceeds, LIMITS } from "@/lib/limits"
 import { savingLatest } from "@/lib/queue"
-import {
-  DEFAULT_TEXTS,
-  type DefaultTextKey,
-  type Settings,
-} from "@/lib/settings"
+import { DEFAULT_TEXTS, type DefaultTextKey } from "@/lib/default-text-settings"
+import { type Settings } from "@/lib/settings"
 import { changeSettings, useSettings } from "@/store/settings"
 
 export type Texts = Pick<Settings, DefaultTextKey | `${DefaultTextKey}Qr`>

@@ -16,7 +16,7 @@ import { IconButton } from "@/components/icon-button"
 import { LinkRow } from "@/components/link-row"
 import { SectionCard } from "@/components/section-card"
 import { SwitchRow } from "@/components/switch-row"
-import { defaultTextSummary } from "@/lib/settings"
+import { defaultTextSummary } from "@/lib/default-text-settings"
 import type { SlipKind } from "@/lib/slip/slip"
 import { useSettings } from "@/store/settings"
 

@@ -16,7 +16,8 @@ import { SectionCard } from "@/components/section-card"
 import { Stepper } from "@/components/stepper"
 import { SwitchRow } from "@/components/switch-row"
 import { MAX_FEED_LINES } from "@/lib/limits"
-import { cutsIntoSlip, defaultTextSummary } from "@/lib/settings"
+import { defaultTextSummary } from "@/lib/default-text-settings"
+import { cutsIntoSlip } from "@/lib/settings"
 import { useSettings } from "@/store/settings"
 
 export function PrintingCard(): ReactElement {

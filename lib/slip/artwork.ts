@@ -11,7 +11,7 @@ import {
 } from "@/lib/raster/picture"
 import { drawQr, planQr, SAFE_MODULE_DOTS } from "@/lib/raster/qr-code"
 import type { Rasterizer } from "@/lib/raster/rasterizer"
-import type { PictureSize } from "@/lib/settings"
+import type { PictureSize } from "@/lib/default-text-settings"
 import type { PicturePart } from "@/lib/slip/document"
 
 /** The most that one slip has: its body, and one in each default text. */

@@ -1,6 +1,6 @@
 import type { FontSize } from "@/lib/geometry"
 import { readText } from "@/lib/layout/read-text"
-import type { Look } from "@/lib/settings"
+import type { Look } from "@/lib/default-text-settings"
 import type { Part } from "@/lib/slip/document"
 import type { Slip, SlipOptions } from "@/lib/slip/slip"
 import { copyNumberText } from "@/lib/slip/slip-number"

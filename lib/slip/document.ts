@@ -3,7 +3,7 @@ import type { TextualPart } from "@/lib/layout/parts"
 import type { Language } from "@/lib/locales/languages"
 import type { Treatment } from "@/lib/raster/picture"
 import type { Finish } from "@/lib/raster/text-rasterizer"
-import type { PictureSize } from "@/lib/settings"
+import type { PictureSize } from "@/lib/default-text-settings"
 
 export type PicturePart = {
   kind: "picture"

@@ -3,7 +3,7 @@ import type { Alignment, FontSize } from "@/lib/geometry"
 import { exceeds, LIMITS } from "@/lib/limits"
 import type { Language } from "@/lib/locales/languages"
 import type { Treatment } from "@/lib/raster/picture"
-import type { Look } from "@/lib/settings"
+import type { Look } from "@/lib/default-text-settings"
 import { isBlank } from "@/lib/text"
 
 export const SLIP_KINDS = ["text", "image", "qr"] as const

@@ -1,0 +1,105 @@
+import * as v from "valibot"
+
+import {
+  type Alignment,
+  ALIGNMENTS,
+  FONT_SIZES,
+  type FontSize,
+} from "@/lib/geometry"
+import { exceeds, LIMITS, MAX_NUMBER_DIGITS } from "@/lib/limits"
+import { firstLine, isBlank } from "@/lib/text"
+import { between } from "@/lib/valid-fields"
+
+export const PICTURE_SIZES = ["small", "medium", "full"] as const
+export type PictureSize = (typeof PICTURE_SIZES)[number]
+
+/** How a default text is set. */
+export type Look = {
+  size: FontSize
+  /** Null follows the print's alignment. */
+  align: Alignment | null
+  bold: boolean
+  largeFirstLine: boolean
+  divider: boolean
+  pictureSize: PictureSize
+}
+
+const textWithin = (limit: number): v.GenericSchema<string> =>
+  v.pipe(
+    v.string(),
+    v.check((text) => !exceeds(text, limit)),
+  )
+
+const PLAIN_LOOK: Look = {
+  size: "S",
+  align: null,
+  bold: false,
+  largeFirstLine: false,
+  divider: false,
+  pictureSize: "medium",
+}
+
+const look = v.object({
+  size: v.fallback(v.picklist(FONT_SIZES), PLAIN_LOOK.size),
+  align: v.fallback(v.nullable(v.picklist(ALIGNMENTS)), PLAIN_LOOK.align),
+  bold: v.fallback(v.boolean(), PLAIN_LOOK.bold),
+  largeFirstLine: v.fallback(v.boolean(), PLAIN_LOOK.largeFirstLine),
+  divider: v.fallback(v.boolean(), PLAIN_LOOK.divider),
+  pictureSize: v.fallback(v.picklist(PICTURE_SIZES), PLAIN_LOOK.pictureSize),
+})
+
+/** The part of the settings that the default text editor changes. */
+export const defaultTextSchema = v.object({
+  defaultText: textWithin(LIMITS.defaultText),
+  defaultTextPicture: v.nullable(v.string()),
+  defaultTextQr: textWithin(LIMITS.qr),
+  defaultTextLook: look,
+  secondText: textWithin(LIMITS.defaultText),
+  secondTextPicture: v.nullable(v.string()),
+  secondTextQr: textWithin(LIMITS.qr),
+  secondTextLook: look,
+  defaultTextEnabled: v.boolean(),
+  defaultTextPosition: v.picklist(["top", "bottom"]),
+  nextSlipNumber: between(0, Number.MAX_SAFE_INTEGER),
+  /** A shorter number gets zeros in front. */
+  slipNumberDigits: between(1, MAX_NUMBER_DIGITS),
+  numberEachCopy: v.boolean(),
+})
+
+export type DefaultTextSettings = v.InferOutput<typeof defaultTextSchema>
+
+export const NO_DEFAULT_TEXT: DefaultTextSettings = {
+  defaultText: "",
+  defaultTextPicture: null,
+  defaultTextQr: "",
+  defaultTextLook: PLAIN_LOOK,
+  secondText: "",
+  secondTextPicture: null,
+  secondTextQr: "",
+  secondTextLook: PLAIN_LOOK,
+  defaultTextEnabled: true,
+  defaultTextPosition: "top",
+  nextSlipNumber: 1,
+  slipNumberDigits: 1,
+  numberEachCopy: false,
+}
+
+/** The keys of the two default texts. Their other settings start with these. */
+export const DEFAULT_TEXTS = ["defaultText", "secondText"] as const
+export type DefaultTextKey = (typeof DEFAULT_TEXTS)[number]
+
+/** What the default text holds, in a line. Empty if it holds nothing. */
+export function defaultTextSummary(
+  settings: DefaultTextSettings,
+  t: (key: "kind.image" | "kind.qr") => string,
+): string {
+  const holds = (part: "Picture" | "Qr"): boolean =>
+    DEFAULT_TEXTS.some((key) => !isBlank(settings[`${key}${part}`] ?? ""))
+  return [
+    firstLine(settings.defaultText) || firstLine(settings.secondText),
+    holds("Picture") && t("kind.image"),
+    holds("Qr") && t("kind.qr"),
+  ]
+    .filter(Boolean)
+    .join(" · ")
+}
