@@ -13,7 +13,13 @@ const esmPackages = [
   "get-east-asian-width",
 ]
 
+// `npm test` leaves out what needs a system program or sweeps exhaustively.
+// `npm run test:slow` runs just that.
+const SLOW = "\\.slow\\.test\\."
+const isSlowRun = process.env.SLOW_TESTS === "1"
+
 const common = {
+  testPathIgnorePatterns: [isSlowRun ? `^(?!.*${SLOW})` : SLOW],
   moduleNameMapper: { "^@/(.*)$": "<rootDir>/$1" },
   modulePathIgnorePatterns: ["<rootDir>/dist"],
   transformIgnorePatterns: [
