@@ -1,6 +1,9 @@
 import type { SQLiteDatabase } from "expo-sqlite"
 
+import { COMMANDS } from "@/services/storage/migrations/commands"
 import { CREATE_TABLES } from "@/services/storage/migrations/create-tables"
+import { PRINTERS } from "@/services/storage/migrations/printers"
+import { SALES } from "@/services/storage/migrations/sales"
 import { refoldSavedTexts } from "@/services/storage/migrations/search"
 import { SENDING } from "@/services/storage/migrations/sending"
 import { SLIP_OPTIONS } from "@/services/storage/migrations/slip-options"
@@ -14,6 +17,9 @@ export const MIGRATIONS: Migration[] = [
   SLIP_OPTIONS,
   SENDING,
   refoldSavedTexts,
+  PRINTERS,
+  SALES,
+  COMMANDS,
 ]
 
 /** Runs all that are due in one transaction, so a failure changes nothing. */

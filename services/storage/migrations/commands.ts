@@ -1,0 +1,1 @@
+export const COMMANDS = "SELECT 1"

@@ -1,0 +1,1 @@
+export const PRINTERS = "SELECT 1"

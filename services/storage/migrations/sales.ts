@@ -1,0 +1,1 @@
+export const SALES = "SELECT 1"
