@@ -1,14 +1,11 @@
-import type { Browser, CDPSession, Locator, Page } from "@playwright/test"
+import type { Browser, Locator, Page } from "@playwright/test"
 
 import type { Settings } from "@/lib/settings"
 
 /** What the probe below leaves on the page. */
-export type Probed = typeof window & {
-  runSql(source: string): Promise<void>
-  wasmBytes(): number
-}
+type Probed = typeof window & { runSql(source: string): Promise<void> }
 
-// Reaches the app's SQLite worker and CanvasKit's heap without the app's help.
+// Reaches the app's SQLite worker without the app's help.
 const PROBE = `
   const post = Worker.prototype.postMessage
   Worker.prototype.postMessage = function (message) {
@@ -21,34 +18,11 @@ const PROBE = `
       post.call(this, { id, type: "exec", data: { nativeDatabaseId, source } })
     })
     post.call(this, message)
-  }
-  const instantiate = WebAssembly.instantiateStreaming
-  WebAssembly.instantiateStreaming = async (...values) => {
-    const result = await instantiate(...values)
-    const heap = Object.values(result.instance.exports).find((each) => each instanceof WebAssembly.Memory)
-    window.wasmBytes = () => heap.buffer.byteLength
-    return result
   }`
-
-/** Playwright's own file chooser keeps every input alive, which reads as a leak. */
-function chooseNextFile(base64: string): void {
-  const choose = (event: Event): void => {
-    if (!(event.target instanceof HTMLInputElement)) return
-    removeEventListener("click", choose, true)
-    const bytes = Uint8Array.from(atob(base64), (byte) => byte.charCodeAt(0))
-    const chosen = new DataTransfer()
-    chosen.items.add(new File([bytes], "photo.png", { type: "image/png" }))
-    event.target.files = chosen.files
-    event.target.dispatchEvent(new Event("change"))
-    event.preventDefault()
-  }
-  addEventListener("click", choose, true)
-}
 
 /** The web build in a fresh profile, at phone size. */
 export type AppPage = {
   page: Page
-  cdp: CDPSession
   control(
     role: Parameters<Page["getByRole"]>[0],
     name: string | RegExp,
@@ -77,9 +51,15 @@ export async function openApp(
   await cdp.send("Performance.enable")
   await cdp.send("Emulation.setCPUThrottlingRate", { rate: slowdown })
 
+  async function pickFromGallery(buffer: Buffer): Promise<void> {
+    const chooser = page.waitForEvent("filechooser")
+    await app.control("button", "Gallery").click()
+    const file = { name: "photo.png", mimeType: "image/png", buffer }
+    await (await chooser).setFiles(file)
+  }
+
   const app: AppPage = {
     page,
-    cdp,
     control: (role, name) =>
       page
         .getByRole(role, { name, exact: true })
@@ -93,7 +73,7 @@ export async function openApp(
         }, settings)
       }
       await page.goto(url)
-      await page.waitForFunction(() => "wasmBytes" in window)
+      await page.getByRole("tablist").waitFor()
       await page.waitForLoadState("networkidle")
     },
     async connect() {
@@ -103,8 +83,7 @@ export async function openApp(
     },
     async pickImage(buffer) {
       await app.control("radio", "Image").click()
-      await page.evaluate(chooseNextFile, buffer.toString("base64"))
-      await app.control("button", "Gallery").click()
+      await pickFromGallery(buffer)
       await app
         .control("button", "Gallery")
         .and(page.locator(":enabled"))
@@ -113,9 +92,8 @@ export async function openApp(
     async pickLogo(buffer) {
       await app.control("tab", "Settings").click()
       await app.control("button", /^Default text/).click()
-      await page.evaluate(chooseNextFile, buffer.toString("base64"))
       await page.getByRole("button", { name: "Logo or image" }).first().click()
-      await app.control("button", "Gallery").click()
+      await pickFromGallery(buffer)
       await app.control("button", "Replace image").waitFor()
       await app.control("button", "Back").click()
       await app.control("tab", "Print").click()

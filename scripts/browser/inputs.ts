@@ -1,7 +1,6 @@
 import { PNG } from "pngjs"
 
 import type { Settings } from "@/lib/settings"
-import { orderOf } from "@/scripts/bench/slips"
 
 export const WORDS = {
   Latin: ["Rice", "Toor dal", "Sugar", "Green tea", "Soap", "Lamp oil", "Salt"],
@@ -23,22 +22,6 @@ export const BILLS: Bill[] = [
 /** The length of a bill of ten lines. */
 export const TEN_LINES = 330
 
-export const UNSPACED = {
-  Thai: ["ขอบคุณ", "ที่ใช้บริการ", "ข้าวผัด", "น้ำเปล่า", "ราคา", "สินค้า", "ไม่รับคืน"],
-  Khmer: ["សូមអរគុណ", "អង្ករ", "ស្ករ", "តម្លៃ", "ទំនិញ", "សរុប", "វិក្កយបត្រ"],
-  Arabic: ["شكرا", "لزيارتكم", "سكر", "شاي", "المجموع", "فاتورة", "حليب"],
-}
-
-let seed = 1
-
-/** The words in a new order each time, with nothing between them. */
-export function unspaced(words: string[], length: number): string {
-  let text = ""
-  while (text.length < length)
-    text += words[(seed = (seed * 16807) % 0x7fffffff) % words.length]
-  return text.slice(0, length)
-}
-
 let linesMade = 0
 
 /** A bill of `length` characters. No line repeats, so no cache flatters it. */
@@ -59,29 +42,4 @@ export function photo(width: number, height: number): Buffer {
     image.data.set([grey, grey, grey, 255], pixel * 4)
   }
   return PNG.sync.write(image)
-}
-
-const counting = (count: number): string =>
-  `WITH RECURSIVE n(i) AS (SELECT 1 UNION ALL SELECT i + 1 FROM n WHERE i < ${count})`
-
-const secondsAgo = (seconds: string): string =>
-  `strftime('%Y-%m-%dT%H:%M:%fZ', 'now', -(${seconds}) || ' seconds')`
-
-/** Entries a second apart, the newest `daysOld` days old. */
-export function historySql(count: number, daysOld: number): string {
-  const options = JSON.stringify(orderOf("", {}).slip.options)
-  return `${counting(count)}
-    INSERT INTO history (id, kind, content, copies, options, status, copiesSent,
-      restTaken, printerName, createdAt)
-    SELECT hex(randomblob(16)), 'text', 'Bill ' || i || char(10) || hex(zeroblob(150)), 1,
-      '${options}', 'sent', 1, 0, 'Printer', ${secondsAgo(`i + ${daysOld * 86400}`)} FROM n`
-}
-
-/** The last of them is titled "The oldest note". */
-export function savedTextsSql(count: number): string {
-  const title = `iif(i = ${count}, 'The oldest note', 'Note ' || i)`
-  return `${counting(count)}
-    INSERT INTO savedTexts (id, title, body, folded, createdAt, updatedAt)
-    SELECT i, ${title}, hex(zeroblob(150)), lower(${title}) || hex(zeroblob(150)),
-      ${secondsAgo("i")}, ${secondsAgo("i")} FROM n`
 }

@@ -4,15 +4,15 @@ import type { Result } from "@/scripts/bench/result"
 import { formatMs } from "@/scripts/bench/stopwatch"
 import type { AppPage } from "@/scripts/browser/app-page"
 
-/** Opens the app in a fresh profile, throttled unless `slowdown` is 1. */
-export type Open = (slowdown?: number) => Promise<AppPage>
+/** Opens the app in a fresh profile. */
+export type Open = () => Promise<AppPage>
 
 /** Resolves with the milliseconds that it measured. */
 export type Trial = () => Promise<number>
 
 export const SETTLE_MS = 700
 
-export function median(values: number[]): number {
+function median(values: number[]): number {
   return [...values].sort((a, b) => a - b)[values.length >> 1]
 }
 
@@ -21,7 +21,7 @@ type Comparison = Pick<Result, "name" | "input"> & {
   trials: Record<string, Trial>
   rounds: number
   /** The most that the large case may cost, as a multiple of the small. */
-  limit: number | null
+  limit: number
 }
 
 /** Takes turns between the two cases, and compares their medians. */
@@ -42,7 +42,7 @@ export async function sideBySide({
     ...row,
     detail: `${smallLabel} ${formatMs(small)}, ${largeLabel} ${formatMs(large)}`,
     ratio: small / large,
-    target: limit && 1 / limit,
+    target: 1 / limit,
   }
 }
 
