@@ -11,6 +11,8 @@ const libFolders = [
   "slip",
   "escpos",
   "layout",
+  "bill",
+  "markup",
   "raster",
 ].map((folder) => `lib/${folder}`)
 

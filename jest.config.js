@@ -32,6 +32,7 @@ const common = {
 
 module.exports = {
   testTimeout: 60000,
+  maxWorkers: "100%",
   projects: [
     {
       ...common,
