@@ -1,4 +1,4 @@
-import { copyName } from "@/lib/copy-name"
+import { duplicateName } from "@/lib/duplicate-name"
 import { ask } from "@/providers/sheet-host"
 import { notify, reporting } from "@/providers/toast-host"
 import { translator } from "@/store/language"
@@ -25,9 +25,9 @@ export function showItemMenu({
   remove,
   restore,
 }: ItemActions): void {
-  const mark = (name: string): string => t("common.copyOf", { name })
+  const asCopy = (name: string): string => t("common.copyOf", { name })
   const addCopy = async (): Promise<void> =>
-    duplicate(copyName(name, mark, nameLimit, await takenNames()))
+    duplicate(duplicateName(name, asCopy, nameLimit, await takenNames()))
   const onDelete = async (): Promise<void> => {
     if (await reporting(remove()))
       notify("info", t("common.deleted", { name }), restore)

@@ -1,6 +1,6 @@
-import { copyName } from "@/lib/copy-name"
+import { duplicateName } from "@/lib/duplicate-name"
 
-const mark = (name) => `${name} (copy)`
+const asCopy = (name) => `${name} (copy)`
 
 test.each([
   ["Menu", ["Menu"], "Menu (copy)"],
@@ -9,5 +9,5 @@ test.each([
   ["Prices (copy)", ["Prices (copy)"], "Pric (copy) 2"],
   ["Tea 👨‍👩‍👧 at 4", [], "Tea (copy)"],
 ])("a duplicate of %s beside %j is %s", (name, taken, copy) => {
-  expect(copyName(name, mark, 13, taken)).toBe(copy)
+  expect(duplicateName(name, asCopy, 13, taken)).toBe(copy)
 })
