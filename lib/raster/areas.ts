@@ -51,37 +51,35 @@ export async function collectRuns(
   return { starts, ends, firstOfRow }
 }
 
-/** `earlier` leads from each run towards the first of its area. False if it was one already. */
-export function join(earlier: Int32Array, run: number, other: number): boolean {
-  while (earlier[run] !== run) run = earlier[run] = earlier[earlier[run]]
-  while (earlier[other] !== other)
-    other = earlier[other] = earlier[earlier[other]]
-  if (other < run) earlier[run] = other
-  else earlier[other] = run
-  return run !== other
+function rootOf(parents: Int32Array, run: number): number {
+  while (parents[run] !== run) run = parents[run] = parents[parents[run]]
+  return run
 }
 
-/** Leads each run of a row to the earliest run that it is known to be joined to. */
+/** Union-find, with an area's first run as its root. False if they were one area already. */
+export function join(parents: Int32Array, a: number, b: number): boolean {
+  const rootA = rootOf(parents, a)
+  const rootB = rootOf(parents, b)
+  parents[Math.max(rootA, rootB)] = Math.min(rootA, rootB)
+  return rootA !== rootB
+}
+
+/** Joins each run of a row to those that it touches in the row above. */
 function joinRow(
   { starts, ends, firstOfRow }: Runs,
   width: number,
   row: number,
-  earlier: Int32Array,
+  parents: Int32Array,
 ): void {
   const first = firstOfRow[row]
   let above = row > 0 ? firstOfRow[row - 1] : first
   for (let run = first, last = firstOfRow[row + 1]; run < last; run++) {
     const start = starts[run] - width
     const end = ends[run] - width
-    let root = (earlier[run] = run)
+    parents[run] = run
     while (above < first && ends[above] <= start) above++
-    for (let next = above; next < first && starts[next] < end; next++) {
-      let other = next
-      for (let up = earlier[other]; up !== other; up = earlier[other])
-        other = earlier[other] = earlier[up]
-      if (other < root) root = earlier[root] = other
-      else earlier[other] = root
-    }
+    for (let next = above; next < first && starts[next] < end; next++)
+      join(parents, run, next)
   }
 }
 
@@ -91,7 +89,7 @@ export async function findAreas(
   { width, height }: Size,
   smallest: number,
   yieldToScreen?: YieldToScreen,
-  joinMore?: (row: number, earlier: Int32Array) => void,
+  joinMore?: (row: number, parents: Int32Array) => void,
 ): Promise<Area[]> {
   const { starts, ends, firstOfRow } = runs
   const roots = new Int32Array(starts.length)

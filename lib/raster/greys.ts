@@ -34,8 +34,11 @@ async function readChannel(
   return levels
 }
 
-/** Rounded corners alone are no ground. */
-function hasTransparentGround(picture: OpenPicture, width: number): boolean {
+/** Transparent corners alone do not count. */
+function hasTransparentBackground(
+  picture: OpenPicture,
+  width: number,
+): boolean {
   const size = { width, height: 8 }
   const opacity = picture.levels(size, { left: 0, top: 0, ...size }, "opacity")
   let clear = 0
@@ -45,8 +48,8 @@ function hasTransparentGround(picture: OpenPicture, width: number): boolean {
 }
 
 /**
- * Turns black each shape that stands on the transparent ground and is pale all
- * through. White that touches a darker part, as in a sticker, stays white.
+ * Turns black each shape that stands on the transparent background and is pale
+ * all through. White that touches a darker part, as in a sticker, stays white.
  */
 async function inkPaleShapes(
   greys: Greys,
@@ -88,7 +91,7 @@ export async function readGreys(
 ): Promise<Greys> {
   const levels = await readChannel(picture, size, "grey", yieldToScreen)
   const greys = { ...size, levels }
-  if (hasTransparentGround(picture, size.width)) {
+  if (hasTransparentBackground(picture, size.width)) {
     const opacity = await readChannel(picture, size, "opacity", yieldToScreen)
     await inkPaleShapes(greys, opacity, yieldToScreen)
   }

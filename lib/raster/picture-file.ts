@@ -21,7 +21,7 @@ const pngEnd: EndFinder = (view) => {
 }
 
 const jpegEnd: EndFinder = (view, file) => {
-  // A thumbnail among the leading segments has an end mark of its own.
+  // A thumbnail among the leading segments has an end marker of its own.
   let scan = 2
   while (file[scan] === 0xff && file[scan + 1] !== 0xda)
     scan += file[scan + 1] === 0xff ? 1 : 2 + view.getUint16(scan + 2)

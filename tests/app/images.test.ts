@@ -157,7 +157,7 @@ describe("the treatment", () => {
     expect(await rowsPrintedBy(printer, /^Reprint/)).toBe(96)
   })
 
-  test("that would leave no mark says so, and Print is off", async () => {
+  test("that would print nothing says so, and Print is off", async () => {
     phone.images.next = { width: 40, height: 10, at: () => 0xf0f0f0ff }
     await launch()
     await tap("Image", "Gallery", "Document")

@@ -110,7 +110,7 @@ describe("a refused picture keeps the one before", () => {
   }
 
   test.each(["jpeg", "png", "webp", "gif"])(
-    "field case 38: half of a %s, which Android would decode",
+    "half of a %s, which Android would decode",
     async (format) => {
       const whole = wholeFiles((await globalThis.loadEngines()).canvasKit)[
         format
@@ -128,7 +128,7 @@ describe("a refused picture keeps the one before", () => {
     expect(phone.images.decodes).toBe(0)
   })
 
-  test("field case 38: a tiny file that declares 20000×20000", async () => {
+  test("a tiny file that declares 20000×20000", async () => {
     const file = declaring(20000, 20000)
     await expectRefusal({ ...small, file }, "imageTooLarge")
     expect(phone.images.decodes).toBe(0)
@@ -144,7 +144,7 @@ describe("a refused picture keeps the one before", () => {
     await expect(pick(small)).rejects.toMatchObject({ code: "imageNoMemory" })
   })
 
-  test("one that would leave no mark", async () => {
+  test("one that would print nothing", async () => {
     await expectRefusal({ ...small, at: () => WHITE }, "imageBlank")
   })
 

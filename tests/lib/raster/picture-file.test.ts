@@ -23,7 +23,7 @@ describe.each(["jpeg", "png", "webp", "gif"])("a %s", (format) => {
       expect((await print(image(bytes))).paper.rows).toBe(384)
   })
 
-  test("field case 38: is damaged wherever it is cut short", async () => {
+  test("is damaged wherever it is cut short", async () => {
     const file = wholeFiles(await loadKit())[format]
     expect(await failure(file.slice(0, file.length / 2))).toBe(
       "imageUnreadable",
@@ -52,7 +52,7 @@ test("a phone's HEIC is judged by its boxes", () => {
 })
 
 test.each([
-  ["field case 38: 20000×20000", declaring(20000, 20000), "imageTooLarge"],
+  ["20000×20000", declaring(20000, 20000), "imageTooLarge"],
   ["one pixel over the limit", declaring(250_000_001, 1), "imageTooLarge"],
   ["over 100 MB", new Uint8Array(100e6 + 1), "imageTooLarge"],
   ["400×500000", declaring(400, 500_000), "imageTooLong"],

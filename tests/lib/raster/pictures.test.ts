@@ -2,7 +2,6 @@ import jsQR from "jsqr"
 
 import { PAPER_WIDTHS } from "@/lib/geometry"
 import { planQr } from "@/lib/raster/qr-code"
-import { codesOn } from "@/scripts/bench/documents/readers"
 import {
   image,
   inkOf,
@@ -39,7 +38,7 @@ async function photo(orientation: number) {
 }
 
 describe("pictures", () => {
-  test("field case 13: a transparent ground is white", async () => {
+  test("a transparent background is white", async () => {
     const ring = png(96, 96, (x, y) => {
       const radius = Math.hypot(x - 48, y - 48)
       return [0, 0, 0, radius > 30 && radius < 40 ? 255 : 0]
@@ -53,7 +52,7 @@ describe("pictures", () => {
   })
 
   test.each([96, 288, 4000])(
-    "field case 14: %i rows go in bands of at most 24",
+    "%i rows go in bands of at most 24",
     async (rows) => {
       const { paper, dots } = await print(image(png(48, rows / 8, () => 0)))
       const bands = marksOf(paper, "raster")
@@ -63,24 +62,24 @@ describe("pictures", () => {
     },
   )
 
-  test("field case 14: 4,001 rows are too long", async () => {
+  test("4,001 rows are too long", async () => {
     expect(await failure(image(png(384, 4001, () => 0)))).toBe("imageTooLong")
   })
 
-  test("field case 16: a photo stored sideways prints upright", async () => {
+  test("a photo stored sideways prints upright", async () => {
     const dots = await dotsOf(await photo(6))
     expect(dots.rows).toBe(768)
     expect(inkOf(dots, { bottom: 370 }).dots).toBeGreaterThan(0.99 * 384 * 370)
     expect(inkOf(dots, { top: 400 }).dots).toBeLessThan(0.01 * 384 * 370)
   })
 
-  test("field case 16: a 5000×2 strip is one row", async () => {
+  test("a 5000×2 strip is one row", async () => {
     const dots = await dotsOf(png(5000, 2, () => 0))
     expect(dots.rows).toBe(1)
     expect(shareOf(dots)).toBe(1)
   })
 
-  test("field case 16: a damaged or missing file is named as such", async () => {
+  test("a damaged or missing file is named as such", async () => {
     const files = [png(64, 64, (x, y) => (x * y) % 256), await photo(1)]
     for (const file of [
       new Uint8Array(),
@@ -141,7 +140,7 @@ describe.each(PAPER_WIDTHS)("QR codes on %i dots", (paperWidthDots) => {
   }
 
   test.each([400, 500])(
-    "field case 17: %i ASCII characters read back from whole modules of 3 dots or more",
+    "%i ASCII characters read back from whole modules of 3 dots or more",
     async (length) => {
       const content = varied("abcdefghijklmnopqrstuvw/?=&", length)
       const { text, moduleDots, mayNotScan } = await scan(content)
@@ -168,10 +167,8 @@ describe.each(PAPER_WIDTHS)("QR codes on %i dots", (paperWidthDots) => {
   })
 
   test.each(["Café São João", "Ñandú 5 €", "Чай 150", "合計 ¥500", "அரிசி 🙂"])(
-    "%j reads back in zbar and in jsQR",
+    "%j reads back in any script",
     async (content) => {
-      const { dots } = await print(qr(content), { paperWidthDots })
-      expect(codesOn(dots())).toEqual([content])
       expect((await scan(content)).text).toBe(content)
     },
   )

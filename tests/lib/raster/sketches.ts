@@ -26,10 +26,10 @@ export const shareOf = (dots, area?) =>
     ? (area.right - area.left) * (area.bottom - area.top)
     : dots.bits.length * 8)
 
-/** A picture three pixels to the dot. With no `ground` it is transparent. */
-export async function sketched(ground, height, paint, ...jpeg) {
+/** A picture three pixels to the dot. With no `background` it is transparent. */
+export async function sketched(background, height, paint, ...jpeg) {
   const sketch = startSketch(await loadKit(), 1152, height)
-  if (ground) sketch.fill([0, 0, 1152, height], ground)
+  if (background) sketch.fill([0, 0, 1152, height], background)
   paint(sketch)
   return sketch.finish(...jpeg)
 }

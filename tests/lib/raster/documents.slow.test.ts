@@ -19,7 +19,7 @@ import {
 } from "@/tests/lib/raster/sketches"
 import { inkOf, isInked, loadKit, png } from "@/tests/support/slips"
 
-describe("field case 36", () => {
+describe("screenshots and a photographed note", () => {
   test.each(STORED)("$name prints black words on white", async (sample) => {
     const dots = await dotsOf(sample.file)
     const missing = missingFrom(wordsOn(dots), sample.words)
@@ -29,7 +29,7 @@ describe("field case 36", () => {
     expect(codesOn(dots)).toEqual(sample.codes)
   })
 
-  test("the same page prints alike on a light, a dark and a blue ground", async () => {
+  test("the same page prints alike on a light, a dark and a blue background", async () => {
     const [light, ...others] = await Promise.all(
       ["light", "dark", "blue"].map((theme) =>
         dotsOf(stored(`screen-${theme}.png`).file),
@@ -92,7 +92,7 @@ test("a sheet that lies askew on a table is paper, not a shape", async () => {
   expect(inkOf(bitmap).dots).toBeLessThan(3000)
 })
 
-describe("field case 37", () => {
+describe("logos", () => {
   const disc = (sketch, colour) => sketch.fill([426, 0, 300, 300], colour, 150)
   const inDisc = (width) => {
     const dots = (pixels) => Math.round((pixels * width) / 1152)
@@ -105,7 +105,7 @@ describe("field case 37", () => {
   }
 
   test.each(["auto", "photo", "document"])(
-    "a white logo on a transparent ground prints as a black one does: %s",
+    "a white logo on a transparent background prints as a black one does: %s",
     async (treatment) => {
       const [white, black] = await Promise.all(
         ["#ffffff", "#000000"].map(async (colour) => {
@@ -121,7 +121,7 @@ describe("field case 37", () => {
     },
   )
 
-  test("white letters under a coloured mark print too", async () => {
+  test("white letters under a coloured disc print too", async () => {
     const file = await sketched(null, 500, (sketch) => {
       disc(sketch, "#d02020")
       sketch.write("CORNER", 576, 450, heading("#ffffff"))

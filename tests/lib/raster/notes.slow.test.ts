@@ -98,7 +98,7 @@ describe("what lies beside the sheet still prints", () => {
     ])
   })
 
-  test("a lone figure at the edge of a dark ground", async () => {
+  test("a lone figure at the edge of a dark background", async () => {
     const table = (sketch) => sketch.write("1", 50, 1300, heading("#ffffff"))
     expect(
       inkOf(await printedNote({ table }), { right: 32 }).dots,

@@ -16,7 +16,7 @@ import {
   sketched,
   stored,
 } from "@/tests/lib/raster/sketches"
-import { image, inkOf, loadKit, print, rgbaOf } from "@/tests/support/slips"
+import { image, inkOf, loadKit, print, qr, rgbaOf } from "@/tests/support/slips"
 
 const PAYMENT = "upi://pay?pa=shop@example&pn=Corner Store"
 
@@ -24,6 +24,16 @@ const scan = (dots) =>
   jsQR(rgbaOf(dots), dots.bytesPerRow * 8, dots.rows, {
     inversionAttempts: "dontInvert",
   })?.data
+
+describe.each([384, 576])("a typed QR code on %i dots", (paperWidthDots) => {
+  test.each(["Café São João", "Ñandú 5 €", "Чай 150", "合計 ¥500", "அரிசி 🙂"])(
+    "%j reads back in zbar",
+    async (content) => {
+      const { dots } = await print(qr(content), { paperWidthDots })
+      expect(codesOn(dots())).toEqual([content])
+    },
+  )
+})
 
 describe("a QR code in a picture scans", () => {
   const onCard = (side, padding) => (sketch) => {
@@ -38,8 +48,8 @@ describe("a QR code in a picture scans", () => {
     ["when it is too fine for the paper", "#ffffff", onCard(200, 0)],
     ["white on purple", "#5f259f", (s) => s.qr(PAYMENT, 300, 200, 550, "#fff")],
     ["white on nothing", null, (s) => s.qr(PAYMENT, 300, 200, 250, "#fff")],
-  ])("%s", async (_, ground, paint) => {
-    const dots = await dotsOf(await sketched(ground, 1300, paint))
+  ])("%s", async (_, background, paint) => {
+    const dots = await dotsOf(await sketched(background, 1300, paint))
     expect([scan(dots), ...codesOn(dots)]).toEqual([PAYMENT, PAYMENT])
   })
 
@@ -93,8 +103,8 @@ describe("a barcode in a picture", () => {
       [1.3, "#ffffff", "#000000"],
       [1.5, "#ffffff", "#000000"],
       [1.4, "#121212", "#ffffff"],
-    ])("scans with bars of %f dots on %s", async (dots, ground, colour) => {
-      const file = await sketched(ground, 800, (sketch) => {
+    ])("scans with bars of %f dots on %s", async (dots, background, colour) => {
+      const file = await sketched(background, 800, (sketch) => {
         sketch.write("VOUCHER", 576, 200, heading(colour))
         barcode(sketch, content, { module: 3 * dots, colour })
         sketch.write("Gate", 850, 420, { size: 70, colour })
