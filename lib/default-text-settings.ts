@@ -13,7 +13,6 @@ import { between } from "@/lib/valid-fields"
 export const PICTURE_SIZES = ["small", "medium", "full"] as const
 export type PictureSize = (typeof PICTURE_SIZES)[number]
 
-/** How a default text is set. */
 export type Look = {
   size: FontSize
   /** Null follows the print's alignment. */
@@ -88,7 +87,7 @@ export const NO_DEFAULT_TEXT: DefaultTextSettings = {
 export const DEFAULT_TEXTS = ["defaultText", "secondText"] as const
 export type DefaultTextKey = (typeof DEFAULT_TEXTS)[number]
 
-/** What the default text holds, in a line. Empty if it holds nothing. */
+/** A one-line summary for a settings row. Empty if there is no default text. */
 export function defaultTextSummary(
   settings: DefaultTextSettings,
   t: (key: "kind.image" | "kind.qr") => string,

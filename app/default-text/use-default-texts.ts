@@ -20,7 +20,7 @@ function textsOf(settings: Settings): Texts {
   return { defaultText, defaultTextQr, secondText, secondTextQr }
 }
 
-/** Stores each keystroke at once, so there is nothing for a kill to lose. */
+/** Stores each keystroke at once, so nothing is lost if Android kills the app. */
 export function useDefaultTexts(): DefaultTexts {
   const [texts, setTexts] = useState(() => textsOf(useSettings.getState()))
   const [hasFailed, setHasFailed] = useState(false)
@@ -36,7 +36,7 @@ export function useDefaultTexts(): DefaultTexts {
     change(change) {
       const next = { ...texts, ...change }
       setTexts(next)
-      // The settings take no text that is too long, and keep their last good one.
+      // The settings refuse a text that is too long and keep the one before.
       store(next).then(
         () => setHasFailed(false),
         () => setHasFailed(true),

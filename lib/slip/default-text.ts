@@ -13,7 +13,7 @@ const FIELD = new RegExp(`\\{(${FIELDS.join("|")})\\}`, "g")
 
 const RULE: Part = { kind: "rule", character: "-" }
 
-/** With any blank lines above it. */
+/** The first line that has text, with any blank lines above it. */
 const FIRST_LINE = /^[\s\p{Cf}]*[^\n\r\v\f\x85\u2028\u2029]*(?:\r\n|[^])?/u
 
 // Nothing is larger than L, so there the first line stands out in bold alone.
@@ -56,7 +56,7 @@ function textParts(text: string, look: Look, options: SlipOptions): Part[] {
   ]
 }
 
-/** The default text at one end of a copy, with its rule towards the body. */
+/** The default text at one end of a copy, with its divider on the side of the body. */
 export function defaultTextParts(
   end: "top" | "bottom",
   slip: Slip,

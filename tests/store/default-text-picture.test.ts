@@ -11,7 +11,7 @@ async function pick(key, picture = halfBlack(96, 48)) {
   return settings()[`${key}Picture`]
 }
 
-test("a file lives as long as the settings name it", async () => {
+test("a file is kept while the settings name it", async () => {
   const top = await pick("defaultText")
   await pick("secondText")
   const bottom = await pick("secondText")
@@ -22,7 +22,7 @@ test("a file lives as long as the settings name it", async () => {
 })
 
 test.each(["top", "bottom"])(
-  "or as long as an entry has it at the %s",
+  "a file is kept while an entry has it at the %s",
   async (end) => {
     const old = await pick("defaultText")
     const entry = pastEntry("Tea", 1000)

@@ -148,7 +148,7 @@ test("a dense code in the default text is known not to scan", async () => {
   ).toBe(true)
 })
 
-test("a test print is one copy, marked at both ends", async () => {
+test("a test print is one copy, with TEST at both ends", async () => {
   const { slip, setup } = compose("Tea", {
     defaultText: "Shop",
     copies: 3,
