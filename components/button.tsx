@@ -7,15 +7,19 @@ import { Touchable } from "@/components/touchable"
 import { palette } from "@/lib/palette"
 
 const KINDS = {
-  filled: { ground: "bg-indigo-600", tone: "white", ink: palette.white },
+  filled: { background: "bg-indigo-600", tone: "white", ink: palette.white },
   outline: {
-    ground: "border border-indigo-600 bg-white",
+    background: "border border-indigo-600 bg-white",
     tone: "accent",
     ink: palette.indigo[600],
   },
-  soft: { ground: "bg-indigo-100", tone: "indigo", ink: palette.indigo[800] },
-  plain: { ground: "", tone: "accent", ink: palette.indigo[600] },
-} satisfies Record<string, { ground: string; tone: Tone; ink: string }>
+  soft: {
+    background: "bg-indigo-100",
+    tone: "indigo",
+    ink: palette.indigo[800],
+  },
+  plain: { background: "", tone: "accent", ink: palette.indigo[600] },
+} satisfies Record<string, { background: string; tone: Tone; ink: string }>
 
 type ButtonProps = {
   label: string
@@ -42,14 +46,14 @@ export function Button({
   busy,
   className = "",
 }: ButtonProps): ReactElement {
-  const { ground, tone, ink } = KINDS[kind]
+  const { background, tone, ink } = KINDS[kind]
   return (
     <Touchable
       aria-label={spokenLabel}
       aria-busy={busy}
       disabled={disabled || busy}
       onPress={() => onPress()}
-      className={`max-w-full flex-row items-center justify-center gap-2 rounded-lg px-3 ${mostLines ? "py-0.5" : "py-2"} ${ground} ${className}`}
+      className={`max-w-full flex-row items-center justify-center gap-2 rounded-lg px-3 ${mostLines ? "py-0.5" : "py-2"} ${background} ${className}`}
     >
       {busy ? (
         <ActivityIndicator color={ink} aria-hidden />

@@ -52,8 +52,8 @@ export async function changeDraft(change: Partial<Draft>): Promise<void> {
   await store(useDraft.getState())
 }
 
-/** The mark stays, through a restart too, until the text is changed. */
-export async function markPrinted(
+/** The flag stays, through a restart too, until the text is changed. */
+export async function flagAsPrinted(
   kind: TypedKind,
   printed: string,
 ): Promise<void> {

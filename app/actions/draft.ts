@@ -7,7 +7,7 @@ import {
   changeDraft,
   type Draft,
   draftOf,
-  markPrinted,
+  flagAsPrinted,
   partOf,
   type TypedKind,
   useDraft,
@@ -83,6 +83,6 @@ export function loadIntoPrint(content: Content): void {
 
 /** After a print that succeeded. The next Paste is then the next bill. */
 export function notePrinted({ kind, content }: Content): void {
-  // The mark holds in memory, and a storage error must not hide "Printed".
-  if (kind !== "image") markPrinted(kind, content).catch(() => {})
+  // The flag holds in memory, and a storage error must not hide "Printed".
+  if (kind !== "image") flagAsPrinted(kind, content).catch(() => {})
 }

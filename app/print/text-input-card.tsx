@@ -28,7 +28,7 @@ type ToolsProps = { kind: TypedKind }
 const Tools = memo(function Tools({ kind }: ToolsProps): ReactElement {
   const { t } = useTranslation()
   const isEmpty = useDraft((draft) => draft[kind] === "")
-  const readsMarks = useSettings((settings) => settings.tidyLayout)
+  const isTidy = useSettings((settings) => settings.tidyLayout)
   return (
     <View className="flex-row flex-wrap p-1">
       <ToolButton
@@ -37,7 +37,7 @@ const Tools = memo(function Tools({ kind }: ToolsProps): ReactElement {
         label={t("print.paste")}
         onPress={() => reporting(pasteIntoDraft(kind))}
       />
-      {kind === "text" && readsMarks && (
+      {kind === "text" && isTidy && (
         <>
           <ToolButton
             icon="bold"

@@ -112,8 +112,8 @@ function pixel({ data, width }, x, y) {
   return [...data.subarray(start, start + 4)]
 }
 
-/** How far the white mark reaches from the centre, as a share of the width. */
-function markReach(image) {
+/** How far the white logo reaches from the centre, as a share of the width. */
+function logoReach(image) {
   const centre = image.width / 2
   let reach = 0
   for (let y = 0; y < image.height; y++) {
@@ -369,8 +369,8 @@ describe("pictures", () => {
       const image = launcher(`ic_launcher_${layer}`)
 
       expect(pixel(image, 0, 0)[3]).toBe(0)
-      expect(markReach(image) * 108).toBeGreaterThan(24)
-      expect(markReach(image) * 108).toBeLessThan(33)
+      expect(logoReach(image) * 108).toBeGreaterThan(24)
+      expect(logoReach(image) * 108).toBeLessThan(33)
     },
   )
 
@@ -384,13 +384,13 @@ describe("pictures", () => {
     },
   )
 
-  test("the splash's mark fits Android's 192 dp circle, on indigo", async () => {
+  test("the splash's logo fits Android's 192 dp circle, on indigo", async () => {
     const colors = await values("colors", "color")
     const logo = readPng(inMain("res/drawable-xhdpi/splashscreen_logo.png"))
 
     expect(colors.splashscreen_background).toBe("#4F46E5")
-    expect(markReach(logo) * 288).toBeGreaterThan(48)
-    expect(markReach(logo) * 288).toBeLessThan(96)
+    expect(logoReach(logo) * 288).toBeGreaterThan(48)
+    expect(logoReach(logo) * 288).toBeLessThan(96)
   })
 })
 

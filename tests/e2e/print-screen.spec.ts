@@ -218,7 +218,7 @@ test("the field wraps where the paper does", async ({ shop }) => {
   expect([await overflows(16), await overflows(17)]).toEqual([false, true])
 })
 
-test("Tidy layout sets a typed bill and its marks, and off prints it as typed", async ({
+test("Tidy layout sets a typed bill and its markers, and off prints it as typed", async ({
   shop,
 }) => {
   await shop.connect()

@@ -125,7 +125,7 @@ test("leaving the picker drops the job, keeps the draft and writes no entry", as
   await shop.sees("Nothing printed yet.")
 })
 
-test("field case 21: a double tap prints once", async ({ shop }) => {
+test("a double tap prints once", async ({ shop }) => {
   await shop.connect()
   await shop.fill("Text to print", "Voucher")
   await shop.control("Print 1 copy").dblclick()
