@@ -9,6 +9,7 @@ const libFolders = [
   "commands",
   "emulator",
   "slip",
+  "payment",
   "escpos",
   "layout",
   "bill",

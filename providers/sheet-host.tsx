@@ -1,4 +1,4 @@
-import type { ReactElement } from "react"
+import type { ReactElement, ReactNode } from "react"
 import { Keyboard } from "react-native"
 import { create } from "zustand"
 
@@ -19,6 +19,8 @@ type Question = {
   key?: string
   title: string
   message?: string
+  /** Stands between the message and the options. */
+  body?: ReactNode
   options: Option[]
   /** Closed with no option taken. */
   onDismiss?(): void
@@ -36,6 +38,11 @@ export function ask(question: Question): void {
   if (waiting.some((other) => keyOf(other) === keyOf(question)))
     question.onDismiss?.()
   else useQuestions.setState({ waiting: [...waiting, question] })
+}
+
+/** Drops the question in view, for a body that has answered it. */
+export function closeSheet(): void {
+  useQuestions.setState(({ waiting }) => ({ waiting: waiting.slice(1) }))
 }
 
 /** Resolves with whether the user took the dangerous `action`. */
@@ -69,9 +76,8 @@ export function SheetHost(): ReactElement | null {
   if (!question) return null
 
   const answer = (then: (() => unknown) | undefined): void => {
-    const { waiting } = useQuestions.getState()
-    if (waiting[0] !== question) return
-    useQuestions.setState({ waiting: waiting.slice(1) })
+    if (useQuestions.getState().waiting[0] !== question) return
+    closeSheet()
     then?.()
   }
 
@@ -86,6 +92,7 @@ export function SheetHost(): ReactElement | null {
           {question.message}
         </Label>
       )}
+      {question.body}
       {question.options.map((option, index) => (
         <ActionRow
           key={index}
