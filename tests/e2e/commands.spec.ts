@@ -45,7 +45,7 @@ test("Run now in the editor opens the picker, resumes and explains the reply", a
   await shop.sees(/The printer replied: 12\s+\S/)
 })
 
-test("field case 26: missing bytes warn, and such a command cannot be attached", async ({
+test("missing bytes warn, and such a command cannot be attached", async ({
   shop,
 }) => {
   await startCommand(shop, "Short", "1B 70 00")
@@ -58,9 +58,7 @@ test("field case 26: missing bytes warn, and such a command cannot be attached",
   await expect(shop.control("Run now: Short")).toBeVisible()
 })
 
-test("field case 27: hex that reads better as decimal gets the offer", async ({
-  shop,
-}) => {
+test("hex that reads better as decimal gets the offer", async ({ shop }) => {
   await startCommand(shop, "Reset", "27 64")
   await shop.sees("Text “'d”")
   await shop.tap("Use this: Read as decimal")

@@ -59,7 +59,7 @@ test.each([
   ["1B 45 01", "bold"],
   ["1B 2D 01", "underline"],
 ])(
-  "an attached %s outlasts a heading and marked words",
+  "an attached %s outlasts a heading and emphasised words",
   async (value, style) => {
     const { paper } = await print(
       "*Tea* and _bun_\nplain",
@@ -70,7 +70,9 @@ test.each([
       before(value),
     )
     expect(paper.lines).toEqual(["Corner Store", "Tea and bun", "plain"])
-    expect(marksOf(paper, "text").filter((mark) => !mark[style])).toEqual([])
+    expect(marksOf(paper, "text").filter((element) => !element[style])).toEqual(
+      [],
+    )
   },
 )
 

@@ -9,7 +9,7 @@ const review = (value, attachment) => reviewCommand(value, 437, 384, attachment)
 const texts = (items) => items.map(({ message }) => english(message))
 const codes = (value) => review(value).warnings.map(({ code }) => code)
 
-test("field case 26: 1B 70 00 warns that two bytes are missing", () => {
+test("1B 70 00 warns that two bytes are missing", () => {
   const { parsed, warnings, meanings, cannotAttach } = review("1B 70 00")
   expect(parsed.ok).toBe(true)
   expect(texts(warnings)).toEqual([
@@ -28,7 +28,7 @@ test.each([
   ])
 })
 
-test("field case 27: 27 64 is the text 'd, with an offer to read it as decimal", () => {
+test("27 64 is the text 'd, with an offer to read it as decimal", () => {
   const { parsed, meanings, offers } = review("27 64")
   expect([...parsed.bytes]).toEqual([0x27, 0x64])
   expect(texts(meanings)).toEqual(["Text “'d”"])

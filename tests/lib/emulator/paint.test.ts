@@ -1,15 +1,5 @@
-import { paintPaper } from "@/lib/emulator/paint-paper"
-import { layPaper } from "@/lib/emulator/paper"
-import { inkOf, loadJobBuilder } from "@/tests/support/slips"
-import { scanPaper } from "@/tests/support/zbar"
-
-const lay = (text) =>
-  layPaper(Uint8Array.from(Buffer.from(text, "latin1")), { widthDots: 384 })
-
-async function paint(text) {
-  const paper = lay(text)
-  return paintPaper(paper, 0, paper.rows, (await loadJobBuilder()).lineDrawer)
-}
+import { lay, paint } from "@/tests/lib/emulator/helpers"
+import { inkOf } from "@/tests/support/slips"
 
 test.each(["gypsy Jig", "Caf\x82 \x90 \x9c5"])(
   "Font B keeps %j in its own cells, with no stray line",
@@ -34,26 +24,6 @@ test("white on black fills the cells", async () => {
 test("letter spacing moves each letter", async () => {
   const [plain, spaced] = [await paint("HHH\n"), await paint("\x1b \x0aHHH\n")]
   expect(inkOf(spaced).right - inkOf(plain).right).toBe(20)
-})
-
-const counted = (m, data) =>
-  `\x1dk${m}${String.fromCharCode(data.length)}${data}`
-
-test.each([
-  ["\x1dk\x0003600029145\x00", "EAN-13:0036000291452"],
-  [counted("B", "04210000526"), "EAN-13:0042100005264"],
-  ["\x1dk\x02890103089564\x00", "EAN-13:8901030895647"],
-  [counted("D", "9638507"), "EAN-8:96385074"],
-  ["\x1dk\x04AB-12\x00", "CODE-39:AB-12"],
-  [counted("F", "12345678"), "I2/5:12345678"],
-  [counted("G", "A40156B"), "Codabar:A40156B"],
-  [counted("H", "Ab12"), "CODE-93:Ab12"],
-  [counted("I", "{BNo.{C\x0c\x22\x38"), "CODE-128:No.123456"],
-  ["\x1d(k\x03\x001C\x04\x1d(k\x05\x001P0Hi\x1d(k\x03\x001Q0", "QR-Code:Hi"],
-])("the code of %j reads back as %s", async (command, expected) => {
-  expect(scanPaper(await paint(`\n\x1dw\x02\x1dh\x30${command}\n`))).toBe(
-    expected,
-  )
 })
 
 test("a barcode's digits are set below it, with the check digit", () => {

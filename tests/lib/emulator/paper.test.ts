@@ -145,8 +145,10 @@ describe("pictures", () => {
   })
 
   test("a raster wider than the paper loses its right side", () => {
-    const [mark] = lay(`\x1dv0\x00\x48\x00\x01\x00${"\xff".repeat(72)}`).marks
-    expect(dotsOf(mark)).toEqual([48, 1, Array(48).fill(0xff)])
+    const [element] = lay(
+      `\x1dv0\x00\x48\x00\x01\x00${"\xff".repeat(72)}`,
+    ).marks
+    expect(dotsOf(element)).toEqual([48, 1, Array(48).fill(0xff)])
   })
 
   test("ESC * turns columns into rows", () => {
@@ -202,7 +204,7 @@ test("a paper that was handed out does not change", () => {
   expect(head.paper().leftover).toBe(0)
 })
 
-test("any bytes give sorted marks on the paper, and measure the same", () => {
+test("any bytes give sorted elements on the paper, and measure the same", () => {
   fc.assert(
     fc.property(commandBytes, (bytes) => {
       const paper = layPaper(bytes, { widthDots: 384 })
