@@ -52,7 +52,7 @@ export default function CommandsScreen(): ReactElement {
         const name = render(message, t)
         return {
           title: name,
-          // The mark keeps hex of digits alone in order on a right-to-left phone.
+          // U+200E keeps `10 04 04` in order on a right-to-left phone.
           hint: asks ? undefined : `\u200e${value}`,
           badge: makerDependent ? byMaker : undefined,
           onPress: () =>

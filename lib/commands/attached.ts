@@ -38,7 +38,7 @@ export function prints(token: Token): boolean {
   return token.id in PICTURE_COMMANDS && !hasFlag(token, "setting")
 }
 
-/** The slip sets its own size, so the printer's is left out. */
+/** Ignores any magnification, because each slip sets its own size. */
 export function textModesOf(left: Modes, widthDots: number): TextModes {
   const modes = { ...left, width: 1, height: 1 }
   return {
@@ -146,7 +146,12 @@ export function composeSetup(settings: Settings, commands: Command[]): Setup {
   const { paperWidthDots, codePage, codeTable, feedLines, cutAtEnd, pace } =
     settings
   return {
-    ...{ paperWidthDots, codePage, codeTable, feedLines, cutAtEnd, pace },
+    paperWidthDots,
+    codePage,
+    codeTable,
+    feedLines,
+    cutAtEnd,
+    pace,
     attached: attachedCommands(commands, paperWidthDots),
   }
 }

@@ -1,7 +1,7 @@
-import { withLatinDigits } from "@/lib/digits"
 import { Buffer } from "buffer"
 
 import { parseCommand, toHex } from "@/lib/commands/parse"
+import { withLatinDigits } from "@/lib/digits"
 import { encodeBarcode } from "@/lib/emulator/symbols/barcode"
 import { qrSize } from "@/lib/emulator/symbols/symbols"
 import type { Command } from "@/lib/escpos/command-table"
@@ -34,7 +34,7 @@ export type ContentPreset = {
   read(command: Command): string | undefined
 }
 
-/** Codes are sized for it, so that they survive a change of paper. */
+/** Codes are sized for the narrowest paper, so that they fit any printer. */
 const [NARROWEST] = PAPER_WIDTHS
 
 const BAR_ROWS = 80

@@ -5,7 +5,7 @@ import type { CodePage } from "@/lib/settings"
 export type Written = {
   /** A `bare` number, such as 10, does not say its base. */
   kind: "name" | "hex" | "bare" | "character" | "quoted" | "placeholder"
-  /** Its word, or for part of a string or of packed hex, just that. */
+  /** The word that it came from, or "string" or "packed" if it shares one. */
   word: string
   /** The byte when bare numbers are in each base, or NaN. */
   decimal: number

@@ -64,7 +64,7 @@ function longNumber([word]: string[], [first]: Written[]): Written[] | null {
   return Array.from(word, (digit) => written("hex", digit.charCodeAt(0), word))
 }
 
-/** The `c1` of `ESC & y c1 c2` is one, but not that of `1b,21,c1`. */
+/** `c1` is a placeholder in `ESC & y c1 c2`, and hex in `1b,21,c1`. */
 function placeholder([word]: string[], before: Written[]): Written[] | null {
   const isHex = /^[a-f]\d$/.test(word) && before[0]?.kind !== "name"
   return isHex || before.length < 2 ? null : [written("placeholder", NaN, word)]
@@ -92,8 +92,9 @@ const RULES: Rule[] = [
     ([word, prefixed, suffixed]) => hexBytes(prefixed ?? suffixed, word),
   ],
   [/(?:cha?r\$?\s*[()]\s*|#)(\d+)\b/iy, bareNumber],
-  // What comes along from source code and manuals' tables. The dash of `1B-40`
-  // and the dot of `chr(27).chr(64)` join, unlike those of `-6` and `1.5`.
+  // Separators and keywords of source code and manuals, which are skipped. That
+  // includes the dash of `1B-40` and the dot of `chr(27).chr(64)`, but not
+  // those of `-6` and `1.5`.
   [
     /\s+|[\u0085\u200b,;:=→|+&()[\]{}<>]|\b-|[-/](?=\s)|\.(?!\d)|(?:new|bytes?|chr|format|ascii|hex|(?:hexa)?dec(?:imal)?)\b\$?/iy,
     () => [],

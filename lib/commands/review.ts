@@ -27,7 +27,7 @@ export type Review = {
   meanings: Meaning[]
   warnings: Warning[]
   attachmentWarnings: Warning[]
-  /** The most likely first. One alone is sure. */
+  /** The most likely first. Several mean that the value is ambiguous. */
   offers: Offer[]
   /** Such as the m of `ESC p m`, which the user must replace with a number. */
   placeholders: string[]

@@ -17,12 +17,12 @@ type Base = "decimal" | "hex"
 
 const BASES: Base[] = ["decimal", "hex"]
 
-// Nobody can tell whether these are part of the text or only separate it.
+// Quotes and spaces that could be either text or separators.
 const UNCLEAR_IN_STRING = /["']|[^\S ]| \\|\\(?:x..|.)[ ,]/i
 const LOOKS_LIKE_BYTES =
   /(?:^|[\s,])(?:[\da-f]{2}h?|(?:0x|1[b-d]|chr\W)\S*|ESC|[FG]S|LF)(?![^\s,])/i
 
-/** A damaged command leaves its letter and parameters behind as text. */
+/** Tells real text from the remains of a mistyped command, which also decode as text. */
 function isMeantAsText(from: Written[], base: Base): boolean {
   if (from.every(({ kind }) => kind === "quoted")) return true
   const text = String.fromCharCode(...from.map((one) => one[base]))
@@ -31,7 +31,7 @@ function isMeantAsText(from: Written[], base: Base): boolean {
   return word.test(text) && !LOOKS_LIKE_BYTES.test(text)
 }
 
-/** Whether a printer would make full use of every byte. */
+/** Whether every byte has an effect and every parameter is valid. */
 function isWhole(bytes: Uint8Array): boolean {
   const paper = layPaper(bytes, { widthDots: WIDEST_PAPER, measureOnly: true })
   return (
@@ -49,7 +49,7 @@ function bytesIn(base: Base, from: Written[]): Uint8Array {
   return Uint8Array.from(from, (one) => one[base])
 }
 
-/** The one rule: whole known commands in one notation, and text that was meant. */
+/** A reading must be complete known commands in one notation, and intended text. */
 function isRightIn(base: Base, from: Written[]): boolean {
   if (from.length === 0 || from.length > MAX_COMMAND_BYTES) return false
   if (from.some((one) => Number.isNaN(one[base]))) return false
@@ -107,7 +107,7 @@ function readOnce(from: Written[], count: number): Rewrite[] {
   )
 }
 
-/** Plain words are not offered as text, or every typing slip would be. */
+/** Needs an escape or control character, or every typo would be offered as text. */
 function readUnquoted(value: string, page: CodePage): Rewrite[] {
   const isString = /[\\\x10\x1b-\x1d]/.test(value)
   if (!isString || UNCLEAR_IN_STRING.test(value)) return []

@@ -29,7 +29,7 @@ export type Warning = {
   remedy?: "attach" | "printOptions" | "settings"
 }
 
-/** A printer after the bytes that it knows, so its leftover is unended lines. */
+/** Skips unknown and incomplete commands, so `leftover` counts only unended lines. */
 export function headAfter(
   bytes: Uint8Array,
   tokens: Token[],

@@ -29,16 +29,16 @@ export function paintPaper(
   lineDrawer: LineDrawer,
 ): Bitmap {
   const sheet = blankBitmap(paper.widthDots, rows)
-  for (const mark of paper.marks) {
-    if (mark.y >= top + rows) break
-    if (mark.kind === "raster") {
-      stamp(sheet, mark.bitmap, mark.x, mark.y - top)
-    } else if (mark.y + 2 * mark.rows > top) {
+  for (const element of paper.marks) {
+    if (element.y >= top + rows) break
+    if (element.kind === "raster") {
+      stamp(sheet, element.bitmap, element.x, element.y - top)
+    } else if (element.y + 2 * element.rows > top) {
       stamp(
         sheet,
-        paintText(mark, paper.widthDots, lineDrawer),
+        paintText(element, paper.widthDots, lineDrawer),
         0,
-        mark.y - top,
+        element.y - top,
       )
     }
   }

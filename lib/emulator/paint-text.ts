@@ -1,4 +1,4 @@
-import { type TextMark, widthOfMark } from "@/lib/emulator/marks"
+import { type TextElement, textWidth } from "@/lib/emulator/elements"
 import { plot } from "@/lib/emulator/read-picture"
 import { CELL_HEIGHT, CELL_WIDTH } from "@/lib/geometry"
 import { gridRuns } from "@/lib/layout/runs"
@@ -11,7 +11,7 @@ function isInk(bitmap: Bitmap, x: number, y: number): boolean {
 }
 
 function drawGlyphs(
-  { text, x, pitch, scaleX, scaleY, bold }: TextMark,
+  { text, x, pitch, scaleX, scaleY, bold }: TextElement,
   widthDots: number,
   lineDrawer: LineDrawer,
 ): Bitmap {
@@ -28,36 +28,38 @@ function drawGlyphs(
 
 /** Each character turned a quarter clockwise, in its own place. */
 function sidewaysInk(
-  mark: TextMark,
+  element: TextElement,
   lineDrawer: LineDrawer,
 ): (x: number, y: number) => boolean {
-  const glyphRows = Math.round(CELL_HEIGHT * mark.scaleY)
-  const widthDots = Math.ceil(mark.rows / 8) * 8
-  const glyphs = mark.text
+  const glyphRows = Math.round(CELL_HEIGHT * element.scaleY)
+  const widthDots = Math.ceil(element.rows / 8) * 8
+  const glyphs = element.text
     .split("")
-    .map((text) => drawGlyphs({ ...mark, text, x: 0 }, widthDots, lineDrawer))
+    .map((text) =>
+      drawGlyphs({ ...element, text, x: 0 }, widthDots, lineDrawer),
+    )
   return (x, y) => {
-    const row = glyphRows - 1 - (x % mark.pitch)
-    return row >= 0 && isInk(glyphs[Math.floor(x / mark.pitch)], y, row)
+    const row = glyphRows - 1 - (x % element.pitch)
+    return row >= 0 && isInk(glyphs[Math.floor(x / element.pitch)], y, row)
   }
 }
 
 /** Printer text in a look-alike font, as a bitmap that starts at the paper's edge. */
 export function paintText(
-  mark: TextMark,
+  element: TextElement,
   widthDots: number,
   lineDrawer: LineDrawer,
 ): Bitmap {
-  const { x: left, rows, inverse, sideways, upsideDown } = mark
-  const upright = sideways ? null : drawGlyphs(mark, widthDots, lineDrawer)
-  // A printer underlines neither turned nor white characters.
-  const underline = mark.underline && !sideways && !inverse
+  const { x: left, rows, inverse, sideways, upsideDown } = element
+  const upright = sideways ? null : drawGlyphs(element, widthDots, lineDrawer)
+  // Printers do not underline white-on-black text.
+  const underline = element.underline && !inverse
   if (upright && !inverse && !underline && !upsideDown) return upright
 
-  const width = widthOfMark(mark)
+  const width = textWidth(element)
   const hasGlyph = upright
     ? (x: number, y: number): boolean => isInk(upright, left + x, y)
-    : sidewaysInk(mark, lineDrawer)
+    : sidewaysInk(element, lineDrawer)
   const height = upright && !inverse && !upsideDown ? upright.rows : rows
   return plot(Math.min(widthDots, left + width), height, (dot, row) => {
     if (dot < left) return false

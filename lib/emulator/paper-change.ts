@@ -1,8 +1,12 @@
 import { Buffer } from "buffer"
 
-import type { Mark, Paper } from "@/lib/emulator/paper"
+import type { PaperElement } from "@/lib/emulator/elements"
+import type { Paper } from "@/lib/emulator/paper"
 
-function looksAlike(one: Mark, other: Mark | undefined): boolean {
+function looksAlike(
+  one: PaperElement,
+  other: PaperElement | undefined,
+): boolean {
   if (one.kind !== "raster" || other?.kind !== "raster") {
     return JSON.stringify(one) === JSON.stringify(other)
   }
@@ -12,7 +16,8 @@ function looksAlike(one: Mark, other: Mark | undefined): boolean {
 /** The first row of `after` that differs from `before`, or null if no ink does. */
 export function firstChangedRow(before: Paper, after: Paper): number | null {
   const changed =
-    after.marks.find((mark, index) => !looksAlike(mark, before.marks[index])) ??
-    before.marks[after.marks.length]
+    after.marks.find(
+      (element, index) => !looksAlike(element, before.marks[index]),
+    ) ?? before.marks[after.marks.length]
   return changed?.y ?? null
 }

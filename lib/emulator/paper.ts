@@ -1,4 +1,4 @@
-import { type Mark, textMark } from "@/lib/emulator/marks"
+import { type PaperElement, textElement } from "@/lib/emulator/elements"
 import { emptyLine, placeBlock, placeLine } from "@/lib/emulator/print-line"
 import {
   glyphRows,
@@ -22,23 +22,21 @@ import { cutKind } from "@/lib/escpos/device-commands"
 import { BLADE_LINES, LINE_ROWS } from "@/lib/geometry"
 import type { CodePage } from "@/lib/settings"
 
-export type { Mark }
-
 export type Paper = {
   widthDots: number
   rows: number
   /** Sorted by y. */
-  marks: Mark[]
+  marks: PaperElement[]
   /** Each printed or fed line of text, "" for a blank one. */
   lines: string[]
   /** Where the blade falls. Negative is above the top of this paper. */
   cuts: number[]
-  /** What happens without being drawn here: the drawer, a beep. */
+  /** Commands that act but are not drawn, such as the drawer or a beep. */
   effects: { id: CommandId; y: number }[]
   /** The codes that were not printed. */
   faults: SymbolFault[]
   /**
-   * Bytes that came to nothing: unknown or incomplete commands, text with no
+   * Bytes that had no effect: unknown or incomplete commands, text with no
    * line feed, and a raster, code or cut in the middle of a line.
    */
   leftover: number
@@ -48,7 +46,7 @@ export type PaperOptions = {
   widthDots: number
   /** The page of an `ESC t` number, where it is not the usual one. */
   codeTables?: Record<number, CodePage>
-  /** Leaves `marks` and `lines` empty, and reads neither text nor dots. */
+  /** Leaves `elements` and `lines` empty, and reads neither text nor dots. */
   measureOnly?: boolean
 }
 
@@ -64,7 +62,7 @@ const BLADE_ROWS = BLADE_LINES * LINE_ROWS
 
 export function createPrintHead(options: PaperOptions): PrintHead {
   const { widthDots, codeTables, measureOnly } = options
-  const marks: Mark[] = []
+  const elements: PaperElement[] = []
   const lines: string[] = []
   const cuts: number[] = []
   const effects: Paper["effects"] = []
@@ -92,7 +90,7 @@ export function createPrintHead(options: PaperOptions): PrintHead {
 
   function printLine(feedRows: number): void {
     if (!measureOnly) {
-      marks.push(...placeLine(line, y, modes, widthDots))
+      elements.push(...placeLine(line, y, modes, widthDots))
       lines.push(line.text)
     }
     y += Math.max(feedRows, line.rows)
@@ -103,19 +101,19 @@ export function createPrintHead(options: PaperOptions): PrintHead {
     printLine(Math.max(modes.lineSpacing, line.rows || glyphRows(modes)))
   }
 
-  /** Prints what waits, if anything does, and moves at least `rows`. */
+  /** Prints the pending line, if any, and moves the paper at least `rows`. */
   function feed(rows: number): void {
     if (line.rows > 0) return printLine(rows)
     y += rows
     line = emptyLine()
   }
 
-  function markText(bytes: Uint8Array): void {
+  function addText(bytes: Uint8Array): void {
     const { codeTable } = modes
     const page = codeTables?.[codeTable] ?? pageOfTable(codeTable) ?? 437
     const text = decodeText(bytes, page)
     line.text += text
-    line.marks.push(textMark(text, line.x, modes))
+    line.elements.push(textElement(text, line.x, modes))
   }
 
   function takeText(bytes: Uint8Array, start: number, end: number): void {
@@ -125,7 +123,7 @@ export function createPrintHead(options: PaperOptions): PrintHead {
       if (line.x > 0 && line.x + pitch > width) feedLine()
       const fitting = Math.max(1, Math.floor((width - line.x) / pitch))
       const count = Math.min(end - at, fitting)
-      if (!measureOnly) markText(bytes.subarray(at, at + count))
+      if (!measureOnly) addText(bytes.subarray(at, at + count))
       advance(count * pitch, glyphRows(modes), count)
       at += count
     }
@@ -135,7 +133,13 @@ export function createPrintHead(options: PaperOptions): PrintHead {
     const { width, rows, draw } = readColumns(args, room() - line.x)
     if (width <= 0) return
     if (!measureOnly) {
-      line.marks.push({ kind: "raster", x: line.x, y: 0, rows, bitmap: draw() })
+      line.elements.push({
+        kind: "raster",
+        x: line.x,
+        y: 0,
+        rows,
+        bitmap: draw(),
+      })
     }
     advance(width, rows, end - start)
   }
@@ -144,14 +148,14 @@ export function createPrintHead(options: PaperOptions): PrintHead {
     const area = printArea(modes, widthDots)
     const { rows, draw } = readRaster(args, area.room)
     if (rows > 0 && !measureOnly) {
-      marks.push({ kind: "raster", x: area.left, y, rows, bitmap: draw() })
+      elements.push({ kind: "raster", x: area.left, y, rows, bitmap: draw() })
     }
     y += rows
   }
 
   function takeSymbol(symbol: Block | SymbolFault): void {
     if ("code" in symbol) return void faults.push(symbol)
-    if (!measureOnly) marks.push(...placeBlock(symbol, y, modes, widthDots))
+    if (!measureOnly) elements.push(...placeBlock(symbol, y, modes, widthDots))
     y += symbol.picture.rows
   }
 
@@ -231,7 +235,7 @@ export function createPrintHead(options: PaperOptions): PrintHead {
     paper: () => ({
       widthDots,
       rows: y,
-      marks: marks.slice(),
+      marks: elements.slice(),
       lines: lines.slice(),
       cuts: cuts.slice(),
       effects: effects.slice(),
@@ -241,7 +245,7 @@ export function createPrintHead(options: PaperOptions): PrintHead {
   }
 }
 
-/** What a printer would put on paper, knowing only the bytes. */
+/** The paper that a printer would print from the bytes. */
 export function layPaper(bytes: Uint8Array, options: PaperOptions): Paper {
   const head = createPrintHead(options)
   for (const token of decode(bytes)) head.take(bytes, token)

@@ -1,4 +1,8 @@
-import { type Mark, textMark, widthOfMark } from "@/lib/emulator/marks"
+import {
+  type PaperElement,
+  textElement,
+  textWidth,
+} from "@/lib/emulator/elements"
 import {
   initialModes,
   type Modes,
@@ -7,9 +11,9 @@ import {
 import type { Block } from "@/lib/emulator/symbols/symbols"
 import { alignedLeft } from "@/lib/geometry"
 
-/** What waits in the printer for a line feed. Its marks are placed from x = 0. */
+/** The line that the next line feed prints. Its elements are placed from x = 0. */
 export type PendingLine = {
-  marks: Mark[]
+  elements: PaperElement[]
   text: string
   x: number
   width: number
@@ -18,7 +22,7 @@ export type PendingLine = {
 }
 
 export function emptyLine(): PendingLine {
-  return { marks: [], text: "", x: 0, width: 0, rows: 0, bytes: 0 }
+  return { elements: [], text: "", x: 0, width: 0, rows: 0, bytes: 0 }
 }
 
 function startOf(width: number, modes: Modes, widthDots: number): number {
@@ -27,39 +31,42 @@ function startOf(width: number, modes: Modes, widthDots: number): number {
   return Math.max(0, Math.min(aligned, widthDots - width))
 }
 
-/** A line's marks on the paper, from the top down. */
+/** A line's elements on the paper, from the top down. */
 export function placeLine(
   line: PendingLine,
   y: number,
   modes: Modes,
   widthDots: number,
-): Mark[] {
+): PaperElement[] {
   const start = startOf(line.width, modes, widthDots)
-  for (const mark of line.marks) {
-    mark.x += start
-    mark.y = y + line.rows - mark.rows
-    if (mark.kind === "text" && mark.upsideDown) {
-      mark.x = Math.max(0, widthDots - mark.x - widthOfMark(mark))
-      mark.y = y
+  for (const element of line.elements) {
+    element.x += start
+    element.y = y + line.rows - element.rows
+    if (element.kind === "text" && element.upsideDown) {
+      element.x = Math.max(0, widthDots - element.x - textWidth(element))
+      element.y = y
     }
   }
-  return line.marks.sort((a, b) => a.y - b.y)
+  return line.elements.sort((a, b) => a.y - b.y)
 }
 
-/** A block's marks on the paper. Text styles do not reach its labels. */
+/** A block's elements on the paper. Text styles do not reach its labels. */
 export function placeBlock(
   { picture: { width, rows, draw }, labels }: Block,
   y: number,
   modes: Modes,
   widthDots: number,
-): Mark[] {
+): PaperElement[] {
   const x = startOf(width, modes, widthDots)
   return [
     { kind: "raster", x, y, rows, bitmap: draw() },
     ...labels.map(({ text, y: below, fontB }) => {
-      const mark = textMark(text, 0, { ...initialModes(widthDots), fontB })
-      const centred = x + Math.floor((width - widthOfMark(mark)) / 2)
-      return { ...mark, x: Math.max(0, centred), y: y + below }
+      const element = textElement(text, 0, {
+        ...initialModes(widthDots),
+        fontB,
+      })
+      const centred = x + Math.floor((width - textWidth(element)) / 2)
+      return { ...element, x: Math.max(0, centred), y: y + below }
     }),
   ]
 }

@@ -6,7 +6,7 @@ export type TextModes = {
   areaDots: number
   /** A character at size S, with its spacing. */
   cell: { width: number; height: number }
-  /** The rows that it takes, which are not its height if it lies sideways. */
+  /** The rows that a character takes: its width, if it is turned sideways. */
   glyphRows: number
   lineRows: number
   sideways: boolean

@@ -44,8 +44,8 @@ function paddingLength(bytes: Uint8Array, at: number): number {
 }
 
 /**
- * How the forms of `GS V m` that take an n get the paper to the blade: they
- * feed it, or wait for later printing to.
+ * Some forms of `GS V m` feed the paper to the blade, and some wait until later
+ * printing brings it there. Null is for those that cut at once.
  */
 export function cutKind(m: number): "feeds" | "waits" | null {
   if ([65, 66, 103, 104].includes(m)) return "feeds"
@@ -100,7 +100,7 @@ export const DEVICE_COMMANDS = {
   lineFeed: command("LF", "", say("meaning.lineFeed")),
   carriageReturn: command("CR", "", say("meaning.carriageReturn")),
   formFeed: command("FF", "", nextLabel),
-  feedToMark: command("GS FF", "", nextLabel),
+  feedToLabel: command("GS FF", "", nextLabel),
   feedLines: command("ESC d", "n", ([n]) => named(feed, lines(n))),
   feedRows: command("ESC J", "n", ([n]) => named(feed, dots(n))),
   reverseLines: command("ESC e", "n", ([n]) => named(feedBack, lines(n))),

@@ -16,12 +16,12 @@ import type { Profile } from "@/lib/settings"
 /** The printer and paper that a slip is printed on. */
 export type Setup = Profile & { feedLines: number; attached: Attached }
 
-/** What has its place on the paper, and lacks only its bytes. */
+/** A part of a slip that is laid out and ready to encode. */
 export type Printable =
   | Placed
   | { kind: "bitmap"; bitmap: Bitmap }
   | { kind: "codeTable"; table: number }
-  /** For bytes above 0x7F that the opening did not foresee. */
+  /** `FS .`, for text above 0x7F that is found after the opening was sent. */
   | { kind: "chineseOff" }
 
 /** Initialising, and the commands attached before a copy. */
@@ -56,9 +56,7 @@ export function* encodeSection(
   )
   for (const item of section) {
     if (item.kind === "text") {
-      // On Hermes, an index is far cheaper than `yield*`.
-      const segments = text.encode(item)
-      for (let at = 0; at < segments.length; at++) yield segments[at]
+      yield* text.encode(item)
     } else if (item.kind === "chineseOff") {
       yield setupSegment([FS, 0x2e])
     } else if (item.kind === "codeTable") {

@@ -15,7 +15,7 @@ import {
   type Symbology,
 } from "@/lib/escpos/picture-commands"
 
-/** Ink on lines of its own, with words `y` rows below its top. */
+/** A code or stored picture. Each label is `y` rows below its top. */
 export type Block = {
   picture: PrintedRaster
   labels: { text: string; y: number; fontB: boolean }[]
@@ -30,7 +30,7 @@ export type SymbolFault =
 const LABEL_GAP_ROWS = 4
 const BOX = { width: 192, rows: 96, border: 2, inset: 4 }
 
-/** Stands for what only the printer knows, such as its stored logo. */
+/** A stand-in for what the app cannot draw, such as the printer's stored logo. */
 function labelledBox(text: string, room: number): Block {
   const { rows, border, inset } = BOX
   const width = Math.min(BOX.width, room)

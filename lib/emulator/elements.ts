@@ -11,10 +11,10 @@ import type { Bitmap } from "@/lib/raster/bitmap"
 type Box = { x: number; y: number; rows: number }
 
 /** Its `rows` leave out line spacing. */
-export type TextMark = Box & {
+export type TextElement = Box & {
   kind: "text"
   text: string
-  /** An upright character against font A's, so fractions for font B. */
+  /** The size of an upright character relative to font A. Font B is below 1. */
   scaleX: number
   scaleY: number
   /** From the start of one character to the start of the next. */
@@ -26,11 +26,15 @@ export type TextMark = Box & {
   upsideDown: boolean
 }
 
-export type Mark = TextMark | (Box & { kind: "raster"; bitmap: Bitmap })
+/** A run of text or a picture, at its place on the paper. */
+export type PaperElement =
+  TextElement | (Box & { kind: "raster"; bitmap: Bitmap })
 
-export function textMark(text: string, x: number, modes: Modes): TextMark {
-  const { bold, inverse, sideways, upsideDown } = modes
-  const underline = modes.underline && !sideways
+export function textElement(
+  text: string,
+  x: number,
+  modes: Modes,
+): TextElement {
   const font = fontOf(modes)
   return {
     kind: "text",
@@ -41,10 +45,14 @@ export function textMark(text: string, x: number, modes: Modes): TextMark {
     scaleX: (font.width * modes.width) / CELL_WIDTH,
     scaleY: (font.height * modes.height) / CELL_HEIGHT,
     pitch: pitchOf(modes),
-    ...{ bold, underline, inverse, sideways, upsideDown },
+    bold: modes.bold,
+    underline: modes.underline && !modes.sideways,
+    inverse: modes.inverse,
+    sideways: modes.sideways,
+    upsideDown: modes.upsideDown,
   }
 }
 
-export function widthOfMark({ text, pitch }: TextMark): number {
+export function textWidth({ text, pitch }: TextElement): number {
   return text.length * pitch
 }
