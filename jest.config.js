@@ -7,6 +7,7 @@ const esmPackages = [
   "@shopify",
   "@?expo",
   "nativewind",
+  "qr/",
   "quick-lru",
   "linebreak",
   "unicode-trie",
