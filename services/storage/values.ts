@@ -7,6 +7,8 @@ type Key =
   | "entitlement"
   | "draft"
   | "clockCheck"
+  | "draftSteps"
+  | "unsavedSales"
   | "unsavedOutcomes"
   | "socketKinds"
 
