@@ -9,8 +9,6 @@ import type { Placed } from "@/lib/layout/place"
 
 type PrinterText = Extract<Placed, { kind: "text" }>
 
-const SPACE = 0x20
-
 const EMPHASIS_COMMANDS = [
   [BOLD, 0x45],
   [UNDERLINED, 0x2d],
@@ -46,14 +44,10 @@ export function lineRowsOf(
 
 function encodeLines(lines: string[], byteFor: Uint8Array): Uint8Array {
   const text = `${lines.join("\n")}\n`
-  const length = text.length
-  // Padding is half of a bill, and filling it in at once is the cheapest way.
-  const bytes = new Uint8Array(length).fill(SPACE)
-  for (let at = 0; at < length; at++) {
-    const unit = text.charCodeAt(at)
-    // The line feed is the one character here that the page has no byte for.
-    if (unit !== SPACE) bytes[at] = byteFor[unit] || LF
-  }
+  const bytes = new Uint8Array(text.length)
+  // The line feed is the one character here that the page has no byte for.
+  for (let at = 0; at < text.length; at++)
+    bytes[at] = byteFor[text.charCodeAt(at)] || LF
   return bytes
 }
 
@@ -105,19 +99,14 @@ export function createTextEncoder(
       const { align, size, bold } = style
       const segments = restyle({ align, size, bold: bold || modes.bold })
       const lineRows = lineRowsOf(modes, size)
-      const all = encodeLines(lines, charset.bytes)
-      if (emphasis) {
-        const always =
-          (current.bold ? BOLD : 0) | (modes.underline ? UNDERLINED : 0)
-        const bytes = emphasised(all, emphasis, always)
-        return [...segments, { kind: "text", bytes, rows: lineRows, cuts: 0 }]
-      }
-      for (let line = 0, start = 0, end = 0; line < lines.length; start = end) {
-        const count = Math.min(SEGMENT_LINES, lines.length - line)
-        for (const last = line + count; line < last; line++)
-          end += lines[line].length + 1
-        const bytes = all.subarray(start, end)
-        segments.push({ kind: "text", bytes, rows: count * lineRows, cuts: 0 })
+      const always =
+        (current.bold ? BOLD : 0) | (modes.underline ? UNDERLINED : 0)
+      for (let at = 0; at < lines.length; at += SEGMENT_LINES) {
+        const some = lines.slice(at, at + SEGMENT_LINES)
+        const plain = encodeLines(some, charset.bytes)
+        const bytes = emphasis ? emphasised(plain, emphasis, always) : plain
+        const rows = some.length * lineRows
+        segments.push({ kind: "text", bytes, rows, cuts: 0 })
       }
       return segments
     },

@@ -135,7 +135,7 @@ export function readCells(
   measure: Measure,
 ): CellAt {
   const text = textOf(line)
-  const marks = typeof line === "string" ? null : line
+  const styled = typeof line === "string" ? null : line
   const graphemes: Iterator<string> = isPrinterText
     ? text.split("")[Symbol.iterator]()
     : splitGraphemes(text)
@@ -185,8 +185,8 @@ export function readCells(
   function take(grapheme: string): void {
     const face =
       isPrinterText && /\S/.test(grapheme) ? "mono" : faceOf(grapheme)
-    const hidden = marks?.hidden.slice(at, at + grapheme.length).join("") ?? ""
-    const own = marks?.emphasis[at] ?? 0
+    const hidden = styled?.hidden.slice(at, at + grapheme.length).join("") ?? ""
+    const own = styled?.emphasis[at] ?? 0
     at += grapheme.length
     // Letters join across a direction mark, which can do nothing among them.
     const isSameWord =
@@ -222,7 +222,7 @@ export function readCells(
       else grapheme.match(GRAPHEME_PARTS)!.forEach((part) => take(part))
       if (at < text.length) continue
       takeWord(0)
-      for (const unit of marks?.hidden[at] ?? "") add(unit, 0, "hidden")
+      for (const unit of styled?.hidden[at] ?? "") add(unit, 0, "hidden")
     }
     return cells[index]
   }

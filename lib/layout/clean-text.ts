@@ -32,8 +32,9 @@ export function isSimple(text: string): boolean {
 
 /** As `cleanText`, but it keeps `HIDDEN` characters and ideographic spaces. */
 export function cleanForLayout(text: string): string {
-  return dropLoneSurrogates(text)
-    .replace(LINE_BREAKS, "\n")
+  const unix = text.replace(LINE_BREAKS, "\n")
+  if (isSimple(unix)) return unix
+  return dropLoneSurrogates(unix)
     .replace(MEANINGLESS, "")
     .replace(NO_BREAK_SPACES, "\u00a0")
     .replace(OTHER_SPACES, " ")
@@ -46,6 +47,5 @@ export function cleanForLayout(text: string): string {
  * spaces, no-break spaces, tabs and line feeds.
  */
 export function cleanText(text: string): string {
-  if (isSimple(text)) return text
   return cleanForLayout(text.replace(EVERY_HIDDEN, "")).replace(/\u3000/g, "  ")
 }

@@ -6,7 +6,7 @@ export const UNDERLINED = 2
 export const STRUCK = 4
 
 /** Visible text, and what goes with each of its UTF-16 units. */
-export type MarkedLine = {
+export type StyledLine = {
   text: string
   emphasis: number[]
   /** What stands unseen before each unit, and after the last. */
@@ -14,25 +14,18 @@ export type MarkedLine = {
 }
 
 /** Clean text with no line feed. Most has no emphasis and nothing hidden. */
-export type Line = string | MarkedLine
+export type Line = string | StyledLine
 
 export function textOf(line: Line): string {
   return typeof line === "string" ? line : line.text
 }
 
-export function areStrings(lines: Line[]): lines is string[] {
-  for (let at = 0; at < lines.length; at++) {
-    if (typeof lines[at] !== "string") return false
-  }
-  return true
-}
-
 /** All their visible text, with nothing between. */
 export function joinLines(lines: Line[]): string {
-  return (areStrings(lines) ? lines : lines.map(textOf)).join("")
+  return lines.map(textOf).join("")
 }
 
-export function marked(line: Line): MarkedLine {
+export function styled(line: Line): StyledLine {
   if (typeof line !== "string") return line
   return {
     text: line,
@@ -53,10 +46,10 @@ export function sliceLine(line: Line, from: number, to: number): Line {
 
 /** Takes the units that `isDropped` picks out of the text. */
 export function withoutUnits(
-  line: MarkedLine,
+  line: StyledLine,
   isDropped: (at: number) => boolean,
-): MarkedLine {
-  const kept: MarkedLine = { text: "", emphasis: [], hidden: [line.hidden[0]] }
+): StyledLine {
+  const kept: StyledLine = { text: "", emphasis: [], hidden: [line.hidden[0]] }
   for (let at = 0; at < line.text.length; at++) {
     const unit = line.text[at]
     if (!isDropped(at)) {
@@ -73,5 +66,5 @@ export function withoutUnits(
 
 export function toLine(clean: string): Line {
   if (!HIDDEN.test(clean)) return clean
-  return withoutUnits(marked(clean), (at) => HIDDEN.test(clean[at]))
+  return withoutUnits(styled(clean), (at) => HIDDEN.test(clean[at]))
 }

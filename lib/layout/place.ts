@@ -1,5 +1,5 @@
 import { allCells, gridWidth, widthOf } from "@/lib/layout/cells"
-import { type Line, marked } from "@/lib/layout/line"
+import { type Line, styled } from "@/lib/layout/line"
 import { placeText } from "@/lib/layout/lines/place-text"
 import { createSetter, type Placed } from "@/lib/layout/lines/setter"
 import { columnsOf, type Page } from "@/lib/layout/page"
@@ -15,7 +15,7 @@ export type { Placed }
 
 function between(before: string, line: Line, after: string): Line {
   if (typeof line === "string") return before + line + after
-  const [left, right] = [marked(before), marked(after)]
+  const [left, right] = [styled(before), styled(after)]
   return {
     text: before + line.text + after,
     emphasis: [...left.emphasis, ...line.emphasis, ...right.emphasis],
@@ -58,10 +58,7 @@ export function placePart(part: TextualPart, page: Page): Iterable<Placed> {
       return placeTable(part, page, placePart)
     case "spaced": {
       const fits = part.width <= columnsOf(page.widthDots, "S", page.cell.width)
-      const parts = fits ? part.typed : part.forNarrowerPaper()
-      return parts.length === 1
-        ? placePart(parts[0], page)
-        : placeEach(parts, page)
+      return placeEach(fits ? part.typed : part.forNarrowerPaper(), page)
     }
   }
 }

@@ -1,14 +1,9 @@
-import { cleanForLayout, isSimple } from "@/lib/layout/clean-text"
-import { type Line, textOf, toLine } from "@/lib/layout/line"
+import { cleanForLayout, HIDDEN, isSimple } from "@/lib/layout/clean-text"
+import { toLine } from "@/lib/layout/line"
 import type { TextStyle, TextualPart } from "@/lib/layout/parts"
 import { spaced } from "@/lib/layout/reading/between-rows"
-import {
-  readFields,
-  type Signs,
-  signsIn,
-  type TypedLine,
-} from "@/lib/layout/reading/fields"
-import { mayHaveMarks, readMarks } from "@/lib/layout/reading/marks"
+import { readFields } from "@/lib/layout/reading/fields"
+import { readMarkers } from "@/lib/layout/reading/markers"
 import { endsInPrice, splitPriceLists } from "@/lib/layout/reading/price-lists"
 import { readBill } from "@/lib/layout/reading/read-bill"
 
@@ -22,21 +17,18 @@ export type ReadingOptions = {
 export const AS_TYPED: ReadingOptions = { tidy: false, findsPriceLists: false }
 
 /**
- * The length that every row was padded to, if no other line needs tidying, and
- * otherwise 0. Such rows line up, so they need not be read unless too wide.
+ * The width that another program padded every row to, or 0. Such rows line up,
+ * so they are read only if the paper is narrower.
  */
-function paddedLength(text: string, lines: string[]): number {
-  if (text.includes("\t") || text.includes(" \n")) return 0
+function paddedWidth(text: string, lines: string[]): number {
+  if (!isSimple(text) || /[\t*_~^]| \n/.test(text)) return 0
   const width = lines.find((line) => line.trim().includes("   "))?.length ?? 0
-  let signs: Signs | undefined
-  for (let at = 0; width > 0 && at < lines.length; at++) {
-    const { length } = lines[at]
-    if (length === width || length === 0) continue
-    if (length > width) return 0
-    const other = readFields(lines[at], false, (signs ??= signsIn(text)))
-    if (other.isRule || other.fields.length > 1 || endsInPrice(other)) return 0
+  const isSettled = (line: string): boolean => {
+    if (line.length >= width) return line.length === width
+    const typed = readFields(line, false)
+    return !typed.isRule && typed.fields.length < 2 && !endsInPrice(typed)
   }
-  return width
+  return lines.every(isSettled) ? width : 0
 }
 
 /** A last line feed ends a line and does not start one. */
@@ -45,26 +37,20 @@ export function readText(
   style: TextStyle,
   { tidy, findsPriceLists }: ReadingOptions,
 ): TextualPart[] {
-  const unix = pasted.split("\r\n").join("\n")
-  const isClean = isSimple(unix)
-  const text = isClean ? unix : cleanForLayout(pasted)
-  const split = (text.endsWith("\n") ? text.slice(0, -1) : text).split("\n")
-  const lines: Line[] = isClean ? split : split.map(toLine)
+  const text = cleanForLayout(pasted)
+  const split = text.replace(/\n$/, "").split("\n")
+  const lines = HIDDEN.test(text) ? split.map(toLine) : split
   const asTyped = (): TextualPart[] => [{ kind: "text", lines, style, tidy }]
   if (!tidy) return asTyped()
 
-  const hasMarks = mayHaveMarks(text)
   function tidied(): TextualPart[] {
-    const signs = signsIn(text)
-    const typed = lines.map((one): TypedLine => {
-      if (!hasMarks || !mayHaveMarks(textOf(one)))
-        return readFields(one, false, signs)
-      const { line, isLarge } = readMarks(one)
-      return readFields(line, isLarge && style.size !== "L", signs)
+    const typed = lines.map((one) => {
+      const { line, isLarge } = readMarkers(one)
+      return readFields(line, isLarge && style.size !== "L")
     })
     if (findsPriceLists) splitPriceLists(typed)
     return readBill(typed, style)
   }
-  const width = isClean && !hasMarks ? paddedLength(text, split) : 0
+  const width = paddedWidth(text, split)
   return width > 0 ? spaced(width, style, asTyped, tidied) : tidied()
 }

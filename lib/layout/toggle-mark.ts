@@ -1,8 +1,8 @@
 import {
   findLargePair,
   findPairs,
-  type MarkPair,
-} from "@/lib/layout/reading/marks"
+  type MarkerPair,
+} from "@/lib/layout/reading/markers"
 import type { Selection } from "@/lib/text"
 
 export type MarkName = "bold" | "large"
@@ -13,7 +13,7 @@ const MARKS = {
 }
 
 /** The words of one line that are to be marked, and the marks among them. */
-type Target = Selection & { offset: number; line: string; pairs: MarkPair[] }
+type Target = Selection & { offset: number; line: string; pairs: MarkerPair[] }
 
 function wordsIn(line: string, start: number, end: number): Selection[] {
   return [...line.matchAll(/\S+/g)]

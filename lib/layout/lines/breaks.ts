@@ -15,8 +15,6 @@ export type Overflow = {
   isBoundary?(at: number): boolean
 }
 
-const SPACE = 0x20
-
 /** The algorithm looks this many units past a break. */
 const LOOKAHEAD = 6
 
@@ -26,27 +24,14 @@ const LEADING_VOWEL = /[\u0e40-\u0e44\u0ec0-\u0ec4]$/
 const NEVER_FIRST =
   /^[)\]}.,:;!?»”’、。，．）」』】！？،؛؟।\u0e2f\u0e30\u0e32\u0e45\u0e46\u0eb0\u0eb2\u0ec6]/
 
-/** Latin and Cyrillic. */
-function isLetter(code: number): boolean {
-  if (code < 0x80) return (code | 0x20) >= 0x61 && (code | 0x20) <= 0x7a
-  return (code >= 0xc0 && code < 0x2b0) || (code >= 0x400 && code < 0x482)
-}
+const LETTER = "a-zA-Z\\xc0-\\u02af\\u0400-\\u0481"
+const BETWEEN_WORDS = new RegExp(`^[${LETTER}.,] [${LETTER}]+[.,]?$`)
 
-function endsWord(code: number): boolean {
-  return code === 0x2e || code === 0x2c || isLetter(code)
-}
-
-/** The usual case needs no tables: the space between two plain words. */
+/** The usual break, a space between two plain words, needs no Unicode tables. */
 function breakBetweenWords({ text, start, margin }: Overflow): number {
-  let at = margin
-  if (text.charCodeAt(at) === SPACE) at++
-  else if (!endsWord(text.charCodeAt(at))) return start
-  else while (at > start && isLetter(text.charCodeAt(at - 1))) at--
-  const isUsual =
-    text.charCodeAt(at - 1) === SPACE &&
-    isLetter(text.charCodeAt(at)) &&
-    endsWord(text.charCodeAt(at - 2))
-  return isUsual ? at : start
+  const space = text.lastIndexOf(" ", margin)
+  const around = text.slice(space - 1, Math.max(margin, space + 1) + 1)
+  return space > start && BETWEEN_WORDS.test(around) ? space + 1 : start
 }
 
 function isAllowed(overflow: Overflow, at: number): boolean {
@@ -81,9 +66,9 @@ export function lastBreak(overflow: Overflow): number {
 
   // Spaces may hang past the margin.
   let last = margin
-  while (text.charCodeAt(last) === SPACE) last++
+  while (text[last] === " ") last++
   let from = text.lastIndexOf(" ", margin)
-  while (from > start && text.charCodeAt(from) === SPACE) from--
+  while (from > start && text[from] === " ") from--
   from = Math.max(start, text.lastIndexOf(" ", from) + 1)
   const near = lastBreakFrom(overflow, from, last)
   return near > start || from === start

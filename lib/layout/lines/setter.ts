@@ -9,7 +9,7 @@ import {
   widthOf,
 } from "@/lib/layout/cells"
 import { type Line, STRUCK, textOf, UNDERLINED } from "@/lib/layout/line"
-import { inVisualOrder, openMarks } from "@/lib/layout/lines/visual-order"
+import { inVisualOrder, openControls } from "@/lib/layout/lines/visual-order"
 import {
   TOLERANCE,
   wrapCells,
@@ -107,7 +107,7 @@ export function* visualLines(
   let open: Cell[] = []
   for (const { cells, isCut } of wrapCells(cellAt, width, keepsAmounts)) {
     const all = [...open, ...cells]
-    open = openMarks(all)
+    open = openControls(all)
     const visual = direction ? inVisualOrder(all, direction) : cells
     yield { cells: visual.filter(({ face }) => face !== "hidden"), isCut }
   }

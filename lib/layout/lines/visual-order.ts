@@ -72,8 +72,8 @@ export function directionOf(line: Line): Direction | null {
   return turns ? (leadingDirection(line) ?? "ltr") : null
 }
 
-/** The marks whose effect goes on after these cells. */
-export function openMarks(cells: Cell[]): Cell[] {
+/** The direction controls whose effect goes on after these cells. */
+export function openControls(cells: Cell[]): Cell[] {
   const open: Cell[] = []
   for (const cell of cells) {
     if (cell.face !== "hidden") continue

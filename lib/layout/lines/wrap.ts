@@ -4,26 +4,20 @@ import { lastBreak, lastCut, type Overflow } from "@/lib/layout/lines/breaks"
 /** `isCut` says that the line ends inside a word. */
 export type WrappedCells = { cells: Cell[]; isCut: boolean }
 
-const SPACE = 0x20
-
 /** Cells past the margin that a break or an amount may depend on. */
 const LOOKAHEAD_CELLS = 8
 
 /** Fractions of a column add up with rounding errors. */
 export const TOLERANCE = 0.001
 
-/**
- * Wraps text whose characters are each one column wide, and adds its lines to
- * `lines`. Returns whether it had to cut a word.
- */
+/** Wraps text whose characters are each one column wide. */
 export function wrapText(
   text: string,
   columns: number,
   keepsAmounts: boolean,
-  lines: string[],
-): boolean {
+): { lines: string[]; isCut: boolean } {
   const longestAmount = keepsAmounts ? columns : 0
-  const count = lines.length
+  const lines: string[] = []
   let isCut = false
   let start = 0
   while (start + columns < text.length) {
@@ -34,14 +28,13 @@ export function wrapText(
       isCut = true
     }
     let end = next
-    while (end > start && text.charCodeAt(end - 1) === SPACE) end--
+    while (end > start && text[end - 1] === " ") end--
     if (end > start) lines.push(text.slice(start, end))
     start = next
-    while (text.charCodeAt(start) === SPACE) start++
+    while (text[start] === " ") start++
   }
-  if (start < text.length || lines.length === count)
-    lines.push(text.slice(start))
-  return isCut
+  if (start < text.length || lines.length === 0) lines.push(text.slice(start))
+  return { lines, isCut }
 }
 
 /** The cell that starts the next line, counted from `start`. */

@@ -30,8 +30,9 @@ export type Sheet = {
 
 const DIVIDER = /^(?:[-─━—–]+|[=═＝]+)$/
 const LONGEST_SHORTHAND_RULE = 5
-const FRAMED = /^([-=*_~#─═])\1{3,}(?!\1)(.+?)\1{4,}$/
-const TO_FILL_IN = /[^_.]([_.])\1{7,}$/
+const FRAME_CHARACTERS = "-=*_~#─═"
+const SHORTEST_FRAME = 4
+const SHORTEST_BLANK = 8
 const LONGEST_TYPED_ROW = 96
 
 /** The columns that it takes as typed. A drawn letter counts as one. */
@@ -110,16 +111,22 @@ function readLabelledRule(
   style: TextStyle,
 ): TextualPart[] | null {
   const { start } = typed.fields[0]
-  const text = typed.text.slice(start, lastOf(typed).end)
-  const character = text[text.length - 1]
-  if (!text.endsWith(character.repeat(4))) return null
-  const framed = FRAMED.exec(text)
-  const blank = framed ? null : TO_FILL_IN.exec(text)
-  if (!framed && !blank) return null
-  const from = start + (framed ? text.indexOf(framed[2]) : 0)
-  const length = framed ? framed[2].length : blank!.index + 1
-  const line = sliceLine(typed.line, from, from + length)
-  const label = { line, isCentred: Boolean(framed) }
+  const { text } = typed
+  const { end } = lastOf(typed)
+  const character = text[end - 1]
+  let [from, to] = [start, end]
+  while (to > from && text[to - 1] === character) to--
+  while (from < to && text[from] === character) from++
+  const isFramed =
+    FRAME_CHARACTERS.includes(character) &&
+    Math.min(from - start, end - to) >= SHORTEST_FRAME
+  const isBlank =
+    end - to >= SHORTEST_BLANK &&
+    to > start &&
+    /^[^_.][_.]$/.test(text.slice(to - 1, to + 1))
+  if (!isFramed && !isBlank) return null
+  const line = sliceLine(typed.line, isFramed ? from : start, to)
+  const label = { line, isCentred: isFramed }
   return orTidied([typed], 0, style, () => ({
     kind: "rule",
     character,

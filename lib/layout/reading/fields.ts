@@ -16,7 +16,7 @@ export type Field = {
   isFigure: boolean
 }
 
-/** A line as it was typed, less its emphasis marks. */
+/** A line as it was typed, less its emphasis markers. */
 export type TypedLine = {
   line: Line
   text: string
@@ -30,9 +30,6 @@ export type TypedLine = {
 }
 
 const GAP = /[ \t\xa0\u3000]{2,}|\t/g
-// Searching for these is several times faster than a pattern is on Hermes.
-const GAP_SIGNS = ["\t", "  ", "\xa0", "\u3000"]
-const LEADER_SIGNS = ["..", ". .", "--", "…", "·", "–", "—", "─"]
 const LEADERS = /(?:[.·] ){2,}[.·]?|[.·…]{2,}|…|[-–—─]{2,}/g
 const RULE_CHARACTERS = "-=_*~.#+─━═—–·•＝－ー"
 const RULE = new RegExp(`^(?:[${RULE_CHARACTERS}] ?){3,}$`)
@@ -46,24 +43,6 @@ const LONGEST_WORDS_AFTER_LEADER = 16
 
 /** The dashes of `|------|` lead to nothing. */
 const NOT_A_BORDER = /[^\s|+:\u2500-\u257f]/
-
-/** Those of a whole text, so that its lines are searched for no others. */
-export type Signs = { gaps: string[]; leaders: string[] }
-
-export function signsIn(text: string): Signs {
-  const isThere = (sign: string): boolean => text.includes(sign)
-  return {
-    gaps: GAP_SIGNS.filter(isThere),
-    leaders: LEADER_SIGNS.filter(isThere),
-  }
-}
-
-function hasAny(text: string, signs: string[]): boolean {
-  for (let at = 0; at < signs.length; at++) {
-    if (text.includes(signs[at])) return true
-  }
-  return false
-}
 
 export function fieldOf(
   line: string,
@@ -79,9 +58,10 @@ export function fieldOf(
 /** Turns the leaders into gaps, if the last one leads to a field. */
 function withoutLeaders(text: string): { spaced: string; leader: string } {
   const none = { spaced: text, leader: "" }
+  if (text.search(LEADERS) < 0) return none
   const runs = [...text.matchAll(LEADERS)]
   const last = runs[runs.length - 1]
-  if (!last || text.slice(0, runs[0].index).trim() === "") return none
+  if (text.slice(0, runs[0].index).trim() === "") return none
   const end = last.index + last[0].trimEnd().length
   const after = text.slice(end).trim()
   const leadsToWords =
@@ -137,11 +117,7 @@ function splitFields(typed: TypedLine, spaced: string, start: number): void {
   countTabs(end, text.length)
 }
 
-export function readFields(
-  line: Line,
-  isLarge: boolean,
-  signs: Signs,
-): TypedLine {
+export function readFields(line: Line, isLarge: boolean): TypedLine {
   const text = textOf(line)
   const start = text.length - text.trimStart().length
   const isRule = RULE_CHARACTERS.includes(text[start]) && RULE.test(text.trim())
@@ -155,11 +131,9 @@ export function readFields(
     leader: "",
   }
   if (isRule || start === text.length) return typed
-  let spaced = text
-  if (hasAny(text, signs.leaders))
-    ({ spaced, leader: typed.leader } = withoutLeaders(text))
-  if (typed.leader || hasAny(text, signs.gaps))
-    splitFields(typed, spaced, start)
+  const { spaced, leader } = withoutLeaders(text)
+  typed.leader = leader
+  splitFields(typed, spaced, start)
   if (typed.fields.length === 0 || typed.fields.length > MOST_FIELDS)
     typed.fields = [fieldOf(text, start, text.trimEnd().length)]
   return typed
@@ -176,8 +150,5 @@ export function gapBefore({ fields }: TypedLine, index: number): number {
 
 /** A row of a bill: a figure follows its first field. */
 export function hasFigures({ fields }: TypedLine): boolean {
-  for (let at = fields.length - 1; at > 0; at--) {
-    if (fields[at].isFigure) return true
-  }
-  return false
+  return fields.some(({ isFigure }, at) => at > 0 && isFigure)
 }

@@ -9,7 +9,8 @@ import {
 /** The lines from `start` up to `end`, and which of them share its columns. */
 export type FoundTable = { start: number; end: number; rows: TypedLine[] }
 
-const MOST_LINES_OF_WORDS = 2
+/** More lines of words than this between two rows end their table. */
+export const MOST_LINES_OF_WORDS = 2
 const LONGEST_HEADING = 16
 
 /** Like `Free` or `UPI`, where an amount could stand. */

@@ -11,6 +11,7 @@ import {
   lastOf,
   type TypedLine,
 } from "@/lib/layout/reading/fields"
+import { MOST_LINES_OF_WORDS } from "@/lib/layout/reading/find-tables"
 import {
   BEFORE_DAY_OR_YEAR,
   BEFORE_NUMBER,
@@ -34,7 +35,6 @@ type Priced = {
 }
 
 const LONGEST_NAME = 80
-const MOST_LINES_OF_WORDS = 2
 const LEAST_BARE_PRICES = 4
 
 const WORDING = /[^\s\d.,:+()/-]/

@@ -37,9 +37,8 @@ function widthOfFieldLine(fieldLine: FieldLine): number {
 function wrap(field: Line, room: number, layout: TableLayout): Wrapped {
   const { setter, table, isPlain } = layout
   if (typeof field === "string" && (isPlain || setter.isPlain(field))) {
-    if (field.length <= room) return { fieldLines: [field], isCut: false }
-    const fieldLines: string[] = []
-    return { fieldLines, isCut: wrapText(field, room, true, fieldLines) }
+    const { lines, isCut } = wrapText(field, room, true)
+    return { fieldLines: lines, isCut }
   }
   const own = directionOf(field)
   const direction = own && table.direction === "rtl" ? "rtl" : own

@@ -37,8 +37,7 @@ function mirrored(slots: Slot[], columns: number): Slot[] {
 /** Null unless every field is plain text. */
 function joinPlain(slots: Slot[]): string | null {
   let text = ""
-  for (let index = 0; index < slots.length; index++) {
-    const { x, fieldLine, leader } = slots[index]
+  for (const { x, fieldLine, leader } of slots) {
     if (typeof fieldLine !== "string") return null
     text += filling(leader, x - text.length) + fieldLine
   }
@@ -92,17 +91,14 @@ export function* placeTable(
     if (plain.length > 0) yield { kind: "text", lines: plain, style }
     plain = []
   }
-  for (let index = 0; index < rows.length; index++) {
-    const row = rows[index]
+  for (const row of rows) {
     if (row.kind !== "row") {
       yield* flush()
       yield* placePart(row, page)
       continue
     }
-    const lines = placeRow(row, layout)
-    for (let at = 0; at < lines.length; at++) {
-      const slots =
-        direction === "rtl" ? mirrored(lines[at], setter.columns) : lines[at]
+    for (const line of placeRow(row, layout)) {
+      const slots = direction === "rtl" ? mirrored(line, setter.columns) : line
       const text = joinPlain(slots)
       if (text !== null && (isPlain || setter.isPlain(text))) plain.push(text)
       else {

@@ -169,7 +169,7 @@ const texts = fc
   .map((pieces) => pieces.join(""))
   .filter((text) => !isBlank(text))
 
-test("any text stays inside the margins, and all but marks, leaders and rules survives in order", () =>
+test("any text stays inside the margins, and all but markers, leaders and rules survives in order", () =>
   holds(600, texts, settings, async (text, changes) => {
     const lasting = (some) => some.replace(/[\s\p{C}*_~^.=#+-]/gu, "")
     const lines = await wordsOf(text, changes)

@@ -37,14 +37,14 @@ describe.each([
   }
 
   test.each([{}, { strictMode: true }, { align: "center" }, { fontSize: "M" }])(
-    "case 1: one space parts a price, with %j",
+    "one space parts a price, with %j",
     async (more) => {
       const ends = await endsOf(PRICE, CASE_1, { ...paper, ...more })
       expect(ends).toEqual([columns, columns, columns])
     },
   )
 
-  test("case 1: the drawn price's ink ends where the printer's does", async () => {
+  test("the drawn price's ink ends where the printer's does", async () => {
     const drawn = (await wordsOf(CASE_1, paper)).map((line) => line.isDrawn)
     expect(drawn).toEqual([false, true, false])
     const dots = (await print(CASE_1, { ...paper, align: "right" })).dots()
@@ -55,7 +55,7 @@ describe.each([
     expect(Math.ceil(rights[0] / 12)).toBe(columns)
   })
 
-  test("case 2: a total makes bare numbers prices", async () => {
+  test("a total makes bare numbers prices", async () => {
     expect(await linesOf("Tea 15\nBun 20\nTotal 35", paper)).toEqual([
       spread("Tea", "15"),
       spread("Bun", "20"),
@@ -67,9 +67,9 @@ describe.each([
     "Flat 3\nSector 12\nDelhi 110001",
     "Item 1",
     "Token 5521 8834 0917 6620",
-  ])("case 3: %j is no bill", expectAsTyped)
+  ])("%j is no bill", expectAsTyped)
 
-  test("case 4: a name wraps clear of the prices", async () => {
+  test("a name wraps clear of the prices", async () => {
     const text = "Cotton shirt with a long description in blue\t9.99\nCap\t4.50"
     const lines = await linesOf(text, paper)
     expect(lines.at(-1)).toBe(spread("Cap", "4.50"))
@@ -79,7 +79,7 @@ describe.each([
     expect(lines[0].length).toBeLessThan(columns - 4)
   })
 
-  test("case 5: each number stands under its heading", async () => {
+  test("each number stands under its heading", async () => {
     const text =
       "Item\tUnit\tQty\tTotal\n16-inch laptop sleeve\t800\t1\t800\nCable\t45\t12\t540"
     const [unit, quantity, total] = await endsOf(/Unit|Qty|Total/, text, paper)
@@ -88,7 +88,7 @@ describe.each([
     expect(total).toBe(columns)
   })
 
-  test("case 6: a 48-column invoice fits", async () => {
+  test("a 48-column invoice fits", async () => {
     const lines = await sketchOf(INVOICE, paper)
     const title = lines[0]
     expect(Math.abs(2 * title.search(/\S/) + 13 - columns)).toBeLessThan(2)
@@ -101,10 +101,10 @@ describe.each([
     expect(ends).toEqual(Array(4).fill(columns))
   })
 
-  test("case 7: rows that line up stay as typed", () =>
+  test("rows that line up stay as typed", () =>
     expectAsTyped("Rice            120\nDal              80"))
 
-  test.each([".", "\u00a0"])("case 8: Tamil padded with %j", async (pad) => {
+  test.each([".", "\u00a0"])("Tamil padded with %j", async (pad) => {
     const text = `அரிசி${pad.repeat(21)}₹50.00\nமொத்தம்${pad.repeat(18)}₹595.50`
     expect(await wordsOf(text, paper)).toHaveLength(2)
     expect(await endsOf(/^(50\.00|595\.50)$/, text, paper)).toEqual([
@@ -115,19 +115,19 @@ describe.each([
     expect(first.includes("....")).toBe(pad === ".")
   })
 
-  test("case 9: size L has half the columns", async () => {
+  test("size L has half the columns", async () => {
     const ends = await endsOf(PRICE, CASE_1, { ...paper, fontSize: "L" })
     expect(ends).toEqual([columns, columns, columns])
   })
 
-  test("case 10: a bold total is still a row of its table", async () => {
+  test("a bold total is still a row of its table", async () => {
     const { bytes } = await print("Rice 1,445.50\n*Total 1,445.50*\nBye", paper)
     expect(latin(bytes)).toContain(
       `${spread("Rice", "1,445.50")}\n\x1bE\x01${spread("Total", "1,445.50")}\x1bE\x00\nBye\n`,
     )
   })
 
-  test("case 10: struck text has a line through it", async () => {
+  test("struck text has a line through it", async () => {
     const dots = (await print("~Sugar 2kg 90.00~", paper)).dots()
     const middle = inkOf(dots, { top: 12, bottom: 13 })
     expect(middle).toMatchObject({ left: 0, right: 15 * 12, dots: 15 * 12 })
@@ -136,7 +136,7 @@ describe.each([
     ])
   })
 
-  test("case 10: a large line is double size, and the next is not", async () => {
+  test("a large line is double size, and the next is not", async () => {
     expect(latin((await print("^5521 8834^\nBye", paper)).bytes)).toContain(
       "\x1d!\x115521 8834\n\x1d!\x00Bye\n",
     )
@@ -150,36 +150,30 @@ describe.each([
     "a_b_c@example.com",
     "~5 kg",
     "^_^",
-  ])("case 11: %s has no marks", expectAsTyped)
+  ])("%s has no markers", expectAsTyped)
 
-  test("case 12: a Latin brand keeps to an Arabic table's columns", async () => {
+  test("a Latin brand keeps to an Arabic table's columns", async () => {
     const text = "سكر\t2\t12.50\nPepsi\t3\t9.00\nشاي\t1\t4.25"
     expect(await endsOf(PRICE, text, paper)).toEqual([5, 5, 5])
     expect(await endsOf(/^\d$/, text, paper)).toEqual([9, 9, 9])
     expect(await endsOf(/\p{L}/u, text, paper)).toEqual(Array(3).fill(columns))
   })
 
-  test.each([true, false])(
-    "case 13: a phone number, tidy %s",
-    async (tidyLayout) => {
-      for (const number of [
-        "+971 50 123 4567",
-        "\u202a+971 50 123 4567\u202c",
-      ]) {
-        expect(
-          await linesOf(`هاتف ${number}`, { ...paper, tidyLayout }),
-        ).toEqual([["+971", "50", "123", "4567", "هاتف"]])
-      }
-    },
-  )
+  test.each([true, false])("a phone number, tidy %s", async (tidyLayout) => {
+    for (const number of ["+971 50 123 4567", "\u202a+971 50 123 4567\u202c"]) {
+      expect(await linesOf(`هاتف ${number}`, { ...paper, tidyLayout })).toEqual(
+        [["+971", "50", "123", "4567", "هاتف"]],
+      )
+    }
+  })
 
-  test("case 14: a Japanese amount stays whole", async () => {
+  test("a Japanese amount stays whole", async () => {
     const text = `${"合".repeat(Math.floor(columns / 4) - 4)}１２５００円`
     const lines = await linesOf(text, { ...paper, fontSize: "L" })
     expect(lines.at(-1)).toEqual(["１２５００円"])
   })
 
-  test("case 15: no Thai line ends in a leading vowel", async () => {
+  test("no Thai line ends in a leading vowel", async () => {
     const sentence =
       "เราเปิดให้บริการทุกวันและไม่มีวันหยุดโปรดเก็บใบเสร็จไว้เพื่อใช้ในการแลกเปลี่ยนสินค้าได้ในเจ็ดวัน"
     for (let from = 0; from < 24; from++) {
@@ -191,7 +185,7 @@ describe.each([
     }
   })
 
-  test("case 16: simplified Chinese has letters, not boxes", async () => {
+  test("simplified Chinese has letters, not boxes", async () => {
     boxes.clear()
     const printed = await print("欢迎光临 总计 18.00", paper)
     expect(marksOf(printed.paper, "raster")).not.toEqual([])
@@ -213,7 +207,7 @@ describe.each([
     ])
   })
 
-  test("with tidying off, marks, rules and prices stay as typed", async () => {
+  test("with tidying off, markers, rules and prices stay as typed", async () => {
     const text = "*Menu*\n---\nTea 15.00\n^Bun 20.00^"
     const [{ lines }] = await blocksOf(text, { ...paper, tidyLayout: false })
     expect(lines).toEqual(text.split("\n"))

@@ -50,7 +50,7 @@ test.each([
   ["மொத்தம் 450", ["மொத்தம்", "450"]],
   ["মোট 80", ["মোট", "80"]],
   ["合計 ¥500", ["合計", "¥500"]],
-])("field case 4: %s is drawn by the word, and hints", async (text, runs) => {
+])("%s is drawn by the word, and hints", async (text, runs) => {
   const { paper, dots } = await print(text)
   expect(marksOf(paper, "text")).toEqual([])
   expect(inkOf(dots()).dots).toBeGreaterThan(300)

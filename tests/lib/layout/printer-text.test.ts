@@ -14,7 +14,7 @@ const printed = async (text, changes?) => {
 }
 
 describe("a copy", () => {
-  test("field case 1: each copy's text ends in LF before its cut", async () => {
+  test("each copy's text ends in LF before its cut", async () => {
     expect(await sent("Hello", { cutAtEnd: true, copies: 2 })).toBe(
       `${START}${PLAIN}Hello\n${END}\x1dV\x01`.repeat(2),
     )
@@ -47,7 +47,7 @@ describe("a copy", () => {
 })
 
 describe("code pages", () => {
-  test("field case 2: each copy leaves Chinese mode and selects the page", async () => {
+  test("each copy leaves Chinese mode and selects the page", async () => {
     expect(await sent("ação", { codePage: 850, copies: 2 })).toBe(
       `\x1b@\x1c.\x1bt\x02${PLAIN}\x61\x87\xc6\x6f\n${END}`.repeat(2),
     )
@@ -103,7 +103,7 @@ describe("pasted text", () => {
     ["\ufeffTea", "Tea"],
     ["\u200eTea", "Tea"],
     ["Te\u00ada\u200d \u202a1\u202c\u2009kg\udc00", "Tea 1 kg"],
-  ])("field case 8: %j is the printer text %j", async (text, line) => {
+  ])("%j is the printer text %j", async (text, line) => {
     expect(await printed(text)).toEqual([line])
   })
 
@@ -111,11 +111,11 @@ describe("pasted text", () => {
     ["A\x1b@B", "A@B"],
     ["A\x1bp\x00\x19\x9bB", "ApB"],
     ["A\x10\x04\x01\x1dV\x01\x7f", "AV"],
-  ])("field case 9: no control of %j is sent", async (text, line) => {
+  ])("no control of %j is sent", async (text, line) => {
     expect(await sent(text)).toBe(`${START}${PLAIN}${line}\n${END}`)
   })
 
-  test("field case 10: line endings and tabs", async () => {
+  test("any line ending ends a line, and a tab moves to its stop", async () => {
     expect(await printed("A\r\nB\rC")).toEqual(["A", "B", "C"])
     expect(
       await printed("Tea\t2.00\n12345678\t9", { tidyLayout: false }),
@@ -133,13 +133,13 @@ describe("pasted text", () => {
 })
 
 describe("wrapping", () => {
-  test("field case 11: breaks between groups", async () => {
+  test("a long code breaks between its groups", async () => {
     expect(
       await printed("1234 5678 9012 3456 7890", { fontSize: "L" }),
     ).toEqual(["1234 5678 9012", "3456 7890"])
   })
 
-  test("field case 12: a long word breaks at the margin, and a full line adds no blank one", async () => {
+  test("a long word breaks at the margin, and a full line adds no blank one", async () => {
     const word = "abcdefghij".repeat(6)
     const full = word.slice(0, 32)
     expect(await printed(word)).toEqual([full, word.slice(32)])

@@ -18,12 +18,12 @@ function blots(dots) {
   return columns.filter((inked, x) => inked && !columns[x - 1]).length
 }
 
-test("field case 5: Hebrew letters are reversed and the price is not", async () => {
+test("Hebrew letters are reversed and the price is not", async () => {
   const { bytes } = await print("שלום 125.50", HEBREW)
   expect(latin(bytes)).toContain("125.50 \x8d\x85\x8c\x99\n")
 })
 
-test("field case 6: Arabic joins, and its code, brackets and price are intact", async () => {
+test("Arabic joins, and its code, brackets and price are intact", async () => {
   const line = "سكر AB-120 (5kg) 12.50"
   expect(await linesOf(line)).toEqual([["AB-120", "(5kg)", "12.50", "سكر"]])
 
@@ -34,7 +34,7 @@ test("field case 6: Arabic joins, and its code, brackets and price are intact", 
   expect(inkOf(dots()).right).toBe(inkOf(word).right)
 })
 
-test("field case 7: English and the date on an Arabic device stand right, unreversed", async () => {
+test("English and the date on an Arabic device stand right, unreversed", async () => {
   const { paper } = await print("Total 12.50", {
     align: defaultSettings(true).align,
     dateEnabled: true,

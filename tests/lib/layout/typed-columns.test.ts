@@ -42,7 +42,7 @@ async function ends(text, changes = {}, right = undefined) {
 
 const spread = (values) => Math.max(...values) - Math.min(...values)
 
-test("field case 3: a drawn price stands over a printed one", async () => {
+test("a drawn price stands over a printed one", async () => {
   const text = "Rice            ₹450\nDal              120"
   const { paper } = await print(text)
   expect(paper.marks[0].kind).toBe("raster")
