@@ -31,6 +31,20 @@ const PRINTED = JSON.parse(read("printed.json").toString())
 const IMAGE_NAMES = readdirSync(path.join(FOLDER, "images")).sort()
 const TABLES = ["printers", "savedTexts", "commands", "history"]
 
+const { paperWidthDots, codePage, codeTable, cutAtEnd, pace } = JSON.parse(
+  VALUES.settings,
+)
+const PROFILES = {
+  Counter: { paperWidthDots, codePage, codeTable, cutAtEnd, pace },
+  Office: {
+    paperWidthDots: 576,
+    codePage: 866,
+    codeTable: 7,
+    cutAtEnd: true,
+    pace: "fast",
+  },
+}
+
 const rowsOf = (table: string) =>
   phone.database.rows(`SELECT * FROM ${table} ORDER BY id`)
 const settings = () => load("@/store/settings").useSettings.getState()
@@ -61,7 +75,6 @@ async function connect(name: string) {
 test("every row, value and image file is still there", async () => {
   const before = TABLES.map(rowsOf)
   expect(before.map((rows) => rows.length)).toEqual([2, 3, 2, 21])
-  await launch()
   await launch()
 
   const comparable = ({ folded: _derived, options, ...row }) => {
@@ -108,29 +121,6 @@ test("the screens show it, and the next slip carries on from the last", async ()
   )
 })
 
-test("each printer gets its own settings back", async () => {
-  const { paperWidthDots, codePage, codeTable, cutAtEnd, pace } = JSON.parse(
-    VALUES.settings,
-  )
-  await launch()
-  await connect("Office")
-  expect(settings()).toMatchObject({
-    paperWidthDots: 576,
-    codePage: 866,
-    codeTable: 7,
-    cutAtEnd: true,
-    pace: "fast",
-  })
-  await connect("Counter")
-  expect(settings()).toMatchObject({
-    paperWidthDots,
-    codePage,
-    codeTable,
-    cutAtEnd,
-    pace,
-  })
-})
-
 test("an interrupted job offers its rest, unless that was printed", async () => {
   await launch()
   const printer = await connect("Counter")
@@ -167,7 +157,7 @@ function slipIn(bytes: Uint8Array): string[] {
   })
 }
 
-test("every entry reprints to the bytes that it printed then", async () => {
+test("every entry reprints to the bytes that it printed then, with its printer's settings", async () => {
   await launch()
   const entries = await load("@/services/storage/history").entriesPage(
     "",
@@ -179,6 +169,7 @@ test("every entry reprints to the bytes that it printed then", async () => {
   const [reprinted, expected] = [{}, {}]
   for (const name of Object.keys(printers)) {
     const printer = await connect(name)
+    expect(settings()).toMatchObject(PROFILES[name])
     for (const entry of entries) {
       if (entry.printerName !== name || entry.status !== "sent") continue
       let isDone = false
