@@ -42,7 +42,7 @@ export function HistoryCard({
   const snippet = firstLine(entry.content) || t(`kind.${entry.kind}`)
   const number = slipNumberText(entry)
   const detail = [
-    // The marks keep a range in order on a right-to-left phone.
+    // The override keeps a range in order on a right-to-left phone.
     number && t("history.number", { number: `\u202d${number}\u202c` }),
     time,
     t("common.copies", { count: entry.copies }),

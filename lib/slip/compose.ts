@@ -38,20 +38,21 @@ export function composeSlip(
   now: Moment,
   language: Language,
 ): Slip {
-  const {
-    fontSize,
-    align,
-    strictMode,
-    strictQuality,
-    dateEnabled,
-    dateFormat,
-  } = settings
+  const { dateFormat } = settings
   return {
-    ...{ kind, content, imagePath },
+    kind,
+    content,
+    imagePath,
     copies: settings.copies,
     options: {
-      ...{ fontSize, align, strictMode, strictQuality, dateEnabled },
-      ...{ tidyLayout: settings.tidyLayout, treatment, language },
+      fontSize: settings.fontSize,
+      align: settings.align,
+      strictMode: settings.strictMode,
+      strictQuality: settings.strictQuality,
+      tidyLayout: settings.tidyLayout,
+      treatment,
+      language,
+      dateEnabled: settings.dateEnabled,
       ...defaultTextsOf(settings),
       date: writeMoment(now, dateFormat, language),
       time: writeMoment(now, timePatternOf(dateFormat), language),

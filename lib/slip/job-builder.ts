@@ -8,7 +8,6 @@ import {
   type Setup,
 } from "@/lib/escpos/encoder"
 import type { Segment } from "@/lib/escpos/segment"
-import { hasHighBytes } from "@/lib/escpos/text-encoder"
 import type { Page } from "@/lib/layout/page"
 import { contains, PLAIN, type TextualPart } from "@/lib/layout/parts"
 import { type Placed, placePart } from "@/lib/layout/place"
@@ -17,8 +16,12 @@ import type { Bitmap } from "@/lib/raster/bitmap"
 import { createLineDrawer, type LineDrawer } from "@/lib/raster/line-drawer"
 import type { Rasterizer } from "@/lib/raster/rasterizer"
 import { type Artwork, createArtwork, type ReadImage } from "@/lib/slip/artwork"
+import {
+  leavingChineseMode,
+  startsWithHighBytes,
+} from "@/lib/slip/chinese-mode"
 import type { JobSource, Part, Section } from "@/lib/slip/document"
-import { chain, type Job } from "@/lib/slip/job"
+import type { Job } from "@/lib/slip/job"
 
 export type BuiltJob = Job & {
   /** A QR code on it is too dense for the paper. */
@@ -39,10 +42,7 @@ export type JobBuilder = {
   ): Promise<BuiltJob>
 }
 
-/** How far the first byte waits on layout, to know how a copy must open. */
-const MOST_LINES_AHEAD = 24
-
-/** Kana, and signs of a bill that Chinese writes otherwise. */
+/** Kana, and characters of a bill that only Japanese uses. */
 const JAPANESE = /[\u3041-\u30fa\uff66-\uff9f円込〒様収価]/
 
 export function pageOf(
@@ -110,42 +110,24 @@ export function createJobBuilder(
 
     const first = source.document(0)
     const pictures = new Map<string, Bitmap>()
-    let sendsHighBytes = false
-    let isUnsure = false
     for (const part of first.flat()) {
-      if (part.kind === "picture") {
-        const { bitmap } = await artwork.picture(part, width, yieldToScreen)
-        pictures.set(JSON.stringify(part), bitmap)
-      } else if (
-        isTextual(part) &&
-        !sendsHighBytes &&
-        !page.strict &&
-        contains(part, charset.high)
-      ) {
-        // Only its layout tells whether such a letter is set or drawn.
-        let count = 0
-        for (const item of placed(part)) {
-          if ((sendsHighBytes = hasHighBytes(item, charset))) break
-          if ((isUnsure ||= ++count > MOST_LINES_AHEAD)) break
-          await yieldToScreen?.()
-        }
-      }
+      if (part.kind !== "picture") continue
+      const { bitmap } = await artwork.picture(part, width, yieldToScreen)
+      pictures.set(JSON.stringify(part), bitmap)
     }
+    // Only its layout tells whether a letter above 0x7F is printer text or drawn.
+    const accented = first
+      .flat()
+      .filter(isTextual)
+      .filter((part) => !page.strict && contains(part, charset.high))
+    const sendsHighBytes = startsWithHighBytes(accented.map(placed), charset)
 
-    function* leavingChinese(items: Iterable<Placed>): Generator<Printable> {
-      let hasLeft = false
-      for (const item of items) {
-        if (!hasLeft && (hasLeft = hasHighBytes(item, charset)))
-          yield { kind: "chineseOff" }
-        yield item
-      }
-    }
     function* printables(section: Section): Generator<Printable> {
       for (const part of section) {
         if (isTextual(part))
-          yield* isUnsure && !sendsHighBytes
-            ? leavingChinese(placed(part))
-            : placed(part)
+          yield* sendsHighBytes
+            ? placed(part)
+            : leavingChineseMode(placed(part), charset)
         else if (part.kind === "codeTable") yield part
         else if (part.kind === "ruler")
           yield { kind: "text", lines: [part.line], style: PLAIN }
@@ -165,15 +147,13 @@ export function createJobBuilder(
     const ending = encodeEnding(setup)
     return {
       copies: source.copies,
-      copy: (index) =>
-        chain([
-          opening,
-          ...(index === 0 ? first : source.document(index))
-            .filter((section) => section.length > 0)
-            .map(encoded),
-          setup.attached.afterCopy,
-          ending,
-        ]),
+      *copy(index) {
+        yield* opening
+        for (const section of index === 0 ? first : source.document(index))
+          if (section.length > 0) yield* encoded(section)
+        yield* setup.attached.afterCopy
+        yield* ending
+      },
       ending,
       afterJob: setup.attached.afterJob,
       mayNotScan: () =>
@@ -183,7 +163,10 @@ export function createJobBuilder(
             (part) =>
               part.kind === "qr" && artwork.qr(part.content, width).mayNotScan,
           ),
-      aboveBody: () => chain([opening, encoded(first[0])]),
+      *aboveBody() {
+        yield* opening
+        yield* encoded(first[0])
+      },
     }
   }
 

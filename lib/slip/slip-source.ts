@@ -47,13 +47,13 @@ export function slipSource(slip: Slip): JobSource {
   }
 }
 
-/** One copy between two marks, so that nobody takes it for a real slip. */
+/** One copy between two banners, so that nobody takes it for a real slip. */
 export function markedAsTest(source: JobSource, word: string): JobSource {
   const style = { size: "S", align: "center", bold: true } as const
-  const mark = readText(`*** ${word} ***`, style, AS_TYPED)
+  const banner = readText(`*** ${word} ***`, style, AS_TYPED)
   return {
     ...source,
     copies: 1,
-    document: (index) => [mark, ...source.document(index), mark],
+    document: (index) => [banner, ...source.document(index), banner],
   }
 }

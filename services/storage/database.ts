@@ -53,13 +53,13 @@ export async function put(
   row: Record<string, SQLiteBindValue>,
 ): Promise<void> {
   const columns = Object.keys(row)
-  const marks = columns.map(() => "?")
+  const placeholders = columns.map(() => "?")
   // expo-sqlite cuts a string off at a NUL, which never prints anyway.
   const values = Object.values(row).map((value) =>
     typeof value === "string" ? value.replaceAll("\0", "") : value,
   )
   await execute(
-    `INSERT OR REPLACE INTO ${table} (${columns}) VALUES (${marks})`,
+    `INSERT OR REPLACE INTO ${table} (${columns}) VALUES (${placeholders})`,
     ...values,
   )
 }

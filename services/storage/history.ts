@@ -28,7 +28,10 @@ export async function entriesPage(
   const rows = await query<Row>(
     `SELECT * FROM history WHERE createdAt >= ? AND (createdAt, id) < (?, ?)
      ORDER BY createdAt DESC, id DESC LIMIT ?`,
-    ...[since, after?.createdAt ?? "~", after?.id ?? "", limit],
+    since,
+    after?.createdAt ?? "~",
+    after?.id ?? "",
+    limit,
   )
   return rows.map((row) => ({
     ...row,

@@ -8,7 +8,13 @@ export async function putOutcome(id: string, outcome: Outcome): Promise<void> {
     `UPDATE history SET status = ?, error = ?, copiesSent = ?, nextCopy = ?,
        restTaken = restTaken OR ?, afterJob = IIF(afterJob = 'due', ?, afterJob)
      WHERE id = ?`,
-    ...[status, error, copiesSent, nextCopy, restTaken, afterJob, id],
+    status,
+    error,
+    copiesSent,
+    nextCopy,
+    restTaken,
+    afterJob,
+    id,
   )
 }
 
@@ -26,6 +32,7 @@ export async function putSaleNumber(
   await execute(
     `UPDATE history SET options = json_set(options, '$.number', CAST(? AS INTEGER))
      WHERE saleId = ? AND json_valid(options)`,
-    ...[number, saleId],
+    number,
+    saleId,
   )
 }

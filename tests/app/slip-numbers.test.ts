@@ -16,8 +16,14 @@ import { storeValue } from "@/tests/support/stored-data"
 
 const fault = fc.record({
   kind: fc.constantFrom(
-    ...["none", "none", "noPaper", "paperEnds", "drop", "kill"],
-    ...["values.write", "database.write"],
+    "none",
+    "none",
+    "noPaper",
+    "paperEnds",
+    "drop",
+    "kill",
+    "values.write",
+    "database.write",
   ),
   rows: fc.nat(250),
 })
@@ -97,7 +103,8 @@ function createDay(printer) {
       const sale = `${++sales}${numberEachCopy ? "e" : ""}`
       await happen(() =>
         load("@/store/settings").changeSettings({
-          ...{ copies, numberEachCopy },
+          copies,
+          numberEachCopy,
           defaultText: `Sale ${sale} no {no} copy {copy}`,
         }),
       )

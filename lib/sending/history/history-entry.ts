@@ -47,10 +47,21 @@ export function newEntry(
   printerName: string,
 ): HistoryEntry {
   return {
-    ...{ kind, content, imagePath, copies, options },
-    ...{ id, saleId: id, restOfId: null, printerName },
-    ...{ status: "failed", error: "interrupted", copiesSent: 0 },
-    ...{ nextCopy: null, restTaken: false, afterJob: "due" },
+    kind,
+    content,
+    imagePath,
+    copies,
+    options,
+    id,
+    saleId: id,
+    restOfId: null,
+    printerName,
+    status: "failed",
+    error: "interrupted",
+    copiesSent: 0,
+    nextCopy: null,
+    restTaken: false,
+    afterJob: "due",
     createdAt: new Date().toISOString(),
   }
 }

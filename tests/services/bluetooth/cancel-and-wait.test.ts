@@ -19,7 +19,9 @@ describe.each(["cheap", "basic", "silent"])("Cancel on %s", (model) => {
       })
       rig.atWrite(write, rig.app.tracker.cancel)
       expect(await rig.print(photo(400), { copies: 2 })).toMatchObject({
-        ...{ error: "cancelled", copiesSent: 0, nextCopy: "spoiled" },
+        error: "cancelled",
+        copiesSent: 0,
+        nextCopy: "spoiled",
       })
       expect(rasterRowsOn(rig.printer)).toBeLessThan(100)
       expect(paperOf(rig.printer)).toMatchObject({
@@ -54,7 +56,9 @@ describe.each(["cheap", "basic", "silent"])("Cancel on %s", (model) => {
       if (paperOf(rig.printer).lines.length === 16) rig.app.tracker.cancel()
     }
     expect(await rig.print(bill(15), { copies: 2 })).toMatchObject({
-      ...{ error: "cancelled", copiesSent: 1, nextCopy: null },
+      error: "cancelled",
+      copiesSent: 1,
+      nextCopy: null,
     })
     expect(linesOn(rig.printer)).toEqual(billLines(15))
     expect(paperOf(rig.printer).cuts).toHaveLength(1)

@@ -25,7 +25,7 @@ async function killAt(rig: Rig, write: number, job: () => unknown) {
 }
 
 describe("clearing", () => {
-  test("field case 19: after a drop inside a picture, NEXT prints as text", async () => {
+  test("after a drop inside a picture, NEXT prints as text", async () => {
     const rig = await connectedRig()
     rig.printer.dropAfter(1300)
     await rig.print(photo(200))
@@ -106,7 +106,7 @@ describe("clearing", () => {
 })
 
 describe("history", () => {
-  test("field case 20: a drop in copy 3 of 5 leaves one entry, and the rest can be printed", async () => {
+  test("a drop in copy 3 of 5 leaves one entry, and the rest can be printed", async () => {
     const rig = await connectedRig({
       settings: { defaultText: "{copy} of {copies}" },
     })
