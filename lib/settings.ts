@@ -10,7 +10,7 @@ import {
 } from "@/lib/geometry"
 import { MAX_COPIES, MAX_FEED_LINES } from "@/lib/limits"
 import { LANGUAGES } from "@/lib/locales/languages"
-import { between, integer } from "@/lib/valid-fields"
+import { between, integer, withValidFields } from "@/lib/valid-fields"
 
 export const PACES = ["normal", "fast", "careful"] as const
 export type Pace = (typeof PACES)[number]
@@ -31,10 +31,6 @@ export const profileSchema = v.object({
 
 export const settingsSchema = v.object({
   ...profileSchema.entries,
-  /** The address of the printer whose profile the fields above are. */
-  profileOf: v.nullable(v.string()),
-  /** The profiles of the other printers, by address. */
-  otherProfiles: v.record(v.string(), profileSchema),
   feedLines: between(0, MAX_FEED_LINES),
   waitBetweenCopies: v.boolean(),
   ...defaultTextSchema.entries,
@@ -58,7 +54,10 @@ export const settingsSchema = v.object({
 })
 
 export type Profile = v.InferOutput<typeof profileSchema>
-export type Settings = v.InferOutput<typeof settingsSchema>
+export type Settings = v.InferOutput<typeof settingsSchema> & {
+  /** The printer whose profile is in force. Null until one has been connected. */
+  printerAddress: string | null
+}
 
 export const DEFAULT_PROFILE: Profile = {
   paperWidthDots: 384,
@@ -68,11 +67,15 @@ export const DEFAULT_PROFILE: Profile = {
   pace: "normal",
 }
 
+/** The profile among settings or stored JSON. A bad field takes its default. */
+export function profileIn(value: unknown): Profile {
+  return withValidFields(profileSchema, value, DEFAULT_PROFILE)
+}
+
 export function defaultSettings(isRightToLeft: boolean): Settings {
   return {
     ...DEFAULT_PROFILE,
-    profileOf: null,
-    otherProfiles: {},
+    printerAddress: null,
     feedLines: 4,
     waitBetweenCopies: false,
     ...NO_DEFAULT_TEXT,

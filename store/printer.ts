@@ -1,18 +1,16 @@
 import { assumeCutOff } from "@/lib/sending/clearing"
 import { NEW_PRINTER, type PrinterNotes } from "@/lib/sending/pacing/notes"
-import type { Printer } from "@/lib/sending/printer"
 import type { Device } from "@/lib/sending/printer-link"
 import {
   createPrinterQueue,
   type PrinterQueue,
 } from "@/lib/sending/printer-queue"
-import { DEFAULT_PROFILE, profileSchema, type Settings } from "@/lib/settings"
-import { withValidFields } from "@/lib/valid-fields"
+import { DEFAULT_PROFILE, type Profile, profileIn } from "@/lib/settings"
 import { clock } from "@/services/clock"
 import { printerLink } from "@/services/printer-link"
 import {
   putLastPrinter,
-  putNotes,
+  putLearned,
   readLastPrinter,
   readPrinter,
 } from "@/services/storage/printers"
@@ -22,41 +20,27 @@ import {
   record,
   useActivity,
 } from "@/store/activity"
-import { changeSettings, useSettings } from "@/store/settings"
+import { switchProfile, useSettings } from "@/store/settings"
 
 /**
- * The first printer takes the settings as the user left them; a later new one
- * starts from the safe defaults.
+ * A shop's first printer takes the settings as the user left them. A later one
+ * starts from the defaults.
  */
-function handOverProfile(
-  settings: Settings,
-  { address, paperWidthDots }: Device,
-  known: Printer | null,
-): Partial<Settings> {
-  const { profileOf } = settings
-  const { [address]: own = known?.profile, ...otherProfiles } =
-    settings.otherProfiles
-  if (profileOf) {
-    otherProfiles[profileOf] = withValidFields(
-      profileSchema,
-      settings,
-      DEFAULT_PROFILE,
-    )
-  }
-  const fresh = {
-    ...(profileOf && DEFAULT_PROFILE),
-    ...(paperWidthDots && { paperWidthDots }),
-  }
-  return { ...(own ?? fresh), otherProfiles, profileOf: address }
+function firstProfile({ paperWidthDots }: Device): Profile {
+  const settings = useSettings.getState()
+  const profile = settings.printerAddress ? DEFAULT_PROFILE : settings
+  return profileIn({ ...profile, ...(paperWidthDots && { paperWidthDots }) })
 }
 
 async function adopt(device: Device): Promise<PrinterNotes> {
-  const isSaved = await record(putLastPrinter(device).then(restoreLastPrinter))
   const known = await readPrinter(device.address)
-  if (useSettings.getState().profileOf !== device.address)
-    await changeSettings((settings) => handOverProfile(settings, device, known))
-  const notes = known?.notes ?? NEW_PRINTER
-  return isSaved ? notes : assumeCutOff(notes)
+  const profile = known?.profile ?? firstProfile(device)
+  await switchProfile(device.address, profile)
+  const isSaved = await record(
+    putLastPrinter(device, profile).then(restoreLastPrinter),
+  )
+  const learned = known?.learned ?? NEW_PRINTER
+  return isSaved ? learned : assumeCutOff(learned)
 }
 
 export const printerQueue: PrinterQueue = createPrinterQueue({
@@ -64,7 +48,7 @@ export const printerQueue: PrinterQueue = createPrinterQueue({
   clock,
   adopt,
   record,
-  saveNotes: putNotes,
+  saveNotes: putLearned,
   pace: () => useSettings.getState().pace,
   onConnection: (connection) => useActivity.setState({ connection }),
   onPaperLevel: notePaperLevel,

@@ -1,5 +1,6 @@
-import { choiceOf, wordAt } from "@/lib/escpos/command-spec"
+import { wordAt } from "@/lib/escpos/command-spec"
 import { columnBytes } from "@/lib/escpos/picture-commands"
+import { readRasterArgs } from "@/lib/escpos/raster"
 import { type Bitmap, blankBitmap } from "@/lib/raster/bitmap"
 
 /** A picture as it lands on paper. Only `draw` reads its dots. */
@@ -27,20 +28,19 @@ function bitAt(bytes: Uint8Array, at: number, index: number): boolean {
 
 /** Reads the arguments of `GS v 0`, dropping what is wider than `room`. */
 export function readRaster(args: Uint8Array, room: number): PrintedRaster {
-  const mode = choiceOf(args[0])
-  const xShift = mode & 1
-  const yShift = (mode >> 1) & 1
-  const bytesPerRow = wordAt(args, 1)
-  const width = Math.min(room, (bytesPerRow * 8) << xShift)
-  const rows = bytesPerRow === 0 ? 0 : wordAt(args, 3) << yShift
+  const { bytesPerRow, scale, bits, ...raster } = readRasterArgs(args)
+  const width = Math.min(room, bytesPerRow * 8 * scale.x)
+  const rows = raster.rows * scale.y
 
   function draw(): Bitmap {
-    const bits = args.subarray(5)
-    if (!xShift && !yShift && width === bytesPerRow * 8) {
+    if (scale.x * scale.y === 1 && width === bytesPerRow * 8)
       return { bytesPerRow, rows, bits }
-    }
     return plot(width, rows, (x, y) =>
-      bitAt(bits, (y >> yShift) * bytesPerRow, x >> xShift),
+      bitAt(
+        bits,
+        Math.floor(y / scale.y) * bytesPerRow,
+        Math.floor(x / scale.x),
+      ),
     )
   }
   return { width, rows, draw }

@@ -1,9 +1,10 @@
 import { joinBytes } from "@/lib/bytes"
+import { RASTER_HEADER_BYTES, rasterHeader } from "@/lib/escpos/raster"
 import type { Segment } from "@/lib/escpos/segment"
 import { type Bitmap, inkedBytes } from "@/lib/raster/bitmap"
 
 export const MAX_BAND_ROWS = 24
-export const BAND_HEADER_BYTES = 8
+export const BAND_HEADER_BYTES = RASTER_HEADER_BYTES
 
 type Band = { top: number; rows: number; width: number }
 
@@ -49,10 +50,6 @@ function defuse(dots: Uint8Array): void {
   }
 }
 
-function bandHeader(width: number, rows: number): number[] {
-  return [0x1d, 0x76, 0x30, 0, width, 0, rows, 0]
-}
-
 /** `GS v 0` commands that print the bitmap, with nothing between them. */
 export function encodeBands(bitmap: Bitmap, fullWidth: boolean): Segment[] {
   const { bits, bytesPerRow } = bitmap
@@ -71,7 +68,7 @@ export function encodeBands(bitmap: Bitmap, fullWidth: boolean): Segment[] {
   let at = 0
   return bands.map(({ top, rows, width }) => {
     const header = at
-    bytes.set(bandHeader(width, rows), at)
+    bytes.set(rasterHeader(width, rows), at)
     const start = (at += BAND_HEADER_BYTES)
     for (let row = top; row < top + rows; row++, at += width) {
       if (widths[row] === 0) continue
@@ -97,7 +94,7 @@ export function splitBand(band: Segment, mostBytes: number): Segment[] {
     const part = dots.subarray(top * width, end * width)
     return {
       ...band,
-      bytes: joinBytes([bandHeader(width, end - top), part]),
+      bytes: joinBytes([rasterHeader(width, end - top), part]),
       rows: end - top,
     }
   })

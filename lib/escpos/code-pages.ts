@@ -57,7 +57,7 @@ export type Charset = {
   high: RegExp
 }
 
-// Holes in a page, and marks that a printer would set in a cell of their own.
+// Unassigned bytes, and combining accents that a printer would set in a cell of their own.
 const UNPRINTABLE = /[\ufffd\p{C}\p{M}]/u
 
 const charsets = new Map<CodePage, Charset>()

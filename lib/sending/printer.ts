@@ -2,11 +2,13 @@ import type { PrinterNotes } from "@/lib/sending/pacing/notes"
 import type { Device } from "@/lib/sending/printer-link"
 import type { Profile } from "@/lib/settings"
 
+/** All that is stored about one printer. */
 export type Printer = Pick<Device, "name" | "address"> & {
   id: string
   lastConnectedAt: string
   isLast: boolean
-  notes: PrinterNotes
-  /** As storage format 1 kept it. One in the settings is newer. */
+  /** Its own settings. Null until it has been connected. */
   profile: Profile | null
+  learned: PrinterNotes
+  socketKind: "secure" | "insecure"
 }

@@ -1,46 +1,46 @@
 import { randomUUID } from "expo-crypto"
+import * as v from "valibot"
 
-import type { PrinterNotes } from "@/lib/sending/pacing/notes"
+import { NEW_PRINTER, type PrinterNotes } from "@/lib/sending/pacing/notes"
 import type { Printer } from "@/lib/sending/printer"
 import type { Device } from "@/lib/sending/printer-link"
-import { DEFAULT_PROFILE, profileSchema } from "@/lib/settings"
-import { withValidFields } from "@/lib/valid-fields"
+import { type Profile, profileIn } from "@/lib/settings"
+import { parseJson, withValidFields } from "@/lib/valid-fields"
 import { execute, query } from "@/services/storage/database"
 
+const learnedSchema = v.object({
+  statusReplies: v.nullable(v.number()),
+  trustsMarks: v.boolean(),
+  falseFault: v.nullable(v.picklist(["coverOpen", "paperOut", "printerError"])),
+  needsClearing: v.boolean(),
+  missingBytes: v.number(),
+  needsFeed: v.boolean(),
+})
+
+type Field = "profile" | "learned" | "socketKind"
+
 type Row = Pick<Printer, "id" | "name" | "address" | "lastConnectedAt"> &
-  Pick<PrinterNotes, "statusReplies" | "falseFault" | "missingBytes"> &
-  Record<"isLast" | "trustsMarks" | "needsClearing" | "needsFeed", number> & {
-    profileJson: string | null
-  }
+  Record<Field, string | null> & { isLast: number }
 
 async function readWhere(
   condition: string,
   ...values: string[]
 ): Promise<Printer | null> {
   const [row] = await query<Row>(
-    `SELECT *, iif(json_valid(profile), profile, NULL) AS profileJson
-     FROM printers WHERE ${condition}`,
+    `SELECT * FROM printers WHERE ${condition}`,
     ...values,
   )
   if (!row) return null
-  const { id, name, address, lastConnectedAt, statusReplies, falseFault } = row
   return {
-    ...{ id, name, address, lastConnectedAt, isLast: row.isLast === 1 },
-    notes: {
-      statusReplies,
-      falseFault,
-      trustsMarks: row.trustsMarks === 1,
-      needsClearing: row.needsClearing === 1,
-      missingBytes: row.missingBytes,
-      needsFeed: row.needsFeed === 1,
-    },
-    profile: row.profileJson
-      ? withValidFields(
-          profileSchema,
-          JSON.parse(row.profileJson),
-          DEFAULT_PROFILE,
-        )
-      : null,
+    ...row,
+    isLast: row.isLast === 1,
+    profile: row.profile === null ? null : profileIn(parseJson(row.profile)),
+    learned: withValidFields(
+      learnedSchema,
+      parseJson(row.learned),
+      NEW_PRINTER,
+    ),
+    socketKind: row.socketKind === "insecure" ? "insecure" : "secure",
   }
 }
 
@@ -52,23 +52,51 @@ export function readPrinter(address: string): Promise<Printer | null> {
   return readWhere("address = ?", address)
 }
 
-export async function putLastPrinter({ name, address }: Device): Promise<void> {
+/** `firstProfile` is stored only for a printer that has none. */
+export async function putLastPrinter(
+  { name, address }: Device,
+  firstProfile: Profile,
+): Promise<void> {
+  const now = new Date().toISOString()
   await execute(
-    `INSERT INTO printers (id, name, address, lastConnectedAt, isLast) VALUES (?, ?, ?, ?, 0)
+    `INSERT INTO printers (id, name, address, lastConnectedAt, isLast, profile)
+     VALUES (?, ?, ?, ?, 0, ?)
      ON CONFLICT (address) DO UPDATE
-     SET name = excluded.name, lastConnectedAt = excluded.lastConnectedAt`,
-    ...[randomUUID(), name, address, new Date().toISOString()],
+     SET name = excluded.name, lastConnectedAt = excluded.lastConnectedAt,
+       profile = coalesce(profile, excluded.profile)`,
+    randomUUID(),
+    name,
+    address,
+    now,
+    JSON.stringify(firstProfile),
   )
   await execute("UPDATE printers SET isLast = (address = ?)", address)
 }
 
-export async function putNotes(
+/** Adds the printer's row if there is none yet. */
+export async function putPrinterField(
   address: string,
-  notes: PrinterNotes,
+  field: Field,
+  value: string,
 ): Promise<void> {
-  const columns = Object.keys(notes).map((column) => `${column} = ?`)
   await execute(
-    `UPDATE printers SET ${columns} WHERE address = ?`,
-    ...[...Object.values(notes), address],
+    `INSERT INTO printers (id, name, address, lastConnectedAt, isLast, ${field})
+     VALUES (?, ?, ?, '', 0, ?)
+     ON CONFLICT (address) DO UPDATE SET ${field} = excluded.${field}`,
+    randomUUID(),
+    address,
+    address,
+    value,
   )
+}
+
+export function putProfile(address: string, profile: Profile): Promise<void> {
+  return putPrinterField(address, "profile", JSON.stringify(profile))
+}
+
+export function putLearned(
+  address: string,
+  learned: PrinterNotes,
+): Promise<void> {
+  return putPrinterField(address, "learned", JSON.stringify(learned))
 }

@@ -1,6 +1,8 @@
-import { readValue, writeValue } from "@/services/storage/values"
+import type { Printer } from "@/lib/sending/printer"
+import { putPrinterField, readPrinter } from "@/services/storage/printers"
+import { writeValue } from "@/services/storage/values"
 
-export type SocketKind = "secure" | "insecure"
+export type SocketKind = Printer["socketKind"]
 
 /** The kind of Bluetooth socket that each printer last took. */
 export type SocketKinds = {
@@ -8,17 +10,12 @@ export type SocketKinds = {
   write(address: string, kind: SocketKind): Promise<void>
 }
 
-async function readAll(): Promise<Record<string, unknown>> {
-  return { ...((await readValue("socketKinds")) as object) }
-}
-
 export const storedSocketKinds: SocketKinds = {
-  read: async (address) =>
-    (await readAll())[address] === "insecure" ? "insecure" : "secure",
-  write: async (address, kind) =>
-    writeValue("socketKinds", { ...(await readAll()), [address]: kind }),
+  read: async (address) => (await readPrinter(address))?.socketKind ?? "secure",
+  write: (address, kind) => putPrinterField(address, "socketKind", kind),
 }
 
+/** Empties the value that format 2 kept them in, which its migration leaves. */
 export function forgetSocketKinds(): Promise<void> {
   return writeValue("socketKinds", {})
 }

@@ -1,6 +1,7 @@
 import AsyncStorage from "@react-native-async-storage/async-storage"
 
 import { failingAs } from "@/lib/failure"
+import { parseJson } from "@/lib/valid-fields"
 
 type Key =
   | "settings"
@@ -15,11 +16,7 @@ type Key =
 /** Undefined where nothing is stored, and null where it is no longer JSON. */
 export async function readValue(key: Key): Promise<unknown> {
   const json = await failingAs("storage", () => AsyncStorage.getItem(key))
-  try {
-    return json === null ? undefined : JSON.parse(json)
-  } catch {
-    return null
-  }
+  return json === null ? undefined : parseJson(json)
 }
 
 export function writeValue(key: Key, value: object): Promise<void> {

@@ -127,7 +127,7 @@ test("no bitmap yields a real-time command, in its pixels or its headers", () =>
 })
 
 test.each([384, 576])(
-  "field case 15: a flat grey of 230, %i dots wide, has no 10 04, 10 05 or 10 14",
+  "a flat grey of 230, %i dots wide, has no 10 04, 10 05 or 10 14",
   (width) => {
     const bitmap = dither(greyPixels(width, 500, () => 230))
     expect(realTimeCommandsIn(bitmap.bits)).toBeGreaterThan(0)

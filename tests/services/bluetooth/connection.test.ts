@@ -46,7 +46,7 @@ describe("auto-connect", () => {
     expect(rig.bluetooth.sockets()).toEqual([])
   })
 
-  test("field case 24: a printer that answers after 9 s is adopted, and prints", async () => {
+  test("a printer that answers after 9 s is adopted, and prints", async () => {
     const rig = launched({ printer: { connectMs: 9000 } })
     await rig.wait(8500)
     expect([rig.chip(), rig.bluetooth.sockets()]).toEqual(["disconnected", []])
@@ -170,7 +170,7 @@ describe("picking", () => {
 })
 
 describe("losing the link", () => {
-  test("field case 23: headphones that disconnect during a job change nothing", async () => {
+  test("headphones that disconnect during a job change nothing", async () => {
     const rig = await connectedRig()
     rig.atWrite(3, rig.bluetooth.disconnectOther)
     expect(await rig.print(photo(200))).toMatchObject({ status: "sent" })
