@@ -21,12 +21,11 @@ const toDevice = ({ name, address }: Device): Device => ({
   address,
 })
 
-// The library reads `secure`, not the `secureSocket` of its types.
-const openSocket = (address: string, kind: SocketKind): Promise<unknown> =>
-  Bluetooth.connectToDevice(address, {
-    connectionType: "binary",
-    ...{ secure: kind === "secure" },
-  })
+function openSocket(address: string, kind: SocketKind): Promise<unknown> {
+  // The library reads `secure`, not the `secureSocket` of its types.
+  const options = { connectionType: "binary", secure: kind === "secure" }
+  return Bluetooth.connectToDevice(address, options)
+}
 
 export function createBluetoothLink(
   clock: Clock,

@@ -1,6 +1,6 @@
 import { createPrintHead } from "@/lib/emulator/paper"
-import { wordAt } from "@/lib/escpos/command-spec"
 import { readToken, type Token } from "@/lib/escpos/decoder"
+import { RASTER_HEADER_BYTES, readRasterHeader } from "@/lib/escpos/raster"
 import { WIDEST_PAPER } from "@/lib/geometry"
 
 /** What a printer takes out of its buffer at once: a command, a line or a row. */
@@ -17,7 +17,6 @@ export type BufferReader = {
   finish(piece: Piece): void
 }
 
-const HEADER_BYTES = 8
 const LF = 0x0a
 
 /** A full line of font B on the widest paper. */
@@ -25,7 +24,7 @@ const LONGEST_RUN = 64
 
 function kindOf(bytes: Uint8Array, token: Token): Piece["kind"] {
   if (token.kind !== "command") return "other"
-  if (["cut", "fullCut", "partialCut"].includes(token.id)) return "cut"
+  if (["cut", "onePointCut", "threePointCut"].includes(token.id)) return "cut"
   return bytes[0] === 0x1d && bytes[1] === 0x72 ? "mark" : "other"
 }
 
@@ -59,19 +58,15 @@ export function createBufferReader(): BufferReader {
       const token = readToken(bytes, 0)
       if (token.kind === "text") return readLine(bytes, token.end)
       if (token.kind !== "unknown" && token.id === "raster")
-        return first(HEADER_BYTES, "bandHeader")
+        return first(RASTER_HEADER_BYTES, "bandHeader")
       if (token.kind === "incomplete") return null
       return first(token.end, kindOf(bytes, token), head.take(bytes, token))
     },
     finish({ kind, bytes }) {
       if (kind === "bandRow") band.rowsLeft--
       if (kind !== "bandHeader") return
-      const rowBytes = wordAt(bytes, 4)
-      band = {
-        rowBytes,
-        rowHeight: bytes[3] & 2 ? 2 : 1,
-        rowsLeft: rowBytes > 0 ? wordAt(bytes, 6) : 0,
-      }
+      const { bytesPerRow, rows, scale } = readRasterHeader(bytes)
+      band = { rowBytes: bytesPerRow, rowHeight: scale.y, rowsLeft: rows }
     },
   }
 }

@@ -1,5 +1,6 @@
 import { joinBytes } from "@/lib/bytes"
 import type { Piece } from "@/lib/emulator/buffer-reader"
+import { rasterHeader, readRasterHeader } from "@/lib/escpos/raster"
 
 /** What has come out of a printer, as bytes for `layPaper`. */
 export type PrintedBytes = {
@@ -30,7 +31,8 @@ export function createPrintedBytes(): PrintedBytes {
       }
       if (kind === "bandRow") {
         if (bandRows++ === 0) push(header)
-        header.set([bandRows & 0xff, bandRows >> 8], header.length - 2)
+        const { bytesPerRow, scale } = readRasterHeader(header)
+        header.set(rasterHeader(bytesPerRow, bandRows, scale))
       }
       push(Uint8Array.from(bytes))
     },

@@ -51,7 +51,7 @@ export function startsAutomaticStatus(byte: number): boolean {
 }
 
 /** What stops a printer, the most telling first. */
-const FAULTS = ["coverOpen", "paperOut", "printerError"] as const
+export const FAULTS = ["coverOpen", "paperOut", "printerError"] as const
 export type Fault = (typeof FAULTS)[number]
 
 export function isFault(code: unknown): code is Fault {

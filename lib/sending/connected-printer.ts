@@ -1,7 +1,7 @@
 import type { Clock } from "@/lib/clock"
 import { type Clearing, createClearing } from "@/lib/sending/clearing"
+import type { LearnedStore } from "@/lib/sending/learned"
 import { createMarkCheck } from "@/lib/sending/pacing/mark-check"
-import type { NoteStore } from "@/lib/sending/pacing/notes"
 import { PACE_LIMITS } from "@/lib/sending/pacing/paces"
 import {
   createPacer,
@@ -14,7 +14,8 @@ import type { Pace } from "@/lib/settings"
 
 export type PrinterContext = {
   clock: Clock
-  notes: NoteStore
+  learned?: LearnedStore
+  notes?: LearnedStore
   pace(): Pace
   /** When an earlier connection could last have sent anything. */
   lastOpenAt?: number
@@ -33,13 +34,19 @@ export type ConnectedPrinter = PacerParts & {
 
 export function connectPrinter(
   port: Port,
-  { clock, notes, pace, lastOpenAt, onPaperLevel }: PrinterContext,
+  context: PrinterContext,
 ): ConnectedPrinter {
+  const { clock, pace, lastOpenAt, onPaperLevel } = context
+  const notes = (context.learned ?? context.notes)!
   const socket = createSocket(port, clock)
   const status = createStatusCheck(socket, notes, onPaperLevel)
   const marks = createMarkCheck(socket, status, notes)
   const parts: PacerParts = {
-    ...{ socket, status, marks, notes, clock },
+    socket,
+    status,
+    marks,
+    notes,
+    clock,
     limits: () => PACE_LIMITS[pace()],
   }
   const pacer = createPacer(parts)
@@ -54,7 +61,9 @@ export function connectPrinter(
 
   return {
     ...parts,
-    ...{ pacer, clearing, prepare },
+    pacer,
+    clearing,
+    prepare,
     async requireReady() {
       await prepare()
       await status.requireReady()

@@ -15,21 +15,3 @@ export type Job = {
 export function* allCopies(job: Job): Generator<Segment> {
   for (let index = 0; index < job.copies; index++) yield* job.copy(index)
 }
-
-/** Each in turn. On Hermes, this costs a fraction of what `yield*` does. */
-export function chain(all: Iterable<Segment>[]): IterableIterator<Segment> {
-  let index = 0
-  let current = all[0][Symbol.iterator]()
-  const iterator: IterableIterator<Segment> = {
-    [Symbol.iterator]: () => iterator,
-    next() {
-      let result = current.next()
-      while (result.done && index + 1 < all.length) {
-        current = all[++index][Symbol.iterator]()
-        result = current.next()
-      }
-      return result
-    },
-  }
-  return iterator
-}
