@@ -63,7 +63,7 @@ describe.each([false, true])("React Native's timers frozen: %s", (frozen) => {
   })
 })
 
-test("field case 22: a photo goes on, as paced as ever, after a switch of apps", async () => {
+test("a photo goes on, as paced as ever, after a switch of apps", async () => {
   async function printPhoto(switchesApps: boolean) {
     const rig = createRig({ appClock: clock, printer: { model: "cheap" } })
     const timers = runOn(rig.clock)

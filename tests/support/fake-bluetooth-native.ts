@@ -52,8 +52,12 @@ function reject(code: string): never {
 function mapOf({ printer }: Remote) {
   const { name, address, isPaired, type } = printer
   return {
-    ...{ address, id: address, name: name ?? address, bonded: isPaired },
-    ...{ type, extra: {} },
+    address,
+    id: address,
+    name: name ?? address,
+    bonded: isPaired,
+    type,
+    extra: {},
     ...(name && { deviceClass: { deviceClass: 1664, majorClass: 1536 } }),
   }
 }

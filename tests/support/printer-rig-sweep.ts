@@ -14,8 +14,11 @@ export const MODELS = [
 
 /** Two lines, two bands and two lines, with a feed and a cut. */
 const SETTINGS = {
-  ...{ copies: 3, cutAtEnd: true, feedLines: 2 },
-  ...{ defaultText: "Top\nShop", secondText: "Thanks\nEnd" },
+  copies: 3,
+  cutAtEnd: true,
+  feedLines: 2,
+  defaultText: "Top\nShop",
+  secondText: "Thanks\nEnd",
 }
 const PICTURE_ROWS = 30
 const SLIP_ROWS = 4 * 30 + PICTURE_ROWS

@@ -2,112 +2,49 @@ import { type Clock, sleep } from "@/lib/clock"
 import { composeSetup, customSegments } from "@/lib/commands/attached"
 import type { CustomCommand } from "@/lib/commands/custom-command"
 import { bytesOf } from "@/lib/escpos/segment"
-import { Failure } from "@/lib/failure"
-import { createQueue } from "@/lib/queue"
-import type { ConnectionState } from "@/lib/sending/connection"
 import { createEntryLog } from "@/lib/sending/history/entry-log"
 import type { HistoryEntry } from "@/lib/sending/history/history-entry"
 import { createSaleNumbers } from "@/lib/sending/history/sale-numbers"
-import { NEW_PRINTER, type PrinterNotes } from "@/lib/sending/pacing/notes"
-import type { Device } from "@/lib/sending/printer-link"
-import {
-  createPrinterQueue,
-  type SendOptions,
-} from "@/lib/sending/printer-queue"
+import type { SendOptions } from "@/lib/sending/printer-queue"
 import { createProgressTracker, type Progress } from "@/lib/sending/progress"
 import { runCommand } from "@/lib/sending/run-command"
 import { createSpooler } from "@/lib/sending/spooler"
-import { createRecorder } from "@/lib/sending/storage-wait"
-import { defaultSettings, type Settings } from "@/lib/settings"
+import type { Settings } from "@/lib/settings"
 import { composeSlip, withNumber } from "@/lib/slip/compose"
 import { usesField } from "@/lib/slip/default-text"
 import type { Content, Slip } from "@/lib/slip/slip"
 import { slipSource } from "@/lib/slip/slip-source"
 import { createSimulatedClock } from "@/scripts/simulated-clock"
-import { createBluetoothLink } from "@/services/bluetooth-link"
 import { installFakeBluetooth } from "@/tests/support/fake-bluetooth"
-import type {
-  FakePrinter,
-  PrinterTraits,
-} from "@/tests/support/fake-bluetooth-printer"
+import type { PrinterTraits } from "@/tests/support/fake-bluetooth-printer"
 import { builder } from "@/tests/support/printer-rig-slips"
+import {
+  deviceOf,
+  launchQueue,
+  newDisk,
+  type QueueDisk,
+} from "@/tests/support/rig-queue"
 
-const STORAGE_MS = 2
 const MOMENT = { date: new Date("2025-03-03T14:05:00Z"), offset: "+00:00" }
 
-type Table = "history" | "printers" | "numbers"
-
 /** What survives a restart. */
-export type Disk = {
-  settings: Settings
+export type Disk = QueueDisk & {
   commands: CustomCommand[]
   entries: Map<string, HistoryEntry>
-  notes: Map<string, PrinterNotes>
-  socketKinds: Map<string, "secure" | "insecure">
-  lastPrinter: Device | null
-  faults: Partial<Record<Table, "fails" | "hangs">>
 }
 
-export const deviceOf = ({ name, address }: FakePrinter): Device => ({
-  name: name ?? address,
-  address,
-})
+export { deviceOf }
 
 let lastId = 0
 
 /** One run of the app, wired as its stores wire it. */
 function launch(base: Clock, disk: Disk) {
-  const timers = new Set<() => void>()
-  let isDead = false
-  const clock: Clock = {
-    now: base.now,
-    after(ms, call) {
-      const cancel = (): void => void (timers.delete(cancel) && stop())
-      const stop = base.after(ms, () => {
-        timers.delete(cancel)
-        if (!isDead) call()
-      })
-      timers.add(cancel)
-      return cancel
-    },
-  }
-
-  const inTurn = createQueue()
-  function store<T>(table: Table, write: () => T): Promise<T> {
-    if (disk.faults[table] === "hangs") return new Promise(() => {})
-    return inTurn(async () => {
-      await sleep(clock, STORAGE_MS)
-      if (disk.faults[table]) throw new Failure("storage")
-      return write()
-    })
-  }
-
-  const screen = {
-    chip: { status: "disconnected" } as ConnectionState,
+  const app = launchQueue(base, disk)
+  const { clock, store, record, queue } = app
+  const screen = Object.assign(app.screen, {
     progress: null as Progress | null,
     progresses: [] as Progress[],
     waiting: [] as string[],
-    isPaperLow: false,
-    storageFaults: 0,
-  }
-  const onStorageFault = () => screen.storageFaults++
-  const record = createRecorder(clock, onStorageFault)
-  const link = createBluetoothLink(clock, {
-    read: async (address) => disk.socketKinds.get(address) ?? "secure",
-    write: async (address, kind) => void disk.socketKinds.set(address, kind),
-  })
-  const queue = createPrinterQueue({
-    ...{ link, clock, record, onStorageFault },
-    pace: () => disk.settings.pace,
-    adopt: (device) =>
-      store("printers", () => {
-        disk.lastPrinter = device
-        return disk.notes.get(device.address) ?? NEW_PRINTER
-      }),
-    saveNotes: (address, notes) =>
-      store("printers", () => void disk.notes.set(address, notes)),
-    onConnection: (state) => (screen.chip = state),
-    onPaperLevel: (isLow) => (screen.isPaperLow = isLow),
   })
   const tracker = createProgressTracker({
     queue,
@@ -153,7 +90,10 @@ function launch(base: Clock, disk: Disk) {
       }),
   })
   const spooler = createSpooler({
-    ...{ queue, tracker, log, clock },
+    queue,
+    tracker,
+    log,
+    clock,
     builder: async () => builder,
     setup: () => composeSetup(disk.settings, disk.commands),
     numbers,
@@ -161,14 +101,7 @@ function launch(base: Clock, disk: Disk) {
     onWaiting: (ids) => (screen.waiting = ids),
   })
 
-  return {
-    ...{ link, queue, tracker, log, spooler, screen },
-    timerCount: () => timers.size,
-    kill() {
-      isDead = true
-      timers.forEach((cancel) => cancel())
-    },
-  }
+  return { ...app, tracker, log, spooler, screen }
 }
 
 export type RigOptions = {
@@ -186,18 +119,17 @@ export function createRig(options: RigOptions = {}) {
   bluetooth.setPermitted(true)
   const printer = bluetooth.addPrinter({ model: "cheap", ...options.printer })
   const disk: Disk = {
-    settings: { ...defaultSettings(false), ...options.settings },
+    ...newDisk(options.settings),
     commands: [],
     entries: new Map(),
-    notes: new Map(),
-    socketKinds: new Map(),
-    lastPrinter: null,
-    faults: {},
   }
   const start = () => launch(options.appClock ?? bluetooth.appClock, disk)
 
   const rig = {
-    ...{ clock, bluetooth, printer, disk },
+    clock,
+    bluetooth,
+    printer,
+    disk,
     app: start(),
     run: clock.run,
     wait: (ms: number) => clock.run(sleep(clock, ms)),
@@ -231,8 +163,12 @@ export function createRig(options: RigOptions = {}) {
     /** Attaches a command that opens the drawer after each job. */
     attachDrawer: () =>
       disk.commands.push({
-        ...{ id: "1", name: "Drawer", value: "1B 70 00 19 FA", createdAt: "" },
-        ...{ pinned: false, attachment: "afterJob" },
+        id: "1",
+        name: "Drawer",
+        value: "1B 70 00 19 FA",
+        createdAt: "",
+        pinned: false,
+        attachment: "afterJob",
       }),
     command(bytes: ArrayLike<number>, options?: SendOptions) {
       const [command] = customSegments(Uint8Array.from(bytes), 384)

@@ -27,7 +27,10 @@ function setUp(name = "cheap") {
     )
   open()
   return {
-    ...{ clock, printer, replies, open },
+    clock,
+    printer,
+    replies,
+    open,
     heard: () => replies.map(([, byte]) => byte),
     paper: () => layPaper(printer.printed(), { widthDots: 384 }),
     wait: (ms: number) => clock.run(sleep(clock, ms)),

@@ -133,7 +133,7 @@ describe("connecting", () => {
 })
 
 describe("listing and scanning", () => {
-  test("field case 28: a printer with no class or name is listed like any other", async () => {
+  test("a printer with no class or name is listed like any other", async () => {
     const { link, run, bluetooth } = setUp()
     const nameless = bluetooth.addPrinter({ name: null }).address
     const blank = bluetooth.addPrinter({ name: " " }).address

@@ -31,29 +31,26 @@ describe.each(ANSWERING)("on %s", (model) => {
       ["the only copy", 1, 0, false],
       ["copy 3 of 5", 5, 2, false],
       ["copy 1, before the tear-off prompt", 3, 0, true],
-    ])(
-      "field case 29: paper ends in %s",
-      async (_where, count, whole, waits) => {
-        const rig = await rigWith({ waitBetweenCopies: waits })
-        rig.printer.atRollChange = atRollChange
-        rig.printer.endPaperAfterRows(whole * COPY_ROWS + 100)
-        const entry = await rig.print(bill(10), { copies: count })
-        expect(entry).toMatchObject({ error: "paperOut", copiesSent: whole })
-        expect(entry.nextCopy).not.toBeNull()
-        expect(rig.clock.now() - rig.printer.lastDotMs()).toBeLessThan(1500)
-        expect(rig.app.screen.progresses.some(({ isPaused }) => isPaused)).toBe(
-          false,
-        )
+    ])("paper ends in %s", async (_where, count, whole, waits) => {
+      const rig = await rigWith({ waitBetweenCopies: waits })
+      rig.printer.atRollChange = atRollChange
+      rig.printer.endPaperAfterRows(whole * COPY_ROWS + 100)
+      const entry = await rig.print(bill(10), { copies: count })
+      expect(entry).toMatchObject({ error: "paperOut", copiesSent: whole })
+      expect(entry.nextCopy).not.toBeNull()
+      expect(rig.clock.now() - rig.printer.lastDotMs()).toBeLessThan(1500)
+      expect(rig.app.screen.progresses.some(({ isPaused }) => isPaused)).toBe(
+        false,
+      )
 
-        await changeRoll(rig)
-        rig.disk.settings.waitBetweenCopies = false
-        expect(await rig.printRest(entry)).toMatchObject({ status: "sent" })
-        expect(linesOn(rig.printer)).toEqual(copies(count - whole))
-      },
-    )
+      await changeRoll(rig)
+      rig.disk.settings.waitBetweenCopies = false
+      expect(await rig.printRest(entry)).toMatchObject({ status: "sent" })
+      expect(linesOn(rig.printer)).toEqual(copies(count - whole))
+    })
 
     test.each([false, true])(
-      "field case 30: paper ends in a picture, and NEXT prints as text (restart: %s)",
+      "paper ends in a picture, and NEXT prints as text (restart: %s)",
       async (restarts) => {
         const rig = await rigWith()
         rig.printer.atRollChange = atRollChange
@@ -81,7 +78,7 @@ describe.each(ANSWERING)("on %s", (model) => {
       "answers after 1.1 s",
       (printer) => printer.delayReplies(2, 1100, "status"),
     ],
-  ])("field case 31: it %s, then runs out of paper", async (_how, act) => {
+  ])("it %s, then runs out of paper", async (_how, act) => {
     const rig = await rigWith()
     act(rig.printer)
     rig.printer.endPaperAfterRows(100)
@@ -90,7 +87,7 @@ describe.each(ANSWERING)("on %s", (model) => {
   })
 
   test.each([0, 1, 2])(
-    "field case 32: out of range at write %i of a short slip is a failed entry",
+    "out of range at write %i of a short slip is a failed entry",
     async (write) => {
       const rig = await rigWith()
       if (write === 0) rig.printer.vanish()
@@ -105,7 +102,7 @@ describe.each(ANSWERING)("on %s", (model) => {
     },
   )
 
-  test("field case 34: 0x16 in reply to every query is no fault", async () => {
+  test("0x16 in reply to every query is no fault", async () => {
     const rig = createRig({ printer: { model } })
     rig.printer.statusBits = 0x04
     await rig.connect()
@@ -130,7 +127,9 @@ describe.each(ANSWERING)("on %s", (model) => {
     await rig.print(bill(2))
     rig.printer.endPaperAfterRows(COPY_ROWS - 30)
     expect(await rig.print(bill(10), { copies: 3 })).toMatchObject({
-      ...{ error: "paperOut", nextCopy: null, copiesSent: 1 },
+      error: "paperOut",
+      nextCopy: null,
+      copiesSent: 1,
     })
   })
 
@@ -142,7 +141,7 @@ describe.each(ANSWERING)("on %s", (model) => {
   })
 })
 
-test("field case 34: an XON each second for an idle hour leaves it connected", async () => {
+test("an XON each second for an idle hour leaves it connected", async () => {
   const rig = await connectedRig({ printer: { model: "chatty" } })
   await rig.wait(3600000)
   expect(rig.chip()).toBe("Printer 1")
@@ -150,7 +149,7 @@ test("field case 34: an XON each second for an idle hour leaves it connected", a
   expect(linesOn(rig.printer)).toEqual(["Still"])
 })
 
-test("field case 25: paper out is an error before anything is sent", async () => {
+test("paper out is an error before anything is sent", async () => {
   const rig = createRig()
   rig.printer.setPaperOut(true)
   await rig.connect()
@@ -166,7 +165,7 @@ test("field case 25: paper out is an error before anything is sent", async () =>
   expect(linesOn(rig.printer)).toEqual(["B"])
 })
 
-test("field case 25: a printer that never answers prints with no added wait", async () => {
+test("a printer that never answers prints with no added wait", async () => {
   const rig = await connectedRig({ printer: { model: "silent" } })
   await rig.wait(10)
   rig.restart()
@@ -234,7 +233,8 @@ describe("a fault that the printer reports and does not have", () => {
     expect(
       await rig.reprint(entry, { despiteFault: "paperOut" }),
     ).toMatchObject({
-      ...{ error: "paperOut", copiesSent: 0 },
+      error: "paperOut",
+      copiesSent: 0,
     })
   })
 })

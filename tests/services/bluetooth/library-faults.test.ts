@@ -22,7 +22,10 @@ describe.each([
         () => false,
       )
     return {
-      ...{ bluetooth, printer, launch, succeeds },
+      bluetooth,
+      printer,
+      launch,
+      succeeds,
       connects: () => succeeds(launch().connect(printer.address)),
       wait: (ms) => clock.run(sleep(clock, ms)),
     }

@@ -31,7 +31,7 @@ test("returns the reply, and nothing that came unasked", async () => {
 })
 
 test.each(["cheap", "silent"])(
-  "field case 42: after an unfinished command the next arrives whole (%s)",
+  "after an unfinished command the next arrives whole (%s)",
   async (model) => {
     const rig = await connectedRig({ printer: { model } })
     await rig.run(rig.command([0x1b, 0x70, 0x00]))
@@ -75,7 +75,7 @@ test("can be sent despite a fault that is false", async () => {
   expect(drawerOpenings(rig.printer)).toBe(1)
 })
 
-test("field case 21: during a photo it waits its turn", async () => {
+test("during a photo it waits its turn", async () => {
   const rig = await connectedRig()
   void rig.start(photo(200))
   await rig.wait(200)

@@ -14,7 +14,7 @@ import {
 const MODELS = ["cheap", "tired", "good", "chatty", "basic", "silent", "eager"]
 
 describe("pacing", () => {
-  test("field case 18: 5,000 characters, 10 copies, lose no byte on the cheap printer", async () => {
+  test("5,000 characters, 10 copies, lose no byte on the cheap printer", async () => {
     const rig = await connectedRig()
     const entry = await rig.print(bill(156), { copies: 10 })
     expect(entry).toMatchObject({ status: "sent", copiesSent: 10 })
@@ -28,7 +28,7 @@ describe("pacing", () => {
     ["silent", 0.9],
     ["eager", 0.9],
   ])(
-    "field case 33: a 384×1000 photo is whole on %s at %d of its speed",
+    "a 384×1000 photo is whole on %s at %d of its speed",
     async (model, speed) => {
       const rig = await connectedRig({ printer: { model, speed } })
       const entry = await rig.print(photo(1000))
@@ -106,7 +106,7 @@ describe("pacing", () => {
   })
 
   test.each(MODELS)(
-    "field case 35: frozen for a minute inside a write, the job goes on (%s)",
+    "frozen for a minute inside a write, the job goes on (%s)",
     async (model) => {
       const rig = await connectedRig({ printer: { model } })
       rig.atWrite(9, () => rig.bluetooth.freeze(60000))
@@ -132,7 +132,7 @@ describe("learning whether marks can be trusted", () => {
         "",
         "",
       ])
-      expect(rig.disk.notes.get(rig.printer.address)?.trustsMarks).toBe(
+      expect(rig.disk.learned.get(rig.printer.address)?.trustsMarks).toBe(
         MODELS.indexOf(model) < 4,
       )
     },
@@ -147,7 +147,7 @@ describe("learning whether marks can be trusted", () => {
           rig.atWrite(write, () => rig.printer.missReplies(1, kind))
           await rig.connect()
           const { status } = await rig.print(photo(400))
-          const { trustsMarks } = rig.disk.notes.get(rig.printer.address)
+          const { trustsMarks } = rig.disk.learned.get(rig.printer.address)
           expect([
             model,
             write,

@@ -145,9 +145,9 @@ function createShop() {
 
 const step: fc.Arbitrary<Step> = fc.tuple(
   fc.constantFrom<Step[0]>(
-    ...(["print", "print", "print", "print", "connect", "connect"] as const),
-    ...(["command", "cancel", "drop", "radio", "disconnect"] as const),
-    ...(["background", "foreground", "restart"] as const),
+    "print", "print", "print", "print", "connect", "connect",
+    "command", "cancel", "drop", "radio", "disconnect",
+    "background", "foreground", "restart",
   ),
   fc.nat(299),
   fc.constantFrom(0, 1, 3, 10, 25, 60, 200, 700, 3000, 8500),
