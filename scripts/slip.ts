@@ -10,7 +10,7 @@ import { createTranslator } from "@/lib/locales/translator"
 import { render } from "@/lib/message"
 import { checkPngPixels } from "@/lib/raster/png-checksums"
 import type { Pace } from "@/lib/settings"
-import { allCopies, type Job } from "@/lib/slip/job"
+import { allSlips, type Job } from "@/lib/slip/job"
 import { createJobBuilder } from "@/lib/slip/job-builder"
 import { slipSource } from "@/lib/slip/slip-source"
 import { languageOfJob, readJob, readJson } from "@/scripts/job-file"
@@ -52,7 +52,7 @@ async function buildJob(
 
   const builder = createJobBuilder(await loadNodeRasterizer(), readImage)
   const job = await builder.build(slipSource(slip), setup)
-  const bytes = bytesOf([...allCopies(job), ...job.afterJob])
+  const bytes = bytesOf([...allSlips(job), ...job.afterJob])
   if (job.mayNotScan()) console.error(translator.t("print.mayNotScan"))
   if (png)
     await writeFile(

@@ -29,7 +29,7 @@ export function paintPaper(
   lineDrawer: LineDrawer,
 ): Bitmap {
   const sheet = blankBitmap(paper.widthDots, rows)
-  for (const element of paper.marks) {
+  for (const element of paper.elements) {
     if (element.y >= top + rows) break
     if (element.kind === "raster") {
       stamp(sheet, element.bitmap, element.x, element.y - top)

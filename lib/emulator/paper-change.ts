@@ -16,8 +16,8 @@ function looksAlike(
 /** The first row of `after` that differs from `before`, or null if no ink does. */
 export function firstChangedRow(before: Paper, after: Paper): number | null {
   const changed =
-    after.marks.find(
-      (element, index) => !looksAlike(element, before.marks[index]),
-    ) ?? before.marks[after.marks.length]
+    after.elements.find(
+      (element, index) => !looksAlike(element, before.elements[index]),
+    ) ?? before.elements[after.elements.length]
   return changed?.y ?? null
 }

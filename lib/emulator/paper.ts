@@ -26,7 +26,7 @@ export type Paper = {
   widthDots: number
   rows: number
   /** Sorted by y. */
-  marks: PaperElement[]
+  elements: PaperElement[]
   /** Each printed or fed line of text, "" for a blank one. */
   lines: string[]
   /** Where the blade falls. Negative is above the top of this paper. */
@@ -235,7 +235,7 @@ export function createPrintHead(options: PaperOptions): PrintHead {
     paper: () => ({
       widthDots,
       rows: y,
-      marks: elements.slice(),
+      elements: elements.slice(),
       lines: lines.slice(),
       cuts: cuts.slice(),
       effects: effects.slice(),

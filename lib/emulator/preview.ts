@@ -96,7 +96,7 @@ export async function makePreview(
   }
 
   let rowsToGlance = glanceTop + GLANCE_ROWS
-  for (const segment of job.copy(0)) {
+  for (const segment of job.slip(0)) {
     segments.push(segment)
     rowsToGlance -= segment.rows
     // Printer text is no work, so only a drawn line is worth not waiting for.

@@ -36,14 +36,14 @@ export async function sendCopy(
   // Without marks, each check stops the paper. A single copy is spared them.
   const isChecked = (): boolean =>
     pacer.evidence() === "marks" ||
-    (pacer.evidence() === "status" && job.copies > 1)
+    (pacer.evidence() === "status" && job.slipCount > 1)
   let first: Sent | undefined
   let last: Sent | undefined
   let sentRows = 0
   let isSpoiled = false
 
   async function sendBody(): Promise<void> {
-    const body = bodyOf(job.copy(index))
+    const body = bodyOf(job.slip(index))
     for (const batch of batchesOf(body, pacer.evidence, limits())) {
       const { rows, isLast } = batch
       if (!isChecked()) {

@@ -46,7 +46,7 @@ async function sendCopies(
   const { cancel = new AbortController().signal } = watcher
   const ended = new AbortController()
   let copyRows = Infinity
-  countRows(job.copy(firstIndex), printer.clock, ended.signal).then(
+  countRows(job.slip(firstIndex), printer.clock, ended.signal).then(
     (rows) => (copyRows = rows),
     // Sending meets the same failure, and reports it.
     () => {},
@@ -54,7 +54,7 @@ async function sendCopies(
 
   try {
     await printer.clearing.feedOut(job.ending)
-    for (let index = firstIndex; index < job.copies; index++) {
+    for (let index = firstIndex; index < job.slipCount; index++) {
       const hasWaited =
         index > firstIndex &&
         (await watcher.betweenCopies?.(printer.socket.lost))
@@ -65,7 +65,7 @@ async function sendCopies(
       const onRowsPrinted = (rows: number): void => {
         const share = Math.min(1, (printedRows += rows) / copyRows)
         if (!ended.signal.aborted)
-          watcher.onProgress?.(index + 1, (index + share) / job.copies)
+          watcher.onProgress?.(index + 1, (index + share) / job.slipCount)
       }
       onRowsPrinted(0)
       await sendCopy(job, index, printer, {

@@ -146,8 +146,8 @@ export function createJobBuilder(
     const opening = encodeOpening(setup, sendsHighBytes)
     const ending = encodeEnding(setup)
     return {
-      copies: source.copies,
-      *copy(index) {
+      slipCount: source.copies,
+      *slip(index) {
         yield* opening
         for (const section of index === 0 ? first : source.document(index))
           if (section.length > 0) yield* encoded(section)

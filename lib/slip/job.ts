@@ -1,17 +1,17 @@
 import type { Segment } from "@/lib/escpos/segment"
 
 export type Job = {
-  copies: number
+  slipCount: number
   /**
    * `index` counts from 0. Lines are drawn as their segments are asked for. A
-   * copy is whole once only `ending` segments remain.
+   * slip is whole once only `ending` segments remain.
    */
-  copy(index: number): Iterable<Segment>
-  /** Finishes a copy that was cancelled halfway. */
+  slip(index: number): Iterable<Segment>
+  /** Finishes a slip that was cancelled halfway. */
   ending: Segment[]
   afterJob: Segment[]
 }
 
-export function* allCopies(job: Job): Generator<Segment> {
-  for (let index = 0; index < job.copies; index++) yield* job.copy(index)
+export function* allSlips(job: Job): Generator<Segment> {
+  for (let index = 0; index < job.slipCount; index++) yield* job.slip(index)
 }

@@ -35,7 +35,7 @@ test("a sideways photo prints upright, and its file goes with its entry", async 
   const printer = await launchConnected()
   await tap("Image", "Camera", "Print 1 copy")
 
-  const inkedRows = paperOf(printer).marks.flatMap(({ bitmap }) =>
+  const inkedRows = paperOf(printer).elements.flatMap(({ bitmap }) =>
     Array.from({ length: bitmap.rows }, (_, row) =>
       bitmap.bits.subarray(row * 48, row * 48 + 48),
     ).filter((dots) => dots.some(Boolean)),
@@ -78,7 +78,7 @@ test("a thin strip prints as one row", async () => {
   phone.images.next = halfBlack(9000, 2)
   const printer = await launchConnected()
   await tap("Image", "Gallery", "Print 1 copy")
-  expect(paperOf(printer).marks).toMatchObject([{ kind: "raster", rows: 1 }])
+  expect(paperOf(printer).elements).toMatchObject([{ kind: "raster", rows: 1 }])
 })
 
 test.each([
@@ -115,7 +115,10 @@ describe("the treatment", () => {
     printer.tearOff()
     await tap(...taps)
     await wait(2000)
-    return paperOf(printer).marks.reduce((total, { rows }) => total + rows, 0)
+    return paperOf(printer).elements.reduce(
+      (total, { rows }) => total + rows,
+      0,
+    )
   }
 
   test("is picked for each new picture", async () => {

@@ -32,7 +32,7 @@ async function printedRows(printer) {
   printer.tearOff()
   await tap(PRINT)
   await wait(2000)
-  return paperOf(printer).marks.reduce((total, { rows }) => total + rows, 0)
+  return paperOf(printer).elements.reduce((total, { rows }) => total + rows, 0)
 }
 
 async function share(picture, mimeType = "image/png") {

@@ -115,6 +115,6 @@ test("text outside the code page is previewed and printed as a raster", async ()
 
   await tap("Print 1 copy")
   expect(linesOf(printer)).toEqual(["Rice"])
-  expect(paperOf(printer).marks.at(-1)?.kind).toBe("raster")
+  expect(paperOf(printer).elements.at(-1)?.kind).toBe("raster")
   expect([...phone.skia.missingGlyphs]).toEqual([])
 })

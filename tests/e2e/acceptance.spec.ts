@@ -114,7 +114,7 @@ test.describe("acceptance checks", () => {
     expect(paper.lines).toEqual(["", "", "", ""])
 
     const dots = []
-    for (const { y, bitmap } of paper.marks) {
+    for (const { y, bitmap } of paper.elements) {
       for (let bit = 0; bit < bitmap.bits.length * 8; bit++) {
         const width = bitmap.bytesPerRow * 8
         if (bitmap.bits[bit >> 3] & (0x80 >> (bit & 7)))

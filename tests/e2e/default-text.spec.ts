@@ -99,7 +99,9 @@ test("a heading, a thank-you and a running number print, and Reprint keeps them"
     ...slip(41, "Your text prints here"),
     "*** TEST ***",
   ])
-  expect(sample.marks.map((mark) => mark.scaleY)).toEqual([1, 2, 1, 1, 1, 1, 1])
+  expect(sample.elements.map((element) => element.scaleY)).toEqual([
+    1, 2, 1, 1, 1, 1, 1,
+  ])
 
   await shop.printText("First {no}")
   await shop.printText("Second")
@@ -130,7 +132,7 @@ test("a Tamil heading raises the Strict hint, and the bill stays printer text", 
   await shop.sees("Turn on Strict mode for this language")
   await shop.print()
   const paper = await shop.paper()
-  expect(paper.marks[0].kind).toBe("raster")
+  expect(paper.elements[0].kind).toBe("raster")
   expect(paper.lines.filter(Boolean)).toEqual(["Rice 450"])
 })
 

@@ -15,8 +15,12 @@ export const gradient = (width, height) =>
 
 /** Whether the dot is inked, on paper that holds only rasters. */
 export function isInked(paper, x, y) {
-  const mark = paper.marks.find((each) => each.y <= y && y < each.y + each.rows)
-  if (!mark || x >= mark.bitmap.bytesPerRow * 8) return false
-  const { bits, bytesPerRow } = mark.bitmap
-  return (bits[(y - mark.y) * bytesPerRow + (x >> 3)] & (0x80 >> (x & 7))) !== 0
+  const element = paper.elements.find(
+    (each) => each.y <= y && y < each.y + each.rows,
+  )
+  if (!element || x >= element.bitmap.bytesPerRow * 8) return false
+  const { bits, bytesPerRow } = element.bitmap
+  return (
+    (bits[(y - element.y) * bytesPerRow + (x >> 3)] & (0x80 >> (x & 7))) !== 0
+  )
 }

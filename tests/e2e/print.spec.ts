@@ -175,7 +175,7 @@ test("a ring on a transparent picture prints on white, and reprints after a rest
   await shop.tap(/^Reprint/)
   await shop.sees("Printed 1 copy")
   await shop.tap("Print", "tab")
-  expect((await shop.paper()).marks).toEqual(paper.marks)
+  expect((await shop.paper()).elements).toEqual(paper.elements)
 })
 
 test("a picture that is too long or damaged is refused as it is picked", async ({

@@ -168,7 +168,7 @@ test.describe("on an Arabic device", () => {
     await expect(shop.control("Right", "radio")).toBeChecked()
     await shop.connect()
     await shop.printText("Total 12.50")
-    expect((await shop.paper()).marks).toMatchObject([
+    expect((await shop.paper()).elements).toMatchObject([
       { text: "Total 12.50", x: 384 - 11 * 12 },
     ])
   })

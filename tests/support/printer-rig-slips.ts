@@ -52,8 +52,8 @@ export const linesOn = (printer: FakePrinter): string[] =>
 
 export const rasterRowsOn = (printer: FakePrinter): number =>
   paperOf(printer)
-    .marks.filter((mark) => mark.kind === "raster")
-    .reduce((sum, mark) => sum + mark.rows, 0)
+    .elements.filter((element) => element.kind === "raster")
+    .reduce((sum, element) => sum + element.rows, 0)
 
 export const DRAWER = [0x1b, 0x70, 0x00, 0x19, 0xfa]
 
@@ -63,7 +63,7 @@ export const drawerOpenings = (printer: FakePrinter): number =>
 /** Every raster row among the bytes, whichever band it came in. */
 export const dotsIn = (bytes: Uint8Array): string =>
   layPaper(bytes, { widthDots: 576 })
-    .marks.filter((mark) => mark.kind === "raster")
+    .elements.filter((element) => element.kind === "raster")
     .flatMap(({ bitmap: { bits, bytesPerRow, rows } }) =>
       Array.from({ length: rows }, (_, row) =>
         Buffer.from(bits.subarray(row * bytesPerRow, (row + 1) * bytesPerRow))

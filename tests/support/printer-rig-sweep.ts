@@ -27,10 +27,12 @@ export const COPY_ROWS = SLIP_ROWS + FEED_ROWS
 
 /** The slips that are all there, and not in two parts on two rolls. */
 export function wholeSlips(printer, rollEnd = -1) {
-  const { marks } = paperOf(printer)
-  return marks.filter(({ text, y }) => {
+  const { elements } = paperOf(printer)
+  return elements.filter(({ text, y }) => {
     if (text !== "Top" || (y < rollEnd && rollEnd < y + SLIP_ROWS)) return false
-    const slip = marks.filter((mark) => mark.y >= y && mark.y < y + SLIP_ROWS)
+    const slip = elements.filter(
+      (element) => element.y >= y && element.y < y + SLIP_ROWS,
+    )
     const rows = slip.reduce((sum, mark) => sum + (mark.bitmap?.rows ?? 0), 0)
     const words = slip.flatMap((mark) => mark.text ?? []).join()
     return words === "Top,Shop,Thanks,End" && rows === PICTURE_ROWS

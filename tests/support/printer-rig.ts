@@ -180,7 +180,7 @@ export function createRig(options: RigOptions = {}) {
     /** The bytes of one copy, as the builder makes them. */
     async copyOf(slip: Slip, index = 0) {
       const setup = composeSetup(disk.settings, disk.commands)
-      return bytesOf((await builder.build(slipSource(slip), setup)).copy(index))
+      return bytesOf((await builder.build(slipSource(slip), setup)).slip(index))
     },
     /** Calls `act` as the printer takes its `count`th write from now. */
     atWrite(count: number, act: () => void) {

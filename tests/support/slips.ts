@@ -10,7 +10,7 @@ import { placePart } from "@/lib/layout/place"
 import { loadOnce } from "@/lib/once"
 import { defaultSettings } from "@/lib/settings"
 import { composeSlip, withNumber } from "@/lib/slip/compose"
-import { allCopies } from "@/lib/slip/job"
+import { allSlips } from "@/lib/slip/job"
 import { createJobBuilder, pageOf } from "@/lib/slip/job-builder"
 import { slipSource } from "@/lib/slip/slip-source"
 import { readNotoFont } from "@/scripts/node-rasterizer"
@@ -88,7 +88,7 @@ export function compose(source, changes = {}, commands = []) {
 export async function run({ slip, setup }, builder?) {
   builder ??= await loadJobBuilder()
   const job = await builder.build(slipSource(slip), setup)
-  const bytes = bytesOf(allCopies(job))
+  const bytes = bytesOf(allSlips(job))
   const paper = layJob(bytes, setup)
   const dots = () => paintPaper(paper, 0, paper.rows, builder.lineDrawer)
   return { job, bytes, paper, dots, mayNotScan: job.mayNotScan() }
@@ -123,8 +123,8 @@ export const latin = (bytes: Uint8Array) =>
 export const commandsIn = (bytes: Uint8Array) =>
   decode(bytes).flatMap((token) => (token.kind === "command" ? token.id : []))
 
-export const marksOf = (paper, kind: "text" | "raster") =>
-  paper.marks.filter((mark) => mark.kind === kind)
+export const elementsOf = (paper, kind: "text" | "raster") =>
+  paper.elements.filter((element) => element.kind === kind)
 
 export const isInked = ({ bits, bytesPerRow }, x: number, y: number) =>
   (bits[y * bytesPerRow + (x >> 3)] & (0x80 >> (x & 7))) !== 0

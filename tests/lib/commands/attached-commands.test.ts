@@ -32,9 +32,9 @@ test("the code page is selected again after an attached ESC @", async () => {
 
 test("copies that are alike share their bytes", async () => {
   const { job } = await print("₹450", { copies: 10 }, [before("1B 33 28")])
-  const first = [...job.copy(0)]
+  const first = [...job.slip(0)]
   expect(
-    [...job.copy(9)].filter((segment) => !first.includes(segment)),
+    [...job.slip(9)].filter((segment) => !first.includes(segment)),
   ).toEqual([])
 })
 
@@ -76,6 +76,6 @@ test("text at the end of a copy takes neither the slip's size nor its alignment"
   const { paper, job } = await print("Hi", { fontSize: "L", align: "right" }, [
     { attachment: "afterCopy", value: "42 79 65 0A" },
   ])
-  expect(paper.marks.at(-1)).toMatchObject({ text: "Bye", x: 0, scaleY: 1 })
-  expect([...job.copy(0)].reduce((sum, { rows }) => sum + rows, 0)).toBe(78)
+  expect(paper.elements.at(-1)).toMatchObject({ text: "Bye", x: 0, scaleY: 1 })
+  expect([...job.slip(0)].reduce((sum, { rows }) => sum + rows, 0)).toBe(78)
 })

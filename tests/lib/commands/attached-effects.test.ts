@@ -3,7 +3,7 @@ import {
   commandsIn,
   image,
   inkOf,
-  marksOf,
+  elementsOf,
   png,
   print,
   qr,
@@ -45,8 +45,8 @@ test.each([FONT_B, MARGIN_48, SPACING_4, "1D 4C 25 00 1D 57 13 01"])(
       {},
       before(value),
     )
-    const [{ y: top }] = marksOf(paper, "raster")
-    const { y: bottom } = marksOf(paper, "text").at(-1)
+    const [{ y: top }] = elementsOf(paper, "raster")
+    const { y: bottom } = elementsOf(paper, "text").at(-1)
     const [set, drawn] = [{ bottom: top }, { top, bottom }].map((rows) =>
       inkOf(dots(), rows),
     )
@@ -70,9 +70,9 @@ test.each([
       before(value),
     )
     expect(paper.lines).toEqual(["Corner Store", "Tea and bun", "plain"])
-    expect(marksOf(paper, "text").filter((element) => !element[style])).toEqual(
-      [],
-    )
+    expect(
+      elementsOf(paper, "text").filter((element) => !element[style]),
+    ).toEqual([])
   },
 )
 
@@ -126,7 +126,7 @@ test("whatever font, margins and spacing are attached, the printer wraps no line
           { fontSize, feedLines: 1 },
           before(...values),
         )
-        const segments = [...job.copy(0)]
+        const segments = [...job.slip(0)]
         const lineFeeds = commandsIn(bytes).filter((id) => id === "lineFeed")
         expect(paper.lines).toHaveLength(lineFeeds.length)
         expect(segments.reduce((sum, { rows }) => sum + rows, 0)).toBe(

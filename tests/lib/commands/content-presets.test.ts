@@ -37,7 +37,7 @@ test("a stored logo is a labelled box in the middle", async () => {
   const { paper, dots } = await print("Hi", {}, [
     { attachment: "beforeCopy", value },
   ])
-  expect(paper.marks[1]).toMatchObject({ text: "LOGO 2" })
+  expect(paper.elements[1]).toMatchObject({ text: "LOGO 2" })
   expect(inkOf(dots(), { bottom: 96 })).toMatchObject({ left: 96, right: 288 })
 })
 

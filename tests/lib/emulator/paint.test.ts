@@ -27,8 +27,8 @@ test("letter spacing moves each letter", async () => {
 })
 
 test("a barcode's digits are set below it, with the check digit", () => {
-  const { marks, rows } = lay("\x1dH\x02\x1dh\x30\x1dk\x02890103089564\x00")
-  expect(marks[1]).toMatchObject({ text: "8901030895647", y: 52 })
+  const { elements, rows } = lay("\x1dH\x02\x1dh\x30\x1dk\x02890103089564\x00")
+  expect(elements[1]).toMatchObject({ text: "8901030895647", y: 52 })
   expect(rows).toBe(76)
 })
 

@@ -6,7 +6,7 @@ import { commandBytes } from "@/tests/support/command-bytes"
 const latin = (text) => Uint8Array.from(Buffer.from(text, "latin1"))
 const lay = (text, options) =>
   layPaper(latin(text), { widthDots: 384, ...options })
-const places = (text) => lay(text).marks.map(({ x, y }) => [x, y])
+const places = (text) => lay(text).elements.map(({ x, y }) => [x, y])
 const dotsOf = ({ bitmap }) => [
   bitmap.bytesPerRow,
   bitmap.rows,
@@ -18,7 +18,7 @@ describe("text", () => {
     expect(lay("\x1b@Hi\n\n")).toEqual({
       widthDots: 384,
       rows: 60,
-      marks: [
+      elements: [
         {
           kind: "text",
           x: 0,
@@ -99,7 +99,7 @@ describe("text", () => {
 
   test("styles", () => {
     expect(
-      lay("\x1b!\xb8A\n\x1b@\x1bE\x01\x1dB\x01\x1bM\x01B\n").marks,
+      lay("\x1b!\xb8A\n\x1b@\x1bE\x01\x1dB\x01\x1bM\x01B\n").elements,
     ).toMatchObject([
       { scaleX: 2, scaleY: 2, bold: true, underline: true, inverse: false },
       { scaleX: 0.75, rows: 17, bold: true, underline: false, inverse: true },
@@ -127,11 +127,11 @@ describe("text", () => {
 describe("pictures", () => {
   test("a raster is a view of the bytes and ignores ESC a", () => {
     const bytes = latin("\n\x1ba\x01\x1dv0\x00\x01\x00\x02\x00\x80\x01")
-    const { marks, rows } = layPaper(bytes, { widthDots: 384 })
+    const { elements, rows } = layPaper(bytes, { widthDots: 384 })
     expect(rows).toBe(32)
-    expect(marks).toMatchObject([{ kind: "raster", x: 0, y: 30, rows: 2 }])
-    expect(dotsOf(marks[0])).toEqual([1, 2, [0x80, 0x01]])
-    expect(marks[0].bitmap.bits.buffer).toBe(bytes.buffer)
+    expect(elements).toMatchObject([{ kind: "raster", x: 0, y: 30, rows: 2 }])
+    expect(dotsOf(elements[0])).toEqual([1, 2, [0x80, 0x01]])
+    expect(elements[0].bitmap.bits.buffer).toBe(bytes.buffer)
   })
 
   test.each([
@@ -139,22 +139,22 @@ describe("pictures", () => {
     ["\x02", [1, 2, [0x81, 0x81]]],
     ["3", [2, 2, [0xc0, 0x03, 0xc0, 0x03]]],
   ])("a raster in mode %j is scaled", (mode, expected) => {
-    expect(dotsOf(lay(`\x1dv0${mode}\x01\x00\x01\x00\x81`).marks[0])).toEqual(
-      expected,
-    )
+    expect(
+      dotsOf(lay(`\x1dv0${mode}\x01\x00\x01\x00\x81`).elements[0]),
+    ).toEqual(expected)
   })
 
   test("a raster wider than the paper loses its right side", () => {
     const [element] = lay(
       `\x1dv0\x00\x48\x00\x01\x00${"\xff".repeat(72)}`,
-    ).marks
+    ).elements
     expect(dotsOf(element)).toEqual([48, 1, Array(48).fill(0xff)])
   })
 
   test("ESC * turns columns into rows", () => {
-    const [tall] = lay("\x1b*\x21\x02\x00\x80\x00\x00\x00\x00\x01\n").marks
+    const [tall] = lay("\x1b*\x21\x02\x00\x80\x00\x00\x00\x00\x01\n").elements
     expect(dotsOf(tall)).toEqual([1, 24, [0x80, ...Array(22).fill(0), 0x40]])
-    const [coarse] = lay("\x1b*\x00\x01\x00\x80\n").marks
+    const [coarse] = lay("\x1b*\x00\x01\x00\x80\n").elements
     expect(dotsOf(coarse)).toEqual([
       1,
       24,
@@ -183,7 +183,7 @@ test.each([
 })
 
 test("sideways letters are not underlined", () => {
-  expect(lay("\x1b-\x01\x1bV\x01A\n").marks[0].underline).toBe(false)
+  expect(lay("\x1b-\x01\x1bV\x01A\n").elements[0].underline).toBe(false)
 })
 
 test("what cannot be drawn is listed", () => {
@@ -200,7 +200,7 @@ test("a paper that was handed out does not change", () => {
   expect(head.take(bytes, text)).toBe(0)
   const before = head.paper()
   expect(head.take(bytes, lineFeed)).toBe(30)
-  expect(before).toMatchObject({ marks: [], lines: [], leftover: 1 })
+  expect(before).toMatchObject({ elements: [], lines: [], leftover: 1 })
   expect(head.paper().leftover).toBe(0)
 })
 
@@ -209,7 +209,7 @@ test("any bytes give sorted elements on the paper, and measure the same", () => 
     fc.property(commandBytes, (bytes) => {
       const paper = layPaper(bytes, { widthDots: 384 })
       let top = 0
-      for (const { x, y, rows } of paper.marks) {
+      for (const { x, y, rows } of paper.elements) {
         expect(x >= 0 && x < 384 && y >= top && y + rows <= paper.rows).toBe(
           true,
         )
@@ -218,7 +218,7 @@ test("any bytes give sorted elements on the paper, and measure the same", () => 
       const head = createPrintHead({ widthDots: 384, measureOnly: true })
       const moves = decode(bytes).map((token) => head.take(bytes, token))
       expect(moves.reduce((sum, rows) => sum + rows, 0)).toBe(paper.rows)
-      expect(head.paper()).toEqual({ ...paper, marks: [], lines: [] })
+      expect(head.paper()).toEqual({ ...paper, elements: [], lines: [] })
     }),
     { seed: 5, numRuns: 300 },
   )

@@ -152,7 +152,7 @@ test.each([
     await write(lines(1))
     await wait(500)
     // With the rest of the band gone, the line's 32 bytes become two of its rows.
-    expect([paper().marks[0].rows, paper().lines]).toEqual([rows, text])
+    expect([paper().elements[0].rows, paper().lines]).toEqual([rows, text])
   },
 )
 

@@ -195,7 +195,10 @@ test("no text yields a command, and emphasis ends with its line", () =>
       "initialize",
     ])
     expect(paper.leftover).toBe(0)
-    expect(paper.marks.at(-1)).toMatchObject({ bold: false, underline: false })
+    expect(paper.elements.at(-1)).toMatchObject({
+      bold: false,
+      underline: false,
+    })
   }))
 
 test("prose breaks at the last place that the Unicode algorithm allows", () => {

@@ -1,4 +1,4 @@
-import { inkOf, latin, marksOf, print } from "@/tests/support/slips"
+import { inkOf, latin, elementsOf, print } from "@/tests/support/slips"
 
 const before = (value) => [{ attachment: "beforeCopy", value }]
 const BILL = "Rice 2kg 1,120.00\nToor dal ₹145.00\nTotal 1,265.00"
@@ -31,7 +31,7 @@ test("an attached bold outlasts a bold heading and bold words", async () => {
     defaultTextLook: { size: "S", align: null, bold: true },
   }
   const { paper } = await print("*Tea* 15\nBye", changes, before("1B 45 01"))
-  expect(marksOf(paper, "text").filter(({ bold }) => !bold)).toEqual([])
+  expect(elementsOf(paper, "text").filter(({ bold }) => !bold)).toEqual([])
 })
 
 test("an attached underline outlasts underlined words", async () => {

@@ -5,7 +5,7 @@ import {
   inkOf,
   latin,
   linesOf,
-  marksOf,
+  elementsOf,
   print,
 } from "@/tests/support/slips"
 
@@ -188,7 +188,7 @@ describe.each([
   test("simplified Chinese has letters, not boxes", async () => {
     boxes.clear()
     const printed = await print("欢迎光临 总计 18.00", paper)
-    expect(marksOf(printed.paper, "raster")).not.toEqual([])
+    expect(elementsOf(printed.paper, "raster")).not.toEqual([])
     expect([...boxes]).toEqual([])
   })
 

@@ -34,7 +34,7 @@ async function firstWork(text, changes) {
   }))
   const { slip, setup } = compose(text, changes)
   const job = await builder.build(slipSource(slip), setup)
-  const segments = job.copy(0)[Symbol.iterator]()
+  const segments = job.slip(0)[Symbol.iterator]()
   while (steps.length <= 10 && !segments.next().done);
   return steps
 }

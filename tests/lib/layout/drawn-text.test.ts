@@ -11,7 +11,7 @@ import {
   latin,
   linesOf,
   loadRasterizer,
-  marksOf,
+  elementsOf,
   print,
   run,
 } from "@/tests/support/slips"
@@ -52,7 +52,7 @@ test.each([
   ["合計 ¥500", ["合計", "¥500"]],
 ])("%s is drawn by the word, and hints", async (text, runs) => {
   const { paper, dots } = await print(text)
-  expect(marksOf(paper, "text")).toEqual([])
+  expect(elementsOf(paper, "text")).toEqual([])
   expect(inkOf(dots()).dots).toBeGreaterThan(300)
   expect(await linesOf(text)).toEqual([runs])
   expect([...boxes]).toEqual([])
@@ -131,7 +131,7 @@ describe.each(["medium", "high"])("strict mode on %s", (strictQuality) => {
     for (const paperWidthDots of PAPER_WIDTHS) {
       const changes = { ...strict, fontSize, paperWidthDots }
       const { paper, dots } = await print("HHHHH\n\nHHHHH", changes)
-      expect(marksOf(paper, "text")).toEqual([])
+      expect(elementsOf(paper, "text")).toEqual([])
       expect(paper.rows).toBe(3 * Math.max(30, 24 * y))
       const ink = inkOf(dots(), { bottom: paper.rows / 3 })
       expect(Math.ceil(ink.right / (12 * x))).toBe(5)

@@ -2,7 +2,7 @@ import { createHash } from "node:crypto"
 
 import { paintPaper } from "@/lib/emulator/paint-paper"
 import SLIPS from "@/tests/lib/layout/format-1-slips.json"
-import { marksOf, print } from "@/tests/support/slips"
+import { elementsOf, print } from "@/tests/support/slips"
 
 // Each digest is of the paper that commit 418b164 printed: its printer text and
 // its drawn dots. Its history entries have `tidyLayout` off.
@@ -12,8 +12,8 @@ test.each(SLIPS)("slip %# reprints dot for dot", async (slip) => {
     tidyLayout: false,
     feedLines: 4,
   })
-  const text = marksOf(paper, "text").map(({ text, x, y }) => [text, x, y])
-  const drawn = { ...paper, marks: marksOf(paper, "raster") }
+  const text = elementsOf(paper, "text").map(({ text, x, y }) => [text, x, y])
+  const drawn = { ...paper, marks: elementsOf(paper, "raster") }
   const { bits } = paintPaper(drawn, 0, paper.rows, null)
   const hash = createHash("sha1").update(JSON.stringify(text)).update(bits)
   expect(hash.digest("hex")).toBe(slip.sha1)

@@ -1,6 +1,6 @@
 import { charsetOf } from "@/lib/escpos/code-pages"
 import { CODE_PAGES } from "@/lib/settings"
-import { latin, linesOf, marksOf, print } from "@/tests/support/slips"
+import { latin, linesOf, elementsOf, print } from "@/tests/support/slips"
 
 const START = "\x1b@\x1bt\x00"
 const PLAIN = "\x1ba\x00\x1d!\x00"
@@ -9,7 +9,7 @@ const END = "\x1d!\x00"
 const sent = async (text, changes?) => latin((await print(text, changes)).bytes)
 const printed = async (text, changes?) => {
   const { paper } = await print(text, changes)
-  expect(marksOf(paper, "raster")).toEqual([])
+  expect(elementsOf(paper, "raster")).toEqual([])
   return paper.lines
 }
 

@@ -4,7 +4,7 @@ import {
   isInked,
   latin,
   linesOf,
-  marksOf,
+  elementsOf,
   print,
 } from "@/tests/support/slips"
 
@@ -39,7 +39,7 @@ test("English and the date on an Arabic device stand right, unreversed", async (
     align: defaultSettings(true).align,
     dateEnabled: true,
   })
-  expect(marksOf(paper, "text").map(({ text, x }) => [text, x])).toEqual([
+  expect(elementsOf(paper, "text").map(({ text, x }) => [text, x])).toEqual([
     ["03/03/2025 14:05", 384 - 16 * 12],
     ["Total 12.50", 384 - 11 * 12],
   ])

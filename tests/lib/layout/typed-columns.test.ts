@@ -1,7 +1,7 @@
 import { sliceRows } from "@/lib/raster/bitmap"
 import * as slips from "@/tests/support/slips"
 
-const { inkOf, loadJobBuilder, marksOf } = slips
+const { inkOf, loadJobBuilder, elementsOf } = slips
 const [blocksOf, linesOf, print] = [
   slips.blocksOf,
   slips.linesOf,
@@ -45,8 +45,8 @@ const spread = (values) => Math.max(...values) - Math.min(...values)
 test("a drawn price stands over a printed one", async () => {
   const text = "Rice            ₹450\nDal              120"
   const { paper } = await print(text)
-  expect(paper.marks[0].kind).toBe("raster")
-  expect(marksOf(paper, "text")).toMatchObject([
+  expect(paper.elements[0].kind).toBe("raster")
+  expect(elementsOf(paper, "text")).toMatchObject([
     { text: "Dal              120", y: 30 },
   ])
   const [drawn, printed] = await ends(text)

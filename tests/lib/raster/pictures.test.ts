@@ -7,7 +7,7 @@ import {
   inkOf,
   isInked,
   loadKit,
-  marksOf,
+  elementsOf,
   png,
   print,
   qr,
@@ -55,7 +55,7 @@ describe("pictures", () => {
     "%i rows go in bands of at most 24",
     async (rows) => {
       const { paper, dots } = await print(image(png(48, rows / 8, () => 0)))
-      const bands = marksOf(paper, "raster")
+      const bands = elementsOf(paper, "raster")
       expect(Math.max(...bands.map((band) => band.rows))).toBe(24)
       expect(paper).toMatchObject({ rows, lines: [], leftover: 0 })
       expect(dots().bits.every((byte) => byte === 0xff)).toBe(true)

@@ -10,7 +10,7 @@ import {
   freshBuilder,
   image,
   latin,
-  marksOf,
+  elementsOf,
   png,
   print,
   qr,
@@ -65,12 +65,12 @@ test.each(cases)(
       cutAtEnd: true,
     })
     expect(same(dots().bits, joinBytes(Array(copies).fill(copy)))).toBe(true)
-    expect(marksOf(paper, "text").map(({ text }) => text)).toEqual(
+    expect(elementsOf(paper, "text").map(({ text }) => text)).toEqual(
       Array(strict ? 0 : copies)
         .fill(parts.filter((part) => typeof part === "string"))
         .flat(),
     )
-    const last = latin(bytesOf(job.copy(copies - 1)))
+    const last = latin(bytesOf(job.slip(copies - 1)))
     expect(last.slice(0, 2) + last.slice(-5)).toBe("\x1b@\n\n\x1dV\x01")
     expect(paper.cuts).toHaveLength(copies)
     expect(paper.leftover).toBe(0)
@@ -121,7 +121,7 @@ test.each([
 
 describe("looks", () => {
   const styles = async (changes) =>
-    (await print("Body", changes)).paper.marks.map(
+    (await print("Body", changes)).paper.elements.map(
       ({ text, x, scaleX, scaleY, bold }) => [text, x, scaleX, scaleY, bold],
     )
 
@@ -242,7 +242,7 @@ describe("a Tamil heading", () => {
   test("is drawn over a bill that stays printer text, with the hint", async () => {
     const { slip, setup } = compose("Rice 450", { ...heading, copies: 1 })
     const { paper } = await run({ slip, setup })
-    expect(paper.marks[0]).toMatchObject({ kind: "raster", y: 0 })
+    expect(paper.elements[0]).toMatchObject({ kind: "raster", y: 0 })
     expect(paper.lines.filter(Boolean)).toEqual(["Copy 1", "Rice 450"])
     expect(outgrowsCodePage(slip, setup)).toBe(true)
   })

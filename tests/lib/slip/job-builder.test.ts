@@ -46,7 +46,7 @@ test.each([
     const composed = compose(source, changes, [
       { attachment: "beforeCopy", value: "48 69 0A" },
     ])
-    const segments = [...(await run(composed)).job.copy(0)]
+    const segments = [...(await run(composed)).job.slip(0)]
     const expected = { rows: 0, cuts: 0, leftover: 0 }
     segments.forEach((segment, index) => {
       expect(decode(segment.bytes).at(-1).kind).toBe("command")
@@ -64,9 +64,9 @@ test.each([
 test("the first band of a long text costs one drawn line", async () => {
   const { job, drawn } = await counted(TAMIL)
   expect(drawn.lines).toBe(0)
-  for (const { kind } of job.copy(0)) if (kind === "band") break
+  for (const { kind } of job.slip(0)) if (kind === "band") break
   expect(drawn.lines).toBe(1)
-  expect(bytesOf(job.copy(0))).toEqual((await run(compose(TAMIL))).bytes)
+  expect(bytesOf(job.slip(0))).toEqual((await run(compose(TAMIL))).bytes)
 })
 
 test("the preview shows what is in view before it draws the rest", async () => {
@@ -88,6 +88,6 @@ test("a line that cannot be drawn fails every copy, and shortens none", async ()
   const { job } = await counted(TAMIL, { copies: 2 }, (count) => {
     if (count === 3) throw new Error("No memory")
   })
-  expect(() => [...job.copy(0)]).toThrow("No memory")
-  expect(() => [...job.copy(1)]).toThrow("No memory")
+  expect(() => [...job.slip(0)]).toThrow("No memory")
+  expect(() => [...job.slip(1)]).toThrow("No memory")
 })

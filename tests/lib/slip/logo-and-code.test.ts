@@ -12,7 +12,7 @@ import {
   image,
   inkOf,
   loadJobBuilder,
-  marksOf,
+  elementsOf,
   png,
   print,
   qr,
@@ -48,7 +48,7 @@ test.each([
       defaultTextLook: look({ pictureSize, align }),
     })
     expect(
-      inkOf(dots(), { bottom: marksOf(paper, "text")[0].y }),
+      inkOf(dots(), { bottom: elementsOf(paper, "text")[0].y }),
     ).toMatchObject({ left, right })
     expect(paper.lines).toEqual(["Tea"])
   },
@@ -69,7 +69,7 @@ test("the picture is above the text, and the code between it and the rule", asyn
     defaultTextQr: "upi://pay",
     defaultTextLook: look({ divider: true }),
   })
-  const [heading, rule] = marksOf(paper, "text")
+  const [heading, rule] = elementsOf(paper, "text")
   expect(paper.lines).toEqual(["Shop", "-".repeat(32), "Tea"])
   expect(inkOf(dots(), { bottom: heading.y }).right).toBe(256)
   expect(scan(sliceRows(dots(), heading.y + 30, rule.y))).toBe("upi://pay")
@@ -132,7 +132,7 @@ test("the code at the foot is not drawn before the first line can go", async () 
   const { slip, setup } = compose("Tea", { secondTextQr: "Bill {no}" })
   const job = await builder.build(slipSource(slip), setup)
   const codesBy = {}
-  for (const { kind } of job.copy(0)) codesBy[kind] ??= codes
+  for (const { kind } of job.slip(0)) codesBy[kind] ??= codes
   expect(codesBy).toMatchObject({ text: 0, band: 1 })
 })
 
@@ -157,8 +157,8 @@ test("a test print is one copy, with TEST at both ends", async () => {
   const job = await (
     await loadJobBuilder()
   ).build(markedAsTest(slipSource(slip), "TEST"), setup)
-  expect(job.copies).toBe(1)
-  expect(layJob(bytesOf(job.copy(0)), setup).lines).toEqual([
+  expect(job.slipCount).toBe(1)
+  expect(layJob(bytesOf(job.slip(0)), setup).lines).toEqual([
     "*** TEST ***",
     "Shop",
     "Tea",

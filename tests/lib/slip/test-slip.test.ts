@@ -4,7 +4,12 @@ import { sampleOf, tablesOf } from "@/lib/escpos/code-pages"
 import { bytesOf } from "@/lib/escpos/segment"
 import { CODE_PAGES } from "@/lib/settings"
 import { testSlipSource } from "@/lib/slip/test-slip"
-import { compose, latin, loadJobBuilder, marksOf } from "@/tests/support/slips"
+import {
+  compose,
+  latin,
+  loadJobBuilder,
+  elementsOf,
+} from "@/tests/support/slips"
 
 const WORDS = {
   ruler: "Ruler",
@@ -18,7 +23,7 @@ async function testSlip(changes, words = WORDS) {
   const job = await (
     await loadJobBuilder()
   ).build(testSlipSource(setup, words, "en"), setup)
-  const bytes = bytesOf(job.copy(0))
+  const bytes = bytesOf(job.slip(0))
   return { job, bytes: latin(bytes), paper: layJob(bytes, setup) }
 }
 
@@ -41,7 +46,7 @@ test.each(PAPERS)(
   async (widthDots) => {
     for (const [paperWidthDots] of PAPERS) {
       const { job } = await testSlip({ paperWidthDots })
-      const { lines } = layPaper(bytesOf(job.copy(0)), { widthDots })
+      const { lines } = layPaper(bytesOf(job.slip(0)), { widthDots })
       expect(lines[lines.indexOf("Or") + 1]).toMatch(
         new RegExp(`-${widthDots}$`),
       )
@@ -51,12 +56,14 @@ test.each(PAPERS)(
 
 test("it shows the three sizes, once", async () => {
   const { job, paper } = await testSlip({ copies: 3 })
-  expect(paper.marks.filter(({ text }) => text.includes("Abc"))).toMatchObject([
+  expect(
+    paper.elements.filter(({ text }) => text.includes("Abc")),
+  ).toMatchObject([
     { text: "S Abc 123", scaleX: 1, scaleY: 1 },
     { text: "M Abc 123", scaleX: 1, scaleY: 2 },
     { text: "L Abc 123", scaleX: 2, scaleY: 2 },
   ])
-  expect(job.copies).toBe(1)
+  expect(job.slipCount).toBe(1)
 })
 
 test("each maker's number, and the user's own, carries the same sample", async () => {
@@ -75,12 +82,12 @@ test.each(CODE_PAGES)("the sample of %i is printer text", async (codePage) => {
   expect([...samples[0].split(": ")[1]].sort()).toEqual(
     [...sampleOf(codePage)].sort(),
   )
-  expect(marksOf(paper, "raster")).toEqual([])
+  expect(elementsOf(paper, "raster")).toEqual([])
   expect(paper.leftover).toBe(0)
 })
 
 test("words that the code page lacks are drawn", async () => {
   const { paper } = await testSlip({}, { ...WORDS, ruler: "அளவுகோல்" })
-  expect(paper.marks[0].kind).toBe("raster")
+  expect(paper.elements[0].kind).toBe("raster")
   expect(paper.lines[0]).toMatch(/^\|-/)
 })

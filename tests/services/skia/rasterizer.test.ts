@@ -23,7 +23,7 @@ async function rastersOf(content: string, changes = {}, kind = "text") {
   )
   const builder = await load("@/services/job-builder").loadJobBuilder()
   const job = await builder.build(slipSource(slip), composeSetup(settings, []))
-  return layPaper(bytesOf(job.copy(0)), { widthDots: 384 }).marks.filter(
+  return layPaper(bytesOf(job.slip(0)), { widthDots: 384 }).elements.filter(
     (mark) => mark.kind === "raster",
   )
 }
