@@ -30,7 +30,7 @@ export type StackRoutes = {
   SavedEditor: { original?: SavedText; body?: string }
   DefaultText: undefined
   CodeTable: undefined
-  WholeSlip: Content
+  WholeSlip: Content & { slip?: number }
 }
 
 export type ScreenProps<Route extends keyof StackRoutes> =

@@ -15,6 +15,10 @@ import { between, integer, withValidFields } from "@/lib/valid-fields"
 export const PACES = ["normal", "fast", "careful"] as const
 export type Pace = (typeof PACES)[number]
 
+/** `GS v 0`, or `ESC * 33` for printers that lack it. */
+export const PICTURE_COMMAND_NAMES = ["raster", "columns"] as const
+export type PictureCommand = (typeof PICTURE_COMMAND_NAMES)[number]
+
 export const CODE_PAGES = [
   437, 850, 852, 858, 860, 862, 863, 865, 866, 1251, 1252, 1255,
 ] as const
@@ -27,6 +31,10 @@ export const profileSchema = v.object({
   codePage: v.picklist(CODE_PAGES),
   codeTable: v.nullable(between(0, 255)),
   pace: v.picklist(PACES),
+  pictureCommand: v.picklist(PICTURE_COMMAND_NAMES),
+  /** Its own text or sizes cannot be used, so every line is drawn. */
+  drawsAllText: v.boolean(),
+  wasCheckOffered: v.boolean(),
 })
 
 export const settingsSchema = v.object({
@@ -48,6 +56,8 @@ export const settingsSchema = v.object({
   tidyLayout: v.boolean(),
   strictHintDismissed: v.boolean(),
   autoConnect: v.boolean(),
+  /** The user chose Disconnect, and has not connected or printed since. */
+  staysDisconnected: v.boolean(),
   language: v.nullable(v.picklist(LANGUAGES)),
   /** Stored settings were found damaged, and the user has yet to be told. */
   wereDamaged: v.boolean(),
@@ -65,6 +75,9 @@ export const DEFAULT_PROFILE: Profile = {
   codePage: 437,
   codeTable: null,
   pace: "normal",
+  pictureCommand: "raster",
+  drawsAllText: false,
+  wasCheckOffered: false,
 }
 
 /** The profile among settings or stored JSON. A bad field takes its default. */
@@ -89,6 +102,7 @@ export function defaultSettings(isRightToLeft: boolean): Settings {
     tidyLayout: true,
     strictHintDismissed: false,
     autoConnect: true,
+    staysDisconnected: false,
     language: null,
     wereDamaged: false,
   }
