@@ -3,6 +3,7 @@ import { useTranslation } from "react-i18next"
 import { View } from "react-native"
 
 import { ChipGroup } from "@/components/chip-group"
+import { LEFT_TO_RIGHT } from "@/components/label"
 import { type Alignment, ALIGNMENTS } from "@/lib/geometry"
 
 const SIDES = {
@@ -11,6 +12,21 @@ const SIDES = {
   right: "items-end",
 }
 const LINE_WIDTHS = [20, 11, 16]
+
+type AlignIconProps = { align: Alignment; color: string }
+
+export function AlignIcon({ align, color }: AlignIconProps): ReactElement {
+  return (
+    <View className={`gap-1 ${SIDES[align]}`} style={LEFT_TO_RIGHT}>
+      {LINE_WIDTHS.map((width) => (
+        <View
+          key={width}
+          style={{ width, height: 2, backgroundColor: color }}
+        />
+      ))}
+    </View>
+  )
+}
 
 type AlignChipsProps = {
   value: Alignment | null
@@ -28,13 +44,7 @@ export function AlignChips({
   const chips = ALIGNMENTS.map((align) => ({
     value: align,
     label: t(`align.${align}`),
-    face: (backgroundColor: string) => (
-      <View className={`gap-1 ${SIDES[align]}`}>
-        {LINE_WIDTHS.map((width) => (
-          <View key={width} style={{ width, height: 2, backgroundColor }} />
-        ))}
-      </View>
-    ),
+    face: (color: string) => <AlignIcon align={align} color={color} />,
   }))
   return (
     <ChipGroup

@@ -1,5 +1,5 @@
 import type { ReactElement } from "react"
-import { ActivityIndicator } from "react-native"
+import { ActivityIndicator, View } from "react-native"
 
 import { Icon, type IconName } from "@/components/icon"
 import { Label, type Tone } from "@/components/label"
@@ -26,10 +26,14 @@ type ButtonProps = {
   onPress(): void
   kind?: keyof typeof KINDS
   icon?: IconName
+  /** A second, smaller line. */
+  detail?: string | null
   /** For a screen reader, where the label alone is not enough. */
   spokenLabel?: string
   /** For a label of the user's own, which may be long. */
   mostLines?: number
+  /** How far large text may grow it, where it must share a row. */
+  mostScale?: number
   disabled?: boolean
   busy?: boolean
   className?: string
@@ -40,8 +44,10 @@ export function Button({
   onPress,
   kind = "filled",
   icon,
-  spokenLabel = label,
+  detail,
+  spokenLabel = detail ? `${label}, ${detail}` : label,
   mostLines,
+  mostScale,
   disabled,
   busy,
   className = "",
@@ -53,21 +59,34 @@ export function Button({
       aria-busy={busy}
       disabled={disabled || busy}
       onPress={() => onPress()}
-      className={`max-w-full flex-row items-center justify-center gap-2 rounded-lg px-3 ${mostLines ? "py-0.5" : "py-2"} ${background} ${className}`}
+      className={`max-w-full flex-row items-center justify-center gap-2 rounded-lg px-3 ${mostLines || detail ? "py-0.5" : "py-2"} ${background} ${className}`}
     >
       {busy ? (
         <ActivityIndicator color={ink} aria-hidden />
       ) : (
         icon && <Icon name={icon} color={ink} />
       )}
-      <Label
-        variant={kind === "filled" ? "strong" : "control"}
-        tone={tone}
-        numberOfLines={mostLines}
-        className="shrink text-center"
-      >
-        {label}
-      </Label>
+      <View className="shrink">
+        <Label
+          variant={kind === "filled" ? "strong" : "control"}
+          tone={tone}
+          numberOfLines={mostLines}
+          maxFontSizeMultiplier={mostScale}
+          className="text-center"
+        >
+          {label}
+        </Label>
+        {!!detail && (
+          <Label
+            variant="small"
+            tone={tone}
+            maxFontSizeMultiplier={mostScale}
+            className="text-center"
+          >
+            {detail}
+          </Label>
+        )}
+      </View>
     </Touchable>
   )
 }

@@ -10,6 +10,7 @@ type PaperListProps = Pick<
 > & {
   label: string
   roll: Roll
+  printedWidth?: number
   ref?: Ref<FlatList<number>>
 }
 
@@ -17,6 +18,7 @@ type PaperListProps = Pick<
 export function PaperList({
   label,
   roll,
+  printedWidth,
   ...list
 }: PaperListProps): ReactElement {
   return (
@@ -27,7 +29,9 @@ export function PaperList({
       data={Array.from({ length: roll.strips }, (_, strip) => strip)}
       extraData={roll}
       keyExtractor={String}
-      renderItem={({ item }) => <PaperStrip roll={roll} strip={item} />}
+      renderItem={({ item }) => (
+        <PaperStrip roll={roll} strip={item} printedWidth={printedWidth} />
+      )}
       initialNumToRender={5}
       windowSize={5}
       className="flex-1 bg-gray-200"

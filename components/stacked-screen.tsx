@@ -1,6 +1,6 @@
 import { useHeaderHeight } from "@react-navigation/elements"
-import type { ReactElement, ReactNode } from "react"
-import { View } from "react-native"
+import type { ReactElement, ReactNode, Ref } from "react"
+import { type ScrollView, View } from "react-native"
 import { useSafeAreaInsets } from "react-native-safe-area-context"
 
 import { FormScreen } from "@/components/form-screen"
@@ -9,6 +9,7 @@ type StackedScreenProps = {
   /** Stays in place above what scrolls. */
   header?: ReactNode
   buttons?: ReactNode
+  scrollRef?: Ref<ScrollView>
   children: ReactNode
 }
 
@@ -16,6 +17,7 @@ type StackedScreenProps = {
 export function StackedScreen({
   header,
   buttons,
+  scrollRef,
   children,
 }: StackedScreenProps): ReactElement {
   const footer = buttons && (
@@ -25,6 +27,7 @@ export function StackedScreen({
     <FormScreen
       header={header}
       footer={footer}
+      scrollRef={scrollRef}
       topOffset={useHeaderHeight()}
       bottomInset={useSafeAreaInsets().bottom}
     >

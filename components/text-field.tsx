@@ -1,4 +1,4 @@
-import { type ReactElement, useState } from "react"
+import { type ReactElement, type Ref, useState } from "react"
 import { useTranslation } from "react-i18next"
 import {
   TextInput,
@@ -16,6 +16,7 @@ import { FLOOD_LENGTH, isBlank, isFlood, type Selection } from "@/lib/text"
 const MONO_WIDTH = 14 * 0.6
 const MONO_HEIGHT = 20
 const PADDING = 16
+const NEAR_LIMIT = 0.9
 
 /** The border shows the focus, in place of a browser's own ring. */
 const NO_OUTLINE = { outlineStyle: "solid", outlineWidth: 0 } as const
@@ -35,6 +36,11 @@ type TextFieldProps = Omit<TextInputProps, "onChange" | "value"> & {
   lines?: number
   /** Such a field wraps after this many characters, and is grey beyond them. */
   columns?: number
+  /** Without it, the counter shows only near the limit. */
+  showsLabel?: boolean
+  /** Takes the parent's height, with `lines` as the least. */
+  fills?: boolean
+  ref?: Ref<TextInput>
 }
 
 export function TextField({
@@ -48,7 +54,11 @@ export function TextField({
   hint,
   lines,
   columns,
+  showsLabel = true,
+  fills,
   style,
+  onFocus,
+  onBlur,
   ...input
 }: TextFieldProps): ReactElement {
   const { t } = useTranslation()
@@ -57,6 +67,8 @@ export function TextField({
   const { fontScale } = useWindowDimensions()
   const count = countCodePoints(value)
   const isOver = limit !== undefined && count > limit
+  const showsCount =
+    limit !== undefined && (showsLabel || count > limit * NEAR_LIMIT)
   const problem =
     (wasFlooded && t("common.flood")) ||
     (isOver && t("common.tooLong", { limit })) ||
@@ -71,21 +83,24 @@ export function TextField({
   // Half a character more allows for rounding, and fits no other.
   const maxWidth = columns && (columns + 0.5) * MONO_WIDTH * fontScale + PADDING
 
+  const counter = showsCount && (
+    <Label variant="small" tone={isOver ? "danger" : "soft"}>
+      {`${count}/${limit}`}
+    </Label>
+  )
+
   return (
-    <View className="gap-1">
-      <View className="flex-row items-end justify-between gap-2">
-        <Label variant="control" className="shrink" aria-hidden>
-          {label}
-        </Label>
-        {limit !== undefined && (
-          <Label
-            variant="small"
-            tone={isOver ? "danger" : "soft"}
-          >{`${count}/${limit}`}</Label>
-        )}
-      </View>
+    <View className={`gap-1 ${fills ? "flex-1" : ""}`}>
+      {showsLabel && (
+        <View className="flex-row items-end justify-between gap-2">
+          <Label variant="control" className="shrink" aria-hidden>
+            {label}
+          </Label>
+          {counter}
+        </View>
+      )}
       <View
-        className={`overflow-hidden rounded-lg border bg-gray-100 ${problem ? "border-red-600" : isFocused ? "border-indigo-600" : "border-gray-300"}`}
+        className={`overflow-hidden rounded-lg border bg-gray-100 ${fills ? "flex-1" : ""} ${problem ? "border-red-600" : isFocused ? "border-indigo-600" : "border-gray-300"}`}
       >
         <TextInput
           aria-label={label}
@@ -97,11 +112,17 @@ export function TextField({
           onSelectionChange={
             onSelect && ((event) => onSelect(event.nativeEvent.selection))
           }
-          onFocus={() => setIsFocused(true)}
-          onBlur={() => setIsFocused(false)}
+          onFocus={(event) => {
+            setIsFocused(true)
+            onFocus?.(event)
+          }}
+          onBlur={(event) => {
+            setIsFocused(false)
+            onBlur?.(event)
+          }}
           placeholderTextColor={palette.gray[500]}
           multiline={lines !== undefined}
-          numberOfLines={lines}
+          numberOfLines={fills ? undefined : lines}
           textAlignVertical={lines ? "top" : "center"}
           style={[
             NO_OUTLINE,
@@ -110,10 +131,11 @@ export function TextField({
               : null,
             style,
           ]}
-          className={`min-h-12 bg-white px-2 py-2 text-gray-900 ${lines ? "font-mono text-sm" : "font-regular text-base"}`}
+          className={`min-h-12 bg-white px-2 py-2 text-gray-900 ${fills ? "flex-1" : ""} ${lines ? "font-mono text-sm" : "font-regular text-base"}`}
           {...input}
         />
       </View>
+      {!showsLabel && counter && <View className="items-end">{counter}</View>}
       {problem ? (
         <Label role="alert" aria-live="polite" tone="danger">
           {problem}

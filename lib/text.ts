@@ -33,6 +33,10 @@ export function isFilledWithin(text: string, limit: number): boolean {
 
 export type Selection = { start: number; end: number }
 
+export function caretAt(at: number): Selection {
+  return { start: at, end: at }
+}
+
 /** Puts `piece` in place of the selection, or at the end if there is none. */
 export function insertAt(
   text: string,
