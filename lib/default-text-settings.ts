@@ -10,6 +10,9 @@ import { exceeds, LIMITS, MAX_NUMBER_DIGITS } from "@/lib/limits"
 import { firstLine, isBlank } from "@/lib/text"
 import { between } from "@/lib/valid-fields"
 
+export const ENDS = ["top", "bottom"] as const
+export type End = (typeof ENDS)[number]
+
 export const PICTURE_SIZES = ["small", "medium", "full"] as const
 export type PictureSize = (typeof PICTURE_SIZES)[number]
 
@@ -58,11 +61,14 @@ export const defaultTextSchema = v.object({
   secondTextQr: textWithin(LIMITS.qr),
   secondTextLook: look,
   defaultTextEnabled: v.boolean(),
-  defaultTextPosition: v.picklist(["top", "bottom"]),
+  defaultTextPosition: v.picklist(ENDS),
   nextSlipNumber: between(0, Number.MAX_SAFE_INTEGER),
   /** A shorter number gets zeros in front. */
   slipNumberDigits: between(1, MAX_NUMBER_DIGITS),
   numberEachCopy: v.boolean(),
+  amountInPaymentCode: v.boolean(),
+  /** `{copyname}` on each copy. Null gives two names in the app's language. */
+  copyNames: v.nullable(v.array(textWithin(LIMITS.defaultText))),
 })
 
 export type DefaultTextSettings = v.InferOutput<typeof defaultTextSchema>
@@ -81,11 +87,18 @@ export const NO_DEFAULT_TEXT: DefaultTextSettings = {
   nextSlipNumber: 1,
   slipNumberDigits: 1,
   numberEachCopy: false,
+  amountInPaymentCode: false,
+  copyNames: null,
 }
 
 /** The keys of the two default texts. Their other settings start with these. */
 export const DEFAULT_TEXTS = ["defaultText", "secondText"] as const
 export type DefaultTextKey = (typeof DEFAULT_TEXTS)[number]
+
+/** Which of the two default texts prints at this end of the slip. */
+export function keyAt(end: End, settings: DefaultTextSettings): DefaultTextKey {
+  return end === settings.defaultTextPosition ? "defaultText" : "secondText"
+}
 
 /** A one-line summary for a settings row. Empty if there is no default text. */
 export function defaultTextSummary(

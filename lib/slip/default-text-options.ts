@@ -1,0 +1,77 @@
+import * as v from "valibot"
+
+import { type Moment, writeMoment } from "@/lib/calendar/dates"
+import {
+  type DefaultTextKey,
+  defaultTextSchema,
+  keyAt,
+} from "@/lib/default-text-settings"
+import type { Language } from "@/lib/locales/languages"
+import { createTranslator } from "@/lib/locales/translator"
+import type { Settings } from "@/lib/settings"
+import { isBlank } from "@/lib/text"
+
+const setting = defaultTextSchema.entries
+
+const defaultText = v.object({
+  ...setting.defaultTextLook.entries,
+  /** The path of the picture above the text. */
+  picture: setting.defaultTextPicture,
+  text: v.string(),
+  /** The content of the QR code below the text. */
+  qr: v.string(),
+})
+
+/** What a slip stores in order to print its default text again. */
+export const defaultTextOptionsSchema = v.object({
+  top: v.nullable(defaultText),
+  bottom: v.nullable(defaultText),
+  /** `{date}` in a text that also has `{time}`. */
+  dateAlone: v.string(),
+  /** Null on a slip older than `{copyname}` and `{amount}`, which it prints as typed. */
+  copyNames: v.nullable(v.array(v.string())),
+  amountInPaymentCode: v.boolean(),
+})
+
+/** A default text at one end of a slip, its fields not yet filled in. */
+export type DefaultText = v.InferOutput<typeof defaultText>
+export type DefaultTextOptions = v.InferOutput<typeof defaultTextOptionsSchema>
+
+const translator = createTranslator()
+
+export function copyNamesOf(settings: Settings, language: Language): string[] {
+  const t = translator.getFixedT(language)
+  return (
+    settings.copyNames ?? [
+      t("defaultText.customerCopy"),
+      t("defaultText.shopCopy"),
+    ]
+  )
+}
+
+function defaultTextOf(
+  settings: Settings,
+  key: DefaultTextKey,
+): DefaultText | null {
+  const text = settings[key]
+  const picture = settings[`${key}Picture`]
+  const qr = settings[`${key}Qr`]
+  const isEmpty = !picture && isBlank(text) && isBlank(qr)
+  if (isEmpty || !settings.defaultTextEnabled) return null
+  return { ...settings[`${key}Look`], picture, text, qr }
+}
+
+export function defaultTextOptions(
+  settings: Settings,
+  now: Moment,
+  language: Language,
+): DefaultTextOptions {
+  const dayPattern = settings.dateFormat.replace(/ hh:mm.*/i, "")
+  return {
+    top: defaultTextOf(settings, keyAt("top", settings)),
+    bottom: defaultTextOf(settings, keyAt("bottom", settings)),
+    dateAlone: writeMoment(now, dayPattern, language),
+    copyNames: copyNamesOf(settings, language),
+    amountInPaymentCode: settings.amountInPaymentCode,
+  }
+}
