@@ -68,7 +68,15 @@ export const defaultTextSchema = v.object({
   numberEachCopy: v.boolean(),
   amountInPaymentCode: v.boolean(),
   /** `{copyname}` on each copy. Null gives two names in the app's language. */
-  copyNames: v.nullable(v.array(textWithin(LIMITS.defaultText))),
+  copyNames: v.nullable(
+    v.pipe(
+      v.array(v.string()),
+      v.check(
+        (names) => !exceeds(names.join("\n"), LIMITS.defaultText),
+        `Expected at most ${LIMITS.defaultText} characters in all`,
+      ),
+    ),
+  ),
 })
 
 export type DefaultTextSettings = v.InferOutput<typeof defaultTextSchema>
@@ -98,6 +106,40 @@ export type DefaultTextKey = (typeof DEFAULT_TEXTS)[number]
 /** Which of the two default texts prints at this end of the slip. */
 export function keyAt(end: End, settings: DefaultTextSettings): DefaultTextKey {
   return end === settings.defaultTextPosition ? "defaultText" : "secondText"
+}
+
+export const otherEnd = (end: End): End => (end === "top" ? "bottom" : "top")
+
+export function endOf(key: DefaultTextKey, settings: DefaultTextSettings): End {
+  const position = settings.defaultTextPosition
+  return key === "defaultText" ? position : otherEnd(position)
+}
+
+export function isEmpty(
+  key: DefaultTextKey,
+  settings: DefaultTextSettings,
+): boolean {
+  return (
+    !settings[`${key}Picture`] && isBlank(settings[key] + settings[`${key}Qr`])
+  )
+}
+
+/**
+ * The looks that a shop starts with, or null if it has a default text or has
+ * chosen a look. They are not the defaults, which job files print with.
+ */
+export function firstLooks(
+  settings: DefaultTextSettings,
+): Partial<DefaultTextSettings> | null {
+  const isPlain = (chosen: Look): boolean =>
+    Object.entries(PLAIN_LOOK).every(
+      ([name, value]) => chosen[name as keyof Look] === value,
+    )
+  const isNew = DEFAULT_TEXTS.every(
+    (key) => isEmpty(key, settings) && isPlain(settings[`${key}Look`]),
+  )
+  const centred: Look = { ...PLAIN_LOOK, align: "center", divider: true }
+  return isNew ? { defaultTextLook: centred, secondTextLook: centred } : null
 }
 
 /** A one-line summary for a settings row. Empty if there is no default text. */

@@ -13,12 +13,13 @@ const LINE_BREAK = /\s*[\r\n]\s*/g
 /** A UPI link may have spaces in its name, so it runs to the end of its line. */
 const UPI_LINK = /upi:\/\/.*/i
 const LINK = /\b[a-z][a-z\d+.-]*:\/\/\S+/gi
+/** Spaces are a shop's own doing where a field follows, as in `note=Bill {no}`. */
+const WHOLE_LINK = /^[a-z][a-z\d+.-]*:\/\/(?:\S+|.*\{.*)$/i
 const BARE_LINK = /^(?:[a-z\d-]+\.)+[a-z]{2,}\/\S+$/i
-const ADDRESS = /[a-z\d][\w.-]*@[a-z][a-z\d]*(?:[.-][a-z\d]+)*/gi
 /** An e-mail address has a dot after its `@`, and a bank's handle has none. */
-const UPI_ID = /@[a-z\d]+(?:\.ifsc\.npci)?$/i
-/** A phone number, tax number or random key. */
-const OTHER_PIX_KEY = /^(?:[\d\s()+./-]{8,}|[\da-f-]{32,36})$/i
+const UPI_ID = /^[a-z\d][\w.-]*@[a-z][a-z\d]*(?:\.ifsc\.npci)?$/i
+/** An e-mail address, a phone or tax number, or a random key. */
+const PIX_KEY = /^(?:[^\s@]+@\S+\.\w+|[\d\s()+./-]{8,}|[\da-f-]{32,36})$/i
 
 /** Other scripts take nine characters a letter, which makes the code dense. */
 const SHORT_NAME = /^[ -z]{1,40}$/
@@ -40,7 +41,7 @@ function findEmv(text: string): TypedCode {
 }
 
 export function isUpiId(text: string): boolean {
-  return text.match(ADDRESS)?.[0] === text && UPI_ID.test(text)
+  return UPI_ID.test(text)
 }
 
 /**
@@ -56,21 +57,20 @@ export function readTypedCode(typed: string, shopName: string): TypedCode {
   if (upi) return readUpi(upi) ? accept(upi) : refuse("damaged")
 
   const links = text.match(LINK) ?? []
-  if (links[0] === text) return accept(text)
+  if (WHOLE_LINK.test(text)) return accept(text)
   if (BARE_LINK.test(text)) return accept(`https://${text}`)
 
   // Keyboards put spaces around the `@`, and type digits in their own script.
   const tight = withLatinDigits(text).replace(/ ?@ ?/g, "@")
-  const addresses = tight.match(ADDRESS) ?? []
-  const [address] = addresses
-  // In `corner store@bank`, taking `store@bank` would pay someone else.
-  const isWhole = /(?:^|[:\n]\s*)$/.test(tight.split(address ?? "")[0])
-  if (addresses.length === 1 && isUpiId(address!) && isWhole) {
-    const id = address!.toLowerCase()
-    const name = SHORT_NAME.test(shopName) ? shopName : id.split("@")[0]
-    return accept(upiLink(id, name))
+  // Only a whole line counts: the end of `corner store@bank` is someone else.
+  const ids = tight
+    .split(/[:\r\n]/)
+    .map((line) => line.trim().replace(/\.$/, "").toLowerCase())
+    .filter(isUpiId)
+  if (ids.length === 1) {
+    const name = SHORT_NAME.test(shopName) ? shopName : ids[0].split("@")[0]
+    return accept(upiLink(ids[0], name))
   }
-  if (links.length === 1 && addresses.length === 0) return accept(links[0]!)
-  const isPixKey = address === tight || OTHER_PIX_KEY.test(tight)
-  return refuse(isPixKey ? "pixKey" : "unknown")
+  if (links.length === 1) return accept(links[0]!.replace(/[.,!)]$/, ""))
+  return refuse(PIX_KEY.test(tight) ? "pixKey" : "unknown")
 }

@@ -4,12 +4,12 @@ import { type Moment, writeMoment } from "@/lib/calendar/dates"
 import {
   type DefaultTextKey,
   defaultTextSchema,
+  isEmpty,
   keyAt,
 } from "@/lib/default-text-settings"
 import type { Language } from "@/lib/locales/languages"
 import { createTranslator } from "@/lib/locales/translator"
 import type { Settings } from "@/lib/settings"
-import { isBlank } from "@/lib/text"
 
 const setting = defaultTextSchema.entries
 
@@ -39,7 +39,10 @@ export type DefaultTextOptions = v.InferOutput<typeof defaultTextOptionsSchema>
 
 const translator = createTranslator()
 
-export function copyNamesOf(settings: Settings, language: Language): string[] {
+export function copyNamesOf(
+  settings: Pick<Settings, "copyNames">,
+  language: Language,
+): string[] {
   const t = translator.getFixedT(language)
   return (
     settings.copyNames ?? [
@@ -53,12 +56,13 @@ function defaultTextOf(
   settings: Settings,
   key: DefaultTextKey,
 ): DefaultText | null {
-  const text = settings[key]
-  const picture = settings[`${key}Picture`]
-  const qr = settings[`${key}Qr`]
-  const isEmpty = !picture && isBlank(text) && isBlank(qr)
-  if (isEmpty || !settings.defaultTextEnabled) return null
-  return { ...settings[`${key}Look`], picture, text, qr }
+  if (!settings.defaultTextEnabled || isEmpty(key, settings)) return null
+  return {
+    ...settings[`${key}Look`],
+    picture: settings[`${key}Picture`],
+    text: settings[key],
+    qr: settings[`${key}Qr`],
+  }
 }
 
 export function defaultTextOptions(
