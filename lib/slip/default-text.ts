@@ -1,17 +1,23 @@
-import type { FontSize } from "@/lib/geometry"
-import { readText } from "@/lib/layout/read-text"
-import type { Look } from "@/lib/default-text-settings"
+import type { End } from "@/lib/default-text-settings"
+import type { Alignment, FontSize } from "@/lib/geometry"
+import { AS_TYPED, readText } from "@/lib/layout/read-text"
+import { withAmount } from "@/lib/payment/amount-in-code"
+import { paymentEnds } from "@/lib/payment/shop-codes"
+import {
+  dueOn,
+  type FieldSource,
+  fillCode,
+  fillText,
+} from "@/lib/slip/default-text-fields"
+import type { DefaultText } from "@/lib/slip/default-text-options"
 import type { Part } from "@/lib/slip/document"
-import type { Slip, SlipOptions } from "@/lib/slip/slip"
-import { copyNumberText } from "@/lib/slip/slip-number"
 import { isBlank } from "@/lib/text"
 
-export const FIELDS = ["date", "time", "no", "copy", "copies"] as const
-export type FieldName = (typeof FIELDS)[number]
+type SaleSlip = FieldSource & {
+  options: { align: Alignment; tidyLayout: boolean }
+}
 
-const FIELD = new RegExp(`\\{(${FIELDS.join("|")})\\}`, "g")
-
-const RULE: Part = { kind: "rule", character: "-" }
+const DIVIDER: Part = { kind: "rule", character: "-" }
 
 /** The first line that has text, with any blank lines above it. */
 const FIRST_LINE = /^[\s\p{Cf}]*[^\n\r\v\f\x85\u2028\u2029]*(?:\r\n|[^])?/u
@@ -19,65 +25,61 @@ const FIRST_LINE = /^[\s\p{Cf}]*[^\n\r\v\f\x85\u2028\u2029]*(?:\r\n|[^])?/u
 // Nothing is larger than L, so there the first line stands out in bold alone.
 const LARGER: Record<FontSize, FontSize> = { S: "M", M: "L", L: "L" }
 
-export function usesField(
-  { top, bottom }: SlipOptions,
-  field: FieldName,
-): boolean {
-  return [top, bottom].some((end) =>
-    [end?.text, end?.qr].some((text) => text?.includes(`{${field}}`)),
-  )
-}
+const AMOUNT_STYLE = { size: "L", align: "center", bold: false } as const
 
-/** `index` counts this job's copies from 0. */
-export function fillFields(text: string, slip: Slip, index: number): string {
-  const { date, time, firstCopy } = slip.options
-  const values: Record<FieldName, string | number> = {
-    date,
-    time,
-    no: copyNumberText(slip, index),
-    copy: firstCopy + index,
-    copies: firstCopy + slip.copies - 1,
-  }
-  return text.replace(FIELD, (_, field: FieldName) => String(values[field]))
-}
-
-function textParts(text: string, look: Look, options: SlipOptions): Part[] {
-  const { size, bold } = look
-  const style = { size, bold, align: look.align ?? options.align }
-  const reading = { tidy: options.tidyLayout, findsPriceLists: false }
-  if (!look.largeFirstLine) return readText(text, style, reading)
-
-  const [first] = text.match(FIRST_LINE)!
-  const rest = text.slice(first.length)
+function textParts(defaultText: DefaultText, slip: SaleSlip): Part[] {
+  const { text, size, bold, largeFirstLine } = defaultText
+  const style = { size, bold, align: defaultText.align ?? slip.options.align }
   const large = { ...style, size: LARGER[size], bold: bold || size === "L" }
+  const reading = { tidy: slip.options.tidyLayout, findsPriceLists: false }
+
+  const first = largeFirstLine ? text.match(FIRST_LINE)![0] : ""
+  const firstFilled = fillText(first, text, slip)
+  const restFilled = fillText(text.slice(first.length), text, slip)
+  if (isBlank(firstFilled + restFilled)) return []
   return [
-    ...readText(first, large, reading),
-    ...(rest ? readText(rest, style, reading) : []),
+    ...(firstFilled ? readText(firstFilled, large, reading) : []),
+    ...(restFilled ? readText(restFilled, style, reading) : []),
   ]
 }
 
-/** The default text at one end of a copy, with its divider on the side of the body. */
-export function defaultTextParts(
-  end: "top" | "bottom",
-  slip: Slip,
-  index: number,
-): Part[] {
+function codeParts(end: End, qr: string, slip: SaleSlip): Part[] {
+  const content = fillCode(qr, slip)
+  if (isBlank(content)) return []
+  const { options } = slip
+  const showsAmount =
+    options.amountInPaymentCode &&
+    paymentEnds((one) => options[one]?.qr ?? "").includes(end)
+  const due = showsAmount && dueOn(slip)
+  if (!due) return [{ kind: "qr", content }]
+  return [
+    { kind: "qr", content: withAmount(content, due) },
+    ...readText(due.written, AMOUNT_STYLE, AS_TYPED),
+  ]
+}
+
+/** The default text at one end of a slip, with its divider on the side of the body. */
+export function defaultTextAt(end: End, slip: SaleSlip): Part[] {
   const defaultText = slip.options[end]
   if (!defaultText) return []
-  const { picture: path, pictureSize: size, text, qr } = defaultText
+  const { picture: path, pictureSize: size, qr, divider } = defaultText
   const align = defaultText.align ?? slip.options.align
-  const filled = (some: string): string => fillFields(some, slip, index)
-  const parts: Part[] = []
-  if (path)
-    parts.push({
-      kind: "picture",
-      path,
-      treatment: "auto",
-      logo: { size, align },
-    })
-  if (!isBlank(text))
-    parts.push(...textParts(filled(text), defaultText, slip.options))
-  if (!isBlank(qr)) parts.push({ kind: "qr", content: filled(qr) })
-  if (!defaultText.divider) return parts
-  return end === "top" ? [...parts, RULE] : [RULE, ...parts]
+  const logo: Part[] = path
+    ? [{ kind: "picture", path, treatment: "auto", logo: { size, align } }]
+    : []
+  const parts = [
+    ...logo,
+    ...textParts(defaultText, slip),
+    ...codeParts(end, qr, slip),
+  ]
+  if (!divider || parts.length === 0) return parts
+  return end === "top" ? [...parts, DIVIDER] : [DIVIDER, ...parts]
 }
+
+export {
+  defaultTextParts,
+  fillFields,
+  usesField,
+  FIELDS,
+  type FieldName,
+} from "@/lib/slip/default-text-old"
