@@ -2,6 +2,7 @@ import type { SQLiteDatabase } from "expo-sqlite"
 
 import { COMMANDS } from "@/services/storage/migrations/commands"
 import { CREATE_TABLES } from "@/services/storage/migrations/create-tables"
+import { addJoinedWords } from "@/services/storage/migrations/joined-words"
 import { PRINTERS } from "@/services/storage/migrations/printers"
 import { SALES } from "@/services/storage/migrations/sales"
 import { refoldSavedTexts } from "@/services/storage/migrations/search"
@@ -20,6 +21,7 @@ export const MIGRATIONS: Migration[] = [
   PRINTERS,
   SALES,
   COMMANDS,
+  addJoinedWords,
 ]
 
 /** Runs all that are due in one transaction, so a failure changes nothing. */

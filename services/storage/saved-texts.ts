@@ -1,4 +1,4 @@
-import { foldForSearch, searchWords } from "@/lib/search"
+import { searchColumns, searchWords } from "@/lib/search"
 import { put, query } from "@/services/storage/database"
 
 export type SavedText = {
@@ -12,7 +12,7 @@ export type SavedText = {
 export function putSavedText(text: SavedText): Promise<void> {
   return put("savedTexts", {
     ...text,
-    folded: foldForSearch(`${text.title}\n${text.body}`),
+    ...searchColumns(text.title, text.body),
   })
 }
 
@@ -25,7 +25,8 @@ export function savedTextsPage(
   return query<SavedText>(
     `SELECT id, title, body, createdAt, updatedAt FROM savedTexts
      WHERE (updatedAt, id) < (?, ?)
-       AND NOT EXISTS (SELECT 1 FROM json_each(?) WHERE instr(folded, value) = 0)
+       AND NOT EXISTS (SELECT 1 FROM json_each(?)
+         WHERE instr(folded, value) = 0 AND instr(joinedWords, ' ' || value) = 0)
      ORDER BY updatedAt DESC, id DESC LIMIT ?`,
     ...[
       after?.updatedAt ?? "~",

@@ -12,13 +12,16 @@ test.each([
   ["СВЁКЛА", "свекла"],
   ["سُكَّر أبيـــض", "سكر ابيض"],
   ["שָׁלוֹם", "שלום"],
+  ["رقم ١٢٣", "رقم 123"],
+  ["১২৩", "123"],
+  ["ラーメン ｶﾞｽ", "らーめん がす"],
   ["Pre\u00adis\u200e", "preis"],
 ])("a search finds %s by %s", (one, other) => {
   expect(foldForSearch(one)).toBe(foldForSearch(other))
 })
 
-test.each(["பால்", "চিনি", "दाल", "ガス", "ข้าว", "한국"])(
-  "the marks that spell %s are kept",
+test.each(["பால்", "চিনি", "दाल", "がす", "ข้าว", "한국"])(
+  "the signs that spell %s are kept",
   (word) => expect(foldForSearch(word)).toBe(word),
 )
 
