@@ -2,7 +2,7 @@ import * as v from "valibot"
 
 import { DAY_MS } from "@/lib/calendar/days"
 
-const LONGEST_GAP_MS = 180 * DAY_MS
+const LONGEST_GAP_MS = 7 * DAY_MS
 
 /** Times are in milliseconds since 1970. */
 export const clockCheckSchema = v.object({
@@ -14,7 +14,7 @@ export const clockCheckSchema = v.object({
 
 export type ClockCheck = v.InferOutput<typeof clockCheckSchema>
 
-/** A clock that has jumped far ahead is believed once it has held for a day. */
+/** A clock that has jumped over a week is believed once it has held for a day. */
 export function checkClock(last: ClockCheck, now: number): ClockCheck {
   const believed = { believedAt: now, jumpedAt: null }
   if (now - last.believedAt <= LONGEST_GAP_MS) return believed
