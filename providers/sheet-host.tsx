@@ -22,6 +22,8 @@ type Question = {
   /** Stands between the message and the options. */
   body?: ReactNode
   options: Option[]
+  /** While this holds, the sheet cannot be answered or closed. */
+  isLocked?(): boolean
   /** Closed with no option taken. */
   onDismiss?(): void
 }
@@ -76,7 +78,11 @@ export function SheetHost(): ReactElement | null {
   if (!question) return null
 
   const answer = (then: (() => unknown) | undefined): void => {
-    if (useQuestions.getState().waiting[0] !== question) return
+    if (
+      useQuestions.getState().waiting[0] !== question ||
+      question.isLocked?.()
+    )
+      return
     closeSheet()
     then?.()
   }

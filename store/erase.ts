@@ -8,7 +8,7 @@ import { printerQueue, restoreLastPrinter } from "@/store/printer"
 import { searchSavedTexts } from "@/store/saved-texts"
 import { resetSettings } from "@/store/settings"
 
-/** Everything but the purchase. A print under way finishes first. */
+/** Everything but the purchase. Call it only while nothing is printing. */
 export async function eraseAllData(): Promise<void> {
   await printerQueue.release()
   await emptyDatabase()

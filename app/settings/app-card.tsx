@@ -4,6 +4,7 @@ import { useTranslation } from "react-i18next"
 import { chooseSetting } from "@/app/actions/settings"
 import { restore, upgrade } from "@/app/actions/upgrade"
 import { useBusy } from "@/app/hooks/use-busy"
+import { askToErase } from "@/app/settings/erase-question"
 import { ActionRow } from "@/components/action-row"
 import { LinkRow } from "@/components/link-row"
 import { SectionCard } from "@/components/section-card"
@@ -12,10 +13,7 @@ import {
   LANGUAGE_NAMES,
   LANGUAGES,
 } from "@/lib/locales/languages"
-import { confirm } from "@/providers/sheet-host"
-import { notify } from "@/providers/toast-host"
 import { useEntitlement } from "@/store/entitlement"
-import { eraseAllData } from "@/store/erase"
 import { useSettings } from "@/store/settings"
 
 export function AppCard(): ReactElement {
@@ -32,19 +30,6 @@ export function AppCard(): ReactElement {
       t("settings.language"),
       [null, ...LANGUAGES].map((value) => ({ value, title: nameOf(value) })),
     )
-
-  const erase = async (): Promise<void> => {
-    if (
-      !(await confirm(
-        t("settings.eraseTitle"),
-        t("settings.eraseMessage"),
-        t("settings.erase"),
-      ))
-    )
-      return
-    await eraseAllData()
-    notify("success", t("settings.erased"))
-  }
 
   return (
     <SectionCard title={t("settings.app")}>
@@ -74,7 +59,7 @@ export function AppCard(): ReactElement {
         hue="red"
         title={t("settings.erase")}
         disabled={isBusy}
-        onPress={() => run(erase)}
+        onPress={askToErase}
       />
     </SectionCard>
   )

@@ -12,6 +12,7 @@ import {
   tap,
   texts,
   type,
+  wait,
 } from "@/tests/support/phone-app"
 import {
   DAY_MS,
@@ -139,6 +140,8 @@ test("Clear all data asks, and then keeps only the purchase", async () => {
   await tap("Settings", "Clear all data", "Cancel")
   expect(rowCounts()).toEqual([1, 1, 1, 1])
   await tap("Clear all data", "Clear all data")
+  expect(rowCounts()).toEqual([1, 1, 1, 1])
+  await tap("Yes, delete everything", "Clear all data")
   expectText("All data was cleared")
   expect([rowCounts(), keptImages(), bluetooth.sockets()]).toEqual([
     [0, 0, 0, 0],
@@ -152,4 +155,14 @@ test("Clear all data asks, and then keeps only the purchase", async () => {
   await launch()
   expectText("Disconnected")
   expect([texts(BANNER), storedValue("entitlement")]).toEqual([[], PAID])
+})
+
+test("Clear all data says that it must wait for a print, and erases nothing after it", async () => {
+  await launchConnected()
+  await type("Text to print", "Rice\n".repeat(100))
+  await tap("Print 1 copy", "Settings", "Clear all data")
+  expectText("Wait for the current print to finish")
+  expect(texts("Clear all data?")).toEqual([])
+  await wait(12_000)
+  expect(historyRows()).toMatchObject([{ status: "sent" }])
 })
