@@ -22,6 +22,7 @@ import { backButton } from "@/app/frame/frame"
 import { navigation, type StackRoutes, type TabRoutes } from "@/app/routes"
 import { Icon, type IconName } from "@/components/icon"
 import { Label } from "@/components/label"
+import { StackTitle } from "@/components/stack-title"
 import { shieldTaps } from "@/components/tap-shield"
 import { palette } from "@/lib/palette"
 import { isMirrored } from "@/services/direction"
@@ -126,7 +127,7 @@ export function Navigator(): ReactElement {
       <Stack.Navigator
         screenOptions={{
           headerLeft: backButton,
-          headerTitleStyle: { fontFamily: "Inter_600SemiBold", fontSize: 18 },
+          headerTitle: ({ children }) => <StackTitle title={children} />,
         }}
       >
         <Stack.Screen

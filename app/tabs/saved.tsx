@@ -11,6 +11,7 @@ import { Label } from "@/components/label"
 import { ListCard } from "@/components/list-card"
 import { SearchField } from "@/components/search-field"
 import { TabHeader } from "@/components/tab-header"
+import { ToastSlot } from "@/components/toast-slot"
 import { LIMITS } from "@/lib/limits"
 import { firstLine } from "@/lib/text"
 import { reporting } from "@/providers/toast-host"
@@ -107,6 +108,7 @@ export default function SavedScreen(): ReactElement {
         keyboardDismissMode="on-drag"
         contentContainerClassName="grow gap-3 p-3"
       />
+      <ToastSlot />
     </View>
   )
 }
