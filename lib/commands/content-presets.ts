@@ -1,6 +1,8 @@
 import { Buffer } from "buffer"
 
-import { parseCommand, toHex } from "@/lib/commands/parse"
+import { bytesOfCommand } from "@/lib/commands/attached"
+import { code128Data } from "@/lib/commands/code-128"
+import { toHex } from "@/lib/commands/parse"
 import { withLatinDigits } from "@/lib/digits"
 import { encodeBarcode } from "@/lib/emulator/symbols/barcode"
 import { qrSize } from "@/lib/emulator/symbols/symbols"
@@ -30,8 +32,10 @@ export type ContentPreset = {
   isNumeric: boolean
   /** The bytes, or what is wrong with the content. */
   build(content: string, widthDots: number): number[] | Message
-  /** The content in one of the commands that `build` writes. */
-  read(command: Command): string | undefined
+  /** The content that a command carries, and all that this preset writes for it. */
+  read(
+    command: Command,
+  ): { content: string; written: number[] | Message } | undefined
 }
 
 /** Codes are sized for the narrowest paper, so that they fit any printer. */
@@ -72,11 +76,13 @@ function barcode(symbology: Symbology, data: string): number[] {
   ])
 }
 
-function barcodeText({ id, args }: Command): string | undefined {
-  if (id !== "barcode") return undefined
-  const { symbology, data } = readBarcode(args)
-  const text = Buffer.from(data).toString("latin1")
-  return symbology && encodeBarcode(symbology, text)?.text
+function barcodeReader(wanted: Symbology): ContentPreset["read"] {
+  return ({ id, args }) => {
+    if (id !== "barcode") return undefined
+    const data = Buffer.from(readBarcode(args).data).toString("latin1")
+    const content = encodeBarcode(wanted, data)?.text
+    return content ? { content, written: barcode(wanted, data) } : undefined
+  }
 }
 
 function ean13(content: string): number[] | Message {
@@ -88,25 +94,9 @@ function ean13(content: string): number[] | Message {
     : say("error.checkDigit", { digit: whole[12] })
 }
 
-// As bytes, the pairs 16 04, 16 05 and 16 20 would be real-time commands.
-const DIGIT_PAIRS = /(?:(?!16(?:0[45]|20))\d\d){3,}/g
-
-/** Code set B, which every printer has, and set C only where B is too wide. */
 function code128(content: string, widthDots: number): number[] | Message {
-  const text = content.trim()
-  if (!/^[ -~]+$/.test(text)) return say("error.code128")
-  const plain = `{B${text.replace(/\{/g, "{{")}`
-  const compact = plain
-    .replace(DIGIT_PAIRS, (digits) => {
-      const pairs = digits.match(/../g)!.map(Number)
-      return `{C${String.fromCharCode(...pairs)}{B`
-    })
-    .replace(/^\{B(?=\{C)/, "")
-    .replace(/([^{])\{B$/, "$1")
-  const data = [plain, compact].find(
-    (each) => modulesOf("Code 128", each) * 2 <= widthDots,
-  )
-  return data ? barcode("Code 128", data) : say("error.codeTooLong")
+  const data = code128Data(content, widthDots)
+  return typeof data === "string" ? barcode("Code 128", data) : data
 }
 
 function qrFunction(fn: number, ...args: number[]): number[] {
@@ -122,11 +112,11 @@ function qrFunction(fn: number, ...args: number[]): number[] {
 }
 
 function qrCode(content: string): number[] | Message {
-  if (exceeds(content, LIMITS.qr)) return say("error.codeTooLong")
+  if (exceeds(content, LIMITS.qr)) return say("error.qrTooLong")
   // A printer obeys real-time commands even inside a code's content.
   const text = dropLoneSurrogates(content).replace(/[\0-\b\v-\x1f]/g, "")
   const data = Buffer.from(text.trim())
-  if (data.length > MOST_QR_BYTES) return say("error.codeTooLong")
+  if (data.length > MOST_QR_BYTES) return say("error.qrTooLong")
   const size = qrSize(data, "M")
   const dots = Math.round((NARROWEST * QR_SHARE_OF_PAPER) / size)
   return centred([
@@ -157,31 +147,35 @@ const PRESETS = {
     hint: say("preset.ean13Hint"),
     isNumeric: true,
     build: ean13,
-    read: barcodeText,
+    read: barcodeReader("EAN-13"),
   },
   code128: {
     asks: say("preset.barcodeContent"),
     hint: say("preset.code128Hint"),
     isNumeric: false,
     build: code128,
-    read: barcodeText,
+    read: barcodeReader("Code 128"),
   },
   qr: {
     asks: say("preset.qrContent"),
     hint: say("preset.qrHint"),
     isNumeric: false,
     build: qrCode,
-    read: ({ id, args }) =>
-      id === "symbol" && args[3] === STORE_SYMBOL
-        ? Buffer.from(args.subarray(5)).toString()
-        : undefined,
+    read({ id, args }) {
+      if (id !== "symbol" || args[3] !== STORE_SYMBOL) return undefined
+      const content = Buffer.from(args.subarray(5)).toString()
+      return { content, written: qrCode(content) }
+    },
   },
   logo: {
     asks: say("preset.logoNumber"),
     hint: say("preset.logoHint"),
     isNumeric: true,
     build: logo,
-    read: ({ id, args }) => (id === "printLogo" ? `${args[0]}` : undefined),
+    read: ({ id, args }) =>
+      id === "printLogo"
+        ? { content: `${args[0]}`, written: logo(`${args[0]}`) }
+        : undefined,
   },
 } satisfies Record<string, ContentPreset>
 
@@ -207,12 +201,11 @@ export function fillPreset(
 
 /** The preset that wrote a saved value, so that its content can be edited. */
 export function presetOfValue(value: string): FilledPreset | undefined {
-  const parsed = parseCommand(value)
-  const commands = parsed.ok ? decode(parsed.bytes).filter(isCommand) : []
-  return CONTENT_PRESET_IDS.flatMap((id) => {
-    const content = commands.map(CONTENT_PRESETS[id].read).find(Boolean)
-    return content ? [{ id, content }] : []
-  }).find((filled) =>
-    PAPER_WIDTHS.some((width) => fillPreset(filled, width).value === value),
-  )
+  const commands = decode(bytesOfCommand({ value })).filter(isCommand)
+  for (const id of CONTENT_PRESET_IDS) {
+    const read = commands.map(CONTENT_PRESETS[id].read).find(Boolean)
+    if (Array.isArray(read?.written) && toHex(read.written) === value)
+      return { id, content: read.content }
+  }
+  return undefined
 }
