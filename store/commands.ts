@@ -1,37 +1,69 @@
 import { randomUUID } from "expo-crypto"
 import { create } from "zustand"
+import { useShallow } from "zustand/react/shallow"
 
 import type { CustomCommand } from "@/lib/commands/custom-command"
-import { allCommands } from "@/services/storage/commands"
+import { isForPrinter, isInUse } from "@/lib/commands/scope"
+import { allCommands, putCommandOrder } from "@/services/storage/commands"
 import { put, remove } from "@/services/storage/database"
+import { useSettings } from "@/store/settings"
 
-export type CommandFields = Omit<CustomCommand, "id" | "createdAt">
+export type CommandFields = Omit<CustomCommand, "id" | "position" | "createdAt">
 
+/** Every printer's commands, in their order. */
 export const useCommands = create<{ commands: CustomCommand[] }>(() => ({
   commands: [],
 }))
+
+/** The commands that are for the current printer or for all. */
+export function useCurrentCommands(): CustomCommand[] {
+  const address = useSettings((settings) => settings.printerAddress)
+  return useCommands(
+    useShallow(({ commands }) =>
+      commands.filter((command) => isForPrinter(command, address)),
+    ),
+  )
+}
 
 export async function restoreCommands(): Promise<void> {
   useCommands.setState({ commands: await allCommands() })
 }
 
-/** Adds a new command unless `original` is given. */
+function lastPosition(): number {
+  return useCommands.getState().commands.at(-1)?.position ?? 0
+}
+
+/** Adds a new command unless `original` is given. In a new place, it goes last. */
 export async function saveCommand(
-  { name, value, pinned, attachment }: CommandFields,
+  fields: CommandFields,
   original?: CustomCommand,
 ): Promise<void> {
-  const { id, createdAt } = original ?? {
-    id: randomUUID(),
-    createdAt: new Date().toISOString(),
-  }
+  const { name, value, pinned, attachment, printerAddress } = fields
   await put("commands", {
-    id,
+    id: original?.id ?? randomUUID(),
     name: name.trim(),
     value,
     pinned,
     attachment,
-    createdAt,
+    printerAddress: (isInUse(fields) && printerAddress) || null,
+    position:
+      original?.attachment === attachment
+        ? original.position
+        : lastPosition() + 1,
+    createdAt: original?.createdAt ?? new Date().toISOString(),
   })
+  await restoreCommands()
+}
+
+/** Puts a command on the other side of `passed`. The rest keep their order. */
+export async function moveCommand(
+  moved: CustomCommand,
+  passed: CustomCommand,
+): Promise<void> {
+  const ids = useCommands.getState().commands.map(({ id }) => id)
+  const to = ids.indexOf(passed.id)
+  ids.splice(to, 0, ...ids.splice(ids.indexOf(moved.id), 1))
+  await putCommandOrder(ids)
   await restoreCommands()
 }
 

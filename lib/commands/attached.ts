@@ -1,10 +1,12 @@
-import { joinBytes } from "@/lib/bytes"
+import { joinBytes, NO_BYTES } from "@/lib/bytes"
+import { findTextWithoutPage } from "@/lib/commands/code-page"
 import {
-  type Attachment,
   ATTACHMENTS,
   type CustomCommand,
+  PLACES,
 } from "@/lib/commands/custom-command"
 import { parseCommand } from "@/lib/commands/parse"
+import { isForPrinter } from "@/lib/commands/scope"
 import { createPrintHead, type PrintHead } from "@/lib/emulator/paper"
 import {
   fontOf,
@@ -16,14 +18,15 @@ import {
 import type { Attached, TextModes } from "@/lib/escpos/attached"
 import { type CommandId, hasFlag } from "@/lib/escpos/command-table"
 import { spell } from "@/lib/escpos/control-codes"
-import { decode, type Token } from "@/lib/escpos/decoder"
-import type { Setup } from "@/lib/escpos/encoder"
+import { decode, isCommand, type Token } from "@/lib/escpos/decoder"
+import { encodeReset, selectCodePage, type Setup } from "@/lib/escpos/encoder"
 import { PICTURE_COMMANDS } from "@/lib/escpos/picture-commands"
 import { type Segment, setupSegment } from "@/lib/escpos/segment"
 import { CELL_WIDTH } from "@/lib/geometry"
-import type { Settings } from "@/lib/settings"
+import { type Profile, profileIn, type Settings } from "@/lib/settings"
 
-type Command = Pick<CustomCommand, "value" | "attachment">
+type Command = Pick<CustomCommand, "value" | "attachment"> &
+  Partial<Pick<CustomCommand, "printerAddress">>
 
 /** Margins and spacing that leave fewer columns than this are undone. */
 const LEAST_COLUMNS = 8
@@ -74,21 +77,37 @@ export function customSegments(
   return measured(bytes, createPrintHead({ widthDots, measureOnly: true }))
 }
 
-function bytesFor(commands: Command[], attachment: Attachment): Uint8Array {
-  return joinBytes(
-    commands
-      .filter((command) => command.attachment === attachment)
-      .map((command) => parseCommand(command.value))
-      .flatMap((parsed) => (parsed.ok ? [parsed.bytes] : [])),
+/** A value that does not parse sends nothing. */
+export function bytesOfCommand({ value }: { value: string }): Uint8Array {
+  const parsed = parseCommand(value)
+  return parsed.ok ? parsed.bytes : NO_BYTES
+}
+
+function includesAny(tokens: Token[], ids: CommandId[]): boolean {
+  return tokens.some((token) => isCommand(token) && ids.includes(token.id))
+}
+
+/** What the app does not know may be a setting too. */
+function mayLeaveSetting(token: Token): boolean {
+  if (!isCommand(token)) return token.kind === "unknown"
+  return (
+    token.id === "initialize" ||
+    hasFlag(token, "setting") ||
+    (hasFlag(token, "byMaker") && !hasFlag(token, "effect"))
   )
 }
 
-export function attachedCommands(
-  commands: Command[],
-  widthDots: number,
-): Attached {
+function attachedCommands(commands: Command[], profile: Profile): Attached {
+  const widthDots = profile.paperWidthDots
   const head = createPrintHead({ widthDots, measureOnly: true })
   const textModes = (): TextModes => textModesOf(head.modes(), widthDots)
+  const [before, after, last] = PLACES.map((place) =>
+    joinBytes(
+      commands
+        .filter(({ attachment }) => attachment === place)
+        .map(bytesOfCommand),
+    ),
+  )
 
   function set(bytes: number[]): Segment {
     const segment = setupSegment(bytes)
@@ -96,28 +115,41 @@ export function attachedCommands(
     return segment
   }
 
-  /** What follows a slip prints as the editor shows it, not in the slip's style. */
-  function afterSlip(attachment: Attachment): Segment[] {
-    const bytes = bytesFor(commands, attachment)
-    const reset = decode(bytes).some(prints) ? [set(LEFT_AT_SIZE_S)] : []
-    return [...reset, ...measured(bytes, head)]
+  function inCodePage(bytes: Uint8Array): Segment[] {
+    const select = findTextWithoutPage(bytes)
+      ? [set(selectCodePage(profile, true))]
+      : []
+    return [...select, ...measured(bytes, head)]
   }
 
-  const before = bytesFor(commands, "beforeCopy")
-  const beforeCopy = measured(before, head)
+  /** What follows a slip prints as the editor shows it, not in the slip's style. */
+  function afterSlip(bytes: Uint8Array): Segment[] {
+    const restyle = decode(bytes).some(prints) ? [set(LEFT_AT_SIZE_S)] : []
+    return [...restyle, ...inCodePage(bytes)]
+  }
+
+  const beforeCopy = inCodePage(before)
   if (isTooNarrow(textModes())) {
     const wholePaper = spell("ESC SP NUL GS L NUL NUL GS W")
     beforeCopy.push(set([...wholePaper, widthDots & 0xff, widthDots >> 8]))
   }
+  const modes = textModes()
+  const afterCopy = afterSlip(after)
+
+  const reset = encodeReset(profile)
+  measured(reset.bytes, head)
+  const afterJob = afterSlip(last)
+  if (decode(last).some(mayLeaveSetting)) afterJob.push(reset)
+
+  const inCopy = [before, after].flatMap((bytes) => decode(bytes))
   return {
     beforeCopy,
-    modes: textModes(),
-    changesCodeTable: decode(before).some(
-      (token) =>
-        token.kind === "command" && CHANGE_CODE_TABLE.includes(token.id),
-    ),
-    afterCopy: afterSlip("afterCopy"),
-    afterJob: afterSlip("afterJob"),
+    afterCopy,
+    afterJob,
+    modes,
+    changesCodeTable: includesAny(decode(before), CHANGE_CODE_TABLE),
+    changesLineSpacing: includesAny(inCopy, ["lineSpacing"]),
+    leavesSettings: inCopy.some(mayLeaveSetting),
   }
 }
 
@@ -126,15 +158,17 @@ export function findTooWide<T extends Command>(
   commands: T[],
   widthDots: number,
 ): T[] {
-  const options = { widthDots, measureOnly: true }
-  const inSlip = createPrintHead(options)
+  const newHead = (): PrintHead =>
+    createPrintHead({ widthDots, measureOnly: true })
+  const inCopy = newHead()
+  const heads = { beforeCopy: inCopy, afterCopy: inCopy, afterJob: newHead() }
   return ATTACHMENTS.flatMap((attachment) =>
     commands.filter((command) => command.attachment === attachment),
   ).filter((command) => {
     const head =
-      command.attachment === "none" ? createPrintHead(options) : inSlip
+      command.attachment === "none" ? newHead() : heads[command.attachment]
     const known = head.paper().faults.length
-    measured(bytesFor([command], command.attachment), head)
+    measured(bytesOfCommand(command), head)
     return head
       .paper()
       .faults.slice(known)
@@ -142,16 +176,10 @@ export function findTooWide<T extends Command>(
   })
 }
 
+/** The current printer's profile, with the commands that are attached for it. */
 export function composeSetup(settings: Settings, commands: Command[]): Setup {
-  const { paperWidthDots, codePage, codeTable, feedLines, cutAtEnd, pace } =
-    settings
-  return {
-    paperWidthDots,
-    codePage,
-    codeTable,
-    feedLines,
-    cutAtEnd,
-    pace,
-    attached: attachedCommands(commands, paperWidthDots),
-  }
+  const { feedLines, printerAddress } = settings
+  const profile = profileIn(settings)
+  const own = commands.filter((each) => isForPrinter(each, printerAddress))
+  return { ...profile, feedLines, attached: attachedCommands(own, profile) }
 }

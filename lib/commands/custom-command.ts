@@ -1,9 +1,8 @@
-export const ATTACHMENTS = [
-  "none",
-  "beforeCopy",
-  "afterCopy",
-  "afterJob",
-] as const
+/** Where in a print a command can go, in the order of sending. */
+export const PLACES = ["beforeCopy", "afterCopy", "afterJob"] as const
+export type Place = (typeof PLACES)[number]
+
+export const ATTACHMENTS = ["none", ...PLACES] as const
 export type Attachment = (typeof ATTACHMENTS)[number]
 
 export type CustomCommand = {
@@ -12,5 +11,9 @@ export type CustomCommand = {
   value: string
   pinned: boolean
   attachment: Attachment
+  /** The one printer that it is attached or pinned for, or null for all. */
+  printerAddress: string | null
+  /** Commands are listed and sent in this order. */
+  position: number
   createdAt: string
 }

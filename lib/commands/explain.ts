@@ -6,7 +6,7 @@ import { decode, type Token } from "@/lib/escpos/decoder"
 import { type Message, say } from "@/lib/message"
 import type { CodePage } from "@/lib/settings"
 
-export type Meaning = { hex: string; message: Message }
+export type Meaning = { token: Token; hex: string; message: Message }
 
 function joinUnknown(tokens: Token[]): Token[] {
   const joined: Token[] = []
@@ -44,7 +44,8 @@ export function explainBytes(bytes: Uint8Array, codePage: CodePage): Meaning[] {
     if (token.kind === "command" && token.id === "codeTable") {
       page = pageOfTable(token.args[0]) ?? codePage
     }
+    if (token.kind === "command" && token.id === "initialize") page = 437
     const piece = bytes.subarray(token.start, token.end)
-    return { hex: toHex(piece), message: describe(token, piece, page) }
+    return { token, hex: toHex(piece), message: describe(token, piece, page) }
   })
 }

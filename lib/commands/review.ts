@@ -52,7 +52,7 @@ function whyNotAttach(
 /** All that the editor says about a value as it is typed. */
 export function reviewCommand(
   value: string,
-  codePage: CodePage,
+  codePage: CodePage = 437,
   widthDots: number = PAPER_WIDTHS[0],
   attachment: Attachment = "none",
 ): Review {

@@ -1,6 +1,6 @@
 import { isTooNarrow, prints, textModesOf } from "@/lib/commands/attached"
 import type { Attachment } from "@/lib/commands/custom-command"
-import { anyHasFlag, type Warning } from "@/lib/commands/warnings"
+import { anyHasFlag, deselects, type Warning } from "@/lib/commands/warnings"
 import type { PrintHead } from "@/lib/emulator/paper"
 import {
   type Command,
@@ -51,6 +51,8 @@ const NOT_FOR_SLIPS: Partial<Record<CommandId, Warning>> = {
 }
 
 function settingWarnings({ id, args }: Command): Warning[] {
+  // A cut that waits has a warning of its own.
+  if (id === "cut") return []
   if (id === "printMode") {
     const { width, height, fontB, bold, underline } = readPrintMode(args[0])
     if (width * height === 1) return [UNDONE]
@@ -88,16 +90,14 @@ export function losesSlip(tokens: Token[], attachment: Attachment): boolean {
   const commands = tokens.filter(isCommand)
   if (attachment !== "afterJob" && commands.some(restarts)) return true
   let isInPageMode = false
-  let isDeselected = false
-  for (const { id, args } of commands) {
+  for (const { id } of commands) {
     if (id === "powerOff" || id === "clearBuffers") return true
-    if (id === "selectDevice") isDeselected = (args[0] & 1) === 0
     if (id === "pageMode") isInPageMode = true
     if (["standardMode", "formFeed", "initialize"].includes(id)) {
       isInPageMode = false
     }
   }
-  return isInPageMode || isDeselected
+  return isInPageMode || deselects(tokens)
 }
 
 /** Where a command's settings will not reach the slips as they stand. */

@@ -1,3 +1,4 @@
+import { findTextWithoutPage } from "@/lib/commands/code-page"
 import { MOST_ZEROS, zerosToFinish } from "@/lib/commands/unfinished"
 import { createPrintHead, type PrintHead } from "@/lib/emulator/paper"
 import type { SymbolFault } from "@/lib/emulator/symbols/symbols"
@@ -14,6 +15,8 @@ export type Warning = {
     | SymbolFault["code"]
     | "cutWaits"
     | "permanent"
+    | "noCodePage"
+    | "deselects"
     | "undoneByNextPrint"
     | "slipSetsAlignment"
     | "slipSetsSize"
@@ -26,7 +29,7 @@ export type Warning = {
     | "replyNotShown"
   message: Message
   /** Where the user gets what the command was meant to do. */
-  remedy?: "attach" | "printOptions" | "settings"
+  remedy?: "attach" | "addCodePage" | "printOptions" | "settings"
 }
 
 /** Skips unknown and incomplete commands, so `leftover` counts only unended lines. */
@@ -44,6 +47,15 @@ export function headAfter(
 
 export function anyHasFlag(tokens: Token[], flag: Flag): boolean {
   return tokens.some((token) => isCommand(token) && hasFlag(token, flag))
+}
+
+/** After `ESC = 0` a printer ignores all but `ESC = 1`, so no slip can undo it. */
+export function deselects(tokens: Token[]): boolean {
+  const last = tokens
+    .filter(isCommand)
+    .filter(({ id }) => id === "selectDevice")
+    .at(-1)
+  return last !== undefined && (last.args[0] & 1) === 0
 }
 
 function describeFault(fault: SymbolFault): Message {
@@ -98,6 +110,13 @@ export function findWarnings(
   }
   if (anyHasFlag(tokens, "permanent")) {
     warnings.push({ code: "permanent", message: say("warning.permanent") })
+  }
+  if (deselects(tokens)) {
+    warnings.push({ code: "deselects", message: say("warning.deselects") })
+  }
+  if (leftover === 0 && findTextWithoutPage(bytes)) {
+    const message = say("warning.noCodePage")
+    warnings.push({ code: "noCodePage", message, remedy: "addCodePage" })
   }
   return warnings
 }

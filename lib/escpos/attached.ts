@@ -19,8 +19,13 @@ export type Attached = {
   beforeCopy: Segment[]
   /** Before the feed. */
   afterCopy: Segment[]
+  /** They start from a printer as the editor assumes it, and leave it so. */
   afterJob: Segment[]
   /** Whether `beforeCopy` may leave the printer on another code page. */
   changesCodeTable: boolean
+  /** Whether a copy's commands may leave another line spacing for its feed. */
+  changesLineSpacing: boolean
+  /** Whether a copy's commands may leave any setting behind. */
+  leavesSettings: boolean
   modes: TextModes
 }

@@ -7,8 +7,10 @@ import { type Message, say } from "@/lib/message"
  * - `reply`: the printer answers it.
  * - `effect`: it prints a code or a stored picture, or does what leaves no ink.
  * - `outOfRange`: a parameter has a value that the manuals do not list.
+ * - `byMaker`: only some makers' printers know it, or they read it differently.
  */
-export type Flag = "setting" | "permanent" | "reply" | "effect" | "outOfRange"
+export type Flag =
+  "byMaker" | "setting" | "permanent" | "reply" | "effect" | "outOfRange"
 
 /** `args` is always every byte of a complete command after its prefix. */
 export type FromArgs<T> = (args: Uint8Array) => T
@@ -63,6 +65,8 @@ export function wordAt(bytes: Uint8Array, at: number): number {
 export function choiceOf(byte: number): number {
   return byte >= 0x30 && byte <= 0x39 ? byte - 0x30 : byte
 }
+
+export const BY_MAKER = { byMaker: true } as const
 
 /** The data of the `GS (` family, whose length is in pL and pH. */
 export const COUNTED = { data: wordAt }

@@ -1,8 +1,10 @@
 import {
   argIn,
+  BY_MAKER,
   choiceOf,
   choicesUpTo,
   command,
+  type CommandSpec,
   COUNTED,
   dots,
   effect,
@@ -93,6 +95,14 @@ const readsMemory = argIn(3, 2, 3, 4, 5, 50, 51, 52, 53)
 
 const readsLogos = argIn(2, 61)
 
+/** Every function of these families gives its length, so it can be skipped. */
+function otherFunction(prefix: string): CommandSpec {
+  return command(prefix, "fn pL pH", otherSetting, {
+    ...BY_MAKER,
+    data: (bytes, at) => wordAt(bytes, at + 1),
+  })
+}
+
 /** Paper movement, the cutter, the drawer, set-up and status. */
 export const DEVICE_COMMANDS = {
   padding: command("NUL", "", say("meaning.ignored"), { data: paddingLength }),
@@ -109,6 +119,7 @@ export const DEVICE_COMMANDS = {
   cut: command("GS V", "m", cutMeaning, {
     data: (bytes, at) => (cutKind(bytes[at]) ? 1 : 0),
     outOfRange: isUnlistedCut,
+    setting: ([m]) => cutKind(m) === "waits",
   }),
   onePointCut: command("ESC i", "", partialCut),
   threePointCut: command("ESC m", "", partialCut),
@@ -120,22 +131,34 @@ export const DEVICE_COMMANDS = {
     choicesUpTo(1),
   ),
   drawerNow: effect("DLE DC4 SOH", "m t", ([m, t]) => drawer(m, t * 100)),
-  bell: effect("BEL", "", beep),
-  beep: effect("ESC B", "n t", ([n]) => named(beep, `${n}×`)),
-  beepAndFlash: effect("ESC C", "m t n", beep),
-  beeper: effect("ESC ( A", "pL pH", beep, COUNTED),
-  beepNow: effect("DLE DC4 ETX", "a n r t1 t2", beep, { reply: true }),
-  selfTest: effect("DC2 T", "", selfTest),
-  testPrint: effect("GS ( A", "pL pH", selfTest, COUNTED),
+  bell: effect("BEL", "", beep, BY_MAKER),
+  beep: effect("ESC B", "n t", ([n]) => named(beep, `${n}×`), BY_MAKER),
+  beepAndFlash: effect("ESC C", "m t n", beep, BY_MAKER),
+  beeper: effect("ESC ( A", "pL pH", beep, { ...COUNTED, ...BY_MAKER }),
+  beepNow: effect("DLE DC4 ETX", "a n r t1 t2", beep, {
+    ...BY_MAKER,
+    reply: true,
+  }),
+  selfTest: effect("DC2 T", "", selfTest, BY_MAKER),
+  testPrint: effect("GS ( A", "pL pH", selfTest, { ...COUNTED, ...BY_MAKER }),
 
   // The low five bits count steps of 5%, from 50%.
-  density: setting("DC2 #", "n", ([n]) =>
-    named(density, `${50 + (n & 0x1f) * 5}%`),
+  density: setting(
+    "DC2 #",
+    "n",
+    ([n]) => named(density, `${50 + (n & 0x1f) * 5}%`),
+    BY_MAKER,
   ),
-  heating: setting("ESC 7", "n1 n2 n3", ([, time]) =>
-    named(say("name.heating"), `${time * 10} µs`),
+  heating: setting(
+    "ESC 7",
+    "n1 n2 n3",
+    ([, time]) => named(say("name.heating"), `${time * 10} µs`),
+    BY_MAKER,
   ),
-  printControl: setting("GS ( K", "pL pH", printControlMeaning, COUNTED),
+  printControl: setting("GS ( K", "pL pH", printControlMeaning, {
+    ...COUNTED,
+    ...BY_MAKER,
+  }),
   setup: command("GS ( E", "pL pH", setupMeaning, {
     ...COUNTED,
     permanent: (args) => !readsSetup(args),
@@ -173,7 +196,7 @@ export const DEVICE_COMMANDS = {
     permanent: true,
   }),
   selectDevice: command("ESC =", "n", otherSetting),
-  sleep: command("ESC 8", "n1 n2", otherSetting),
+  sleep: command("ESC 8", "n1 n2", otherSetting, BY_MAKER),
   paperEndSignal: setting("ESC c 3", "n", otherSetting),
   paperEndStop: setting("ESC c 4", "n", otherSetting),
   panelButtons: setting("ESC c 5", "n", otherSetting),
@@ -212,18 +235,7 @@ export const DEVICE_COMMANDS = {
   readMemory: query("FS g 2", "m a1 a2 a3 a4 nL nH", say("meaning.askInfo")),
   readCounter: query("GS g 2", "m nL nH", say("meaning.askInfo")),
 
-  // Every function of these families gives its length, so it can be skipped.
-  otherEscFunction: command("ESC (", "fn pL pH", otherSetting, {
-    data: functionLength,
-  }),
-  otherFsFunction: command("FS (", "fn pL pH", otherSetting, {
-    data: functionLength,
-  }),
-  otherGsFunction: command("GS (", "fn pL pH", otherSetting, {
-    data: functionLength,
-  }),
-}
-
-function functionLength(bytes: Uint8Array, at: number): number {
-  return wordAt(bytes, at + 1)
+  otherEscFunction: otherFunction("ESC ("),
+  otherFsFunction: otherFunction("FS ("),
+  otherGsFunction: otherFunction("GS ("),
 }

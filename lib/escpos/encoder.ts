@@ -1,13 +1,12 @@
 import type { Attached } from "@/lib/escpos/attached"
 import { encodeBands } from "@/lib/escpos/bands"
 import { charsetOf, codeTableOf } from "@/lib/escpos/code-pages"
+import type { Command, CommandId } from "@/lib/escpos/command-table"
 import { ESC, FS, GS, LF } from "@/lib/escpos/control-codes"
+import { decode, isCommand } from "@/lib/escpos/decoder"
 import { type Segment, setupSegment } from "@/lib/escpos/segment"
-import {
-  createTextEncoder,
-  lineRowsOf,
-  SIZE_BITS,
-} from "@/lib/escpos/text-encoder"
+import { createTextEncoder, SIZE_BITS } from "@/lib/escpos/text-encoder"
+import { LINE_ROWS } from "@/lib/geometry"
 import type { Placed } from "@/lib/layout/place"
 import type { Bitmap } from "@/lib/raster/bitmap"
 import type { LineDrawer } from "@/lib/raster/line-drawer"
@@ -24,20 +23,30 @@ export type Printable =
   /** `FS .`, for text above 0x7F that is found after the opening was sent. */
   | { kind: "chineseOff" }
 
+const INITIALIZE = [ESC, 0x40]
+const DEFAULT_LINE_SPACING = [ESC, 0x32]
+
+export function selectCodePage(
+  profile: Profile,
+  hasHighBytes: boolean,
+): number[] {
+  // Clones start in a double-byte Chinese mode, which `FS .` leaves.
+  return [...(hasHighBytes ? [FS, 0x2e] : []), ESC, 0x74, codeTableOf(profile)]
+}
+
+/** Undoes every setting, and keeps the printer on its code page. */
+export function encodeReset(profile: Profile, hasHighBytes = false): Segment {
+  return setupSegment([...INITIALIZE, ...selectCodePage(profile, hasHighBytes)])
+}
+
 /** Initialising, and the commands attached before a copy. */
 export function encodeOpening(setup: Setup, hasHighBytes: boolean): Segment[] {
   const { beforeCopy, changesCodeTable } = setup.attached
-  // Clones start in a double-byte Chinese mode, which `FS .` leaves.
-  const selectPage = [
-    ...(hasHighBytes ? [FS, 0x2e] : []),
-    ESC,
-    0x74,
-    codeTableOf(setup),
-  ]
+  const selectAgain = setupSegment(selectCodePage(setup, hasHighBytes))
   return [
-    setupSegment([ESC, 0x40, ...selectPage]),
+    encodeReset(setup, hasHighBytes),
     ...beforeCopy,
-    ...(changesCodeTable ? [setupSegment(selectPage)] : []),
+    ...(changesCodeTable ? [selectAgain] : []),
   ]
 }
 
@@ -71,19 +80,51 @@ export function* encodeSection(
   yield* text.finish()
 }
 
-/** The feed at size S, and the cut. */
-export function encodeEnding({
-  feedLines,
-  cutAtEnd,
-  attached,
-}: Setup): Segment[] {
-  const feed: Segment = {
-    kind: "ending",
-    bytes: Uint8Array.of(GS, 0x21, SIZE_BITS.S, ...Array(feedLines).fill(LF)),
-    rows: feedLines * lineRowsOf(attached.modes, "S"),
-    cuts: 0,
+/** What undoes one of the slip's own commands, if the ending does not. */
+function undoOf({ id, args }: Command, setup: Setup): number[] {
+  if (id === "align" && args[0] !== 0) return [ESC, 0x61, 0]
+  const isOtherPage = id === "codeTable" && args[0] !== codeTableOf(setup)
+  return isOtherPage ? selectCodePage(setup, false) : []
+}
+
+/**
+ * A slip up to its feed: the body, then the commands attached after it. It ends
+ * aligned left and on the printer's code page, as Run now assumes.
+ */
+export function* finishSlip(
+  body: Iterable<Segment>,
+  setup: Setup,
+): Generator<Segment> {
+  const undos = new Map<CommandId, number[]>()
+  for (const segments of [body, setup.attached.afterCopy]) {
+    for (const segment of segments) {
+      yield segment
+      if (segment.kind !== "setup") continue
+      for (const command of decode(segment.bytes).filter(isCommand))
+        undos.set(command.id, undoOf(command, setup))
+    }
   }
-  if (!cutAtEnd) return [feed]
-  const cut = Uint8Array.of(GS, 0x56, 1)
-  return [feed, { kind: "ending", bytes: cut, rows: 0, cuts: 1 }]
+  const undo = [...undos.values()].flat()
+  if (undo.length > 0) yield setupSegment(undo)
+}
+
+/**
+ * The feed at size S and the default spacing, and the cut. Attached settings are
+ * undone last, since `ESC @` may reach the head before the last lines do.
+ */
+export function encodeEnding(setup: Setup): Segment[] {
+  const { feedLines, cutAtEnd, attached } = setup
+  const feed = [
+    ...(attached.changesLineSpacing ? DEFAULT_LINE_SPACING : []),
+    GS,
+    0x21,
+    SIZE_BITS.S,
+    ...Array<number>(feedLines).fill(LF),
+  ]
+  const segments: Segment[] = [
+    { ...setupSegment(feed), rows: feedLines * LINE_ROWS },
+  ]
+  if (cutAtEnd) segments.push({ ...setupSegment([GS, 0x56, 1]), cuts: 1 })
+  if (attached.leavesSettings) segments.push(encodeReset(setup))
+  return segments.map((segment) => ({ ...segment, kind: "ending" }))
 }

@@ -1,5 +1,6 @@
 import {
   argIn,
+  BY_MAKER,
   choiceOf,
   choicesUpTo,
   chosen,
@@ -69,6 +70,7 @@ function graphics(
       return stores(args) ? store : say("meaning.pictureMemory")
     },
     {
+      ...BY_MAKER,
       data,
       effect: prints,
       permanent: argIn(fn, 65, 66, 67, 68),
@@ -183,6 +185,7 @@ export const PICTURE_COMMANDS = {
     },
   ),
   rowPicture: effect("DC2 *", "r n", ([r, n]) => picture(n * 8, r), {
+    ...BY_MAKER,
     data: (bytes, at) => bytes[at] * bytes[at + 1],
   }),
   graphics: graphics("GS ( L", "pL pH", wordAt),
@@ -201,16 +204,19 @@ export const PICTURE_COMMANDS = {
       ),
   }),
   storeBmp: command("GS D", "m fn a kc1 kc2 b c", store, {
+    ...BY_MAKER,
     permanent: argIn(1, 67),
     // A Windows bitmap file, which gives its length in its third to sixth bytes.
     data: (bytes, at) => Math.max(6, longAt(bytes, at + 9)),
   }),
   printLogo: effect("FS p", "n m", printStored, {
+    ...BY_MAKER,
     outOfRange: ([n, m]) => n === 0 || choiceOf(m) > 3,
   }),
 
   barcode: effect("GS k", "m", barcodeMeaning, {
     data: barcodeLength,
+    byMaker: (args) => !readBarcode(args).symbology,
     outOfRange: (args) => readBarcode(args).name.startsWith("GS k"),
   }),
   barcodeHeight: setting("GS h", "n", measured(say("name.barcodeHeight")), {
@@ -229,15 +235,17 @@ export const PICTURE_COMMANDS = {
     choicesUpTo(3),
   ),
   barcodeFont: setting("GS f", "n", barcodeSetting),
-  barcodeMargin: setting("GS x", "n", barcodeSetting),
+  barcodeMargin: setting("GS x", "n", barcodeSetting, BY_MAKER),
   symbol: command("GS ( k", "pL pH", symbolMeaning, {
+    ...BY_MAKER,
     ...COUNTED,
     setting: argIn(3, 65, 66, 67, 68, 69, 70, 71, 72, STORE_SYMBOL),
     effect: argIn(3, PRINT_SYMBOL),
     reply: argIn(3, 82),
   }),
-  symbolType: setting("GS Z", "n", barcodeSetting),
+  symbolType: setting("GS Z", "n", barcodeSetting, BY_MAKER),
   directSymbol: effect("ESC Z", "m n k dL dH", printQr, {
+    ...BY_MAKER,
     data: (bytes, at) => wordAt(bytes, at + 3),
   }),
 }

@@ -1,5 +1,6 @@
 import { pageOfTable } from "@/lib/escpos/code-pages"
 import {
+  BY_MAKER,
   choiceOf,
   choicesUpTo,
   chosen,
@@ -110,9 +111,12 @@ export const TEXT_COMMANDS = {
   ),
   smoothing: setting("GS b", "n", otherStyle),
   colour: setting("ESC r", "n", otherStyle),
-  wideLine: setting("ESC SO", "", otherStyle),
-  wideLineOff: setting("ESC DC4", "", otherStyle),
-  characterEffects: setting("GS ( N", "pL pH", otherStyle, COUNTED),
+  wideLine: setting("ESC SO", "", otherStyle, BY_MAKER),
+  wideLineOff: setting("ESC DC4", "", otherStyle, BY_MAKER),
+  characterEffects: setting("GS ( N", "pL pH", otherStyle, {
+    ...COUNTED,
+    ...BY_MAKER,
+  }),
 
   align: setting(
     "ESC a",
@@ -147,7 +151,7 @@ export const TEXT_COMMANDS = {
   returnHome: command("ESC <", "", position),
   lineStart: command("GS T", "n", position, choicesUpTo(1)),
 
-  codeTable: setting("ESC t", "n", codeTableMeaning),
+  codeTable: setting("ESC t", "n", codeTableMeaning, BY_MAKER),
   country: setting("ESC R", "n", numbered(say("name.country"))),
   useOwnCharacters: setting("ESC %", "n", ownCharacters),
   defineCharacters: setting("ESC &", "y c1 c2", ownCharacters, {
@@ -167,7 +171,7 @@ export const TEXT_COMMANDS = {
   chineseSpacing: setting("FS S", "n1 n2", chinese),
   chineseQuadruple: setting("FS W", "n", chinese),
   chineseCodeSystem: setting("FS C", "n", chinese),
-  chineseEncoding: setting("ESC 9", "n", chinese),
+  chineseEncoding: setting("ESC 9", "n", chinese, BY_MAKER),
   defineChinese: setting("FS 2", "c1 c2", ownCharacters, { data: () => 72 }),
 
   pageMode: setting("ESC L", "", pageMode),

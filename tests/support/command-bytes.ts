@@ -1,5 +1,6 @@
 import * as fc from "fast-check"
 import { COMMANDS } from "@/lib/escpos/command-table"
+import { readToken } from "@/lib/escpos/decoder"
 
 const smallByte = fc.oneof(
   fc.nat(5),
@@ -20,3 +21,15 @@ export const commandBytes = fc
     { maxLength: 12 },
   )
   .map((pieces) => Uint8Array.from(pieces.flat(2)))
+
+/** One complete command with random parameters, as a decoded token with its bytes. */
+export const wholeCommand = (id) =>
+  fc
+    .array(fc.oneof(fc.constant(0), smallByte), { minLength: 9, maxLength: 9 })
+    .map((args) => {
+      const bytes = new Uint8Array(128)
+      bytes.set([...COMMANDS[id].prefix, ...args])
+      const token = readToken(bytes, 0)
+      return { ...token, bytes: bytes.subarray(0, token.end) }
+    })
+    .filter((token) => token.kind === "command" && token.id === id)

@@ -1,9 +1,9 @@
-import { attachedCommands } from "@/lib/commands/attached"
 import { bytesOf } from "@/lib/escpos/segment"
-import { latin, print } from "@/tests/support/slips"
+import { compose, latin, print } from "@/tests/support/slips"
 
 const before = (value) => ({ attachment: "beforeCopy", value })
 const DRAWER = { attachment: "afterJob", value: "1B 70 00 19 FA" }
+const RESET = "\x1b@\x1bt\x00"
 const BODY = "\x1ba\x00\x1d!\x00Hi\n\x1d!\x00"
 
 test("commands before a copy follow its initialising, in their order", async () => {
@@ -13,7 +13,11 @@ test("commands before a copy follow its initialising, in their order", async () 
     before("\\x1B\\x47\\x01"),
   ]
   const { bytes } = await print("Hi", { copies: 2 }, commands)
-  expect(latin(bytes)).toBe(`\x1b@\x1bt\x00\x1b3\x28\x1bG\x01${BODY}`.repeat(2))
+  expect(latin(bytes)).toBe(
+    `\x1b@\x1bt\x00\x1b3\x28\x1bG\x01${BODY.replace("\n", "\n\x1b2")}${RESET}`.repeat(
+      2,
+    ),
+  )
 })
 
 test("a command after the job is in no copy", async () => {
@@ -49,7 +53,9 @@ test.each([
   ["1D 4C 70 01 1B 4D 01", { areaDots: 384, cell: { width: 9 } }],
   ["1B 20 FF", { cell: { width: 12 } }],
 ])("after %s, text is set by %j", (value, modes) => {
-  expect(attachedCommands([before(value)], 384).modes).toMatchObject(modes)
+  expect(compose("", {}, [before(value)]).setup.attached.modes).toMatchObject(
+    modes,
+  )
 })
 
 test.each(["1B 74 11", "1C 26", "1B 74 11 8F E0 A8 0A"])(
