@@ -1,49 +1,44 @@
-import type { ReactElement } from "react"
+import type { ReactElement, ReactNode } from "react"
 import { useTranslation } from "react-i18next"
+import { View } from "react-native"
 
-import { showItemMenu } from "@/app/actions/item-menu"
-import { runNow } from "@/app/actions/run-command"
+import { CommandList } from "@/app/commands/command-list"
+import { PrintSteps } from "@/app/commands/print-steps"
+import { usePrinterNames } from "@/app/commands/use-printer-names"
 import { navigation } from "@/app/routes"
 import { TooWideCodes } from "@/app/too-wide-codes"
 import { Button } from "@/components/button"
-import { CommandCard } from "@/components/command-card"
 import { EmptyState } from "@/components/empty-state"
+import { Label } from "@/components/label"
 import { StackedScreen } from "@/components/stacked-screen"
-import type { CustomCommand } from "@/lib/commands/custom-command"
 import { PRESETS } from "@/lib/commands/presets"
-import { LIMITS } from "@/lib/limits"
 import { render } from "@/lib/message"
 import { ask, type Option } from "@/providers/sheet-host"
-import { deleteCommand, saveCommand, useCommands } from "@/store/commands"
+import { useCommands, useCurrentCommands } from "@/store/commands"
 import { useSettings } from "@/store/settings"
 
-function edit(original: CustomCommand): void {
-  navigation.navigate("CommandEditor", { original })
-}
+type GroupProps = { title: string; children: ReactNode }
 
-function showMenu(command: CustomCommand): void {
-  showItemMenu({
-    name: command.name,
-    nameLimit: LIMITS.commandName,
-    takenNames: () => useCommands.getState().commands.map(({ name }) => name),
-    edit: () => edit(command),
-    // An attached twin would open the drawer twice.
-    duplicate: (name) =>
-      saveCommand({
-        name,
-        value: command.value,
-        pinned: false,
-        attachment: "none",
-      }),
-    remove: () => deleteCommand(command),
-    restore: () => saveCommand(command, command),
-  })
+function Group({ title, children }: GroupProps): ReactElement {
+  return (
+    <View role="group" aria-label={title} className="gap-2 pb-2">
+      <Label variant="heading" role="heading">
+        {title}
+      </Label>
+      {children}
+    </View>
+  )
 }
 
 export default function CommandsScreen(): ReactElement {
   const { t } = useTranslation()
-  const commands = useCommands((state) => state.commands)
-  const codePage = useSettings((settings) => settings.codePage)
+  const all = useCommands((state) => state.commands)
+  const current = useCurrentCommands()
+  const unattached = current.filter(({ attachment }) => attachment === "none")
+  const others = all.filter((command) => !current.includes(command))
+  const printerNames = usePrinterNames()
+  const address = useSettings((settings) => settings.printerAddress)
+  const printerName = address && printerNames[address]
 
   const showPresets = (): void => {
     const byMaker = { hue: "amber", label: t("commands.byMaker") } as const
@@ -84,19 +79,29 @@ export default function CommandsScreen(): ReactElement {
   return (
     <StackedScreen buttons={buttons}>
       <TooWideCodes />
-      {commands.length === 0 && (
+      {all.length === 0 ? (
         <EmptyState icon="code-slash-outline" text={t("commands.empty")} />
+      ) : (
+        <Group
+          title={
+            printerName
+              ? t("commands.printOn", { name: printerName })
+              : t("commands.print")
+          }
+        >
+          <PrintSteps commands={current} printerNames={printerNames} />
+        </Group>
       )}
-      {commands.map((command) => (
-        <CommandCard
-          key={command.id}
-          command={command}
-          codePage={codePage}
-          onEdit={() => edit(command)}
-          onMenu={() => showMenu(command)}
-          onRun={() => runNow(command.value)}
-        />
-      ))}
+      {unattached.length > 0 && (
+        <Group title={t("commands.unattached")}>
+          <CommandList commands={unattached} printerNames={printerNames} />
+        </Group>
+      )}
+      {others.length > 0 && (
+        <Group title={t("commands.otherPrinters")}>
+          <CommandList isMixed commands={others} printerNames={printerNames} />
+        </Group>
+      )}
     </StackedScreen>
   )
 }

@@ -1,41 +1,49 @@
 import { type ReactElement, useMemo } from "react"
 import { useTranslation } from "react-i18next"
 
-import { navigation } from "@/app/routes"
+import { editCommand } from "@/app/commands/command-list"
 import { Notice } from "@/components/notice"
 import { findTooWide } from "@/lib/commands/attached"
-import { useCommands } from "@/store/commands"
+import { isInUse } from "@/lib/commands/scope"
+import { useCurrentCommands } from "@/store/commands"
 import { useSettings } from "@/store/settings"
 
-type TooWideCodesProps = {
-  /** Only the commands that go with prints or have a button on Print. */
-  inUseOnly?: boolean
+type TooWideNotice = {
+  text: string
+  action: { label: string; onPress(): void }
 }
 
-/** A notice for each saved command whose code the paper has no room for. */
-export function TooWideCodes({ inUseOnly }: TooWideCodesProps): ReactElement {
+function useNotices(inUseOnly?: boolean): TooWideNotice[] {
   const { t } = useTranslation()
-  const commands = useCommands((state) => state.commands)
+  const commands = useCurrentCommands()
   const widthDots = useSettings((settings) => settings.paperWidthDots)
   const tooWide = useMemo(
-    () =>
-      findTooWide(commands, widthDots).filter(
-        ({ pinned, attachment }) =>
-          !inUseOnly || pinned || attachment !== "none",
-      ),
-    [commands, widthDots, inUseOnly],
+    () => findTooWide(commands, widthDots),
+    [commands, widthDots],
   )
+  return tooWide
+    .filter((command) => !inUseOnly || isInUse(command))
+    .map((command) => ({
+      text: t("commands.tooWide", { name: command.name }),
+      action: { label: t("common.edit"), onPress: () => editCommand(command) },
+    }))
+}
+
+/** For the first attached or pinned command whose code has no room. */
+export function useTooWideNotice(): TooWideNotice | null {
+  return useNotices(true)[0] ?? null
+}
+
+/** A notice for each command whose code the current printer has no room for. */
+export function TooWideCodes({
+  inUseOnly,
+}: {
+  inUseOnly?: boolean
+}): ReactElement {
   return (
     <>
-      {tooWide.map((original) => (
-        <Notice
-          key={original.id}
-          text={t("commands.tooWide", { name: original.name })}
-          action={{
-            label: t("common.edit"),
-            onPress: () => navigation.navigate("CommandEditor", { original }),
-          }}
-        />
+      {useNotices(inUseOnly).map((notice, index) => (
+        <Notice key={index} {...notice} />
       ))}
     </>
   )

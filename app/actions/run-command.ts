@@ -1,7 +1,9 @@
 import { sendOfferingAnyway } from "@/app/actions/send-anyway"
+import type { CustomCommand } from "@/lib/commands/custom-command"
 import { toHex } from "@/lib/commands/parse"
 import { explainReply } from "@/lib/commands/reply"
 import { reviewCommand } from "@/lib/commands/review"
+import { isForPrinter } from "@/lib/commands/scope"
 import { render } from "@/lib/message"
 import { ask, confirm } from "@/providers/sheet-host"
 import { notify } from "@/providers/toast-host"
@@ -33,12 +35,21 @@ function reportReply(
   ask({ title: sent, message, options: [] })
 }
 
-/** Run now. A value that does not parse sends nothing. */
-export async function runNow(value: string): Promise<void> {
-  const { parsed, permanent, expectsReply } = reviewCommand(
-    value,
-    useSettings.getState().codePage,
+type Runnable = Pick<CustomCommand, "value"> & Partial<CustomCommand>
+
+/** Asked once a printer is connected, since the picker may have changed it. */
+async function mayRunOnPrinter(command: Runnable): Promise<boolean> {
+  if (isForPrinter(command, useSettings.getState().printerAddress)) return true
+  return confirm(
+    t("commands.otherPrinterTitle", { name: command.name }),
+    t("commands.otherPrinterMessage"),
+    t("job.sendAnyway"),
   )
+}
+
+/** Run now. A value that does not parse sends nothing. */
+export async function runNow(command: Runnable): Promise<void> {
+  const { parsed, permanent, expectsReply } = reviewCommand(command.value)
   if (!parsed.ok) return
   if (permanent) {
     const agreed = await confirm(
@@ -49,7 +60,12 @@ export async function runNow(value: string): Promise<void> {
     if (!agreed) return
   }
   const { bytes } = parsed
-  await sendOfferingAnyway(toHex(bytes), t("job.sendAnyway"), async (options) =>
-    reportReply(bytes, expectsReply, await sendCommand(bytes, options)),
+  await sendOfferingAnyway(
+    toHex(bytes),
+    t("job.sendAnyway"),
+    async (options) => {
+      if (await mayRunOnPrinter(command))
+        reportReply(bytes, expectsReply, await sendCommand(bytes, options))
+    },
   )
 }

@@ -1,4 +1,4 @@
-import { Fragment, type ReactElement } from "react"
+import type { ReactElement, Ref } from "react"
 import { useTranslation } from "react-i18next"
 import { View } from "react-native"
 
@@ -12,6 +12,8 @@ import type { Warning } from "@/lib/commands/warnings"
 type AttachmentCardProps = {
   attachment: Attachment
   error: string | null
+  /** For the chosen row, with what is wrong with it. */
+  errorRef: Ref<View>
   warnings: Warning[]
   onChange(attachment: Attachment): void
 }
@@ -20,6 +22,7 @@ type AttachmentCardProps = {
 export function AttachmentCard({
   attachment,
   error,
+  errorRef,
   warnings,
   onChange,
 }: AttachmentCardProps): ReactElement {
@@ -39,7 +42,11 @@ export function AttachmentCard({
     <SectionCard title={t("commands.attach")}>
       <View role="radiogroup" aria-label={t("commands.attach")}>
         {ATTACHMENTS.map((each) => (
-          <Fragment key={each}>
+          <View
+            key={each}
+            ref={each === attachment ? errorRef : undefined}
+            collapsable={false}
+          >
             <ActionRow
               title={t(`commands.attachment.${each}`)}
               hint={
@@ -51,7 +58,7 @@ export function AttachmentCard({
               onPress={() => onChange(each)}
             />
             {each === attachment && problems}
-          </Fragment>
+          </View>
         ))}
       </View>
     </SectionCard>

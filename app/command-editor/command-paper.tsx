@@ -5,24 +5,21 @@ import { View } from "react-native"
 import { Label } from "@/components/label"
 import { PaperStrip } from "@/components/paper-strip"
 import { SectionCard } from "@/components/section-card"
-import { joinBytes } from "@/lib/bytes"
-import { layJob, type Roll, rollOf } from "@/lib/emulator/preview"
-import { codeTableOf } from "@/lib/escpos/code-pages"
-import { spell } from "@/lib/escpos/control-codes"
+import { layCommand } from "@/lib/commands/command-paper"
+import { type Roll, rollOf } from "@/lib/emulator/preview"
 import { DOTS_PER_MM } from "@/lib/geometry"
+import type { Profile } from "@/lib/settings"
 import { loadJobBuilder } from "@/services/job-builder"
-import { currentSetup } from "@/store/new-slip"
+import { useSettings } from "@/store/settings"
 
 const TYPING_PAUSE_MS = 150
 
 /** Only a feed can be longer, and its length is given in words. */
 const MOST_STRIPS = 8
 
-async function drawRoll(bytes: Uint8Array): Promise<Roll> {
+async function drawRoll(bytes: Uint8Array, profile: Profile): Promise<Roll> {
   const { lineDrawer } = await loadJobBuilder()
-  const setup = currentSetup()
-  const selectPage = [...spell("ESC t"), codeTableOf(setup)]
-  return rollOf(layJob(joinBytes([selectPage, bytes]), setup), lineDrawer)
+  return rollOf(layCommand(bytes, profile), lineDrawer)
 }
 
 type CommandPaperProps = { bytes: Uint8Array }
@@ -32,6 +29,7 @@ export function CommandPaper({
   bytes,
 }: CommandPaperProps): ReactElement | null {
   const { t } = useTranslation()
+  const settings = useSettings()
   const [roll, setRoll] = useState<Roll | null>(null)
 
   useEffect(() => {
@@ -40,14 +38,14 @@ export function CommandPaper({
       if (isCurrent) setRoll(drawn)
     }
     const timer = setTimeout(
-      () => drawRoll(bytes).then(show, () => show(null)),
+      () => drawRoll(bytes, settings).then(show, () => show(null)),
       TYPING_PAUSE_MS,
     )
     return () => {
       isCurrent = false
       clearTimeout(timer)
     }
-  }, [bytes])
+  }, [bytes, settings])
 
   if (!roll || roll.strips === 0) return null
   const { rows, lines } = roll.paper

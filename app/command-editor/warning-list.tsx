@@ -10,16 +10,22 @@ type WarningListProps = {
   warnings: Warning[]
   /** Left out for a command that cannot be attached. */
   onAttach?(): void
+  onAddCodePage?(): void
 }
 
 /** Each warning, with a button for its remedy. */
 export function WarningList({
   warnings,
   onAttach,
+  onAddCodePage,
 }: WarningListProps): ReactElement {
   const { t } = useTranslation()
   const actions = {
     attach: onAttach && { label: t("commands.attachOffer"), onPress: onAttach },
+    addCodePage: onAddCodePage && {
+      label: t("commands.addCodePage"),
+      onPress: onAddCodePage,
+    },
     printOptions: {
       label: t("commands.goToPrint"),
       onPress: () => showTab("Print"),

@@ -1,21 +1,18 @@
 import type { ReactElement } from "react"
 import { useTranslation } from "react-i18next"
 import { View } from "react-native"
-import { useShallow } from "zustand/react/shallow"
 
 import { runNow } from "@/app/actions/run-command"
 import { Button } from "@/components/button"
 import { IconButton } from "@/components/icon-button"
 import type { CustomCommand } from "@/lib/commands/custom-command"
 import { ask } from "@/providers/sheet-host"
-import { useCommands } from "@/store/commands"
+import { useCurrentCommands } from "@/store/commands"
 
 const BUTTONS = 2
 
 export function usePinnedCommands(): CustomCommand[] {
-  return useCommands(
-    useShallow(({ commands }) => commands.filter((command) => command.pinned)),
-  )
+  return useCurrentCommands().filter((command) => command.pinned)
 }
 
 /** Always one row: those that have no button are in a sheet. */
@@ -27,24 +24,24 @@ export function PinnedCommands(): ReactElement | null {
   const showAll = (): void =>
     ask({
       title: t("print.allPinned"),
-      options: pinned.map(({ name, value }) => ({
-        title: name,
+      options: pinned.map((command) => ({
+        title: command.name,
         icon: "flash-outline",
-        onPress: () => runNow(value),
+        onPress: () => runNow(command),
       })),
     })
 
   return (
-    <View className="flex-row gap-2 px-3 pt-2">
-      {pinned.slice(0, BUTTONS).map(({ id, name, value }) => (
+    <View className="flex-row gap-2">
+      {pinned.slice(0, BUTTONS).map((command) => (
         <Button
-          key={id}
+          key={command.id}
           kind="outline"
           icon={pinned.length === 1 ? "flash-outline" : undefined}
-          label={name}
+          label={command.name}
           mostLines={2}
-          spokenLabel={t("commands.runNamed", { name })}
-          onPress={() => runNow(value)}
+          spokenLabel={t("commands.runNamed", { name: command.name })}
+          onPress={() => runNow(command)}
           className="flex-1"
         />
       ))}

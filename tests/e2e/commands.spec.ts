@@ -1,28 +1,16 @@
 import { execFileSync } from "node:child_process"
 
+import { openCommands, saveAndReturn, startCommand } from "./command-steps"
 import { expect, test } from "./shop"
 
 const DRAWER = "1b700019fa"
-
-async function startCommand(shop, name, value) {
-  await shop.tap(/^Commands/)
-  await shop.tap("Add command")
-  await shop.fill("Name", name)
-  await shop.fill("Bytes", value)
-}
-
-async function saveAndReturn(shop) {
-  await shop.tap("Save")
-  await expect(shop.control("Add command")).toBeVisible()
-  await shop.tap("Back")
-}
 
 test("a pasted C array is rewritten, saved and run as exactly its five bytes", async ({
   shop,
 }) => {
   await shop.connect()
   await startCommand(shop, "Drawer", "0x1B,0x70,0x00,0x19,0xFA")
-  await shop.sees("Invalid byte at position 1")
+  await shop.seesNo(/^Invalid byte/)
   await shop.sees("Open drawer, pin 2, 50 ms")
   await shop.tap(/^Use this/)
   await expect(shop.control("Bytes", "textbox")).toHaveValue("1B 70 00 19 FA")
@@ -51,8 +39,11 @@ test("missing bytes warn, and such a command cannot be attached", async ({
   await startCommand(shop, "Short", "1B 70 00")
   await shop.sees(/^2 bytes are missing/)
   await shop.tap(/^Once after the job/, "radio")
+  await shop.control("Name", "textbox").scrollIntoViewIfNeeded()
+  const error = shop.text("An unfinished command cannot be attached to prints.")
+  await expect(error).not.toBeInViewport()
   await shop.tap("Save")
-  await shop.sees("An unfinished command cannot be attached to prints.")
+  await expect(error).toBeInViewport({ ratio: 1 })
   await shop.tap("Never", "radio")
   await shop.tap("Save")
   await expect(shop.control("Run now: Short")).toBeVisible()
@@ -104,7 +95,7 @@ test("attached commands go with each print, and Reprint leaves the drawer shut",
   await startCommand(shop, "Wide lines", "1B 33 50")
   await shop.tap("Attach it")
   await saveAndReturn(shop)
-  await shop.tap(/^Commands/)
+  await openCommands(shop)
   await shop.tap("Start from a preset")
   await shop.tap(/^Open cash drawer/)
   await shop.tap(/^Once after the job/, "radio")
@@ -145,6 +136,42 @@ test("a command is duplicated, deleted and brought back", async ({ shop }) => {
   await expect(shop.control(/^Reset, /)).toHaveCount(0)
   await shop.tap("Undo")
   await expect(shop.control(/^Reset, /)).toBeVisible()
+})
+
+test("a name follows the meaning until it is typed", async ({ shop }) => {
+  const name = shop.control("Name", "textbox")
+  await openCommands(shop)
+  await shop.tap("Add command")
+  await shop.fill("Bytes", "1B 40")
+  await expect(name).toHaveValue("Initialise")
+  await shop.fill("Name", "Till")
+  await shop.fill("Bytes", "1B 70 00 19 FA")
+  await expect(name).toHaveValue("Till")
+  await shop.fill("Name", " ")
+  await shop.tap("Save")
+  await expect(shop.control("Run now: Open the drawer")).toBeVisible()
+})
+
+test("Save scrolls to a value or a name that is wrong", async ({ shop }) => {
+  await startCommand(shop, "", "1B ZZ")
+  await shop.tap("Show as a button on Print", "switch")
+  await expect(shop.text(/^Invalid byte/)).not.toBeInViewport()
+  await shop.tap("Save")
+  await expect(shop.text(/^Invalid byte/)).toBeInViewport({ ratio: 1 })
+  await shop.fill("Bytes", "1F 11 02 04")
+  await shop.tap("Show as a button on Print", "switch")
+  await shop.tap("Save")
+  await expect(shop.text("This cannot be empty")).toBeInViewport({ ratio: 1 })
+})
+
+test("accented text gets its code page in one tap", async ({ shop }) => {
+  await shop.launchWith({ codePage: 850 })
+  await startCommand(shop, "Thanks", "1B 40 6E C6 6F 0A")
+  await shop.tap("Add the code page")
+  await expect(shop.control("Bytes", "textbox")).toHaveValue(
+    "1B 40 1C 2E 1B 74 02 6E C6 6F 0A",
+  )
+  await expect(shop.control(/^On paper\snão/, "img")).toBeVisible()
 })
 
 test("leaving with unsaved changes asks first", async ({ shop }) => {
@@ -217,7 +244,7 @@ test.describe("on a sharp screen", () => {
       shop,
     }) => {
       await shop.connect()
-      await shop.tap(/^Commands/)
+      await openCommands(shop)
       await shop.tap("Start from a preset")
       await shop.text(preset).click()
       await shop.tap("Save")
@@ -248,7 +275,7 @@ test("a barcode that narrower paper cannot hold is named in Settings and on Prin
 }) => {
   const warning = /^The code in “Barcode \(Code 128\)” is too wide/
   await shop.launchWith({ paperWidthDots: 576 })
-  await shop.tap(/^Commands/)
+  await openCommands(shop)
   await shop.tap("Start from a preset")
   await shop.tap(/^Barcode \(Code 128\)/)
   await shop.fill("Barcode content", "ORDER-FOR-TABLE-NINE")
