@@ -1,5 +1,5 @@
 import type { Attached } from "@/lib/escpos/attached"
-import { encodeBands } from "@/lib/escpos/bands"
+import { createBandEncoder } from "@/lib/escpos/bands"
 import { charsetOf, codeTableOf } from "@/lib/escpos/code-pages"
 import type { Command, CommandId } from "@/lib/escpos/command-table"
 import { ESC, FS, GS, LF } from "@/lib/escpos/control-codes"
@@ -63,20 +63,23 @@ export function* encodeSection(
     charsetOf(setup.codePage),
     setup.attached.modes,
   )
+  const bands = createBandEncoder(setup)
   for (const item of section) {
     if (item.kind === "text") {
+      yield* bands.finish()
       yield* text.encode(item)
     } else if (item.kind === "chineseOff") {
       yield setupSegment([FS, 0x2e])
     } else if (item.kind === "codeTable") {
       yield setupSegment([ESC, 0x74, item.table])
     } else {
-      const bitmap =
-        item.kind === "drawn" ? lineDrawer.draw(item.line) : item.bitmap
       yield* text.alignLeft()
-      yield* encodeBands(bitmap, setup.pace === "careful")
+      yield* item.kind === "drawn"
+        ? bands.drawnLine(lineDrawer.draw(item.line))
+        : bands.picture(item.bitmap)
     }
   }
+  yield* bands.finish()
   yield* text.finish()
 }
 

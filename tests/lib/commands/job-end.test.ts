@@ -168,6 +168,7 @@ test("whatever is attached, the blade clears the slip and the next command print
   const options = fc.record({
     align: fc.constantFrom("left", "center", "right"),
     fontSize: fc.constantFrom("S", "M", "L"),
+    pictureCommand: fc.constantFrom("raster", "columns"),
     codePage: fc.constantFrom(437, 850),
     copies: fc.integer({ min: 1, max: 2 }),
     feedLines: fc.integer({ min: 4, max: 6 }),
