@@ -13,11 +13,11 @@ import {
   createConnection,
 } from "@/lib/sending/connection"
 import {
-  createNoteStore,
-  NEW_PRINTER,
-  type NoteStore,
-  type PrinterNotes,
-} from "@/lib/sending/pacing/notes"
+  createLearnedStore,
+  type Learned,
+  type LearnedStore,
+  NOTHING_LEARNED,
+} from "@/lib/sending/learned"
 import type { Port } from "@/lib/sending/pacing/socket"
 import type { Device, PrinterLink } from "@/lib/sending/printer-link"
 import { type Recorder, requireStored } from "@/lib/sending/storage-wait"
@@ -33,8 +33,8 @@ export type PrinterQueuePorts = {
   clock: Clock
   pace(): Pace
   /** Saves the printer as the last one, and brings its profile into force. */
-  adopt(device: Device): Promise<PrinterNotes>
-  saveNotes(address: string, notes: PrinterNotes): Promise<void>
+  adopt(device: Device): Promise<Learned>
+  saveNotes(address: string, learned: Learned): Promise<void>
   record: Recorder
   onConnection(state: ConnectionState): void
   onPaperLevel(isLow: boolean): void
@@ -71,7 +71,7 @@ export function createPrinterQueue(ports: PrinterQueuePorts): PrinterQueue {
   const queue = createQueue()
   const inPause = createQueue()
   // Outlives a connection, in case storage did not take a change.
-  const notesByAddress = new Map<string, NoteStore>()
+  const learnedByAddress = new Map<string, LearnedStore>()
   const briefTasks = new Set<() => Promise<unknown>>()
   let opened: { state: ConnectionState; printer: Promise<ConnectedPrinter> }
   let lastOpenAt = clock.now()
@@ -88,24 +88,24 @@ export function createPrinterQueue(ports: PrinterQueuePorts): PrinterQueue {
     void queue(currentPrinter)
   })
 
-  async function notesOf(device: Device): Promise<NoteStore> {
+  async function learnedAbout(device: Device): Promise<LearnedStore> {
     const { address } = device
     const stored = await requireStored(clock, ports.adopt(device)).catch(() => {
       ports.onStorageFault()
-      return assumeCutOff(NEW_PRINTER)
+      return assumeCutOff(NOTHING_LEARNED)
     })
-    const save = async (notes: PrinterNotes): Promise<void> =>
-      void (await ports.record(ports.saveNotes(address, notes)))
-    if (!notesByAddress.has(address))
-      notesByAddress.set(address, createNoteStore(stored, save))
-    return notesByAddress.get(address)!
+    const save = async (learned: Learned): Promise<void> =>
+      void (await ports.record(ports.saveNotes(address, learned)))
+    if (!learnedByAddress.has(address))
+      learnedByAddress.set(address, createLearnedStore(stored, save))
+    return learnedByAddress.get(address)!
   }
 
   async function open(
     device: Device,
     lost: AbortSignal,
   ): Promise<ConnectedPrinter> {
-    const notes = await notesOf(device)
+    const learned = await learnedAbout(device)
     const port: Port = {
       lost,
       write: (bytes) => link.write(device.address, bytes),
@@ -113,7 +113,7 @@ export function createPrinterQueue(ports: PrinterQueuePorts): PrinterQueue {
         lost.aborted ? () => {} : link.onData(device.address, listener),
       close: () => void (lost.aborted || connection.disconnect()),
     }
-    const context = { clock, notes, pace, lastOpenAt, onPaperLevel }
+    const context = { clock, learned, pace, lastOpenAt, onPaperLevel }
     const printer = connectPrinter(port, context)
     // The next task meets the same failure, and reports it.
     await printer.prepare().catch(() => {})

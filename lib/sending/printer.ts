@@ -1,4 +1,4 @@
-import type { PrinterNotes } from "@/lib/sending/pacing/notes"
+import type { Learned } from "@/lib/sending/learned"
 import type { Device } from "@/lib/sending/printer-link"
 import type { Profile } from "@/lib/settings"
 
@@ -9,6 +9,6 @@ export type Printer = Pick<Device, "name" | "address"> & {
   isLast: boolean
   /** Its own settings. Null until it has been connected. */
   profile: Profile | null
-  learned: PrinterNotes
+  learned: Learned
   socketKind: "secure" | "insecure"
 }

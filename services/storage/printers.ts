@@ -1,21 +1,15 @@
 import { randomUUID } from "expo-crypto"
-import * as v from "valibot"
 
-import { NEW_PRINTER, type PrinterNotes } from "@/lib/sending/pacing/notes"
+import {
+  type Learned,
+  learnedSchema,
+  NOTHING_LEARNED,
+} from "@/lib/sending/learned"
 import type { Printer } from "@/lib/sending/printer"
 import type { Device } from "@/lib/sending/printer-link"
 import { type Profile, profileIn } from "@/lib/settings"
 import { parseJson, withValidFields } from "@/lib/valid-fields"
 import { execute, query } from "@/services/storage/database"
-
-const learnedSchema = v.object({
-  statusReplies: v.nullable(v.number()),
-  trustsMarks: v.boolean(),
-  falseFault: v.nullable(v.picklist(["coverOpen", "paperOut", "printerError"])),
-  needsClearing: v.boolean(),
-  missingBytes: v.number(),
-  needsFeed: v.boolean(),
-})
 
 type Field = "profile" | "learned" | "socketKind"
 
@@ -38,7 +32,7 @@ async function readWhere(
     learned: withValidFields(
       learnedSchema,
       parseJson(row.learned),
-      NEW_PRINTER,
+      NOTHING_LEARNED,
     ),
     socketKind: row.socketKind === "insecure" ? "insecure" : "secure",
   }
@@ -94,9 +88,6 @@ export function putProfile(address: string, profile: Profile): Promise<void> {
   return putPrinterField(address, "profile", JSON.stringify(profile))
 }
 
-export function putLearned(
-  address: string,
-  learned: PrinterNotes,
-): Promise<void> {
+export function putLearned(address: string, learned: Learned): Promise<void> {
   return putPrinterField(address, "learned", JSON.stringify(learned))
 }
