@@ -17,6 +17,8 @@ export type PrinterLink = {
   showPermissionSettings(): Promise<void>
   list(): Promise<Device[]>
   scan(onFound: (device: Device) => void, stop: AbortSignal): Promise<void>
+  /** Where the system has a chooser of its own. Null if the user takes none. */
+  choose?(): Promise<Device | null>
   /** Has no time limit. A second call joins an attempt that is under way. */
   connect(address: string): Promise<void>
   isConnected(address: string): Promise<boolean>
