@@ -2,14 +2,15 @@ import { type ReactElement, useEffect } from "react"
 import { useTranslation } from "react-i18next"
 import { View } from "react-native"
 
-import { leavePicker } from "@/app/actions/printer-gate"
+import { leavePicker, useIsJobWaiting } from "@/app/actions/printer-gate"
+import { DeviceRow } from "@/app/printer-picker/device-row"
 import { useDevices } from "@/app/printer-picker/use-devices"
+import { useLastPrinterTries } from "@/app/printer-picker/use-last-printer"
 import type { ScreenProps } from "@/app/routes"
 import { ActionRow } from "@/components/action-row"
 import { Button } from "@/components/button"
 import { EmptyState } from "@/components/empty-state"
 import { Notice } from "@/components/notice"
-import type { RowTextProps } from "@/components/row-text"
 import { SectionCard } from "@/components/section-card"
 import { Spinner } from "@/components/spinner"
 import { StackedScreen } from "@/components/stacked-screen"
@@ -17,20 +18,34 @@ import type { Device } from "@/lib/sending/printer-link"
 import { notify, reporting } from "@/providers/toast-host"
 import { printerLink } from "@/services/printer-link"
 import { hasJobs, useActivity } from "@/store/activity"
-import { printerQueue } from "@/store/printer"
+import { disconnect, printerQueue } from "@/store/printer"
 
 export default function PrinterPickerScreen({
   navigation,
 }: ScreenProps<"PrinterPicker">): ReactElement {
   const { t } = useTranslation()
   const { access, paired, nearby, isScanning, scan, turnOn } = useDevices()
-  const connection = useActivity((state) => state.connection)
+  const status = useActivity((state) => state.connection.status)
+  const lastName = useActivity((state) => state.lastPrinter?.name)
   const lastAddress = useActivity((state) => state.lastPrinter?.address)
   const isPrinting = useActivity(hasJobs)
+  const isJobWaiting = useIsJobWaiting()
+  const tries = useLastPrinterTries(
+    isJobWaiting && access === "ready" && !!lastAddress,
+  )
 
   useEffect(() => () => leavePicker(false), [])
 
+  // A waiting job goes on however the printer came to connect.
+  useEffect(() => {
+    if (!isJobWaiting || status !== "connected" || !navigation.isFocused())
+      return
+    leavePicker(true)
+    navigation.goBack()
+  }, [isJobWaiting, status, navigation])
+
   const pick = async (device: Device): Promise<void> => {
+    tries.stop()
     const outcome = await printerQueue.pick(device)
     if (outcome === "failed") notify("error", t("failure.connectFailed"))
     if (outcome !== "connected" || !navigation.isFocused()) return
@@ -38,30 +53,14 @@ export default function PrinterPickerScreen({
     navigation.goBack()
   }
 
-  const badgeOf = ({ address }: Device): RowTextProps["badge"] => {
-    if (
-      connection.status !== "disconnected" &&
-      connection.device.address === address
-    ) {
-      return connection.status === "connected"
-        ? { hue: "green", label: t("picker.connected") }
-        : { hue: "amber", label: t("status.connecting") }
-    }
-    return address === lastAddress
-      ? { hue: "gray", label: t("picker.last") }
-      : undefined
+  const choose = async (): Promise<void> => {
+    tries.stop()
+    const device = await printerLink.choose?.()
+    if (device) await pick(device)
   }
 
   const rowOf = (device: Device): ReactElement => (
-    <ActionRow
-      key={device.address}
-      icon="print-outline"
-      title={device.name}
-      hint={device.address}
-      badge={badgeOf(device)}
-      disabled={isPrinting}
-      onPress={() => pick(device)}
-    />
+    <DeviceRow key={device.address} device={device} onPick={pick} />
   )
 
   if (access === null) return <Spinner />
@@ -91,6 +90,9 @@ export default function PrinterPickerScreen({
   return (
     <StackedScreen>
       {isPrinting && <Notice text={t("job.busy")} />}
+      {tries.stage && (
+        <Notice text={t(`picker.${tries.stage}`, { name: lastName })} />
+      )}
       <SectionCard title={t("picker.paired")}>
         {paired.length > 0 ? (
           lastFirst.map(rowOf)
@@ -98,6 +100,18 @@ export default function PrinterPickerScreen({
           <EmptyState icon="print-outline" text={t("picker.none")} />
         )}
       </SectionCard>
+      {printerLink.choose && (
+        <SectionCard>
+          <ActionRow
+            icon="bluetooth-outline"
+            hue="green"
+            title={t("picker.real")}
+            hint={t("picker.realHint")}
+            disabled={isPrinting}
+            onPress={() => reporting(choose())}
+          />
+        </SectionCard>
+      )}
       {nearby && nearby.length > 0 && (
         <SectionCard title={t("picker.nearby")}>
           {nearby.map(rowOf)}
@@ -112,19 +126,22 @@ export default function PrinterPickerScreen({
           label={t(isScanning ? "picker.scanning" : "picker.scan")}
           busy={isScanning}
           disabled={isPrinting}
-          onPress={scan}
+          onPress={() => {
+            tries.stop()
+            return scan()
+          }}
         />
         <Button
           kind="outline"
           label={t("picker.pairing")}
           onPress={() => reporting(printerLink.openPairingSettings())}
         />
-        {connection.status !== "disconnected" && (
+        {status !== "disconnected" && !tries.stage && (
           <Button
             kind="plain"
             label={t("picker.disconnect")}
             disabled={isPrinting}
-            onPress={printerQueue.release}
+            onPress={() => reporting(disconnect())}
           />
         )}
       </View>

@@ -4,32 +4,44 @@ import { create } from "zustand"
 import { navigation } from "@/app/routes"
 import { createDoubleTapCheck } from "@/lib/double-tap"
 import { clock } from "@/services/clock"
-import { printerQueue } from "@/store/printer"
+import { useActivity } from "@/store/activity"
 
 /** The names of the jobs that are waiting for a printer or being sent. */
 export const useUnderWay = create<{ names: string[] }>(() => ({ names: [] }))
 
+/** What resumes each job that waits in the picker, in the order of the taps. */
+const useWaiting = create<{ jobs: ((hasPrinter: boolean) => void)[] }>(() => ({
+  jobs: [],
+}))
+
 /** A short slip can be out before the second tap of a double tap comes. */
 const isDoubleTap = createDoubleTapCheck()
 
-let resumeWaiting: ((hasPrinter: boolean) => void)[] = []
+export function useIsJobWaiting(): boolean {
+  return useWaiting(({ jobs }) => jobs.length > 0)
+}
 
-/** The picker calls this as it closes. Without a printer, waiting jobs are dropped. */
+/** The picker calls this once. Without a printer, the waiting jobs are dropped. */
 export function leavePicker(hasPrinter: boolean): void {
-  const waiting = resumeWaiting
-  resumeWaiting = []
-  for (const resume of waiting) resume(hasPrinter)
+  const { jobs } = useWaiting.getState()
+  useWaiting.setState({ jobs: [] })
+  for (const resume of jobs) resume(hasPrinter)
 }
 
 async function obtainPrinter(): Promise<boolean> {
-  if (await printerQueue.isReady()) return true
+  const isFirst = useWaiting.getState().jobs.length === 0
+  if (isFirst && useActivity.getState().connection.status === "connected")
+    return true
   navigation.navigate("PrinterPicker")
-  return new Promise((resume) => resumeWaiting.push(resume))
+  return new Promise((resume) =>
+    useWaiting.setState(({ jobs }) => ({ jobs: [...jobs, resume] })),
+  )
 }
 
 /**
- * Runs `job` once a printer is connected, by way of the picker if none is.
- * Does nothing while a job of the same name is under way, or on a double tap.
+ * Runs `job` once a printer is connected, by way of the picker if none is. Jobs
+ * start in the order of the calls, also while another is printing. Does nothing
+ * while a job of the same name is under way, or on a double tap.
  */
 export async function withPrinter(
   name: string,
