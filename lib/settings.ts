@@ -7,6 +7,7 @@ import {
   BLADE_LINES,
   FONT_SIZES,
   PAPER_WIDTHS,
+  type PaperWidth,
 } from "@/lib/geometry"
 import { MAX_COPIES, MAX_FEED_LINES } from "@/lib/limits"
 import { LANGUAGES } from "@/lib/locales/languages"
@@ -14,6 +15,8 @@ import { between, integer, withValidFields } from "@/lib/valid-fields"
 
 export const PACES = ["normal", "fast", "careful"] as const
 export type Pace = (typeof PACES)[number]
+
+export const ROLL_MM: Record<PaperWidth, number> = { 384: 58, 512: 80, 576: 80 }
 
 /** `GS v 0`, or `ESC * 33` for printers that lack it. */
 export const PICTURE_COMMAND_NAMES = ["raster", "columns"] as const

@@ -78,7 +78,7 @@ const commandSchema = v.pipe(
   v.rawCheck(({ dataset, addIssue }) => {
     if (!dataset.typed) return
     const { value, attachment } = dataset.value
-    const { parsed, cannotAttach } = reviewCommand(value, 437)
+    const { parsed, cannotAttach } = reviewCommand(value)
     const refusal = parsed.ok
       ? attachment !== "none" && cannotAttach
       : describeParseError(parsed.error)
