@@ -18,6 +18,7 @@ import CodeTableScreen from "@/app/code-table"
 import CommandEditorScreen from "@/app/command-editor"
 import CommandsScreen from "@/app/commands"
 import DefaultTextScreen from "@/app/default-text"
+import CheckPrinterScreen from "@/app/check-printer"
 import { backButton } from "@/app/frame/frame"
 import { navigation, type StackRoutes, type TabRoutes } from "@/app/routes"
 import { Icon, type IconName } from "@/components/icon"
@@ -179,6 +180,11 @@ export function Navigator(): ReactElement {
           name="WholeSlip"
           component={WholeSlipScreen}
           options={{ title: t("preview.title") }}
+        />
+        <Stack.Screen
+          name="CheckPrinter"
+          component={CheckPrinterScreen}
+          options={{ title: t("check.title") }}
         />
       </Stack.Navigator>
     </NavigationContainer>

@@ -7,6 +7,8 @@ import type { NativeStackScreenProps } from "@react-navigation/native-stack"
 import { shieldTaps } from "@/components/tap-shield"
 import type { ContentPresetId } from "@/lib/commands/content-presets"
 import type { CustomCommand } from "@/lib/commands/custom-command"
+import type { DefaultTextKey } from "@/lib/default-text-settings"
+import type { CodeKind } from "@/lib/payment/shop-codes"
 import type { Content } from "@/lib/slip/slip"
 import type { SavedText } from "@/services/storage/saved-texts"
 
@@ -29,6 +31,8 @@ export type StackRoutes = {
   }
   SavedEditor: { original?: SavedText; body?: string }
   DefaultText: undefined
+  DefaultTextCode: { textKey: DefaultTextKey; kind: CodeKind; uri?: string }
+  CheckPrinter: undefined
   CodeTable: undefined
   WholeSlip: Content & { slip?: number }
 }

@@ -61,7 +61,7 @@ export const printerQueue: PrinterQueue = createPrinterQueue({
   clock,
   adopt,
   record,
-  saveNotes: saveLearned,
+  saveLearned,
   pace: () => useSettings.getState().pace,
   onConnection: (connection) => useActivity.setState({ connection }),
   onPaperLevel: notePaperLevel,

@@ -34,7 +34,7 @@ export type PrinterQueuePorts = {
   pace(): Pace
   /** Saves the printer as the last one, and brings its profile into force. */
   adopt(device: Device): Promise<Learned>
-  saveNotes(address: string, learned: Learned): Promise<void>
+  saveLearned(address: string, learned: Learned): Promise<void>
   record: Recorder
   onConnection(state: ConnectionState): void
   onPaperLevel(isLow: boolean): void
@@ -95,7 +95,7 @@ export function createPrinterQueue(ports: PrinterQueuePorts): PrinterQueue {
       return assumeCutOff(NOTHING_LEARNED)
     })
     const save = async (learned: Learned): Promise<void> =>
-      void (await ports.record(ports.saveNotes(address, learned)))
+      void (await ports.record(ports.saveLearned(address, learned)))
     if (!learnedByAddress.has(address))
       learnedByAddress.set(address, createLearnedStore(stored, save))
     return learnedByAddress.get(address)!

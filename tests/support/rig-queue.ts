@@ -84,7 +84,7 @@ export function launchQueue(base: Clock, disk: QueueDisk) {
         disk.lastPrinter = device
         return disk.learned.get(device.address) ?? NOTHING_LEARNED
       }),
-    saveNotes: (address, learned) =>
+    saveLearned: (address, learned) =>
       store("printers", () => void disk.learned.set(address, learned)),
     onConnection: (state) => (screen.chip = state),
     onPaperLevel: (isLow) => (screen.isPaperLow = isLow),
