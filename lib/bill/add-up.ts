@@ -1,0 +1,151 @@
+import type { Big } from "big.js"
+
+import { ZERO } from "@/lib/bill/arithmetic"
+import { corrected } from "@/lib/bill/correction"
+import type { Entry } from "@/lib/bill/entries"
+import { readLines } from "@/lib/bill/fields"
+import { type BillModel, readModel } from "@/lib/bill/model"
+import { writeAmount } from "@/lib/bill/notation"
+import { type AddUpRefusal, findObstacle } from "@/lib/bill/obstacles"
+import { BALANCES, SUMMED, TOTALS } from "@/lib/bill/roles"
+import { paidOf } from "@/lib/bill/totals"
+import { type BillLanguage, VOCABULARY } from "@/lib/bill/vocabulary"
+import {
+  newLine,
+  withAmountAdded,
+  withAmountReplaced,
+} from "@/lib/bill/write-line"
+import type { Language } from "@/lib/locales/languages"
+import { sourceLines } from "@/lib/markup/spreadsheet"
+
+export type { AddUpRefusal }
+
+export type AddedUp =
+  | { ok: true; text: string }
+  | { ok: false; reason: AddUpRefusal; line: string | null }
+
+const SCRIPTS: Partial<Record<BillLanguage, RegExp>> = {
+  ru: /[а-яё]/i,
+  ar: /[\u0621-\u064a]/,
+  ta: /[\u0b85-\u0bb9]/,
+  bn: /[\u0985-\u09b9]/,
+  hi: /[\u0905-\u0939]/,
+  ja: /[\u3041-\u9fff]/,
+}
+
+/** That of the bill's own words or script, or else the app's. */
+function languageOf({ entries }: BillModel, app: Language): BillLanguage {
+  const [word] = entries
+    .filter(({ role }) => role !== "item")
+    .flatMap(({ words }) => words)
+    .filter(({ languages }) => languages.length > 0)
+    .sort((one, other) => one.languages.length - other.languages.length)
+  if (word) return word.languages.includes(app) ? app : word.languages[0]
+  const isIn = (language: BillLanguage): boolean =>
+    2 * entries.filter(({ label }) => SCRIPTS[language]!.test(label)).length >=
+    entries.length
+  const byScript = (Object.keys(SCRIPTS) as BillLanguage[]).find(isIn)
+  return byScript ?? (app in SCRIPTS ? "en" : app)
+}
+
+type Edits = {
+  /** The lines whose amount is missing or wrong. */
+  amounts: [Entry, Big][]
+  /** Each new line, with the line that it follows. */
+  added: { after: Entry; name: "total" | "change" | "due"; value: Big }[]
+}
+
+function editsOf(model: BillModel): Edits {
+  const { entries } = model
+  const { lines, total } = corrected(model)
+  const amounts = lines
+    .filter(({ isChanged }) => isChanged)
+    .map(({ entry, value }): [Entry, Big] => [entry, value])
+  const added: Edits["added"] = []
+  const last = lines[lines.length - 1].entry
+  if (last.role !== "total")
+    added.push({ after: last, name: "total", value: total })
+
+  const paid = paidOf(model, total)
+  if (!paid) return { amounts, added }
+  const left = total.minus(paid)
+  const name = left.gt(0) ? "due" : "change"
+  const balances = entries.filter(({ role }) => BALANCES.includes(role))
+  for (const entry of balances) {
+    const value = [name, "balance"].includes(entry.role) ? left.abs() : ZERO
+    if (!entry.typed?.abs().eq(value)) amounts.push([entry, value])
+  }
+  if (
+    !left.eq(0) &&
+    !balances.some(({ role }) => role === name || role === "balance")
+  ) {
+    const after = entries.findLast(({ role }) =>
+      [...SUMMED, ...TOTALS, "paid"].includes(role),
+    )!
+    added.push({ after, name, value: left.abs() })
+  }
+  return { amounts, added }
+}
+
+/**
+ * Writes the missing and wrong amounts, the total and the change into one
+ * slip's text. `language` names a new line where the bill does not tell.
+ */
+export function addUp(text: string, language: Language): AddedUp {
+  const model = readModel(readLines(text))
+  const { lines, notation, entries } = model
+  const obstacle = findObstacle(model)
+  if (obstacle) {
+    const { reason, at } = obstacle
+    const line = at === null ? null : lines[at].text.trim().replace(/\s+/g, " ")
+    return { ok: false, reason, line }
+  }
+
+  const sources = sourceLines(text)
+  const typed = sources.map(({ start, end }) => text.slice(start, end))
+  const rewritten = [...typed]
+  const { amounts, added } = editsOf(model)
+  for (const [entry, value] of amounts) {
+    const { at, amount, product } = entry
+    // A discount or change that was typed with no minus stays so.
+    const isUnsigned = entry.role === "discount" && amount?.isNegative === false
+    const written = writeAmount(
+      isUnsigned ? value.abs() : value,
+      notation,
+      amount ?? product?.price,
+    )
+    rewritten[at] = amount
+      ? withAmountReplaced(
+          typed[at],
+          lines[at].text.slice(amount.start, amount.end),
+          written,
+        )
+      : withAmountAdded(
+          typed[at],
+          sources[at],
+          written,
+          product !== null && model.groupsBySpace,
+        )
+  }
+
+  const words = VOCABULARY[languageOf(model, language)]
+  const like = entries.findLast(({ role, amount }) => amount && role === "item")
+  const lineBreak = /\r\n/.test(text) ? "\r\n" : "\n"
+  for (const { after, name, value } of added) {
+    const [label] = words[name].split(",")
+    const { at } = like ?? after
+    rewritten[after.at] +=
+      lineBreak +
+      newLine(
+        label,
+        writeAmount(value, notation),
+        lines[at],
+        like,
+        sources[after.at],
+      )
+  }
+  const pieces = sources.map(
+    ({ end }, at) => rewritten[at] + text.slice(end, sources[at + 1]?.start),
+  )
+  return { ok: true, text: pieces.join("") }
+}
