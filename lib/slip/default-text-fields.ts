@@ -1,3 +1,5 @@
+import { readBill } from "@/lib/bill/read-bill"
+import { escapeMarkers } from "@/lib/markup/markers"
 import {
   type Amount,
   isPayableIn,
@@ -43,11 +45,13 @@ export function usesField(
 }
 
 /** Null with no total, a disputed one, or nothing left to pay. */
-export function dueOn(_: FieldSource): Due | null {
-  return null
+export function dueOn({ kind, content }: FieldSource): Due | null {
+  if (kind !== "text") return null
+  const { due, currency } = readBill(content)
+  return due?.value.gt(0)
+    ? { written: due.written, plain: due.plain, currency }
+    : null
 }
-
-const escapeMarkers = (value: string): string => value
 
 const hasNamedFields = ({ options }: FieldSource): boolean =>
   options.copyNames !== null
