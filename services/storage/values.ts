@@ -9,6 +9,7 @@ type Key =
   | "draft"
   | "clockCheck"
   | "draftSteps"
+  | "openPick"
   | "unsavedSales"
   | "unsavedOutcomes"
   | "socketKinds"
