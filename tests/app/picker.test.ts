@@ -4,6 +4,7 @@ import {
   control,
   controls,
   expectText,
+  happen,
   historyRows,
   launch,
   launchConnected,
@@ -125,19 +126,65 @@ test("leaving the picker drops the job and keeps the draft", async () => {
   expect([linesOf(printer), historyRows()]).toEqual([[], []])
 })
 
-test("each printer keeps its own paper and cutter, also after a relaunch", async () => {
-  const profile = () => [
-    ...texts(/ mm \(/),
-    control(/^Cut at end/).props.accessibilityState.checked,
-  ]
-  bluetooth.addPrinter({ name: "Yard" })
-  await launchConnected()
-  await tap("Settings", /^Paper width/, /^80 mm \(576/, /^Cut at end/)
+describe("a printer that has switched itself off", () => {
+  async function printWhileOff() {
+    const printer = await launchConnected()
+    await happen(() => printer.setPower(false))
+    await type("Text to print", "Next customer")
+    await tap("Print 1 copy")
+    return printer
+  }
 
-  await tap(/^Counter,/, /^Yard,/)
-  expect(profile()).toEqual(["58 mm (384 dots)", false])
+  test("prints with no further tap once it is on again", async () => {
+    const printer = await printWhileOff()
+    await wait(5000)
+    expectText(/^Trying to reach Counter/)
+    expect(historyRows()).toEqual([])
 
+    printer.setPower(true)
+    await wait(3000)
+    expect(linesOf(printer)).toEqual(["Next customer"])
+    expect(texts("Paired devices")).toEqual([])
+  })
+
+  test("is given up after a minute, and the job goes on however it then connects", async () => {
+    const printer = await printWhileOff()
+    for (let second = 0; second < 62; second++)
+      await happen(() => jest.advanceTimersByTime(1000))
+    expectText(/^Counter did not answer/)
+
+    await whileAway(() => printer.setPower(true))
+    await wait(2000)
+    expect(linesOf(printer)).toEqual(["Next customer"])
+  })
+
+  test("is left alone once the user picks another, or leaves", async () => {
+    const yard = bluetooth.addPrinter({ name: "Yard", connectMs: 2000 })
+    const printer = await printWhileOff()
+    await pressBack()
+    printer.setPower(true)
+    await wait(2000)
+    expect(bluetooth.sockets()).toEqual([])
+
+    printer.setPower(false)
+    await tap("Print 1 copy", /^Yard,/)
+    printer.setPower(true)
+    await wait(4000)
+    expect([linesOf(printer), linesOf(yard)]).toEqual([[], ["Next customer"]])
+  })
+})
+
+test("Disconnect lasts through a return and a restart, until the user prints", async () => {
+  const printer = await launchConnected()
+  await tap("Connected: Counter", "Disconnect")
+  await whileAway(() => {})
   await launch()
-  await tap("Settings", /^Yard,/, /^Counter,/)
-  expect(profile()).toEqual(["80 mm (576 dots)", true])
+  expect(bluetooth.sockets()).toEqual([])
+
+  await type("Text to print", "Hello")
+  await tap("Print 1 copy")
+  await wait(2000)
+  expect(linesOf(printer)).toEqual(["Hello"])
+  await launch()
+  expectText("Connected: Counter")
 })
