@@ -107,3 +107,12 @@ test.each([
 ])("wrong job %# is refused by its field", (job, message) => {
   expect(() => read(job)).toThrow(message)
 })
+
+test("a job names its printer's picture command, or gets GS v 0", () => {
+  const commandOf = (settings) => read({ settings }).setup.pictureCommand
+  expect(commandOf({})).toBe("raster")
+  expect(commandOf({ pictureCommand: "columns" })).toBe("columns")
+  expect(() => commandOf({ pictureCommand: "ESC *" })).toThrow(
+    /^settings.pictureCommand: /,
+  )
+})
