@@ -8,6 +8,8 @@ export const LIMITS = {
 } as const
 
 export const MAX_COPIES = 10
+/** In a batch, before copies are made. */
+export const MAX_SLIPS = 200
 export const MAX_FEED_LINES = 10
 export const MAX_NUMBER_DIGITS = 9
 export const MAX_IMAGE_ROWS = 4000

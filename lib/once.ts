@@ -31,13 +31,16 @@ export function makeEachOnce<T>(items: Iterable<T>): Iterable<T> {
   }
 }
 
-/** Calls `make` once for each object, and keeps the result as long as it lives. */
-export function onceFor<Key extends object, T>(
-  make: (key: Key) => T,
-): (key: Key) => T {
+/**
+ * Calls `make` once for each object, with the other arguments of the first call,
+ * and keeps the result as long as the object lives.
+ */
+export function onceFor<Key extends object, Others extends unknown[], T>(
+  make: (key: Key, ...others: Others) => T,
+): (key: Key, ...others: Others) => T {
   const made = new WeakMap<Key, T>()
-  return (key) => {
-    if (!made.has(key)) made.set(key, make(key))
+  return (key, ...others) => {
+    if (!made.has(key)) made.set(key, make(key, ...others))
     return made.get(key)!
   }
 }

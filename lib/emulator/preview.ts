@@ -68,7 +68,7 @@ export function layJob(bytes: Uint8Array, setup: Setup): Paper {
 }
 
 /**
- * The first copy and the after-job commands, decoded from their bytes. `show`
+ * The first slip and the after-job commands, decoded from their bytes. `show`
  * gets the strips in view as soon as they are drawn, and then the whole.
  */
 export async function makePreview(

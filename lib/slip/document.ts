@@ -13,25 +13,18 @@ export type PicturePart = {
   logo?: { size: PictureSize; align: Alignment }
 }
 
-export type Part =
-  | TextualPart
-  | PicturePart
-  | { kind: "qr"; content: string }
-  /** ASCII that is left for the printer to wrap. */
-  | { kind: "ruler"; line: string }
-  /** The text after it is printed under this `ESC t` number. */
-  | { kind: "codeTable"; table: number }
+export type Part = TextualPart | PicturePart | { kind: "qr"; content: string }
 
 /** Parts that are encoded together. Copies that share one share its bytes. */
 export type Section = Part[]
 
-/** The parts of one copy, from top to bottom. */
+/** The parts of one slip, from top to bottom. */
 export type Document = Section[]
 
 /** What a job prints, on whatever paper. */
 export type JobSource = {
-  copies: number
-  /** `index` counts from 0. Every copy has the same pictures. */
+  slipCount: number
+  /** `index` counts from 0. Every slip has the same pictures. */
   document(index: number): Document
   /** Strict mode: all text is drawn, with this finish. */
   strict: Finish | null

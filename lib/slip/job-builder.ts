@@ -4,12 +4,13 @@ import {
   encodeEnding,
   encodeOpening,
   encodeSection,
+  finishSlip,
   type Printable,
   type Setup,
 } from "@/lib/escpos/encoder"
 import type { Segment } from "@/lib/escpos/segment"
 import type { Page } from "@/lib/layout/page"
-import { contains, PLAIN, type TextualPart } from "@/lib/layout/parts"
+import { contains, type TextualPart } from "@/lib/layout/parts"
 import { type Placed, placePart } from "@/lib/layout/place"
 import { makeEachOnce, onceFor } from "@/lib/once"
 import type { Bitmap } from "@/lib/raster/bitmap"
@@ -26,7 +27,7 @@ import type { Job } from "@/lib/slip/job"
 export type BuiltJob = Job & {
   /** A QR code on it is too dense for the paper. */
   mayNotScan(): boolean
-  /** The first copy up to the end of its first section, which a slip's body follows. */
+  /** The first slip up to the end of its first section, which a slip's body follows. */
   aboveBody(): Iterable<Segment>
 }
 
@@ -47,8 +48,9 @@ const JAPANESE = /[\u3041-\u30fa\uff66-\uff9f円込〒様収価]/
 
 export function pageOf(
   source: JobSource,
-  { attached, codePage }: Setup,
+  { attached, codePage, drawsAllText }: Setup,
   { measure }: LineDrawer,
+  index = 0,
 ): Page {
   const {
     areaDots: widthDots,
@@ -63,10 +65,10 @@ export function pageOf(
     (known ??=
       source.language === "ja" ||
       source
-        .document(0)
+        .document(index)
         .flat()
         .some((part) => isTextual(part) && contains(part, JAPANESE)))
-  const { strict } = source
+  const strict = source.strict ?? (drawsAllText ? "sharp" : null)
   return {
     widthDots,
     cell,
@@ -86,7 +88,7 @@ function rasterWidthOf({ attached }: Setup): number {
 }
 
 function isTextual(part: Part): part is TextualPart {
-  return !["picture", "qr", "ruler", "codeTable"].includes(part.kind)
+  return part.kind !== "picture" && part.kind !== "qr"
 }
 
 export function createJobBuilder(
@@ -101,13 +103,8 @@ export function createJobBuilder(
     setup: Setup,
     yieldToScreen?: YieldToScreen,
   ): Promise<BuiltJob> {
-    const page = pageOf(source, setup, lineDrawer)
     const charset = charsetOf(setup.codePage)
     const width = rasterWidthOf(setup)
-    const placed = onceFor((part: TextualPart): Iterable<Placed> =>
-      makeEachOnce(placePart(part, page)),
-    )
-
     const first = source.document(0)
     const pictures = new Map<string, Bitmap>()
     for (const part of first.flat()) {
@@ -115,22 +112,32 @@ export function createJobBuilder(
       const { bitmap } = await artwork.picture(part, width, yieldToScreen)
       pictures.set(JSON.stringify(part), bitmap)
     }
-    // Only its layout tells whether a letter above 0x7F is printer text or drawn.
-    const accented = first
-      .flat()
-      .filter(isTextual)
-      .filter((part) => !page.strict && contains(part, charset.high))
-    const sendsHighBytes = startsWithHighBytes(accented.map(placed), charset)
 
-    function* printables(section: Section): Generator<Printable> {
+    // Copies share their body, which is then placed and encoded once.
+    const placed = onceFor((part: TextualPart, page: Page): Iterable<Placed> =>
+      makeEachOnce(placePart(part, page)),
+    )
+    const encoded = onceFor(
+      (
+        section: Section,
+        page: Page,
+        isChineseOff: boolean,
+      ): Iterable<Segment> => {
+        const items = printables(section, page, isChineseOff)
+        return makeEachOnce(encodeSection(items, setup, lineDrawer))
+      },
+    )
+
+    function* printables(
+      section: Section,
+      page: Page,
+      isChineseOff: boolean,
+    ): Generator<Printable> {
       for (const part of section) {
         if (isTextual(part))
-          yield* sendsHighBytes
-            ? placed(part)
-            : leavingChineseMode(placed(part), charset)
-        else if (part.kind === "codeTable") yield part
-        else if (part.kind === "ruler")
-          yield { kind: "text", lines: [part.line], style: PLAIN }
+          yield* isChineseOff
+            ? placed(part, page)
+            : leavingChineseMode(placed(part, page), charset)
         else if (part.kind === "qr")
           yield {
             kind: "bitmap",
@@ -140,18 +147,31 @@ export function createJobBuilder(
           yield { kind: "bitmap", bitmap: pictures.get(JSON.stringify(part))! }
       }
     }
-    const encoded = onceFor((section: Section): Iterable<Segment> =>
-      makeEachOnce(encodeSection(printables(section), setup, lineDrawer)),
-    )
-    const opening = encodeOpening(setup, sendsHighBytes)
+
+    /** A slip's opening, and its first `sectionCount` sections. */
+    function* segmentsOf(
+      index: number,
+      sectionCount?: number,
+    ): Generator<Segment> {
+      const document = index === 0 ? first : source.document(index)
+      const page = pageOf(source, setup, lineDrawer, index)
+      // Only its layout tells whether a letter above 0x7F is printer text or drawn.
+      const accented = document
+        .flat()
+        .filter(isTextual)
+        .filter((part) => !page.strict && contains(part, charset.high))
+        .map((part) => placed(part, page))
+      const isChineseOff = startsWithHighBytes(accented, charset)
+      yield* encodeOpening(setup, isChineseOff)
+      for (const section of document.slice(0, sectionCount))
+        if (section.length > 0) yield* encoded(section, page, isChineseOff)
+    }
+
     const ending = encodeEnding(setup)
     return {
-      slipCount: source.copies,
+      slipCount: source.slipCount,
       *slip(index) {
-        yield* opening
-        for (const section of index === 0 ? first : source.document(index))
-          if (section.length > 0) yield* encoded(section)
-        yield* setup.attached.afterCopy
+        yield* finishSlip(segmentsOf(index), setup)
         yield* ending
       },
       ending,
@@ -163,10 +183,7 @@ export function createJobBuilder(
             (part) =>
               part.kind === "qr" && artwork.qr(part.content, width).mayNotScan,
           ),
-      *aboveBody() {
-        yield* opening
-        yield* encoded(first[0])
-      },
+      aboveBody: () => segmentsOf(0, 1),
     }
   }
 

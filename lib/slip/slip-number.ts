@@ -1,37 +1,12 @@
 import { withLatinDigits } from "@/lib/digits"
-import { cleanText } from "@/lib/layout/clean-text"
+import { cleanText } from "@/lib/markup/clean-text"
 import { MAX_NUMBER_DIGITS } from "@/lib/limits"
 import type { Settings } from "@/lib/settings"
-import type { Slip } from "@/lib/slip/slip"
 
 export type Counter = Pick<Settings, "nextSlipNumber" | "slipNumberDigits">
 
-type Numbered = Pick<Slip, "copies" | "options">
-
 export function writeNumber(number: number, digits: number): string {
   return String(number).padStart(digits, "0")
-}
-
-/** `{no}` on this job's copy `index`, counted from 0. Empty if it has none. */
-export function copyNumberText({ options }: Numbered, index: number): string {
-  const { number, numberEachCopy, firstCopy, numberDigits } = options
-  if (number === null) return ""
-  return writeNumber(
-    number + (numberEachCopy ? firstCopy - 1 + index : 0),
-    numberDigits,
-  )
-}
-
-/** How many numbers the slip takes, with any copies of it printed earlier. */
-export function numbersNeeded({ copies, options }: Numbered): number {
-  return options.numberEachCopy ? options.firstCopy - 1 + copies : 1
-}
-
-/** Like `0042`, or `0042–0046` where each copy has its own. */
-export function slipNumberText(slip: Numbered): string | null {
-  const first = copyNumberText(slip, 0)
-  const last = copyNumberText(slip, slip.copies - 1)
-  return first === last ? first || null : `${first}–${last}`
 }
 
 /** Thousands, or India's lakhs, with one kind of separator. `12,50` is neither. */

@@ -1,9 +1,15 @@
 import { Failure } from "@/lib/failure"
 import { AS_TYPED, readText } from "@/lib/layout/read-text"
 import type { Finish } from "@/lib/raster/text-rasterizer"
-import { defaultTextParts } from "@/lib/slip/default-text"
-import type { JobSource, Part } from "@/lib/slip/document"
-import { refusalOf, type Slip, type SlipOptions } from "@/lib/slip/slip"
+import { defaultTextAt } from "@/lib/slip/default-text"
+import type { JobSource, Part, Section } from "@/lib/slip/document"
+import {
+  refusalOf,
+  type SaleSlip,
+  type Slip,
+  type SlipOptions,
+} from "@/lib/slip/slip"
+import { slipsOf } from "@/lib/slip/slips"
 
 const FINISHES: Record<SlipOptions["strictQuality"], Finish> = {
   medium: "sharp",
@@ -16,7 +22,7 @@ function dateParts({ dateEnabled, date, align }: SlipOptions): Part[] {
     : []
 }
 
-function bodyParts({ kind, content, imagePath, options }: Slip): Part[] {
+function bodyParts({ kind, content, imagePath, options }: SaleSlip): Part[] {
   const { fontSize: size, align, tidyLayout: tidy, treatment } = options
   if (kind === "image")
     return [{ kind: "picture", path: imagePath!, treatment }]
@@ -28,32 +34,42 @@ function bodyParts({ kind, content, imagePath, options }: Slip): Part[] {
   )
 }
 
-/** Throws if the content cannot be printed. */
-export function slipSource(slip: Slip): JobSource {
-  const refusal = refusalOf(slip)
+/**
+ * The slips at these places in the sale, or all of them. Each is read only when
+ * it is asked for. Throws if the content cannot be printed.
+ */
+export function slipSource(order: Slip, places?: number[]): JobSource {
+  const { options } = order
+  const refusal = refusalOf(order, options.obeysCutLines)
   if (refusal) throw new Failure(refusal)
 
-  const { strictMode, strictQuality, language } = slip.options
-  const middle = [...dateParts(slip.options), ...bodyParts(slip)]
+  const all = slipsOf(order)
+  const slips = places?.map((place) => all[place]) ?? all
+  const bodies = new Map<string, Section>()
+  function bodyOf(slip: SaleSlip): Section {
+    if (!bodies.has(slip.content))
+      bodies.set(slip.content, [...dateParts(options), ...bodyParts(slip)])
+    return bodies.get(slip.content)!
+  }
   return {
-    copies: slip.copies,
+    slipCount: slips.length,
     document: (index) => [
-      defaultTextParts("top", slip, index),
-      middle,
-      defaultTextParts("bottom", slip, index),
+      defaultTextAt("top", slips[index]),
+      bodyOf(slips[index]),
+      defaultTextAt("bottom", slips[index]),
     ],
-    strict: strictMode ? FINISHES[strictQuality] : null,
-    language,
+    strict: options.strictMode ? FINISHES[options.strictQuality] : null,
+    language: options.language,
   }
 }
 
-/** One copy between two banners, so that nobody takes it for a real slip. */
+/** The first slip between two banners, so that nobody takes it for a real one. */
 export function markedAsTest(source: JobSource, word: string): JobSource {
   const style = { size: "S", align: "center", bold: true } as const
   const banner = readText(`*** ${word} ***`, style, AS_TYPED)
   return {
     ...source,
-    copies: 1,
+    slipCount: 1,
     document: (index) => [banner, ...source.document(index), banner],
   }
 }

@@ -1,9 +1,10 @@
 import type { FailureCode } from "@/lib/failure"
 import type { Alignment, FontSize } from "@/lib/geometry"
-import { exceeds, LIMITS } from "@/lib/limits"
+import { exceeds, LIMITS, MAX_SLIPS } from "@/lib/limits"
 import type { Language } from "@/lib/locales/languages"
 import type { Treatment } from "@/lib/raster/picture"
-import type { Look } from "@/lib/default-text-settings"
+import { slipRanges } from "@/lib/slip/cut-lines"
+import type { DefaultTextOptions } from "@/lib/slip/default-text-options"
 import { isBlank } from "@/lib/text"
 
 export const SLIP_KINDS = ["text", "image", "qr"] as const
@@ -17,21 +18,14 @@ export type Content = {
   treatment?: Treatment
 }
 
-/** A default text at one end of a slip, its fields not yet filled in. */
-export type DefaultText = Look & {
-  /** The path of the picture above the text. */
-  picture: string | null
-  text: string
-  /** The content of the QR code below the text. */
-  qr: string
-}
-
-export type SlipOptions = {
+export type SlipOptions = DefaultTextOptions & {
   fontSize: FontSize
   align: Alignment
   strictMode: boolean
   strictQuality: "medium" | "high"
   tidyLayout: boolean
+  /** `--cut--` ends a slip. Older entries print that line as text. */
+  obeysCutLines: boolean
   treatment: Treatment
   /** The app's language when the slip was made. */
   language: Language
@@ -39,32 +33,39 @@ export type SlipOptions = {
   /** The date line and `{date}`, as printed. */
   date: string
   time: string
-  top: DefaultText | null
-  bottom: DefaultText | null
-  /** `{no}`. Null until a number is given out. */
+  /** `{no}` on the first slip. Null until a number is given out. */
   number: number | null
   numberDigits: number
-  /** `number` is then that of copy 1, and each later copy has the next. */
+  /** Otherwise the copies of a slip share its number. */
   numberEachCopy: boolean
-  /** `{copy}` of the first copy: above 1 on the rest of an interrupted job. */
-  firstCopy: number
 }
 
-/** All that is needed to print the same slip again, on any paper. */
+/** All that is needed to print the same slips again, on any paper. */
 export type Slip = Omit<Content, "treatment"> & {
+  /** Of each slip. */
   copies: number
   options: SlipOptions
 }
 
+/** One piece of paper. Its `content` is its own part of a batch's text. */
+export type SaleSlip = Slip & {
+  /** As printed. Empty if it has none. */
+  number: string
+  /** Counts from 1. */
+  copy: number
+}
+
 /** Why the content cannot be printed, if it cannot. */
-export function refusalOf({
-  kind,
-  content,
-  imagePath,
-}: Content): FailureCode | null {
+export function refusalOf(
+  { kind, content, imagePath }: Content,
+  obeysCutLines = false,
+): FailureCode | null {
   if (kind === "image") return imagePath ? null : "empty"
   if (exceeds(content, LIMITS[kind])) return `${kind}TooLong`
-  return isBlank(content) ? "empty" : null
+  if (kind === "qr" || !obeysCutLines) return isBlank(content) ? "empty" : null
+  const { length } = slipRanges(content)
+  if (length === 0) return "empty"
+  return length > MAX_SLIPS ? "tooManySlips" : null
 }
 
 /** The image files that the slip prints. */
