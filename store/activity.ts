@@ -1,6 +1,7 @@
 import { create } from "zustand"
 
 import type { ConnectionState } from "@/lib/sending/connection"
+import type { HistoryEntry } from "@/lib/sending/history/history-entry"
 import type { Printer } from "@/lib/sending/printer"
 import type { Progress } from "@/lib/sending/progress"
 import { createRecorder, type Recorder } from "@/lib/sending/storage-wait"
@@ -10,8 +11,8 @@ type Activity = {
   connection: ConnectionState
   lastPrinter: Printer | null
   progress: Progress | null
-  /** The ids of the entries whose turn has not come. */
-  waiting: string[]
+  /** The entries whose turn has not come. */
+  waiting: HistoryEntry[]
   paper: "enough" | "low" | "lowAndMentioned"
   /** Counts the writes that failed behind a print, which went on without them. */
   storageFaults: number
@@ -26,6 +27,14 @@ export const useActivity = create<Activity>(() => ({
   paper: "enough",
   storageFaults: 0,
 }))
+
+/** The entries that are printing or waiting. */
+export function entriesUnderWay({
+  progress,
+  waiting,
+}: Activity): HistoryEntry[] {
+  return progress?.entry ? [progress.entry, ...waiting] : waiting
+}
 
 /** Holds from one job to the next, too. */
 export function hasJobs({ progress, waiting }: Activity): boolean {

@@ -1,25 +1,32 @@
+import { create } from "zustand"
+
 import { checkClock, clockCheckSchema } from "@/lib/calendar/clock-check"
 import { daysAgo, FREE_DAYS, KEPT_DAYS } from "@/lib/calendar/days"
 import type { HistoryEntry } from "@/lib/sending/history/history-entry"
-import { imagesOf } from "@/lib/slip/slip"
+import type { Sale } from "@/lib/sending/history/sale"
 import { withValidFields } from "@/lib/valid-fields"
 import {
   entriesPage,
   newestEntryTime,
   putEntry,
-  removeAllEntries,
   removeEntriesBefore,
-  removeEntry,
   type StoredEntry,
 } from "@/services/storage/history"
 import { readValue, writeValue } from "@/services/storage/values"
 import { useEntitlement } from "@/store/entitlement"
-import { holdImage, sweepImages } from "@/store/image-sweep"
+import { sweepImages } from "@/store/image-sweep"
 import { createPagedList } from "@/store/paged-list"
 
-export const history = createPagedList<StoredEntry>((after, limit) => {
-  const days = useEntitlement.getState().isPaid ? KEPT_DAYS : FREE_DAYS
-  return entriesPage(daysAgo(days), after, limit)
+/** The free tier shows none of the entries that there are. */
+export const useHasHiddenEntries = create<boolean>(() => false)
+
+export const history = createPagedList<StoredEntry>(async (after, limit) => {
+  const { isPaid } = useEntitlement.getState()
+  const since = daysAgo(isPaid ? KEPT_DAYS : FREE_DAYS)
+  const page = await entriesPage(since, after, limit)
+  const looksEmpty = !isPaid && !after && page.length === 0
+  useHasHiddenEntries.setState(looksEmpty && (await newestEntryTime()) !== null)
+  return page
 })
 
 let isShown = false
@@ -30,34 +37,12 @@ export async function setHistoryShown(shown: boolean): Promise<void> {
   if (shown) await history.open()
 }
 
-export async function saveEntry(entry: HistoryEntry): Promise<void> {
-  await putEntry(entry)
+export async function saveEntry(
+  entry: HistoryEntry,
+  sale?: Sale,
+): Promise<void> {
+  await putEntry(entry, sale)
   if (isShown) await history.refresh()
-}
-
-type Deletion = {
-  undo(): Promise<void>
-  /** The entry's image files are kept until this is called. */
-  release(): void
-}
-
-export async function deleteEntry(entry: HistoryEntry): Promise<Deletion> {
-  const releases = imagesOf(entry).map(holdImage)
-  const release = (): void => releases.forEach((each) => each())
-  try {
-    const putBack = await removeEntry(entry.id)
-    await history.refresh()
-    return { undo: () => putBack().then(history.refresh), release }
-  } catch (error) {
-    release()
-    throw error
-  }
-}
-
-export async function clearHistory(): Promise<void> {
-  await removeAllEntries()
-  await history.refresh()
-  await sweepImages()
 }
 
 /** At launch. Deletes no entry while the phone's clock may be wrong. */

@@ -13,12 +13,12 @@ import { createSpooler } from "@/lib/sending/spooler"
 import { type Content, imagesOf, type Slip } from "@/lib/slip/slip"
 import { clock } from "@/services/clock"
 import { loadJobBuilder } from "@/services/job-builder"
-import { putSaleNumber } from "@/services/storage/outcomes"
+import { putSaleNumber } from "@/services/storage/sales"
 import { useActivity } from "@/store/activity"
 import { holdImage } from "@/store/image-sweep"
 import { currentSetup, newSlip } from "@/store/new-slip"
-import { entryLog } from "@/store/outcomes"
 import { printerQueue } from "@/store/printer"
+import { saleLog } from "@/store/sales"
 import { useSettings } from "@/store/settings"
 import { numberSlip } from "@/store/slip-numbers"
 
@@ -33,7 +33,7 @@ const spooler = createSpooler({
   numbers: createSaleNumbers({ numberSlip, saveSaleNumber: putSaleNumber }),
   queue: printerQueue,
   tracker: progressTracker,
-  log: entryLog,
+  log: saleLog,
   builder: loadJobBuilder,
   setup: currentSetup,
   newId: randomUUID,
@@ -46,19 +46,23 @@ function holdingImages<T>(slip: Slip, job: Promise<T>): Promise<T> {
   return job.finally(() => releases.forEach((release) => release()))
 }
 
-export function printContent(content: Content): Promise<HistoryEntry> {
+/** With `unprinted`, it takes over that attempt's sale and numbers. */
+export function printContent(
+  content: Content,
+  unprinted?: HistoryEntry,
+): Promise<HistoryEntry> {
   const compose = (): Slip => newSlip(content)
-  return holdingImages(compose(), spooler.print(compose))
+  return holdingImages(compose(), spooler.print(compose, unprinted))
 }
 
 export function printAgain(
   entry: HistoryEntry,
+  places = entry.places,
   options?: SendOptions,
 ): Promise<HistoryEntry> {
-  return holdingImages(entry, spooler.reprint(entry, options))
+  return holdingImages(entry, spooler.reprint(entry, places, options))
 }
 
-/** From here on the rest belongs to the new entry, and is offered only there. */
 export function printRest(
   entry: HistoryEntry,
   options?: SendOptions,
@@ -66,7 +70,7 @@ export function printRest(
   return holdingImages(entry, spooler.printRest(entry, options))
 }
 
-export const { printTest } = spooler
+export const { cancelWaiting, countAsWhole, printTest } = spooler
 
 /** Run now. Resolves with the printer's reply. */
 export function sendCommand(

@@ -1,7 +1,7 @@
 import { withNumber } from "@/lib/slip/compose"
-import { usesField } from "@/lib/slip/default-text"
+import { usesField } from "@/lib/slip/default-text-fields"
 import type { Slip } from "@/lib/slip/slip"
-import { numbersNeeded } from "@/lib/slip/slip-number"
+import { numbersNeeded } from "@/lib/slip/slips"
 import { changeSettings } from "@/store/settings"
 
 /** Resolves once the next number is stored, so none is given out twice. */

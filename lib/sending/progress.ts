@@ -1,15 +1,18 @@
+import type { FailureCode } from "@/lib/failure"
 import type { HistoryEntry } from "@/lib/sending/history/history-entry"
 import type { PrinterQueue } from "@/lib/sending/printer-queue"
-import type { JobWatcher } from "@/lib/sending/send-job"
+import type { JobWatcher } from "@/lib/sending/send-through-job"
 
 export type Progress = {
   /** Null for a test print. */
   entry: HistoryEntry | null
-  copy: number
-  copies: number
+  /** Which of the entry's slips is printing, from 0. */
+  index: number
   percent: number
-  /** Waiting for a tap before the next copy. */
-  isPaused: boolean
+  /** That slip is out, and the next waits for a tap. */
+  waitsForTap: boolean
+  /** Why the printer has stopped for now, if it has. */
+  pause: FailureCode | null
 }
 
 export type ProgressPorts = {
@@ -19,7 +22,7 @@ export type ProgressPorts = {
 }
 
 export type TrackedJob = Required<
-  Pick<JobWatcher, "cancel" | "onProgress" | "betweenCopies">
+  Pick<JobWatcher, "cancel" | "onProgress" | "onPause" | "betweenSlips">
 >
 
 /** Shows the one job that is under way, and passes the user's taps to it. */
@@ -48,25 +51,35 @@ export function createProgressTracker(ports: ProgressPorts): ProgressTracker {
     if (lost.aborted) return true
     const tap = new Promise<void>((resolve) => (proceed = resolve))
     lost.addEventListener("abort", proceed)
-    report({ isPaused: true })
+    report({ waitsForTap: true })
     await ports.queue.pauseUntil(tap)
     lost.removeEventListener("abort", proceed)
-    report({ isPaused: false })
+    report({ waitsForTap: false })
     return true
   }
 
   return {
     async track(entry, work) {
       cancelling = new AbortController()
-      const copies = entry?.copies ?? 1
-      progress = { entry, copy: 1, copies, percent: 0, isPaused: false }
+      const count = entry?.places.length ?? 1
+      progress = {
+        entry,
+        index: 0,
+        percent: 0,
+        waitsForTap: false,
+        pause: null,
+      }
       ports.onProgress(progress)
       try {
         return await work({
           cancel: cancelling.signal,
-          betweenCopies: waitForTap,
-          onProgress: (copy, share) =>
-            report({ copy, percent: Math.floor(share * 100) }),
+          betweenSlips: waitForTap,
+          onPause: (pause) => report({ pause }),
+          onProgress: (index, share) =>
+            report({
+              index,
+              percent: Math.floor((100 * (index + share)) / count),
+            }),
         })
       } finally {
         ports.onProgress(null)

@@ -1,23 +1,32 @@
 import { type Clock, yieldingEvery } from "@/lib/clock"
 import type { Setup } from "@/lib/escpos/encoder"
-import { codeOf, Failure } from "@/lib/failure"
+import { codeOf, Failure, type FailureCode } from "@/lib/failure"
+import { type Attempt, createAttempt } from "@/lib/sending/attempt"
 import type { ConnectedPrinter } from "@/lib/sending/connected-printer"
-import type { EntryLog } from "@/lib/sending/history/entry-log"
 import {
-  copiesLeft,
   type HistoryEntry,
   newEntry,
-  restOf,
+  withCount,
 } from "@/lib/sending/history/history-entry"
+import {
+  atRest,
+  newSale,
+  type Sale,
+  withoutDoubts,
+  withPrinted,
+} from "@/lib/sending/history/sale"
+import type { SaleLog } from "@/lib/sending/history/sale-log"
 import type { SaleNumbers } from "@/lib/sending/history/sale-numbers"
 import type { PrinterQueue, SendOptions } from "@/lib/sending/printer-queue"
 import type { ProgressTracker, TrackedJob } from "@/lib/sending/progress"
-import { sendAfterJob, sendJob } from "@/lib/sending/send-job"
+import { sendSlips } from "@/lib/sending/send-through-job"
 import { requireStored } from "@/lib/sending/storage-wait"
+import { withNumber } from "@/lib/slip/compose"
 import type { JobSource } from "@/lib/slip/document"
 import type { JobBuilder } from "@/lib/slip/job-builder"
 import type { Slip } from "@/lib/slip/slip"
 import { slipSource } from "@/lib/slip/slip-source"
+import { allPlaces } from "@/lib/slip/slips"
 
 const DRAWING_SLICE_MS = 30
 
@@ -27,14 +36,14 @@ export type ComposeTest = () => { source: JobSource; setup: Setup }
 export type SpoolerPorts = {
   queue: PrinterQueue
   tracker: ProgressTracker
-  log: EntryLog
+  log: SaleLog
   clock: Clock
   builder(): Promise<JobBuilder>
   setup(): Setup
   numbers: SaleNumbers
   newId(): string
   /** The entries whose turn has not come. */
-  onWaiting(ids: string[]): void
+  onWaiting(entries: HistoryEntry[]): void
 }
 
 /**
@@ -42,130 +51,144 @@ export type SpoolerPorts = {
  * resolves with. Never retries.
  */
 export type Spooler = {
-  /** `compose` is called at the tap, and again for the date when sending starts. */
-  print(compose: () => Slip): Promise<HistoryEntry>
-  reprint(entry: HistoryEntry, options?: SendOptions): Promise<HistoryEntry>
-  /** With no copy left, it sends what is due and marks the entry itself as sent. */
+  /**
+   * `compose` is called at the tap, and again for the date when sending starts.
+   * With `unprinted`, it takes over that attempt's sale and numbers.
+   */
+  print(compose: () => Slip, unprinted?: HistoryEntry): Promise<HistoryEntry>
+  /** Prints the slips at these places, whether or not they are on paper. */
+  reprint(
+    entry: HistoryEntry,
+    places: number[],
+    options?: SendOptions,
+  ): Promise<HistoryEntry>
+  /** Not while the sale has an attempt under way. With no slip left, it sends the after-job commands and writes no entry. */
   printRest(entry: HistoryEntry, options?: SendOptions): Promise<HistoryEntry>
+  /** The user says that the slip in doubt at this place is whole. */
+  countAsWhole(entry: HistoryEntry, place: number): void
+  cancelWaiting(id: string): void
   /** Takes no number, writes no entry and sends no after-job commands. */
   printTest(compose: ComposeTest, options?: SendOptions): Promise<void>
 }
 
-type Order = {
-  entry: HistoryEntry
-  /** The attempt that this one repeats or continues. */
-  earlier?: HistoryEntry
-  compose?: () => Slip
-}
-
 export function createSpooler(ports: SpoolerPorts): Spooler {
   const { queue, tracker, log, clock } = ports
-  let waiting: string[] = []
+  const waiting = new Map<string, { entry: HistoryEntry; cancel(): void }>()
 
-  function entryFor(slip: Slip): HistoryEntry {
-    return newEntry(slip, ports.newId(), queue.printerName())
+  const hasAfterJob = (): boolean => ports.setup().attached.afterJob.length > 0
+
+  function showWaiting(): void {
+    ports.onWaiting(Array.from(waiting.values(), ({ entry }) => entry))
   }
 
-  function entryAfter(earlier: HistoryEntry, slip: Slip): HistoryEntry {
-    const { saleId, afterJob } = earlier
-    return { ...entryFor(slip), saleId, afterJob }
+  function entryFor(
+    order: Slip,
+    places: number[],
+    saleId?: string,
+  ): HistoryEntry {
+    const id = ports.newId()
+    const printerName = queue.printerName()
+    return newEntry(order, { id, saleId: saleId ?? id, places, printerName })
   }
 
-  async function storeAtTap({ entry, earlier }: Order): Promise<void> {
-    const number = await requireStored(clock, ports.numbers.numberOf(entry))
-    entry.options = { ...entry.options, number }
-    const saving = log.save({ ...entry })
-    // Storage does the same as the new entry arrives, so a kill cannot part them.
-    if (earlier && entry.restOfId) void log.amend(earlier, { restTaken: true })
-    await saving
+  function saleAtTap(entry: HistoryEntry): Sale {
+    const { id, saleId, places } = entry
+    const sale = id === saleId ? newSale(id, places) : log.saleOf(entry)
+    return { ...withoutDoubts(sale, places), isUnderWay: true }
   }
 
-  /** A printer that kept a stopped copy may have finished it since the tap. */
-  function finishedSinceTap({ entry, earlier }: Order): number {
-    if (!earlier || !entry.restOfId) return 0
-    return log.latest(earlier).copiesSent - earlier.copiesSent
+  /** Rejects if it has no number that is safe to print. */
+  async function storeAtTap(attempt: Attempt): Promise<void> {
+    const entry = attempt.entry()
+    try {
+      const number = await requireStored(clock, ports.numbers.numberOf(entry))
+      attempt.change(withNumber(entry, number))
+    } finally {
+      void log.save(attempt.entry(), saleAtTap(entry))
+    }
   }
 
-  async function attempt(
-    order: Order,
+  async function send(
+    attempt: Attempt,
     printer: ConnectedPrinter,
     tracked: TrackedJob,
-    update: (change: Partial<HistoryEntry>) => void,
   ): Promise<void> {
-    const { entry, earlier, compose } = order
-    const { date, time } = (compose?.() ?? entry).options
-    entry.options = { ...entry.options, date, time }
-    entry.printerName = queue.printerName()
-
+    const entry = attempt.entry()
     const { build } = await ports.builder()
     const yieldToScreen = yieldingEvery(clock, DRAWING_SLICE_MS, tracked.cancel)
-    const built = await build(slipSource(entry), ports.setup(), yieldToScreen)
+    const source = slipSource(entry, entry.places)
+    const job = await build(source, ports.setup(), yieldToScreen)
     if (tracked.cancel.aborted) throw new Failure("cancelled")
-    await printer.requireReady()
 
-    entry.copiesSent = finishedSinceTap(order)
-    entry.afterJob = log.latest(entry).afterJob
-    const job = entry.afterJob === "due" ? built : { ...built, afterJob: [] }
-    const onAfterJob = (): void => {
-      if (earlier && entry.afterJob === "due")
-        log.noteAfterJobDone(entry.saleId)
-      update({ afterJob: "done" })
-    }
-    const watcher = { ...tracked, onAfterJob, onCount: update }
-    await sendJob(job, printer, watcher, entry.copiesSent)
+    const { left, afterJob } = log.saleOf(entry)
+    const places = new Set(entry.places)
+    const completes = afterJob === "due" && left.every((at) => places.has(at))
+    await sendSlips(completes ? job : { ...job, afterJob: [] }, printer, {
+      ...tracked,
+      ...attempt.watcher,
+    })
   }
 
-  function place(order: Order, options?: SendOptions): Promise<HistoryEntry> {
-    const { entry } = order
-    const stored = storeAtTap(order)
-    // Its failure is taken up in the job's turn.
-    stored.catch(() => {})
-    ports.onWaiting((waiting = [...waiting, entry.id]))
+  function place(
+    entry: HistoryEntry,
+    options?: SendOptions,
+    compose?: () => Slip,
+  ): Promise<HistoryEntry> {
+    const attempt = createAttempt(entry, log)
+    const stored = failureOf(() => storeAtTap(attempt))
 
-    let hasEnded = false
-    function update(change: Partial<HistoryEntry>): void {
-      if (hasEnded) void log.amend(entry, change)
-      else void log.save({ ...Object.assign(entry, change) })
+    async function run(
+      printer: () => ConnectedPrinter,
+      tracked: TrackedJob,
+    ): Promise<HistoryEntry> {
+      const error =
+        (await stored) ??
+        (await failureOf(() => {
+          const { options } = attempt.entry()
+          const { date, dateAlone, time } = compose?.().options ?? options
+          attempt.change({
+            options: { ...options, date, dateAlone, time },
+            printerName: queue.printerName(),
+          })
+          return send(attempt, printer(), tracked)
+        }))
+      return attempt.end(error, hasAfterJob())
     }
 
-    return queue.enqueue((printer) => {
-      const done = tracker.track({ ...entry }, async (tracked) => {
-        try {
-          await stored
-          await attempt(order, printer(), tracked, update)
-          Object.assign(entry, { status: "sent", error: null })
-        } catch (error) {
-          entry.error = codeOf(error)
-        }
-        hasEnded = true
-        await log.save({ ...entry })
-        return log.latest(entry)
-      })
-      ports.onWaiting((waiting = waiting.filter((id) => id !== entry.id)))
-      return done
-    }, options)
+    return new Promise((resolve, reject) => {
+      function cancel(): void {
+        resolve(stored.then(() => attempt.end("cancelled", hasAfterJob())))
+      }
+      waiting.set(entry.id, { entry, cancel })
+      showWaiting()
+      queue
+        .enqueue(async (printer) => {
+          if (!waiting.delete(entry.id)) return
+          const ended = tracker.track(entry, (tracked) => run(printer, tracked))
+          showWaiting()
+          resolve(await ended)
+        }, options)
+        .catch(reject)
+    })
   }
 
-  function complete(
+  function sendAfterJob(
     entry: HistoryEntry,
     options?: SendOptions,
   ): Promise<HistoryEntry> {
+    const note = (afterJob: Sale["afterJob"]): Promise<void> =>
+      log.amend({ ...log.saleOf(entry), afterJob })
     return queue.enqueue(async (printer) => {
-      const { afterJob } = ports.setup().attached
-      const isDue = log.latest(entry).afterJob === "due"
-      const noteDone = (): void => log.noteAfterJobDone(entry.saleId)
-      try {
-        if (isDue && afterJob.length > 0) {
-          await printer().requireReady()
-          await sendAfterJob(afterJob, printer(), noteDone)
-        } else if (isDue) {
-          noteDone()
-        }
-        await log.amend(entry, { status: "sent", error: null })
-      } catch (error) {
-        await log.amend(entry, { error: codeOf(error) })
-      }
-      return log.latest(entry)
+      const error = await failureOf(async () => {
+        if (log.saleOf(entry).afterJob === "done") return
+        const { afterJob } = ports.setup().attached
+        const job = { slipCount: 0, slip: () => [], ending: [], afterJob }
+        await sendSlips(job, printer(), {
+          beforeAfterJob: () => note("unsure"),
+        })
+        await note("done")
+      })
+      return { ...log.latest(entry), error }
     }, options)
   }
 
@@ -177,28 +200,52 @@ export function createSpooler(ports: SpoolerPorts): Spooler {
       const { source, setup } = compose()
       const { build } = await ports.builder()
       const job = await build(source, setup)
-      await printer().requireReady()
-      await sendJob({ ...job, afterJob: [] }, printer(), tracked)
+      await sendSlips({ ...job, afterJob: [] }, printer(), tracked)
     })
   }
 
   return {
-    print: (compose) => place({ entry: entryFor(compose()), compose }),
-    reprint(stored, options) {
-      const earlier = log.latest(stored)
-      return place({ entry: entryAfter(earlier, earlier), earlier }, options)
+    print(compose, unprinted) {
+      const order = withNumber(compose(), unprinted?.options.number ?? null)
+      const entry = entryFor(order, allPlaces(order), unprinted?.saleId)
+      return place(entry, undefined, compose)
     },
-    printRest(stored, options) {
-      const earlier = log.latest(stored)
-      if (earlier.restTaken) return Promise.resolve(earlier)
-      if (copiesLeft(earlier) === 0) return complete(earlier, options)
-      const entry = entryAfter(earlier, restOf(earlier))
-      return place(
-        { entry: { ...entry, restOfId: earlier.id }, earlier },
-        options,
+    reprint: (entry, places, options) =>
+      place(entryFor(entry, places, entry.saleId), options),
+    printRest(entry, options) {
+      const { left } = log.saleOf(entry)
+      if (left.length === 0) return sendAfterJob(entry, options)
+      return place(entryFor(entry, left, entry.saleId), options)
+    },
+    countAsWhole(entry, place) {
+      const sale = atRest(
+        withPrinted(log.saleOf(entry), [place]),
+        hasAfterJob(),
       )
+      const last = log.latest(log.state().attempts[sale.id] ?? entry)
+      const isItsNext = last.places[last.copiesSent] === place
+      void log.amend(
+        sale,
+        isItsNext ? withCount(last, last.copiesSent + 1, false) : undefined,
+      )
+    },
+    cancelWaiting(id) {
+      waiting.get(id)?.cancel()
+      waiting.delete(id)
+      showWaiting()
     },
     printTest: (compose, options) =>
       queue.enqueue((printer) => sendTest(compose, printer), options),
+  }
+}
+
+async function failureOf(
+  work: () => Promise<void>,
+): Promise<FailureCode | null> {
+  try {
+    await work()
+    return null
+  } catch (error) {
+    return codeOf(error)
   }
 }

@@ -9,7 +9,14 @@ import { loadOnce } from "@/lib/once"
 import { createQueue } from "@/lib/queue"
 import { migrate, MIGRATIONS } from "@/services/storage/migrate"
 
-type Table = "printers" | "savedTexts" | "commands" | "history"
+const TABLES = [
+  "printers",
+  "savedTexts",
+  "commands",
+  "sales",
+  "history",
+] as const
+type Table = (typeof TABLES)[number]
 
 const open = loadOnce(async () => {
   const database = await openDatabaseAsync("quickslip.db")
@@ -47,21 +54,40 @@ export function execute(
   )
 }
 
+export type Statement = [sql: string, ...values: SQLiteBindValue[]]
+
+/** Either all of them take effect, or none. */
+export function executeTogether(statements: Statement[]): Promise<void> {
+  return withDatabase((database) =>
+    database.withTransactionAsync(async () => {
+      for (const [sql, ...values] of statements)
+        await database.runAsync(sql, values)
+    }),
+  )
+}
+
 /** Inserts the row, or replaces the one with its id. */
-export async function put(
+export function putStatement(
   table: Table,
   row: Record<string, SQLiteBindValue>,
-): Promise<void> {
+): Statement {
   const columns = Object.keys(row)
   const placeholders = columns.map(() => "?")
   // expo-sqlite cuts a string off at a NUL, which never prints anyway.
   const values = Object.values(row).map((value) =>
     typeof value === "string" ? value.replaceAll("\0", "") : value,
   )
-  await execute(
+  return [
     `INSERT OR REPLACE INTO ${table} (${columns}) VALUES (${placeholders})`,
     ...values,
-  )
+  ]
+}
+
+export async function put(
+  table: Table,
+  row: Record<string, SQLiteBindValue>,
+): Promise<void> {
+  await execute(...putStatement(table, row))
 }
 
 export async function remove(table: Table, id: string): Promise<void> {
@@ -69,12 +95,5 @@ export async function remove(table: Table, id: string): Promise<void> {
 }
 
 export function emptyDatabase(): Promise<void> {
-  const tables: Table[] = ["printers", "savedTexts", "commands", "history"]
-  return withDatabase((database) =>
-    database.withTransactionAsync(() =>
-      database.execAsync(
-        tables.map((table) => `DELETE FROM ${table};`).join(""),
-      ),
-    ),
-  )
+  return executeTogether(TABLES.map((table) => [`DELETE FROM ${table}`]))
 }

@@ -1,5 +1,16 @@
+import * as v from "valibot"
+
 import type { HistoryEntry } from "@/lib/sending/history/history-entry"
-import { execute, put, query, remove } from "@/services/storage/database"
+import { finishedSale, type Sale } from "@/lib/sending/history/sale"
+import { allPlaces } from "@/lib/slip/slips"
+import {
+  execute,
+  executeTogether,
+  putStatement,
+  query,
+  remove,
+} from "@/services/storage/database"
+import { saleStatement } from "@/services/storage/sales"
 import {
   readOptions,
   type StoredOptions,
@@ -7,16 +18,41 @@ import {
 
 export type StoredEntry = HistoryEntry & StoredOptions
 
-type Row = Omit<HistoryEntry, "options" | "restTaken"> & {
+type Row = Omit<HistoryEntry, "options" | "places" | "isConfirmed"> & {
   options: string
-  restTaken: number
+  places: string
+  isConfirmed: number | null
 }
+
+const placesSchema = v.pipe(
+  v.string(),
+  v.parseJson(),
+  v.array(v.number()),
+  v.nonEmpty(),
+)
 
 /** Old entries go in batches, so that other queries get their turn. */
 const PURGE_BATCH = 500
 
-export function putEntry(entry: HistoryEntry): Promise<void> {
-  return put("history", { ...entry, options: JSON.stringify(entry.options) })
+function entryOf(row: Row): StoredEntry {
+  const isConfirmed = row.isConfirmed === null ? null : row.isConfirmed === 1
+  const entry = { ...row, ...readOptions(row.options), isConfirmed }
+  const places = v.safeParse(placesSchema, row.places)
+  return places.success
+    ? { ...entry, places: places.output }
+    : { ...entry, places: allPlaces(entry), isDamaged: true }
+}
+
+export function putEntry(
+  entry: HistoryEntry,
+  sale: Sale = finishedSale(entry.saleId),
+): Promise<void> {
+  const options = JSON.stringify(entry.options)
+  const places = JSON.stringify(entry.places)
+  return executeTogether([
+    putStatement("history", { ...entry, options, places }),
+    saleStatement(sale),
+  ])
 }
 
 /** Newest first: those from `since` on that are older than `after`. */
@@ -33,18 +69,37 @@ export async function entriesPage(
     after?.id ?? "",
     limit,
   )
-  return rows.map((row) => ({
-    ...row,
-    ...readOptions(row.options),
-    restTaken: row.restTaken === 1,
-  }))
+  return rows.map(entryOf)
 }
 
-/** Resolves with what puts the entry back as it was stored. */
-export async function removeEntry(id: string): Promise<() => Promise<void>> {
+/** The entries of unfinished sales that can be printed again, oldest first. */
+export async function unfinishedAttempts(): Promise<StoredEntry[]> {
+  const rows = await query<Row>(
+    `SELECT * FROM history WHERE saleId IN (SELECT id FROM sales)
+     ORDER BY createdAt`,
+  )
+  return rows.map(entryOf).filter((entry) => !entry.isDamaged)
+}
+
+export async function entryWithHighestNumber(): Promise<
+  StoredEntry | undefined
+> {
+  const rows = await query<Row>(
+    `SELECT * FROM history
+     WHERE iif(json_valid(options), json_type(options, '$.number'), NULL) = 'integer'
+     ORDER BY options ->> 'number' DESC, copies DESC LIMIT 1`,
+  )
+  return rows.map(entryOf)[0]
+}
+
+/** Resolves with what puts the entry back as it was stored, with its sale. */
+export async function removeEntry(
+  id: string,
+): Promise<(sale: Sale) => Promise<void>> {
   const [row] = await query<Row>("SELECT * FROM history WHERE id = ?", id)
   await remove("history", id)
-  return async () => row && put("history", row)
+  return async (sale) =>
+    row && executeTogether([putStatement("history", row), saleStatement(sale)])
 }
 
 export async function newestEntryTime(): Promise<string | null> {

@@ -1,16 +1,13 @@
 import type { Counter } from "@/lib/slip/slip-number"
-import { query } from "@/services/storage/database"
+import { numbersNeeded } from "@/lib/slip/slips"
+import { entryWithHighestNumber } from "@/services/storage/history"
 
 /** The counter as it stood after the highest number in History, if there is one. */
 export async function counterPastHistory(): Promise<Counter | undefined> {
-  const [counter] = await query<Counter>(
-    `SELECT (options ->> 'number') +
-              iif(options ->> 'numberEachCopy', (options ->> 'firstCopy') - 1 + copies, 1)
-              AS nextSlipNumber,
-            ifnull(options ->> 'numberDigits', 1) AS slipNumberDigits
-     FROM history
-     WHERE iif(json_valid(options), json_type(options, '$.number'), NULL) = 'integer'
-     ORDER BY nextSlipNumber DESC LIMIT 1`,
-  )
-  return counter
+  const entry = await entryWithHighestNumber()
+  if (!entry || entry.options.number === null) return undefined
+  return {
+    nextSlipNumber: entry.options.number + numbersNeeded(entry),
+    slipNumberDigits: entry.options.numberDigits,
+  }
 }

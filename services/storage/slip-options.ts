@@ -5,19 +5,11 @@ import { LANGUAGES } from "@/lib/locales/languages"
 import { TREATMENTS } from "@/lib/raster/picture"
 import { defaultSettings, settingsSchema } from "@/lib/settings"
 import { composeSlip } from "@/lib/slip/compose"
+import { defaultTextOptionsSchema } from "@/lib/slip/default-text-options"
 import type { SlipOptions } from "@/lib/slip/slip"
 import { withValidFields } from "@/lib/valid-fields"
 
 const setting = settingsSchema.entries
-
-const defaultText = v.nullable(
-  v.object({
-    ...setting.defaultTextLook.entries,
-    picture: setting.defaultTextPicture,
-    text: v.string(),
-    qr: v.string(),
-  }),
-)
 
 const optionsSchema = v.object({
   fontSize: setting.fontSize,
@@ -25,17 +17,16 @@ const optionsSchema = v.object({
   strictMode: setting.strictMode,
   strictQuality: setting.strictQuality,
   tidyLayout: setting.tidyLayout,
+  obeysCutLines: v.boolean(),
   treatment: v.picklist(TREATMENTS),
   language: v.picklist(LANGUAGES),
   dateEnabled: setting.dateEnabled,
   date: v.string(),
   time: v.string(),
-  top: defaultText,
-  bottom: defaultText,
+  ...defaultTextOptionsSchema.entries,
   number: v.nullable(setting.nextSlipNumber),
   numberDigits: setting.slipNumberDigits,
   numberEachCopy: setting.numberEachCopy,
-  firstCopy: v.pipe(v.number(), v.integer(), v.minValue(1)),
 })
 
 export type StoredOptions = {

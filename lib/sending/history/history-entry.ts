@@ -1,85 +1,68 @@
 import type { FailureCode } from "@/lib/failure"
 import type { Slip } from "@/lib/slip/slip"
 
-/**
- * A `spoiled` copy is known to be incomplete. Of an `unsure` one, only the paper
- * can tell.
- */
-export type UnfinishedCopy = "spoiled" | "unsure"
-
-export type Count = {
-  /** How many the printer has finished. */
-  copiesSent: number
-  /** The copy after those. Null if none of it was sent. */
-  nextCopy: UnfinishedCopy | null
-}
-
 /** The part of an entry that changes. */
-export type Outcome = Count & {
+export type Outcome = {
+  /** `sent` once all of its slips are on paper. */
   status: "sent" | "failed"
+  /** On a sent entry, why the after-job commands did not follow. */
   error: FailureCode | null
-  /** The copies that were not sent have since been handed to a new job. */
-  restTaken: boolean
-  /** The sale's after-job commands go with whichever attempt first completes. */
-  afterJob: "due" | "done"
+  /** How many of its slips the printer has finished. */
+  copiesSent: number
+  /** Whether the printer confirmed them. Null where that was not recorded. */
+  isConfirmed: boolean | null
 }
 
+/** One attempt at a sale. */
 export type HistoryEntry = Slip &
   Outcome & {
     id: string
-    /** The id of the first attempt at this slip. */
+    /** The id of the sale's first attempt. */
     saleId: string
-    /** The entry whose rest this is. */
-    restOfId: string | null
+    /** Which of the sale's slips it was to print, counted from 0. */
+    places: number[]
     printerName: string
     createdAt: string
   }
 
 export function outcomeOf(entry: Outcome): Outcome {
-  const { status, error, copiesSent, nextCopy, restTaken, afterJob } = entry
-  return { status, error, copiesSent, nextCopy, restTaken, afterJob }
+  const { status, error, copiesSent, isConfirmed } = entry
+  return { status, error, copiesSent, isConfirmed }
 }
 
 /** As the entry stays if the app is killed before it has printed anything. */
 export function newEntry(
   { kind, content, imagePath, copies, options }: Slip,
-  id: string,
-  printerName: string,
+  attempt: Pick<HistoryEntry, "id" | "saleId" | "places" | "printerName">,
 ): HistoryEntry {
   return {
+    ...attempt,
     kind,
     content,
     imagePath,
     copies,
     options,
-    id,
-    saleId: id,
-    restOfId: null,
-    printerName,
     status: "failed",
     error: "interrupted",
     copiesSent: 0,
-    nextCopy: null,
-    restTaken: false,
-    afterJob: "due",
+    isConfirmed: null,
     createdAt: new Date().toISOString(),
   }
 }
 
-/** How many copies are still this entry's to print. */
-export function copiesLeft({
-  copies,
-  copiesSent,
-  restTaken,
-}: HistoryEntry): number {
-  return restTaken ? 0 : copies - copiesSent
-}
-
-export function restOf(entry: HistoryEntry): Slip {
-  const { options, copies, copiesSent } = entry
+/** The outcome once the first `count` of its slips are on paper. */
+export function withCount(
+  entry: HistoryEntry,
+  count: number,
+  isConfirmed: boolean,
+): HistoryEntry {
   return {
     ...entry,
-    copies: copies - copiesSent,
-    options: { ...options, firstCopy: options.firstCopy + copiesSent },
+    ...(count === entry.places.length && { status: "sent", error: null }),
+    copiesSent: count,
+    isConfirmed: isConfirmed && entry.isConfirmed !== false,
   }
 }
+
+export type UnfinishedCopy = "spoiled" | "unsure"
+export type Count = { copiesSent: number; nextCopy: UnfinishedCopy | null }
