@@ -6,9 +6,7 @@ import { Badge } from "@/components/badge"
 import { IconHolder } from "@/components/icon-holder"
 import { Label } from "@/components/label"
 import { ListCard } from "@/components/list-card"
-import type { HistoryEntry } from "@/lib/sending/history/history-entry"
-import { slipNumberText } from "@/lib/slip/slip-number"
-import { firstLine } from "@/lib/text"
+import type { SlipKind } from "@/lib/slip/slip"
 
 const KIND_ICONS = {
   text: "document-text-outline",
@@ -23,39 +21,39 @@ const RESULT_HUES = {
 } as const
 
 type HistoryCardProps = {
-  entry: HistoryEntry
-  time: string
+  kind: SlipKind
+  name: string
+  /** A bill's. */
+  total: string | null
+  detail: string
   thumbnail: string | null
-  stage: "waiting" | "printing" | null
+  result: keyof typeof RESULT_HUES
+  note: string | null
   onPress(): void
 }
 
 export function HistoryCard({
-  entry,
-  time,
+  kind,
+  name,
+  total,
+  detail,
   thumbnail,
-  stage,
+  result,
+  note,
   onPress,
 }: HistoryCardProps): ReactElement {
   const { t } = useTranslation()
-  const result = stage ?? entry.status
-  const snippet = firstLine(entry.content) || t(`kind.${entry.kind}`)
-  const number = slipNumberText(entry)
-  const detail = [
-    // The override keeps a range in order on a right-to-left phone.
-    number && t("history.number", { number: `\u202d${number}\u202c` }),
-    time,
-    t("common.copies", { count: entry.copies }),
+  const badge = t(`history.${result}`)
+  const isFailed = result === "failed"
+  const spoken = [
+    name,
+    total,
+    detail,
+    ...(isFailed ? [badge, note] : [note, badge]),
   ]
-    .filter(Boolean)
-    .join(" · ")
-  const error = !stage && entry.error && t(`failure.${entry.error}`)
-  const label = [snippet, detail, t(`history.${result}`), error]
-    .filter(Boolean)
-    .join(", ")
   return (
-    <ListCard label={label} onPress={onPress}>
-      <IconHolder icon={KIND_ICONS[entry.kind]} />
+    <ListCard label={spoken.filter(Boolean).join(", ")} onPress={onPress}>
+      <IconHolder icon={KIND_ICONS[kind]} />
       <View className="flex-1 gap-0.5">
         {thumbnail ? (
           <Image
@@ -66,17 +64,24 @@ export function HistoryCard({
             style={{ width: 96, height: 56 }}
           />
         ) : (
-          <Label variant="strong" numberOfLines={1}>
-            {snippet}
-          </Label>
+          <View className="flex-row flex-wrap justify-between gap-x-2">
+            <Label variant="strong" numberOfLines={1} className="grow basis-24">
+              {name}
+            </Label>
+            {!!total && <Label variant="strong">{total}</Label>}
+          </View>
         )}
         <View className="flex-row flex-wrap items-center justify-between gap-1">
           <Label tone="soft" className="shrink">
             {detail}
           </Label>
-          <Badge hue={RESULT_HUES[result]} label={t(`history.${result}`)} />
+          <Badge hue={RESULT_HUES[result]} label={badge} />
         </View>
-        {!!error && <Label tone="danger">{error}</Label>}
+        {!!note && (
+          <Label variant="small" tone={isFailed ? "danger" : "soft"}>
+            {note}
+          </Label>
+        )}
       </View>
     </ListCard>
   )

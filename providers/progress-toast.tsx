@@ -1,11 +1,16 @@
-import type { ReactElement } from "react"
+import { type ReactElement, useMemo } from "react"
 import { useTranslation } from "react-i18next"
 
 import { Button } from "@/components/button"
 import { shieldTaps } from "@/components/tap-shield"
 import { ToastCard } from "@/components/toast-card"
+import type { HistoryEntry } from "@/lib/sending/history/history-entry"
+import type { Progress } from "@/lib/sending/progress"
+import { allPlaces } from "@/lib/slip/slips"
+import { ask } from "@/providers/sheet-host"
 import { useActivity } from "@/store/activity"
-import { progressTracker } from "@/store/printing"
+import { cancelWaiting, progressTracker } from "@/store/printing"
+import { countOf, nameOf, unitOf } from "@/store/sale-words"
 
 /** Either tap changes the card, and so what lies under the finger. */
 const shielded = (act: () => void) => (): void => {
@@ -13,26 +18,62 @@ const shielded = (act: () => void) => (): void => {
   act()
 }
 
-export function ProgressToast(): ReactElement | null {
-  const { t } = useTranslation()
-  const progress = useActivity((state) => state.progress)
-  const number = useActivity((state) => state.waiting.length)
-  const waiting = number > 0 ? [t("job.waiting", { number })] : []
-  if (!progress) {
-    return number > 0 ? (
-      <ToastCard icon="time-outline" hue="amber" text={waiting[0]} />
-    ) : null
-  }
+type WaitingButtonProps = { waiting: HistoryEntry[] }
 
-  const { copy, copies, percent, isPaused } = progress
-  const state = isPaused
-    ? t("job.tear", { copy, copies })
-    : `${t("job.printing", { copy, copies })} · ${t("job.percent", { percent })}`
+/** Leads to each waiting print's own Cancel. */
+function WaitingButton({ waiting }: WaitingButtonProps): ReactElement {
+  const { t } = useTranslation()
+  const title = t("job.waiting", { number: waiting.length })
+  const showAll = (): void =>
+    ask({
+      title,
+      options: waiting.map((entry) => ({
+        title: t("job.named", {
+          result: t("common.cancel"),
+          name: nameOf(entry),
+        }),
+        hint: countOf(entry, entry.places.length),
+        icon: "close-circle-outline",
+        hue: "red",
+        onPress: () => cancelWaiting(entry.id),
+      })),
+    })
+  return (
+    <Button kind="plain" icon="time-outline" label={title} onPress={showAll} />
+  )
+}
+
+function useProgressText({
+  entry,
+  index,
+  percent,
+  waitsForTap,
+  pause,
+}: Progress): string {
+  const { t } = useTranslation()
+  const { unit, total } = useMemo(
+    () =>
+      entry
+        ? { unit: unitOf(entry), total: allPlaces(entry).length }
+        : { unit: "job" as const, total: 1 },
+    [entry],
+  )
+  const values = { place: (entry?.places[index] ?? 0) + 1, total }
+  if (pause) return t("job.paused", { reason: t(`failure.${pause}`) })
+  if (waitsForTap) return t(`${unit}.tear`, values)
+  return `${t(`${unit}.printing`, values)} · ${t("job.percent", { percent })}`
+}
+
+type ProgressCardProps = { progress: Progress; waiting: HistoryEntry[] }
+
+function ProgressCard({ progress, waiting }: ProgressCardProps): ReactElement {
+  const { t } = useTranslation()
+  const { pause, percent, waitsForTap } = progress
   return (
     <ToastCard
-      icon="print-outline"
-      hue="indigo"
-      text={[state, ...waiting].join("\n")}
+      icon={pause ? "pause-circle-outline" : "print-outline"}
+      hue={pause ? "amber" : "indigo"}
+      text={useProgressText(progress)}
       percent={percent}
     >
       <Button
@@ -40,13 +81,26 @@ export function ProgressToast(): ReactElement | null {
         label={t("common.cancel")}
         onPress={shielded(progressTracker.cancel)}
       />
-      {isPaused && (
+      {waiting.length > 0 && <WaitingButton waiting={waiting} />}
+      {waitsForTap && (
         <Button
           label={t("job.next")}
           onPress={shielded(progressTracker.proceed)}
           className="m-2 grow"
         />
       )}
+    </ToastCard>
+  )
+}
+
+export function ProgressToast(): ReactElement | null {
+  const progress = useActivity((state) => state.progress)
+  const waiting = useActivity((state) => state.waiting)
+  if (progress) return <ProgressCard progress={progress} waiting={waiting} />
+  if (waiting.length === 0) return null
+  return (
+    <ToastCard icon="print-outline" hue="amber" text={nameOf(waiting[0])}>
+      <WaitingButton waiting={waiting} />
     </ToastCard>
   )
 }

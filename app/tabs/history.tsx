@@ -1,7 +1,7 @@
-import { useIsFocused } from "@react-navigation/native"
+import { useNavigationState } from "@react-navigation/native"
 import { isToday } from "date-fns/isToday"
 import { isYesterday } from "date-fns/isYesterday"
-import { type ReactElement, useEffect, useMemo } from "react"
+import { type ReactElement, useEffect, useMemo, useRef } from "react"
 import { useTranslation } from "react-i18next"
 import { SectionList, View } from "react-native"
 
@@ -13,24 +13,36 @@ import { EmptyState } from "@/components/empty-state"
 import { Label } from "@/components/label"
 import { Notice } from "@/components/notice"
 import { TabHeader } from "@/components/tab-header"
+import { ToastSlot } from "@/components/toast-slot"
 import { deviceMoment, writeMoment } from "@/lib/calendar/dates"
 import { byDay } from "@/lib/calendar/days"
 import { confirm } from "@/providers/sheet-host"
 import { reporting } from "@/providers/toast-host"
 import { useEntitlement } from "@/store/entitlement"
-import { clearHistory, history, setHistoryShown } from "@/store/history"
+import { history, setHistoryShown, useHasHiddenEntries } from "@/store/history"
 import { currentLanguage } from "@/store/language"
+import { clearHistory } from "@/store/sales"
 
 export default function HistoryScreen(): ReactElement {
   const { t } = useTranslation()
   const entries = history.useList((list) => list.items)
   const sections = useMemo(() => byDay(entries ?? []), [entries])
   const isPaid = useEntitlement((entitlement) => entitlement.isPaid)
-  const isFocused = useIsFocused()
+  const hasHidden = useHasHiddenEntries()
+  // It stays the chosen tab under an open entry, and keeps its place there.
+  const isChosen = useNavigationState(
+    ({ routes, index }) => routes[index].name === "History",
+  )
   useMinute()
+  useEffect(() => void reporting(setHistoryShown(isChosen)), [isChosen, isPaid])
+
+  const list = useRef<SectionList>(null)
+  const openings = history.useList(({ openings }) => openings)
+  const newest = entries?.[0]?.id
   useEffect(
-    () => void reporting(setHistoryShown(isFocused)),
-    [isFocused, isPaid],
+    () =>
+      list.current?.getScrollResponder()?.scrollTo({ y: 0, animated: false }),
+    [openings, newest],
   )
 
   const dayName = (date: Date): string => {
@@ -57,6 +69,7 @@ export default function HistoryScreen(): ReactElement {
         <Button kind="plain" label={t("history.clearAll")} onPress={clearAll} />
       </TabHeader>
       <SectionList
+        ref={list}
         sections={sections}
         renderItem={({ item }) => <HistoryRow entry={item} />}
         renderSectionHeader={({ section }) => (
@@ -74,7 +87,10 @@ export default function HistoryScreen(): ReactElement {
         }
         ListEmptyComponent={
           entries && (
-            <EmptyState icon="time-outline" text={t("history.empty")} />
+            <EmptyState
+              icon="time-outline"
+              text={t(hasHidden ? "history.onlyHidden" : "history.empty")}
+            />
           )
         }
         onEndReached={() => reporting(history.more())}
@@ -82,6 +98,7 @@ export default function HistoryScreen(): ReactElement {
         windowSize={5}
         contentContainerStyle={{ flexGrow: 1, gap: 8, padding: 12 }}
       />
+      <ToastSlot />
     </View>
   )
 }
