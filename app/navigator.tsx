@@ -13,12 +13,14 @@ import { type ReactElement, useEffect, useRef } from "react"
 import { useTranslation } from "react-i18next"
 import { useSafeAreaInsets } from "react-native-safe-area-context"
 
+import { announceInterrupted } from "@/app/actions/sale-options"
 import { openShare } from "@/app/actions/share"
 import CodeTableScreen from "@/app/code-table"
 import CommandEditorScreen from "@/app/command-editor"
 import CommandsScreen from "@/app/commands"
 import DefaultTextScreen from "@/app/default-text"
 import CheckPrinterScreen from "@/app/check-printer"
+import HistoryEntryScreen from "@/app/history/entry-screen"
 import { backButton } from "@/app/frame/frame"
 import { navigation, type StackRoutes, type TabRoutes } from "@/app/routes"
 import { Icon, type IconName } from "@/components/icon"
@@ -121,6 +123,7 @@ export function Navigator(): ReactElement {
     <NavigationContainer
       ref={navigation}
       theme={THEME}
+      onReady={announceInterrupted}
       onStateChange={shieldIfStackMoved}
       direction={isMirrored() ? "rtl" : "ltr"}
       documentTitle={{ enabled: false }}
@@ -185,6 +188,11 @@ export function Navigator(): ReactElement {
           name="CheckPrinter"
           component={CheckPrinterScreen}
           options={{ title: t("check.title") }}
+        />
+        <Stack.Screen
+          name="HistoryEntry"
+          component={HistoryEntryScreen}
+          options={{ title: t("tabs.history") }}
         />
       </Stack.Navigator>
     </NavigationContainer>

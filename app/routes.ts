@@ -10,6 +10,7 @@ import type { CustomCommand } from "@/lib/commands/custom-command"
 import type { DefaultTextKey } from "@/lib/default-text-settings"
 import type { CodeKind } from "@/lib/payment/shop-codes"
 import type { Content } from "@/lib/slip/slip"
+import type { StoredEntry } from "@/services/storage/history"
 import type { SavedText } from "@/services/storage/saved-texts"
 
 export type TabRoutes = {
@@ -33,6 +34,7 @@ export type StackRoutes = {
   DefaultText: undefined
   DefaultTextCode: { textKey: DefaultTextKey; kind: CodeKind; uri?: string }
   CheckPrinter: undefined
+  HistoryEntry: { entry: StoredEntry }
   CodeTable: undefined
   WholeSlip: Content & { slip?: number }
 }

@@ -23,9 +23,9 @@ import { restoreCommands } from "@/store/commands"
 import { restoreDraft } from "@/store/draft"
 import { recheckEntitlement, restoreEntitlement } from "@/store/entitlement"
 import { purgeHistory } from "@/store/history"
-import { restoreOutcomes } from "@/store/outcomes"
 import { pickImage } from "@/store/picked-image"
 import { printerQueue, restoreLastPrinter } from "@/store/printer"
+import { restoreSales } from "@/store/sales"
 import { restoreSettings } from "@/store/settings"
 
 const INTER = {
@@ -49,7 +49,7 @@ async function loadFirstScreen(): Promise<void> {
     Promise.all([
       restoreCommands(),
       restoreLastPrinter(),
-      restoreOutcomes(),
+      restoreSales(),
     ]).catch(noteStorageFault),
     restoreSettings(),
     restoreDraft(),

@@ -5,6 +5,7 @@ import { changeDraft, EMPTY_DRAFT } from "@/store/draft"
 import { history } from "@/store/history"
 import { sweepImages } from "@/store/image-sweep"
 import { printerQueue, restoreLastPrinter } from "@/store/printer"
+import { forgetSales } from "@/store/sales"
 import { searchSavedTexts } from "@/store/saved-texts"
 import { resetSettings } from "@/store/settings"
 
@@ -12,6 +13,7 @@ import { resetSettings } from "@/store/settings"
 export async function eraseAllData(): Promise<void> {
   await printerQueue.release()
   await emptyDatabase()
+  await forgetSales()
   await Promise.all([
     forgetSocketKinds(),
     restoreCommands(),
