@@ -4,7 +4,7 @@ import { ScrollView, type TextInputProps, View } from "react-native"
 
 import { Button } from "@/components/button"
 import { TextField } from "@/components/text-field"
-import { type FieldName, FIELDS } from "@/lib/slip/default-text"
+import { type FieldName, FIELDS } from "@/lib/slip/default-text-fields"
 import { insertAt, type Selection } from "@/lib/text"
 
 type FieldInputProps = Pick<

@@ -5,7 +5,7 @@ import {
   isPayableIn,
   readPaymentCode,
 } from "@/lib/payment/amount-in-code"
-import type { DefaultTextOptions } from "@/lib/slip/default-text-options"
+import type { SaleSlip, SlipOptions } from "@/lib/slip/slip"
 
 export const FIELDS = [
   "no",
@@ -18,17 +18,7 @@ export const FIELDS = [
 ] as const
 export type FieldName = (typeof FIELDS)[number]
 
-/** What one printed slip's fields are filled from. */
-export type FieldSource = {
-  kind: string
-  content: string
-  number: string
-  copy: number
-  copies: number
-  options: DefaultTextOptions & { date: string; time: string }
-}
-
-export type Due = Amount & { written: string }
+type Due = Amount & { written: string }
 
 const FIELD = new RegExp(`\\{(${FIELDS.join("|")})\\}`, "g")
 const LINE = /[^\n\r\v\f\x85\u2028\u2029]*(?:\r\n|[^])?/g
@@ -36,7 +26,7 @@ const EMPHASISED_COPY_NAME = /[*_~^]+\{copyname\}[*_~^]+/g
 const LINK = /^\s*[a-z][a-z\d+.-]*:\/\//i
 
 export function usesField(
-  { top, bottom }: Pick<DefaultTextOptions, "top" | "bottom">,
+  { top, bottom }: SlipOptions,
   field: FieldName,
 ): boolean {
   return [top, bottom].some((end) =>
@@ -45,7 +35,7 @@ export function usesField(
 }
 
 /** Null with no total, a disputed one, or nothing left to pay. */
-export function dueOn({ kind, content }: FieldSource): Due | null {
+export function dueOn({ kind, content }: SaleSlip): Due | null {
   if (kind !== "text") return null
   const { due, currency } = readBill(content)
   return due?.value.gt(0)
@@ -53,10 +43,10 @@ export function dueOn({ kind, content }: FieldSource): Due | null {
     : null
 }
 
-const hasNamedFields = ({ options }: FieldSource): boolean =>
+const hasNamedFields = ({ options }: SaleSlip): boolean =>
   options.copyNames !== null
 
-const copyNameOf = ({ options, copy }: FieldSource): string =>
+const copyNameOf = ({ options, copy }: SaleSlip): string =>
   options.copyNames?.[copy - 1]?.replace(/\s+/g, " ").trim() ?? ""
 
 /**
@@ -66,7 +56,7 @@ const copyNameOf = ({ options, copy }: FieldSource): string =>
 function fill(
   part: string,
   whole: string,
-  slip: FieldSource,
+  slip: SaleSlip,
   amount: () => string,
   escape: (value: string) => string,
 ): string {
@@ -87,11 +77,7 @@ function fill(
 }
 
 /** Fills `part` of the text `whole`. With nothing due, `{amount}` takes its line away. */
-export function fillText(
-  part: string,
-  whole: string,
-  slip: FieldSource,
-): string {
+export function fillText(part: string, whole: string, slip: SaleSlip): string {
   let kept = part
   if (hasNamedFields(slip)) {
     if (part.includes("{amount}") && !dueOn(slip))
@@ -105,7 +91,7 @@ export function fillText(
   return fill(kept, whole, slip, amount, escapeMarkers)
 }
 
-export function fillCode(code: string, slip: FieldSource): string {
+export function fillCode(code: string, slip: SaleSlip): string {
   const amount = (): string => {
     const due = dueOn(slip)
     // A UPI link is paid in rupees, whatever the bill is in.
@@ -119,7 +105,7 @@ export function fillCode(code: string, slip: FieldSource): string {
 }
 
 /** The texts at both ends, as they print. */
-export function filledTexts(slip: FieldSource): string[] {
+export function filledTexts(slip: SaleSlip): string[] {
   const { top, bottom } = slip.options
   return [top, bottom].flatMap((end) =>
     end ? [fillText(end.text, end.text, slip)] : [],

@@ -1,21 +1,13 @@
 import type { End } from "@/lib/default-text-settings"
-import type { Alignment, FontSize } from "@/lib/geometry"
+import type { FontSize } from "@/lib/geometry"
 import { AS_TYPED, readText } from "@/lib/layout/read-text"
 import { withAmount } from "@/lib/payment/amount-in-code"
 import { paymentEnds } from "@/lib/payment/shop-codes"
-import {
-  dueOn,
-  type FieldSource,
-  fillCode,
-  fillText,
-} from "@/lib/slip/default-text-fields"
+import { dueOn, fillCode, fillText } from "@/lib/slip/default-text-fields"
 import type { DefaultText } from "@/lib/slip/default-text-options"
 import type { Part } from "@/lib/slip/document"
+import type { SaleSlip } from "@/lib/slip/slip"
 import { isBlank } from "@/lib/text"
-
-type SaleSlip = FieldSource & {
-  options: { align: Alignment; tidyLayout: boolean }
-}
 
 const DIVIDER: Part = { kind: "rule", character: "-" }
 
@@ -75,11 +67,3 @@ export function defaultTextAt(end: End, slip: SaleSlip): Part[] {
   if (!divider || parts.length === 0) return parts
   return end === "top" ? [...parts, DIVIDER] : [DIVIDER, ...parts]
 }
-
-export {
-  defaultTextParts,
-  fillFields,
-  usesField,
-  FIELDS,
-  type FieldName,
-} from "@/lib/slip/default-text-old"
