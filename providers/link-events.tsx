@@ -3,8 +3,8 @@ import { useEffect } from "react"
 import { AppState } from "react-native"
 
 import { hasJobs, useActivity } from "@/store/activity"
-import { entryLog } from "@/store/outcomes"
 import { autoConnect } from "@/store/printer"
+import { saleLog } from "@/store/sales"
 
 const AWAKE_TAG = "printing"
 
@@ -19,7 +19,7 @@ export function LinkEvents(): null {
     void autoConnect()
     const subscription = AppState.addEventListener("change", (state) => {
       if (state === "active") void autoConnect()
-      void entryLog.retry()
+      void saleLog.retry()
     })
     return () => subscription.remove()
   }, [])

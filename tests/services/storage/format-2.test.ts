@@ -7,7 +7,7 @@ const KEPT_COLUMNS = {
   printers: "id, name, address, isLast",
   savedTexts: "id, title, body, createdAt, updatedAt",
   commands: "id, name, value, pinned, attachment, createdAt",
-  history: "id, kind, content, imagePath, copies, printerName, createdAt",
+  history: "id, kind, content, imagePath, printerName, createdAt",
 }
 
 const allRows = () =>
