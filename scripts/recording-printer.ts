@@ -10,6 +10,11 @@ import {
 } from "@/lib/emulator/virtual-printer"
 import type { Port } from "@/lib/sending/pacing/socket"
 
+/** A gap between two rows that is longer than this stops the motor. */
+const STILL_MS = 6
+
+const WAKING_MS = 200
+
 type ReplyKind = ModelReply["kind"]
 
 /** A virtual printer that notes all that happens, and can be made to misbehave. */
@@ -24,12 +29,20 @@ export type RecordingPrinter = VirtualPrinter & {
   onPiece?: (piece: Piece) => void
   /** Set to false, it sends nothing, whatever its model. */
   answers: boolean
-  /** Set in every answer to a status query, whatever its state. */
+  /** Set in every answer to a status query, and in every mark. */
   statusBits: number
+  markBits: number
+  /** Low paper also shows as "stopped for paper", as on one published firmware. */
+  stopsForLowPaper: boolean
+  /** It takes nothing until 200 ms after a NUL. */
+  fallAsleep(): void
   missReplies(count: number, kind?: ReplyKind): void
   delayReplies(count: number, ms: number, kind?: ReplyKind): void
   /** The bytes of `writes`, those that were then lost included. */
   received(): Uint8Array
+  /** How often a row has found the paper still. */
+  motorStarts(): number
+  firstDotMs(): number
   /** When the paper last moved or was cut. */
   lastDotMs(): number
   /** Resolves once it can print no more of what it was sent. */
@@ -41,7 +54,11 @@ export function createRecordingPrinter(
   clock: Clock,
 ): RecordingPrinter {
   let late: { count: number; ms: number; kind?: ReplyKind } | null = null
+  let firstDotMs = Infinity
   let lastDotMs = -Infinity
+  let lastRowMs = -Infinity
+  let motorStarts = 0
+  let awakeAt = -Infinity
 
   function delayOf(kind: ReplyKind): number {
     if (!late || kind === "unasked" || kind !== (late.kind ?? kind)) return 0
@@ -49,17 +66,25 @@ export function createRecordingPrinter(
   }
 
   const virtual = createVirtualPrinter(model, clock, {
-    onReply({ kind, bytes }) {
+    onReply({ kind, bytes, query }) {
       const ms = delayOf(kind)
       if (!printer.answers || ms === Infinity) return
-      const always = kind === "status" ? printer.statusBits : 0
+      const { statusBits, markBits, stopsForLowPaper } = printer
+      const isLow = stopsForLowPaper && virtual.faults().isPaperLow
+      const status = statusBits | (isLow && query === 2 ? 0x20 : 0)
+      const always = { status, mark: markBits, unasked: 0 }[kind]
       virtual.send(
         bytes.map((byte) => byte | always),
         ms,
       )
     },
-    onPiece(piece) {
-      if (piece.rows > 0 || piece.kind === "cut") lastDotMs = clock.now()
+    onPiece(piece, startAt, endAt) {
+      if (piece.rows > 0) {
+        if (startAt - lastRowMs > STILL_MS) motorStarts++
+        firstDotMs = Math.min(firstDotMs, startAt)
+        lastRowMs = endAt
+      }
+      if (piece.rows > 0 || piece.kind === "cut") lastDotMs = endAt
       printer.pieces.push(piece)
       printer.onPiece?.(piece)
     },
@@ -71,14 +96,21 @@ export function createRecordingPrinter(
     pieces: [],
     answers: true,
     statusBits: 0,
+    markBits: 0,
+    stopsForLowPaper: false,
+    fallAsleep: () => void (awakeAt = Infinity),
     missReplies: (count, kind) => printer.delayReplies(count, Infinity, kind),
     delayReplies: (count, ms, kind) => void (late = { count, ms, kind }),
     async write(bytes) {
-      await virtual.write(bytes)
+      if (awakeAt === Infinity && bytes.includes(0))
+        awakeAt = clock.now() + WAKING_MS
+      if (clock.now() >= awakeAt) await virtual.write(bytes)
       printer.writes.push({ ms: clock.now(), bytes })
       printer.onWrite?.(bytes)
     },
     received: () => joinBytes(printer.writes.map(({ bytes }) => bytes)),
+    motorStarts: () => motorStarts,
+    firstDotMs: () => firstDotMs,
     lastDotMs: () => lastDotMs,
     async idle() {
       while (virtual.isBusy()) await sleep(clock, TRAVEL_MS)
@@ -86,6 +118,9 @@ export function createRecordingPrinter(
     tearOff() {
       printer.writes = []
       printer.pieces = []
+      motorStarts = 0
+      firstDotMs = Infinity
+      lastRowMs = -Infinity
       virtual.tearOff()
     },
   }

@@ -1,14 +1,11 @@
 import { timerClock } from "@/lib/clock"
 import { failingAs, Failure } from "@/lib/failure"
-import type { Outcome } from "@/lib/sending/history/history-entry"
-import { sendToPort } from "@/lib/sending/send-to-port"
+import { type PortResult, sendToPort } from "@/lib/sending/send-to-port"
 import type { Pace } from "@/lib/settings"
 import type { Job } from "@/lib/slip/job"
 import { openSerialPort } from "@/scripts/serial-port"
 
-type Result = Pick<Outcome, "status" | "error" | "copiesSent">
-
-function report({ status, error, copiesSent }: Result): void {
+function report({ status, error, copiesSent }: PortResult): void {
   const code = JSON.stringify(error)
   console.log(
     `{"status": "${status}", "error": ${code}, "copiesSent": ${copiesSent}}`,
@@ -23,7 +20,7 @@ export async function sendToSerialPort(
   path: string,
   build: () => Promise<{ job: Job; pace: Pace }>,
 ): Promise<void> {
-  async function attempt(): Promise<Result> {
+  async function attempt(): Promise<PortResult> {
     const { job, pace } = await build()
     const port = await failingAs("connectFailed", () =>
       openSerialPort(path).catch((error: Error) => {
@@ -34,7 +31,7 @@ export async function sendToSerialPort(
     return sendToPort(job, port, pace, timerClock).finally(port.close)
   }
 
-  const result = await attempt().catch((error: unknown): Result => {
+  const result = await attempt().catch((error: unknown): PortResult => {
     if (!(error instanceof Failure)) throw error
     return { status: "failed", error: error.code, copiesSent: 0 }
   })

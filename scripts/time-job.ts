@@ -1,7 +1,7 @@
 import { sleep } from "@/lib/clock"
 import { connectPrinter } from "@/lib/sending/connected-printer"
-import { createNoteStore, NEW_PRINTER } from "@/lib/sending/pacing/notes"
-import { sendJob } from "@/lib/sending/send-job"
+import { createLearnedStore, NOTHING_LEARNED } from "@/lib/sending/learned"
+import { sendSlips } from "@/lib/sending/send-slips"
 import type { Pace } from "@/lib/settings"
 import type { Job } from "@/lib/slip/job"
 import type { Model } from "@/scripts/model-printers"
@@ -12,42 +12,65 @@ import {
 } from "@/scripts/recording-printer"
 import { createSimulatedClock, onFrames } from "@/scripts/simulated-clock"
 
-/** Between connecting and the tap on Print. */
-const IDLE_MS = 1000
-
-/** The fixed pause is 1 ms after this many bytes. */
-const BYTES_PER_MS = 16
+/** Between one job and the next. */
+const IDLE_MS = 2000
 
 export type Timing = {
-  /** From the first byte, that of the status query, to the last dot. */
+  /** From the first dot to the last. */
   ms: number
+  motorStarts: number
   lostBytes: number
+  /** Slips that were counted before their last line was on paper. */
+  earlyCounts: number
   printer: RecordingPrinter
 }
 
-/**
- * Runs the app's sender in simulated time, with timers that fire on frames. It
- * is the printer's first job, so nothing has been learnt from an earlier one.
- */
+function timingOf(printer: RecordingPrinter, earlyCounts = 0): Timing {
+  return {
+    ms: printer.lastDotMs() - printer.firstDotMs(),
+    motorStarts: printer.motorStarts(),
+    lostBytes: printer.lostBytes(),
+    earlyCounts,
+    printer,
+  }
+}
+
+const rowsOf = (all: Iterable<{ rows: number }>): number =>
+  [...all].reduce((sum, { rows }) => sum + rows, 0)
+
+export type TimingOptions = {
+  pace?: Pace
+  /** Is printed first. Without it, nothing is known of the printer. */
+  after?: Job
+}
+
+/** Runs the app's sender in simulated time, with timers that fire on frames. */
 export async function timeJob(
   job: Job,
   model: Model,
-  pace: Pace = "normal",
+  { pace = "normal", after }: TimingOptions = {},
 ): Promise<Timing> {
   const clock = createSimulatedClock()
   const printer = createRecordingPrinter(model, clock)
 
+  let earlyCounts = 0
+  let rowsSent = 0
+
+  function onPrinted(count: number): void {
+    rowsSent += rowsOf(job.slip(count - 1))
+    if (rowsOf(printer.pieces) < rowsSent - rowsOf(job.ending)) earlyCounts++
+  }
+
   async function print(): Promise<void> {
     const sender = connectPrinter(portTo(printer), {
       clock: onFrames(clock),
-      notes: createNoteStore(NEW_PRINTER),
+      learned: createLearnedStore(NOTHING_LEARNED),
       pace: () => pace,
     })
-    await sender.prepare()
+    await (after ? sendSlips(after, sender) : sender.prepare())
     await sleep(clock, IDLE_MS)
     printer.tearOff()
-    await sender.requireReady()
-    await sendJob(job, sender)
+    await sendSlips(job, sender, { onPrinted })
     await printer.idle()
   }
 
@@ -55,26 +78,36 @@ export async function timeJob(
     // Lost marks can end the job. The loss is then the result.
     if (printer.lostBytes() === 0) throw error
   })
-  const ms = printer.lastDotMs() - printer.writes[0].ms
-  return { ms, lostBytes: printer.lostBytes(), printer }
+  return timingOf(printer, earlyCounts)
 }
 
-/** The same span for the fixed pause that other libraries make. */
-export async function timeFixedPause(
+/** Writes `size` bytes at a time, with a pause behind each, and asks nothing. */
+async function timeBlindSender(
   bytes: Uint8Array,
   model: Model,
-): Promise<number> {
+  size: number,
+  pauseMs: number,
+): Promise<Timing> {
   const clock = createSimulatedClock()
   const printer = createRecordingPrinter(model, clock)
   const port = portTo(printer)
-  async function send(): Promise<number> {
-    const start = clock.now()
-    for (let at = 0; at < bytes.length; at += BYTES_PER_MS) {
-      await port.write(bytes.subarray(at, at + BYTES_PER_MS))
-      await sleep(clock, 1)
+  async function send(): Promise<void> {
+    for (let at = 0; at < bytes.length; at += size) {
+      await port.write(bytes.subarray(at, at + size))
+      if (pauseMs > 0) await sleep(clock, pauseMs)
     }
     await printer.idle()
-    return printer.lastDotMs() - start
   }
-  return clock.run(send())
+  await clock.run(send())
+  return timingOf(printer)
 }
+
+/** The whole job at once, which the link passes on in packets. */
+export const timePlainSender = (
+  bytes: Uint8Array,
+  model: Model,
+): Promise<Timing> => timeBlindSender(bytes, model, 512, 0)
+
+/** DantSu's ESCPOS-ThermalPrinter-Android waits 1 ms for every 16 bytes. */
+export const timeDantSu = (bytes: Uint8Array, model: Model): Promise<Timing> =>
+  timeBlindSender(bytes, model, 16, 1)

@@ -1,7 +1,7 @@
 import { connectPrinter } from "@/lib/sending/connected-printer"
-import { createNoteStore, NEW_PRINTER } from "@/lib/sending/pacing/notes"
+import { createLearnedStore, NOTHING_LEARNED } from "@/lib/sending/learned"
 import type { Port } from "@/lib/sending/pacing/socket"
-import { sendJob } from "@/lib/sending/send-job"
+import { sendToReady } from "@/lib/sending/send-slips"
 import type { Pace } from "@/lib/settings"
 import type { Job } from "@/lib/slip/job"
 import { createSimulatedClock } from "@/scripts/simulated-clock"
@@ -21,8 +21,8 @@ export async function traceJob(job: Job, pace: Pace): Promise<Write[]> {
     lost: new AbortController().signal,
     close() {},
   }
-  const notes = createNoteStore({ ...NEW_PRINTER, statusReplies: 0 })
-  const printer = connectPrinter(port, { clock, notes, pace: () => pace })
-  await clock.run(sendJob(job, printer))
+  const learned = createLearnedStore({ ...NOTHING_LEARNED, statusReplies: 0 })
+  const printer = connectPrinter(port, { clock, learned, pace: () => pace })
+  await clock.run(sendToReady(job, printer))
   return writes
 }

@@ -5,9 +5,12 @@ import { WIDEST_PAPER } from "@/lib/geometry"
 
 /** What a printer takes out of its buffer at once: a command, a line or a row. */
 export type Piece = {
-  kind: "other" | "cut" | "mark" | "bandHeader" | "bandRow"
+  kind:
+    "other" | "cut" | "mark" | "status" | "unknown" | "bandHeader" | "bandRow"
   bytes: Uint8Array
   rows: number
+  /** The black dots of a picture. */
+  dots: number
 }
 
 export type BufferReader = {
@@ -25,11 +28,21 @@ const LONGEST_RUN = 64
 function kindOf(bytes: Uint8Array, token: Token): Piece["kind"] {
   if (token.kind !== "command") return "other"
   if (["cut", "onePointCut", "threePointCut"].includes(token.id)) return "cut"
+  if (bytes[0] === 0x10 && bytes[1] === 0x04) return "status"
   return bytes[0] === 0x1d && bytes[1] === 0x72 ? "mark" : "other"
 }
 
-export function createBufferReader(): BufferReader {
+const ONES = Array.from(
+  { length: 256 },
+  (_, byte) => byte.toString(2).replaceAll("0", "").length,
+)
+
+const dotsIn = (pixels: Uint8Array): number =>
+  pixels.reduce((sum, byte) => sum + ONES[byte], 0)
+
+export function createBufferReader(knowsRaster = true): BufferReader {
   const head = createPrintHead({ widthDots: WIDEST_PAPER, measureOnly: true })
+  let columnDots = 0
   let band = { rowBytes: 0, rowHeight: 1, rowsLeft: 0 }
 
   function readLine(bytes: Uint8Array, runEnd: number): Piece | null {
@@ -37,15 +50,23 @@ export function createBufferReader(): BufferReader {
     let end = Math.min(runEnd, LONGEST_RUN)
     let rows = head.take(bytes, { kind: "text", start: 0, end })
     if (bytes[end] === LF) rows += head.take(bytes, readToken(bytes, end++))
-    return { kind: "other", bytes: bytes.subarray(0, end), rows }
+    return { kind: "other", bytes: bytes.subarray(0, end), rows, dots: 0 }
   }
 
   return {
     read(bytes) {
-      const first = (count: number, kind: Piece["kind"], rows = 0) =>
-        count <= bytes.length
-          ? { kind, bytes: bytes.subarray(0, count), rows }
-          : null
+      function first(
+        count: number,
+        kind: Piece["kind"],
+        rows = 0,
+      ): Piece | null {
+        if (count > bytes.length) return null
+        const own = bytes.subarray(0, count)
+        // A column picture prints with the line feed behind it.
+        const dots =
+          kind === "bandRow" ? dotsIn(own) : rows > 0 ? columnDots : 0
+        return { kind, bytes: own, rows, dots }
+      }
       if (band.rowsLeft > 0)
         return first(band.rowBytes, "bandRow", band.rowHeight)
       if (bytes.length === 0) return null
@@ -55,6 +76,9 @@ export function createBufferReader(): BufferReader {
         return first(end < 0 ? run.length : end, "other")
       }
 
+      if (!knowsRaster && bytes[0] === 0x1d && bytes[1] === 0x76)
+        return first(2, "unknown")
+
       const token = readToken(bytes, 0)
       if (token.kind === "text") return readLine(bytes, token.end)
       if (token.kind !== "unknown" && token.id === "raster")
@@ -62,7 +86,10 @@ export function createBufferReader(): BufferReader {
       if (token.kind === "incomplete") return null
       return first(token.end, kindOf(bytes, token), head.take(bytes, token))
     },
-    finish({ kind, bytes }) {
+    finish({ kind, bytes, rows: moved }) {
+      if (moved > 0) columnDots = 0
+      else if (bytes[0] === 0x1b && bytes[1] === 0x2a)
+        columnDots += dotsIn(bytes)
       if (kind === "bandRow") band.rowsLeft--
       if (kind !== "bandHeader") return
       const { bytesPerRow, rows, scale } = readRasterHeader(bytes)

@@ -6,6 +6,7 @@ import {
   createModelPrinter,
   type ModelPrinter,
   type ModelReply,
+  type PrinterEvents,
 } from "@/lib/emulator/model-printer"
 import { createPrintedBytes } from "@/lib/emulator/printed-bytes"
 
@@ -14,12 +15,15 @@ export const TRAVEL_MS = 20
 
 const XON = 0x11
 const XON_MS = 1000
-const XONS_PER_AUTOMATIC_STATUS = 3
+
+const lettersOf = (text: string): number[] =>
+  Array.from(text, (letter) => letter.charCodeAt(0))
 
 const typed = (text: string): Piece => ({
   kind: "other",
-  bytes: Uint8Array.from(text, (letter) => letter.charCodeAt(0)),
+  bytes: Uint8Array.from(lettersOf(text)),
   rows: 0,
+  dots: 0,
 })
 
 /** What a printer that lacks `GS r` keeps of it in its line. */
@@ -27,7 +31,7 @@ const STRAY_LETTER = typed("r")
 const RESET = typed("\x1b@")
 
 export type Observers = {
-  onPiece?(piece: Piece): void
+  onPiece?: PrinterEvents["onPiece"]
   /** Stands between the printer and its radio, which `send` reaches. */
   onReply?(reply: ModelReply): void
 }
@@ -117,11 +121,12 @@ export function createVirtualPrinter(
   const onReply = observers.onReply ?? (({ bytes }: ModelReply) => send(bytes))
   const printer = createModelPrinter(model, clock, {
     onReply,
-    onPiece(piece) {
-      const isUnknown = piece.kind === "mark" && model.answersMarks === "never"
-      paper.add(isUnknown ? STRAY_LETTER : piece)
-      observers.onPiece?.(piece)
-      takeWrites()
+    onRoom: takeWrites,
+    onPiece(piece, startAt, endAt) {
+      if (piece.kind === "mark" && model.answersMarks === "never")
+        paper.add(STRAY_LETTER)
+      else if (piece.kind !== "unknown") paper.add(piece)
+      observers.onPiece?.(piece, startAt, endAt)
     },
   })
 
@@ -142,7 +147,9 @@ export function createVirtualPrinter(
   function sendUnasked(count: number): void {
     cancelXon = clock.after(XON_MS, () => {
       onReply({ kind: "unasked", bytes: [XON] })
-      if (count % XONS_PER_AUTOMATIC_STATUS === 0) printer.sendAutomaticStatus()
+      if (count % 3 === 0) printer.sendAutomaticStatus()
+      if (count % 3 === 1)
+        onReply({ kind: "unasked", bytes: lettersOf("OK\r\n") })
       sendUnasked(count + 1)
     })
   }
@@ -173,7 +180,9 @@ export function createVirtualPrinter(
     open(listener) {
       close()
       onData = listener
-      if (model.sendsUnasked) sendUnasked(1)
+      if (!model.sendsUnasked) return
+      onReply({ kind: "unasked", bytes: lettersOf("READY") })
+      sendUnasked(1)
     },
     write: (bytes) =>
       new Promise((resolve) => {

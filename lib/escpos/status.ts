@@ -1,12 +1,13 @@
 import { spell } from "@/lib/escpos/control-codes"
 
-/** `DLE EOT 2`, why it has stopped, and `DLE EOT 4`, the paper sensors. */
+/** Why it has stopped, the paper sensors and, which fewer printers know, errors. */
+export const STATUS_QUERY_NUMBERS = [2, 4, 3]
 export const STATUS_QUERIES = Uint8Array.from(
-  [2, 4].flatMap((n) => [...spell("DLE EOT"), n]),
+  STATUS_QUERY_NUMBERS.flatMap((n) => [...spell("DLE EOT"), n]),
 )
 
-/** `GS r 1`. Most printers answer it only on reaching it in their buffer. */
-export const MARK = Uint8Array.of(...spell("GS r"), 1)
+/** `GS r 1`. Its reply, a mark, usually comes only when the parser reaches it. */
+export const MARK_QUERY = Uint8Array.of(...spell("GS r"), 1)
 
 export const XON = 0x11
 export const XOFF = 0x13
@@ -51,48 +52,35 @@ export function startsAutomaticStatus(byte: number): boolean {
 }
 
 /** What stops a printer, the most telling first. */
-export const FAULTS = ["coverOpen", "paperOut", "printerError"] as const
+export const FAULTS = [
+  "coverOpen",
+  "paperOut",
+  "tooHot",
+  "printerError",
+] as const
 export type Fault = (typeof FAULTS)[number]
 
 export function isFault(code: unknown): code is Fault {
   return FAULTS.includes(code as Fault)
 }
 
-/** Holds for the answer to either of `STATUS_QUERIES`. */
-export function saysPaperOut(status: number): boolean {
-  return (status & STOP_BITS.paperOut) !== 0
-}
-
 export function saysPaperLow(status: number): boolean {
   return (status & PAPER_BITS.low) === PAPER_BITS.low
 }
 
-/** Reads the answers to `STATUS_QUERIES`. They look alike, so order is not used. */
-export function faultsInStatus(statuses: number[]): Fault[] {
-  const covers = statuses.filter(
-    (byte) => (byte & PAPER_BITS.low) === STOP_BITS.coverOpen,
-  )
-  // Some printers set the cover's bit in every answer.
+/** Reads the answers to `STATUS_QUERIES`, of which the last may be missing. */
+export function faultsInStatus(answers: number[]): Fault[] {
+  const [stop, paper = 0, errors = 0] = answers
+  // Some printers say "stopped for paper" when it is only low.
+  const isOnlyLow = saysPaperLow(paper) && !(paper & PAPER_BITS.out)
+  // Some set the cover's bit in every answer.
+  const isCoverBitStuck = answers.every((byte) => byte & STOP_BITS.coverOpen)
   const found = {
-    coverOpen: covers.length === 1 && !saysPaperOut(covers[0]),
-    paperOut: statuses.some(saysPaperOut),
-    printerError: statuses.some(
-      (byte) => (byte & PAPER_BITS.out) === STOP_BITS.error,
-    ),
-  }
-  return FAULTS.filter((fault) => found[fault])
-}
-
-export function faultsInAutomaticStatus([
-  state,
-  errors,
-  sensors,
-]: number[]): Fault[] {
-  const { cutterJam, error, tooHot } = ERROR_BITS
-  const found = {
-    coverOpen: state & AUTOMATIC_BITS.coverOpen,
-    paperOut: sensors & SENSOR_BITS.paperOut,
-    printerError: errors & (cutterJam | error | tooHot),
+    coverOpen: stop & STOP_BITS.coverOpen && !isCoverBitStuck,
+    paperOut:
+      paper & PAPER_BITS.out || (stop & STOP_BITS.paperOut && !isOnlyLow),
+    tooHot: errors & ERROR_BITS.tooHot,
+    printerError: stop & STOP_BITS.error,
   }
   return FAULTS.filter((fault) => found[fault])
 }

@@ -1,15 +1,26 @@
+import { joinBytes } from "@/lib/bytes"
 import { MOST_ZEROS } from "@/lib/commands/unfinished"
-import { BAND_HEADER_BYTES, MAX_BAND_ROWS } from "@/lib/escpos/bands"
+import { MAX_BAND_ROWS } from "@/lib/escpos/bands"
 import { spell } from "@/lib/escpos/control-codes"
+import { RASTER_HEADER_BYTES } from "@/lib/escpos/raster"
 import { type Segment, setupSegment } from "@/lib/escpos/segment"
 import { WIDEST_PAPER } from "@/lib/geometry"
-import { CLOSING_BATCH, openBatches } from "@/lib/sending/pacing/batches"
-import type { PrinterNotes } from "@/lib/sending/pacing/notes"
-import { rowsMs, SHORT_SLIP_ROWS } from "@/lib/sending/pacing/paces"
+import type { Learned } from "@/lib/sending/learned"
 import type { Pacer, PacerParts } from "@/lib/sending/pacing/pacer"
+import { openPieces, type Piece, piecesOf } from "@/lib/sending/pacing/pieces"
+import { requireNoFault } from "@/lib/sending/pacing/waiting"
 
-/** Fills whatever band was cut off. A printer ignores the zeros left over. */
-const CLEARING_BYTES = BAND_HEADER_BYTES + (MAX_BAND_ROWS * WIDEST_PAPER) / 8
+/**
+ * Fills whatever band was cut off, of rows or of columns. A printer ignores the
+ * zeros left over.
+ */
+const CLEARING_BYTES = RASTER_HEADER_BYTES + (MAX_BAND_ROWS * WIDEST_PAPER) / 8
+
+/** While a printer works through what it has kept, marks come this often at least. */
+const MARK_GAP_MS = 1200
+
+/** Undoes whatever style a stopped slip had set, and erases its unprinted line. */
+export const RESET = setupSegment(spell("ESC @"))
 
 type Sending = "slip" | "command"
 
@@ -17,40 +28,50 @@ type Sending = "slip" | "command"
 export type Clearing = {
   /**
    * All sending goes through here. The printer needs clearing if `work` leaves
-   * anything unconfirmed, or if the app is killed meanwhile.
+   * anything in it, or if the app is killed meanwhile.
    */
   guard<T>(what: Sending, work: () => Promise<T>): Promise<T>
+  /** Stores how much the printer holds, in case the app is killed. */
+  noteHeld(): void
   /** It may be waiting for bytes: `missing`, or else the rest of a band. */
   noteUnfinished(missing?: number): void
-  /** Fills what the printer is waiting for with zeros, if need be. */
-  clear(): Promise<void>
+  /** Fills what the printer is waiting for with zeros. False if there is no need. */
+  clear(): Promise<boolean>
   /** Parts what is left of a stopped slip from the next one, if need be. */
   feedOut(ending: Segment[]): Promise<void>
 }
 
 /** For when storage fails, which may have missed a job that was cut off. */
-export function assumeCutOff(notes: PrinterNotes): PrinterNotes {
-  return { ...notes, needsClearing: true }
+export function assumeCutOff(learned: Learned): Learned {
+  return { ...learned, needsClearing: true }
 }
 
 /** `lastOpenAt` is when an earlier connection could last have sent anything. */
 export function createClearing(
   pacer: Pacer,
-  { socket, status, notes, clock, limits }: PacerParts,
+  parts: PacerParts,
   lastOpenAt: number,
 ): Clearing {
-  let { needsClearing, missingBytes, needsFeed } = notes.current()
+  const { socket, status, marks, learned, clock, limits } = parts
+  let { needsClearing, missingBytes, needsFeed, heldMs } = learned.current()
   let hasSent = false
   const underWay: Sending[] = []
-  /** Since when it has been printing what an earlier connection left in it. */
-  let printingSince = needsFeed ? lastOpenAt : -Infinity
+  /** Since when it can have been printing what it holds. Infinity while stopped. */
+  let printingSince = lastOpenAt
 
   function store(): Promise<void> {
-    return notes.change({
+    return learned.change({
       needsClearing: needsClearing || underWay.length > 0,
       missingBytes,
       needsFeed: needsFeed || underWay.includes("slip"),
+      heldMs,
     })
+  }
+
+  /** In whole seconds, so that few changes need storing. */
+  function unfinishedMs(): number {
+    const ms = pacer.unfinished().reduce((sum, piece) => sum + piece.ms, 0)
+    return 1000 * Math.ceil(ms / 1000)
   }
 
   function noteUnfinished(missing = 0): void {
@@ -61,22 +82,38 @@ export function createClearing(
 
   // With no replies, what was sent last may have gone nowhere.
   socket.lost.addEventListener("abort", () => {
-    if (hasSent && !status.isAnswered()) noteUnfinished()
+    if (hasSent && !status.answers()) noteUnfinished()
   })
 
-  /** Zeros would overflow a buffer that is still full. */
-  async function waitForKeptBytes(): Promise<void> {
-    await status.ask()
-    if (status.hasFault() && printingSince > -Infinity) printingSince = Infinity
-    status.requireNoFault()
-    const printedMs = Math.max(0, clock.now() - printingSince)
-    await socket.pause(rowsMs(SHORT_SLIP_ROWS, limits()) - printedMs)
-    printingSince = -Infinity
-    await pacer.abandon()
+  /** Some printers go on with what they hold once they have paper again. */
+  async function waitForHeldBytes(): Promise<void> {
+    const since = printingSince
+    printingSince = Infinity
+    await requireNoFault(parts)
+    const leftMs = heldMs - Math.max(0, clock.now() - since)
+    if (!marks.areProven()) await socket.pause(leftMs)
+    for (
+      let heardAt = NaN;
+      marks.areAnswered() && heardAt !== marks.heardAt();
+    ) {
+      heardAt = marks.heardAt()
+      await socket.until(() => marks.heardAt() !== heardAt, MARK_GAP_MS)
+    }
+    heldMs = 0
+  }
+
+  async function sendAll(pieces: Iterable<Piece>): Promise<void> {
+    hasSent = true
+    await pacer.send(pieces)
+    await pacer.drain()
   }
 
   return {
     noteUnfinished,
+    noteHeld() {
+      heldMs = Math.max(heldMs, unfinishedMs())
+      void store()
+    },
     async guard(what, work) {
       underWay.push(what)
       await store()
@@ -84,28 +121,32 @@ export function createClearing(
       try {
         return await work()
       } finally {
+        const isCutOff = !pacer.isDrained()
         underWay.pop()
-        needsClearing ||= !pacer.isIdle()
-        needsFeed ||= !pacer.isIdle() && what === "slip"
+        needsClearing ||= isCutOff
+        needsFeed ||= isCutOff && what === "slip"
+        heldMs = isCutOff ? Math.max(1000, unfinishedMs()) : 0
+        printingSince = Infinity
+        if (isCutOff) pacer.forget()
         void store()
       }
     },
     async clear() {
-      if (!needsClearing) return
-      // An unfinished command would take a query for its parameters.
-      if (printingSince > -Infinity || !pacer.isIdle() || status.hasFault())
-        await waitForKeptBytes()
-      const length = CLEARING_BYTES + Math.min(missingBytes, MOST_ZEROS)
-      const zeros = { ...setupSegment([]), bytes: new Uint8Array(length) }
-      hasSent = true
-      await pacer.sendAll([...openBatches(zeros, limits()), CLOSING_BATCH])
+      if (!needsClearing) return false
+      if (heldMs > 0) await waitForHeldBytes()
+      const zeros = new Uint8Array(
+        CLEARING_BYTES + Math.min(missingBytes, MOST_ZEROS),
+      )
+      const bytes = joinBytes(needsFeed ? [zeros, RESET.bytes] : [zeros])
+      await sendAll(openPieces({ ...RESET, bytes }, limits()))
       needsClearing = false
       missingBytes = 0
       void store()
+      return true
     },
     async feedOut(ending) {
       if (!needsFeed) return
-      await pacer.sendSegments([setupSegment(spell("ESC @")), ...ending])
+      await sendAll(piecesOf(ending, limits()))
       needsFeed = false
     },
   }

@@ -1,21 +1,34 @@
 import type { Clock } from "@/lib/clock"
+import { codeOf, Failure } from "@/lib/failure"
 import { type Clearing, createClearing } from "@/lib/sending/clearing"
 import type { LearnedStore } from "@/lib/sending/learned"
-import { createMarkCheck } from "@/lib/sending/pacing/mark-check"
-import { PACE_LIMITS } from "@/lib/sending/pacing/paces"
+import { createMarks } from "@/lib/sending/pacing/marks"
 import {
   createPacer,
   type Pacer,
   type PacerParts,
 } from "@/lib/sending/pacing/pacer"
+import { PACE_LIMITS } from "@/lib/sending/pacing/paces"
 import { createSocket, type Port } from "@/lib/sending/pacing/socket"
 import { createStatusCheck } from "@/lib/sending/pacing/status-check"
+import {
+  type Observer,
+  type PauseReason,
+  requireNoFault,
+} from "@/lib/sending/pacing/waiting"
 import type { Pace } from "@/lib/settings"
+
+/** A printer that has been left alone this long may be asleep. */
+const SLEEPY_MS = 5000
+
+/** Some wake on a NUL, and take nothing for this long after it. */
+const WAKING_MS = 200
+
+const FIRST_ANSWER_MS = 300
 
 export type PrinterContext = {
   clock: Clock
-  learned?: LearnedStore
-  notes?: LearnedStore
+  learned: LearnedStore
   pace(): Pace
   /** When an earlier connection could last have sent anything. */
   lastOpenAt?: number
@@ -26,37 +39,71 @@ export type PrinterContext = {
 export type ConnectedPrinter = PacerParts & {
   pacer: Pacer
   clearing: Clearing
-  /** Clears the printer if need be and, once, asks what it answers. */
+  /** Wakes and clears the printer if need be and, once, asks what it answers. */
   prepare(): Promise<void>
-  /** Prepares it, and rejects if it reports a fault or has fallen silent. */
+  /** Prepares it, waits out a pause, and rejects on a fault. */
   requireReady(): Promise<void>
+  /** Tells `observer` of pauses in `work`, and lets it cancel them. */
+  observe<T>(observer: Observer, work: () => Promise<T>): Promise<T>
 }
 
 export function connectPrinter(
   port: Port,
-  context: PrinterContext,
+  { clock, learned, pace, lastOpenAt, onPaperLevel }: PrinterContext,
 ): ConnectedPrinter {
-  const { clock, pace, lastOpenAt, onPaperLevel } = context
-  const notes = (context.learned ?? context.notes)!
-  const socket = createSocket(port, clock)
-  const status = createStatusCheck(socket, notes, onPaperLevel)
-  const marks = createMarkCheck(socket, status, notes)
+  let observer: Observer = {}
+  let isBlocked = false
+  let isProbed = false
+
+  // Only closing the socket ends a write that the printer holds up.
+  function closeIfCancelled(): void {
+    if (isBlocked && observer.cancel?.aborted) port.close()
+  }
+
+  const socket = createSocket(port, clock, (isNow) => {
+    if (isNow !== isBlocked) observer.onPause?.(isNow ? "stalled" : null)
+    isBlocked = isNow
+    closeIfCancelled()
+  })
+  const status = createStatusCheck(socket, learned, clock, onPaperLevel)
+  const marks = createMarks(socket, status, learned, clock)
   const parts: PacerParts = {
     socket,
     status,
     marks,
-    notes,
+    learned,
     clock,
     limits: () => PACE_LIMITS[pace()],
+    observer: () => observer,
   }
   const pacer = createPacer(parts)
   const clearing = createClearing(pacer, parts, lastOpenAt ?? -Infinity)
-  let isProbed = false
+
+  async function wake(): Promise<void> {
+    if (clock.now() - socket.lastWriteAt() < SLEEPY_MS) return
+    await socket.write(Uint8Array.of(0))
+    await socket.pause(WAKING_MS)
+  }
+
+  /** Answers that come later than it waits still count. */
+  async function probe(): Promise<void> {
+    if (isProbed || (marks.areAnswered() && status.answers())) return
+    if (!marks.areAnswered()) await marks.probe()
+    for (let round = 0; round < 2; round++) {
+      const { askedAt } = status.last()
+      const waitMs = status.answers() === false ? 0 : FIRST_ANSWER_MS
+      await status.ask()
+      const isAnswered = (): boolean => status.last().askedAt > askedAt
+      if (!(await socket.until(isAnswered, waitMs))) break
+    }
+    // A printer that has stopped holds its marks back.
+    isProbed = !status.fault()
+  }
 
   async function prepare(): Promise<void> {
-    await clearing.clear()
-    if (!isProbed) await marks.probe()
-    isProbed = true
+    await wake()
+    if (await clearing.clear()) isProbed = false
+    if (!status.fault()) await probe()
   }
 
   return {
@@ -66,7 +113,28 @@ export function connectPrinter(
     prepare,
     async requireReady() {
       await prepare()
-      await status.requireReady()
+      await requireNoFault(parts)
+      await probe()
+    },
+    async observe(next, work) {
+      const outer = observer
+      let shown: PauseReason | null = null
+      const onPause = (reason: PauseReason | null): void => {
+        if (reason !== shown) next.onPause?.((shown = reason))
+      }
+      observer = { ...next, onPause }
+      next.cancel?.addEventListener("abort", closeIfCancelled)
+      try {
+        return await work()
+      } catch (error) {
+        const isCancelled =
+          next.cancel?.aborted && codeOf(error) === "disconnected"
+        throw isCancelled ? new Failure("cancelled", error) : error
+      } finally {
+        next.cancel?.removeEventListener("abort", closeIfCancelled)
+        onPause(null)
+        observer = outer
+      }
     },
   }
 }

@@ -6,9 +6,9 @@ import type { Segment } from "@/lib/escpos/segment"
 import { isFault } from "@/lib/escpos/status"
 import { codeOf } from "@/lib/failure"
 import type { ConnectedPrinter } from "@/lib/sending/connected-printer"
-import { CLOSING_BATCH, openBatches } from "@/lib/sending/pacing/batches"
-import { CHUNK_BYTES } from "@/lib/sending/pacing/paces"
-import type { Socket } from "@/lib/sending/pacing/socket"
+import { EMPTY_PIECE, type Sent } from "@/lib/sending/pacing/pacer"
+import { openPieces } from "@/lib/sending/pacing/pieces"
+import { CHUNK_BYTES, type Socket } from "@/lib/sending/pacing/socket"
 
 const EXPECTED_REPLY_MS = 1500
 
@@ -74,10 +74,16 @@ export async function runCommand(
   await printer.requireReady()
   return clearing.guard("command", async () => {
     if (missing) clearing.noteUnfinished(missing)
-    const reply = await exchange(command, socket, () =>
-      pacer.sendAll(openBatches(command, limits())),
-    )
-    if (!missing && rows > 0) await pacer.sendAll([CLOSING_BATCH])
+    const reply = await exchange(command, socket, async () => {
+      await pacer.send(openPieces(command, limits()))
+      await pacer.drain()
+    })
+    if (!missing && rows > 0) {
+      const sent: Sent[] = []
+      await pacer.send([EMPTY_PIECE], (piece) => sent.push(piece))
+      await pacer.waitForPaper(sent[0])
+      await pacer.drain()
+    }
     return reply
   })
 }

@@ -1,12 +1,17 @@
 import type { Clock } from "@/lib/clock"
-import { codeOf } from "@/lib/failure"
+import { codeOf, type FailureCode } from "@/lib/failure"
 import { connectPrinter } from "@/lib/sending/connected-printer"
-import type { Outcome } from "@/lib/sending/history/history-entry"
-import { createNoteStore, NEW_PRINTER } from "@/lib/sending/pacing/notes"
+import { createLearnedStore, NOTHING_LEARNED } from "@/lib/sending/learned"
 import type { Port } from "@/lib/sending/pacing/socket"
-import { sendJob } from "@/lib/sending/send-job"
+import { sendSlips } from "@/lib/sending/send-slips"
 import type { Pace } from "@/lib/settings"
 import type { Job } from "@/lib/slip/job"
+
+export type PortResult = {
+  status: "sent" | "failed"
+  error: FailureCode | null
+  copiesSent: number
+}
 
 /** Sends one job to a printer of which nothing is remembered. Never rejects. */
 export async function sendToPort(
@@ -14,22 +19,16 @@ export async function sendToPort(
   port: Port,
   pace: Pace,
   clock: Clock,
-): Promise<Pick<Outcome, "status" | "error" | "copiesSent">> {
-  const notes = createNoteStore(NEW_PRINTER)
-  const printer = connectPrinter(port, { clock, notes, pace: () => pace })
+): Promise<PortResult> {
+  const learned = createLearnedStore(NOTHING_LEARNED)
+  const printer = connectPrinter(port, { clock, learned, pace: () => pace })
   let copiesSent = 0
   try {
-    await printer.prepare()
-    printer.status.requireNoFault()
-    // An earlier run may have left it inside a band.
-    if (!printer.marks.hasProbeWaited()) {
-      printer.clearing.noteUnfinished()
-      await printer.clearing.clear()
-      await printer.marks.probe()
-    }
     await printer.requireReady()
-    await sendJob(job, printer, {
-      onCount: (count) => (copiesSent = count.copiesSent),
+    // An earlier run may have left it inside a band.
+    printer.clearing.noteUnfinished()
+    await sendSlips(job, printer, {
+      onPrinted: (count) => (copiesSent = count),
     })
     return { status: "sent", error: null, copiesSent }
   } catch (error) {

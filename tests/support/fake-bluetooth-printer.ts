@@ -1,12 +1,12 @@
 import { type Clock, sleep } from "@/lib/clock"
 import { TRAVEL_MS } from "@/lib/emulator/virtual-printer"
-import { modelAt, type ModelName } from "@/scripts/model-printers"
+import { type Model, modelAt, type ModelName } from "@/scripts/model-printers"
 import {
   createRecordingPrinter,
   type RecordingPrinter,
 } from "@/scripts/recording-printer"
 
-/** All but `address`, `model` and `speed` can be changed at any time. */
+/** All but `address`, `model`, `speed` and `differences` can be changed at any time. */
 export type PrinterTraits = {
   address: string
   /** Null for a device that reports no name and no device class. */
@@ -17,6 +17,8 @@ export type PrinterTraits = {
   model: ModelName
   /** Its share of the model's speed. */
   speed: number
+  /** Where it differs from the model. */
+  differences: Partial<Model>
   /** Set to false, it sends nothing, whatever its model. */
   answers: boolean
   /** What a new roll does to the bytes that it still holds. */
@@ -43,6 +45,8 @@ export type FakePrinter = PrinterTraits &
     setPaperOut(isOut: boolean): void
     setPaperLow(isLow: boolean): void
     setCoverOpen(isOpen: boolean): void
+    /** Stops for this long with a hot head. */
+    overheat(ms: number): void
     /** Sends bytes to the phone, unasked. */
     reply(bytes: ArrayLike<number>): void
   }
@@ -64,7 +68,7 @@ export type Remote = {
 
 export function createRemote(traits: PrinterTraits, clock: Clock): Remote {
   const recording = createRecordingPrinter(
-    modelAt(traits.model, traits.speed),
+    { ...modelAt(traits.model, traits.speed), ...traits.differences },
     clock,
   )
   let wire: Wire | null = null
@@ -103,6 +107,10 @@ export function createRemote(traits: PrinterTraits, clock: Clock): Remote {
     setPaperLow: (isPaperLow: boolean) => recording.setFaults({ isPaperLow }),
     setCoverOpen: (isCoverOpen: boolean) =>
       recording.setFaults({ isCoverOpen }),
+    overheat(ms: number) {
+      recording.setFaults({ isTooHot: true })
+      clock.after(ms, () => recording.setFaults({ isTooHot: false }))
+    },
     reply: (bytes: ArrayLike<number>) => recording.send(bytes),
   })
 

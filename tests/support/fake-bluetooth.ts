@@ -158,6 +158,7 @@ export function installFakeBluetooth({
           type: "CLASSIC",
           model: "good",
           speed: 1,
+          differences: {},
           answers: true,
           atRollChange: "keeps",
           connectMs: 20,

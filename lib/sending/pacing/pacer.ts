@@ -1,235 +1,234 @@
 import { joinBytes, NO_BYTES } from "@/lib/bytes"
-import type { Clock } from "@/lib/clock"
-import type { Segment } from "@/lib/escpos/segment"
-import { MARK } from "@/lib/escpos/status"
-import { createBacklog, type Sent } from "@/lib/sending/pacing/backlog"
-import {
-  type Batch,
-  BATCH_ROWS,
-  batchesOf,
-  type Evidence,
-} from "@/lib/sending/pacing/batches"
-import type { MarkCheck } from "@/lib/sending/pacing/mark-check"
-import type { NoteStore } from "@/lib/sending/pacing/notes"
-import { bytesMs, type PaceLimits } from "@/lib/sending/pacing/paces"
-import type { Socket } from "@/lib/sending/pacing/socket"
-import type { StatusCheck } from "@/lib/sending/pacing/status-check"
-import { createWriter } from "@/lib/sending/pacing/writer"
+import { MARK_QUERY } from "@/lib/escpos/status"
+import type { PaceLimits } from "@/lib/sending/pacing/paces"
+import type { Piece } from "@/lib/sending/pacing/pieces"
+import { MOST_LEAD_ROWS } from "@/lib/sending/pacing/proof"
+import { LATEST_ANSWER_MS } from "@/lib/sending/pacing/status-check"
+import { waitOn, type WaitingParts } from "@/lib/sending/pacing/waiting"
 
-/** The longest that a printer goes unasked while it is waited for. */
-const POLL_MS = 500
+/** A question for room is asked this early, so that its answer is in time. */
+const ROUND_TRIP_MS = 50
 
-/** Polls with no mark, from a printer that reports no fault, before giving up. */
-const MARKLESS_POLLS = 20
+/** For the reply to a query of the user's. */
+const REPLY_MS = 200
 
-/** For bytes to arrive, and for word of a drop to come back. */
-const TRAVEL_MS = 40
+/** Marks also serve a printer this much slower than the estimate: a flat battery. */
+const TIRED = 1.25
 
-/** For a mark with no paper ahead of it. */
-const SPARE_MARK_MS = 300
+/** More than can be within a parser's lead. */
+const KEPT_PIECES = 64
 
-const MARK_ALONE: Batch = { bytes: NO_BYTES, rows: 0, ms: 0 }
+export const EMPTY_PIECE: Piece = { bytes: NO_BYTES, rows: 0, ms: 0 }
 
-export type PacerParts = {
-  socket: Socket
-  status: StatusCheck
-  marks: MarkCheck
-  notes: NoteStore
-  clock: Clock
-  limits(): PaceLimits
+/** Its times leave out those for which the printer reported a fault. */
+export type Sent = Piece & {
+  size: number
+  hasMark: boolean
+  /** When it is printed, by the estimate. */
+  dueAt: number
+  markedAt?: number
 }
 
-/**
- * Keeps what is unconfirmed within the printer's buffer. A batch is confirmed by
- * its mark, else by a status query after its modelled time, else by the link
- * still standing then. Every wait rejects on a fault, a drop or silence.
- */
+export type PacerParts = WaitingParts & { limits(): PaceLimits }
+
+/** Keeps the bytes that the printer may still hold under the window. */
 export type Pacer = {
-  /** The best that the printer may give. */
-  evidence(): Evidence
-  /** Waits until `batch` fits, behind at most `leadRows` of paper. */
-  makeRoom(batch: Batch, leadRows?: number): Promise<void>
-  /** May hold a small batch back until the next one, or the next wait. */
-  send(batch: Batch, onConfirmed?: () => void): Promise<Sent>
-  /** `next` is sent as soon as it can no longer hide a fault within `sent`. */
-  waitFor(sent: Sent, next?: () => Promise<unknown>): Promise<void>
-  /** Waits for all that has been sent. */
-  finish(): Promise<void>
-  /** These two send, and then finish. */
-  sendAll(batches: Iterable<Batch>): Promise<void>
-  sendSegments(segments: Segment[]): Promise<void>
-  isIdle(): boolean
-  isBetweenCommands(): boolean
-  /** After a fault: gives the printer time to print whatever it has kept. */
-  abandon(): Promise<void>
+  /** Resolves with true once all is written, or false if `stops` refuses a piece. */
+  send(
+    pieces: Iterable<Piece>,
+    onSent?: (piece: Sent) => void,
+    stops?: (next: Piece) => boolean,
+  ): Promise<boolean>
+  /** Writes at once, whatever the printer holds. */
+  write(pieces: Piece[]): Promise<void>
+  /** Waits until the piece is on paper and the printer reports no fault. */
+  waitForPaper(piece: Sent): Promise<void>
+  /** Waits until the printer has taken everything out of its buffer. */
+  drain(): Promise<void>
+  /** What it may not have got through yet. */
+  unfinished(): Sent[]
+  isDrained(): boolean
+  /** After a failure: gives up on what was sent. */
+  forget(): void
 }
+
+const sum = <T>(all: T[], valueOf: (one: T) => number): number =>
+  all.reduce((total, one) => total + valueOf(one), 0)
 
 export function createPacer(parts: PacerParts): Pacer {
-  const { socket, status, marks, notes, clock, limits } = parts
-  const backlog = createBacklog()
-  const writer = createWriter(socket, status, clock)
-  let last: Sent | undefined
-  let beforeTrial: Sent | undefined
+  const { socket, status, marks, learned, clock, limits } = parts
+  let sent: Sent[] = []
+  /** How many of `sent` have left the printer's buffer. */
+  let released = 0
 
-  const trustsMarks = (): boolean => notes.current().trustsMarks
-  const oldest = (): Sent | undefined => backlog.all()[0]
+  const runningNow = (): number => clock.now() - status.stoppedMs()
+  const mayAsk = (): boolean => !sent.at(-1)?.isOpen
+  const isProvenBy = ({ hasMark }: Sent): boolean =>
+    hasMark && marks.areProven()
+  const getsMark = ({ isOpen, hasQuery }: Piece): boolean =>
+    marks.areAnswered() && !isOpen && !hasQuery
+  const sizeOf = (piece: Piece): number =>
+    piece.bytes.length + (getsMark(piece) ? MARK_QUERY.length : 0)
 
-  socket.onReply(({ kind }) => {
-    if (kind === "mark" && !status.isLastMarkFaulty()) backlog.confirmNextMark()
-  })
-
-  async function flush(): Promise<void> {
-    // Without marks, even an empty buffer fills at only twice the byte rate.
-    await writer.flush(evidence() === "marks" ? 0 : bytesMs(0.5, limits()))
-    backlog.noteWritten(clock.now())
-  }
-
-  async function add(batch: Batch, onConfirmed?: () => void): Promise<Sent> {
-    const { rows, ms, isEnding, isOpen = false } = batch
-    const hasMark = trustsMarks() && !isOpen
-    const bytes = hasMark ? joinBytes([batch.bytes, MARK]) : batch.bytes
-    if (!writer.hasRoomFor(bytes.length)) await flush()
-    const sent: Sent = {
-      ...{ bytes: bytes.length, rows, ms, hasMark, isEnding, onConfirmed },
-      ...{ dueAt: Infinity, isConfirmed: false },
-    }
-    backlog.add(sent)
-    writer.add(bytes, isOpen)
+  function unfinished(): Sent[] {
     return sent
-  }
-
-  async function startTrial(): Promise<void> {
-    if (!marks.areUntried() || !writer.isBetweenCommands()) return
-    if (backlog.total("rows") < BATCH_ROWS) return
-    await flush()
-    await marks.startTrial()
-    beforeTrial = backlog.all().at(-1)
-  }
-
-  async function endTrial(): Promise<void> {
-    if (!beforeTrial) return
-    const { dueAt } = beforeTrial
-    beforeTrial = undefined
-    await flush()
-    if (!(await marks.judgeTrial(backlog.total("ms")))) return
-    backlog.confirmDueBy(dueAt)
-    if (oldest()) await add(MARK_ALONE)
-  }
-
-  async function waitByMarks(sent: Sent): Promise<void> {
-    for (let polls = 0; !sent.isConfirmed;) {
-      const before = oldest()
-      await socket.until(
-        () => oldest() !== before || status.hasFault(),
-        POLL_MS,
+      .slice(released)
+      .filter(
+        (piece) =>
+          (piece.hasMark && piece.markedAt === undefined) ||
+          (!isProvenBy(piece) && piece.dueAt > runningNow()),
       )
-      if (oldest() === before) {
-        status.requireNoFault()
-        await status.requireReady()
+  }
+
+  async function write(
+    pieces: Piece[],
+    onSent?: (piece: Sent) => void,
+  ): Promise<void> {
+    const chunks: Uint8Array[] = []
+    const timings: { end: number; writtenAt: number }[] = []
+    const burst: Sent[] = []
+    let end = 0
+    for (const piece of pieces) {
+      const [size, hasMark] = [sizeOf(piece), getsMark(piece)]
+      const record: Sent = { ...piece, size, hasMark, dueAt: Infinity }
+      const onMark = (): void => void (record.markedAt = runningNow())
+      const timing = { ...record, end: (end += size), writtenAt: 0, onMark }
+      chunks.push(piece.bytes, hasMark ? MARK_QUERY : NO_BYTES)
+      if (hasMark) marks.expect(timing)
+      timings.push(timing)
+      burst.push(record)
+    }
+    let dueAt = Math.max(sent.at(-1)?.dueAt ?? -Infinity, runningNow())
+    sent.push(...burst)
+    let count = 0
+    await socket.write(joinBytes(chunks), (chunkEnd) => {
+      for (; timings[count]?.end <= chunkEnd; count++) {
+        timings[count].writtenAt = clock.now()
+        dueAt = Math.max(dueAt + burst[count].ms, runningNow())
+        burst[count].dueAt = dueAt
+        onSent?.(burst[count])
       }
-      polls = oldest() === before ? polls + 1 : 0
-      if (polls === MARKLESS_POLLS) throw status.giveUp()
-      // Answers are counted, so a spare one makes up for one that was missed.
-      if (polls > 1) await add(MARK_ALONE).then(flush)
-    }
+    })
   }
 
-  async function waitByTime(
-    sent: Sent,
-    next: () => Promise<void>,
-  ): Promise<void> {
-    // The check of an ending travels while its last blank paper moves.
-    const checkAt = sent.dueAt - (sent.isEnding ? TRAVEL_MS : 0)
-    while (!sent.isConfirmed) {
-      const wakeAt = Math.min(checkAt, clock.now() + POLL_MS)
-      await socket.until(status.hasFault, wakeAt - clock.now())
-      status.requireNoFault()
-      const checkedAt = Math.max(wakeAt, clock.now())
-      const isLastCheck = checkedAt >= checkAt
-      if (status.isAnswered() && writer.isBetweenCommands()) {
-        await status.startAsking()
-        if (isLastCheck) await next()
-        await status.requireAnswer()
-      } else {
-        await socket.pause(TRAVEL_MS)
+  function waitForMark(piece: Sent): Promise<void> {
+    return waitOn(parts, {
+      isDone: () => !piece.hasMark || piece.markedAt !== undefined,
+      mayAsk: mayAsk(),
+      // Marks are counted, so a spare one makes up for one that was lost.
+      onStall: () => write([EMPTY_PIECE]),
+    })
+  }
+
+  /** Until `time` has come, and a printer that answers is then without a fault. */
+  function waitForTime(time: number, isForCount: boolean): Promise<void> {
+    const dueAt = (): number => time + status.stoppedMs()
+    const askAt = (): number => dueAt() - (isForCount ? 0 : ROUND_TRIP_MS)
+    const needsReport = (): boolean =>
+      mayAsk() && (status.answers() ?? isForCount)
+    return waitOn(parts, {
+      isDone: () =>
+        clock.now() >= dueAt() && (!needsReport() || status.isClearAt(askAt())),
+      mayAsk: mayAsk(),
+      askAt,
+      dueAt,
+    })
+  }
+
+  /** Marks that are not proven only add to the wait. */
+  async function release(count: number): Promise<void> {
+    if (count <= released) return
+    const piece = sent[count - 1]
+    await waitForMark(piece)
+    if (!isProvenBy(piece)) await waitForTime(piece.dueAt, false)
+    released = count
+  }
+
+  function makeRoom(bytes: number): Promise<void> {
+    const { windowBytes, hasFlowControl } = limits()
+    // A write that waits would hide paper out, so proven marks keep their window.
+    let room = hasFlowControl && !marks.areProven() ? Infinity : windowBytes
+    let count = sent.length
+    while (count > released && (room -= sent[count - 1].size) >= bytes) count--
+    return release(count)
+  }
+
+  async function drain(): Promise<void> {
+    await release(sent.findLastIndex(({ bytes }) => bytes.length > 0) + 1)
+    await socket.until(() => unfinished().length === 0, LATEST_ANSWER_MS)
+    marks.forget()
+    // A printer that parses ahead is still printing these.
+    sent = marks.areProven() ? sent.slice(-KEPT_PIECES) : []
+    sent = sent.map((piece) => ({ ...piece, isOpen: false, dueAt: -Infinity }))
+    released = sent.length
+  }
+
+  /** The first of `pieces` that fit in `bytes`, and at least one. */
+  function burstOf(pieces: Piece[], bytes: number): Piece[] {
+    const count = pieces.findIndex(
+      (piece) => (bytes -= sizeOf(piece)) < 0 || piece.hasQuery,
+    )
+    return pieces.slice(0, count < 0 ? undefined : Math.max(1, count))
+  }
+
+  const send: Pacer["send"] = async (pieces, onSent, stops) => {
+    const source = pieces[Symbol.iterator]()
+    const waiting: Piece[] = []
+    const { windowBytes } = limits()
+    for (;;) {
+      for (let size = sum(waiting, sizeOf); size <= windowBytes;) {
+        const next = source.next()
+        if (next.done) break
+        size += sizeOf(next.value)
+        waiting.push(next.value)
       }
-      if (isLastCheck) await socket.pause(sent.dueAt - clock.now())
-      backlog.confirmDueBy(Math.max(checkedAt, isLastCheck ? sent.dueAt : 0))
+      if (waiting.length === 0) return true
+
+      // Proven marks keep the printer busy. By time, each refill may find it stopped.
+      const isTopUp = marks.areProven() && released < sent.length
+      const burst = burstOf(waiting, windowBytes / (isTopUp ? 3 : 1))
+      const [{ hasQuery }] = burst
+      await (hasQuery ? release(sent.length) : makeRoom(sum(burst, sizeOf)))
+      if (mayAsk() && stops?.(burst[0])) return false
+      await write(waiting.splice(0, burst.length), onSent)
+      if (hasQuery)
+        await release(sent.length).then(() => socket.pause(REPLY_MS))
+      else if (mayAsk() && status.answers() && !marks.areProven())
+        await status.ask()
+      await waitOn(parts, { isDone: () => true, mayAsk: false })
     }
   }
 
-  async function waitFor(
-    sent: Sent,
-    next?: () => Promise<unknown>,
-  ): Promise<void> {
-    let isNextSent = false
-    async function sendNext(): Promise<void> {
-      if (isNextSent || !next) return
-      isNextSent = true
-      await next()
-      await flush()
+  async function waitForPaper(piece: Sent): Promise<void> {
+    const lead = (): number => learned.current().leadRows ?? MOST_LEAD_ROWS
+    const index = sent.indexOf(piece)
+    // The parser is within its lead of the head. So each row that it has passed
+    // behind the piece, as in the feed, is one less that can be left of the piece.
+    let rows = 0
+    let last = index
+    await waitForMark(piece)
+    while (rows < lead() && sent[last + 1]?.bytes.length > 0) {
+      await waitForMark(sent[++last])
+      rows += sent[last].rows
     }
-    if (!beforeTrial) await startTrial()
-    await endTrial()
-    const isMarked = backlog.all().at(-1)?.hasMark
-    if (isMarked) await sendNext()
-    await flush()
-    await (isMarked ? waitByMarks(sent) : waitByTime(sent, sendNext))
-    await sendNext()
-  }
-
-  async function finish(): Promise<void> {
-    if (last) await waitFor(last)
-    await socket.until(() => !oldest(), SPARE_MARK_MS)
-    backlog.forget()
-  }
-
-  function evidence(): Evidence {
-    if (trustsMarks() || marks.areUntried()) return "marks"
-    return status.isAnswered() ? "status" : "time"
-  }
-
-  async function makeRoom(
-    batch: Batch,
-    leadRows = limits().leadRows,
-  ): Promise<void> {
-    if (batch.waitsForAll) return finish()
-    if (!beforeTrial) await startTrial()
-    // As much goes behind a trial as before it, so that the paper does not stop.
-    else if (backlog.total("rows") >= 2 * BATCH_ROWS) await endTrial()
-    const room = limits().windowBytes - batch.bytes.length - MARK.length
-    const inTheWay = backlog.lastInTheWay(room, leadRows)
-    if (inTheWay) await waitFor(inTheWay)
-  }
-
-  async function send(batch: Batch, onConfirmed?: () => void): Promise<Sent> {
-    return (last = await add(batch, onConfirmed))
-  }
-
-  async function sendAll(batches: Iterable<Batch>): Promise<void> {
-    for (const batch of batches) {
-      await makeRoom(batch)
-      await send(batch)
-    }
-    await finish()
+    let time = sent[last].markedAt ?? -Infinity
+    for (let at = index; at >= 0 && rows < lead(); rows += sent[at--].rows)
+      time += TIRED * sent[at].ms
+    if (!isProvenBy(piece)) time = Math.max(time, piece.dueAt)
+    await waitForTime(time, true)
   }
 
   return {
-    ...{ evidence, makeRoom, send, waitFor, finish, sendAll },
-    sendSegments: (segments) =>
-      sendAll(batchesOf(segments, evidence, limits())),
-    isIdle: () => !oldest(),
-    isBetweenCommands: writer.isBetweenCommands,
-    async abandon() {
-      writer.forget()
-      for (let next = oldest(); next; next = oldest()) {
-        const ms = next.hasMark
-          ? 2 * next.ms + SPARE_MARK_MS
-          : backlog.total("ms")
-        if (!(await socket.until(() => oldest() !== next, ms))) break
-      }
-      backlog.forget()
-      last = beforeTrial = undefined
+    send,
+    write,
+    waitForPaper,
+    drain,
+    unfinished,
+    isDrained: () => released === sent.length,
+    forget() {
+      marks.forget()
+      sent = []
+      released = 0
     },
   }
 }

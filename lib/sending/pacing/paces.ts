@@ -1,69 +1,52 @@
+import { BAND_HEADER_BYTES } from "@/lib/escpos/bands"
 import type { Segment } from "@/lib/escpos/segment"
 import { DOTS_PER_MM } from "@/lib/geometry"
 import type { Pace } from "@/lib/settings"
 
-export const CHUNK_BYTES = 512
-
-/** A slip of up to this many rows goes at once to a printer paced by time. */
-export const SHORT_SLIP_ROWS = 720
-
-const CUT_MS = 400
-
 export type PaceLimits = {
-  /** The most bytes that may be out and unconfirmed. */
+  /** The most bytes that the printer is given to hold. */
   windowBytes: number
-  /** The most paper: enough to cover a slow reply, and Cancel still acts soon. */
-  leadRows: number
-  /** The slowest printer allowed for, where marks do not tell. */
-  bytesPerSecond: number
-  mmPerSecond: number
+  /** The slowest printer allowed for, as a share of a cheap clone's speed. */
+  speed: number
+  /** A full buffer makes the write wait, so no byte can be lost. */
+  hasFlowControl: boolean
 }
 
-/**
- * Normal leaves room for queries in a 4 KB buffer, and allows for a printer 25%
- * slower than a cheap clone.
- */
+/** The windows leave room for 30 s of queries in a 4 KB and a 1 KB buffer. */
 export const PACE_LIMITS: Record<Pace, PaceLimits> = {
-  normal: {
-    windowBytes: 3584,
-    leadRows: 300,
-    bytesPerSecond: 8625,
-    mmPerSecond: 37.5,
-  },
-  fast: {
-    windowBytes: 16384,
-    leadRows: 1200,
-    bytesPerSecond: 100000,
-    mmPerSecond: 200,
-  },
-  careful: {
-    windowBytes: 900,
-    leadRows: 150,
-    bytesPerSecond: 5450,
-    mmPerSecond: 23.75,
-  },
+  normal: { windowBytes: 3712, speed: 0.75, hasFlowControl: false },
+  fast: { windowBytes: 3712, speed: 0.75, hasFlowControl: true },
+  careful: { windowBytes: 720, speed: 0.475, hasFlowControl: false },
 }
 
-export function bytesMs(bytes: number, limits: PaceLimits): number {
-  return (1000 * bytes) / limits.bytesPerSecond
+// A cheap clone. Its head heats only so many dots at a time.
+const BYTE_MS = 1000 / 11500
+const ROW_MS = 1000 / (50 * DOTS_PER_MM)
+const DOT_MS = 8.4 / 384
+const CUT_MS = 1000
+
+export const bytesMs = (count: number): number => count * BYTE_MS
+
+function countDots(bytes: Uint8Array): number {
+  let count = 0
+  for (let byte of bytes) for (; byte; byte &= byte - 1) count++
+  return count
 }
 
-export function rowsMs(rows: number, limits: PaceLimits): number {
-  return (1000 * rows) / (DOTS_PER_MM * limits.mmPerSecond)
+function bandMs({ bytes, rows }: Segment): number {
+  const pixels = bytes.subarray(BAND_HEADER_BYTES)
+  const width = pixels.length / rows
+  let ms = bytesMs(BAND_HEADER_BYTES)
+  for (let row = 0; row < rows; row++) {
+    const dots = countDots(pixels.subarray(row * width, (row + 1) * width))
+    ms += Math.max(bytesMs(width), ROW_MS, dots * DOT_MS)
+  }
+  return ms
 }
 
-/** How long the slowest printer takes. `headerBytes` are read before paper moves. */
-export function segmentMs(
-  { bytes, rows, cuts }: Segment,
-  headerBytes: number,
-  limits: PaceLimits,
-): number {
-  return (
-    bytesMs(headerBytes, limits) +
-    Math.max(
-      bytesMs(bytes.length - headerBytes, limits),
-      rowsMs(rows, limits),
-    ) +
-    cuts * CUT_MS
-  )
+/** How long a cheap clone takes over a segment. */
+export function segmentMs(segment: Segment): number {
+  const { kind, bytes, rows, cuts } = segment
+  if (kind === "band") return bandMs(segment)
+  return Math.max(bytesMs(bytes.length), rows * ROW_MS) + cuts * CUT_MS
 }

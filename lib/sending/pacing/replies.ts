@@ -11,6 +11,9 @@ import {
 /** Starts the text with which a printer answers `GS I`. */
 const TEXT_HEADER = 0x5f
 
+/** Letters, less those that are also common replies. */
+const STARTS_WORD = /(?![RVclorv])[a-zA-Z]/
+
 export type Reply = {
   kind: "mark" | "status" | "automatic" | "xon" | "xoff" | "other"
   bytes: number[]
@@ -34,6 +37,7 @@ export function createReplyReader(
 ): ReplyReader {
   let automatic: number[] = []
   let isInText = false
+  let isInWord = false
   let diversion: { to(bytes: number[]): void; wantsAutomatic: boolean } | null =
     null
 
@@ -59,6 +63,10 @@ export function createReplyReader(
         emit("automatic", automatic.splice(0))
       return
     }
+    // Bluetooth modules send words, such as READY. A word ends with its read.
+    isInWord &&= byte >= FIRST_TEXT_BYTE
+    if (isInWord) return emit("other", [byte])
+    isInWord = STARTS_WORD.test(String.fromCharCode(byte))
     if (isStatusByte(byte)) return emit("status", [byte])
     dropAutomatic()
     if (startsAutomaticStatus(byte)) return void (automatic = [byte])
@@ -67,7 +75,10 @@ export function createReplyReader(
   }
 
   return {
-    read: (bytes) => bytes.forEach(readByte),
+    read(bytes) {
+      isInWord = false
+      bytes.forEach(readByte)
+    },
     divert(to, wantsAutomatic) {
       diversion = { to, wantsAutomatic }
       return () => {

@@ -1,170 +1,138 @@
-import { joinBytes, NO_BYTES } from "@/lib/bytes"
+import type { Clock } from "@/lib/clock"
 import {
   type Fault,
-  faultsInAutomaticStatus,
   faultsInStatus,
   saysPaperLow,
-  saysPaperOut,
-  SENSOR_BITS,
   STATUS_QUERIES,
+  STATUS_QUERY_NUMBERS,
 } from "@/lib/escpos/status"
-import { Failure } from "@/lib/failure"
-import type { NoteStore } from "@/lib/sending/pacing/notes"
+import type { LearnedStore } from "@/lib/sending/learned"
 import type { Socket } from "@/lib/sending/pacing/socket"
 
-const QUERY_COUNT = 2
-const FIRST_ANSWER_MS = 300
-const ANSWER_MS = 1000
+/** The answers to one question come together, within this time of each other. */
+const ANSWER_GAP_MS = 50
 
-/** Tries are counted, not timed, so that a frozen app loses only one. */
-const TRIES = 4
+/** By now, the answer to a printer's first question is not expected any more. */
+export const LATEST_ANSWER_MS = 1500
 
-/** For the answers to a repeated query, which follow a late one closely. */
-const SETTLE_MS = 100
+/** The longest that a printer goes unasked while it is waited for. */
+export const LONGEST_POLL_MS = 1500
 
-/** What the printer says of itself. Ask only between commands. */
+const ALL_WELL = 0x12
+
+/** Questions that were last asked this long ago will never be answered. */
+const FORGET_MS = 5000
+
+/** The answers to one question, which is `STATUS_QUERIES`. */
+export type Report = { askedAt: number; heardAt: number; faults: Fault[] }
+
+/** What the printer says of itself. Only what it says twice running is believed. */
 export type StatusCheck = {
-  isAnswered(): boolean
-  /** Asks once, and takes silence. A printer that never answers costs no wait. */
-  ask(ahead?: Uint8Array): Promise<void>
-  /** Asks until a printer that answers does. Rejects on a fault or on silence. */
-  requireReady(): Promise<void>
-  /**
-   * Its two halves, for a printer that answers, so that sending can go on while
-   * the answer travels. `ahead` goes before the queries, in the same write.
-   */
-  startAsking(ahead?: Uint8Array): Promise<void>
-  requireAnswer(): Promise<void>
-  /** By the latest report, asked for or not. */
-  hasFault(): boolean
-  requireNoFault(): void
-  /** Some printers go on answering marks with no paper, and say so in them. */
-  isLastMarkFaulty(): boolean
+  /** Resolves once written. Call it only between commands. */
+  ask(): Promise<void>
+  askedAt(): number
+  /** Whether it answers. Null while its first answers may be on their way. */
+  answers(): boolean | null
+  last(): Report
+  /** The last report says something new, which asking again would settle. */
+  needsRepeating(): boolean
+  /** For how long in all it has reported faults. */
+  stoppedMs(): number
+  /** Whether it was asked at `time` or later, and had no fault. */
+  isClearAt(time: number): boolean
+  fault(): Fault | undefined
+  /** The user may have cured them since. */
+  forgetFaults(): void
   /** The user says that the printer does not have this fault. */
   overlook(fault: Fault | null): void
-  /** A slip is out. If marks showed that, a fault that is still reported is false. */
+  /** Marks have shown a slip printing, so an overlooked fault is false. */
   notePaperMoved(): void
-  /** The failure for a printer that has stopped doing what it was known to do. */
-  giveUp(): Failure
 }
 
 export function createStatusCheck(
   socket: Socket,
-  notes: NoteStore,
+  learned: LearnedStore,
+  clock: Clock,
   onPaperLevel?: (isLow: boolean) => void,
 ): StatusCheck {
+  /** When each question that is not yet answered was asked, oldest first. */
+  let questions: number[] = []
+  let askedAt = -Infinity
   let answers: number[] = []
-  let faults: Fault[] = []
+  let cancelGap = (): void => {}
+  let last: Report = { askedAt, heardAt: askedAt, faults: [] }
+  let lastAnswers = ""
+  let isRepeated = true
+  let stoppedMs = 0
   let overlooked: Fault | null = null
-  let isMarkFaulty = false
-  let hasAsked = false
-  let marksHeard = 0
 
-  const expected = (): number => notes.current().statusReplies ?? QUERY_COUNT
-  const isAnswered = (): boolean => !!notes.current().statusReplies
-  const hasAnswer = (): boolean => answers.length >= expected()
-  const fault = (): Fault | undefined =>
-    faults.find(
-      (one) => one !== overlooked && one !== notes.current().falseFault,
+  const replyCount = (): number => learned.current().statusReplies ?? 0
+  const reportedFault = (): Fault | undefined =>
+    last.faults.find(
+      (fault) => fault !== overlooked && fault !== learned.current().falseFault,
     )
 
-  function noteAnswerCount(): void {
-    const count = Math.min(QUERY_COUNT, answers.length)
-    if (count > (notes.current().statusReplies ?? -1))
-      void notes.change({ statusReplies: count })
+  function readReport(): void {
+    const bytes = answers.splice(0)
+    // Fewer are stray bytes, or a report of which a part was lost.
+    if (bytes.length < (replyCount() || (bytes[0] === ALL_WELL ? 1 : 2))) return
+    const faults = faultsInStatus(bytes)
+    const before = { askedAt: last.askedAt, fault: reportedFault() }
+    isRepeated = String(bytes) === lastAnswers
+    lastAnswers = String(bytes)
+    last = { askedAt: questions.shift()!, heardAt: clock.now(), faults }
+    if (before.fault || reportedFault())
+      stoppedMs += Math.min(last.askedAt - before.askedAt, LONGEST_POLL_MS)
+    if (faults.length === 0) onPaperLevel?.(bytes.some(saysPaperLow))
+    if (!isRepeated) return
+    const { falseFault } = learned.current()
+    void learned.change({
+      statusReplies: bytes.length,
+      falseFault: faults.find((fault) => fault === falseFault) ?? null,
+    })
   }
 
   socket.onReply(({ kind, bytes }) => {
-    if (kind === "automatic") faults = faultsInAutomaticStatus(bytes)
-    if (kind === "mark" && notes.current().trustsMarks) {
-      marksHeard++
-      isMarkFaulty = (bytes[0] & SENSOR_BITS.paperOut) !== 0
-      if (isMarkFaulty) faults = ["paperOut"]
-    }
-    if (kind === "status" && hasAsked) {
-      answers.push(bytes[0])
-      if (answers.length > QUERY_COUNT) answers.shift()
-      if (saysPaperOut(bytes[0]) && !fault()) faults = ["paperOut"]
-      // An answer counts however late it is.
-      if (notes.current().statusReplies !== null) noteAnswerCount()
-    }
+    if (kind !== "status" || questions.length === 0) return
+    cancelGap()
+    const expected = replyCount() || STATUS_QUERY_NUMBERS.length
+    if (answers.push(bytes[0]) === expected) readReport()
+    else cancelGap = clock.after(ANSWER_GAP_MS, readReport)
   })
 
-  async function startAsking(ahead: Uint8Array = NO_BYTES): Promise<void> {
-    answers = []
-    hasAsked = true
-    if (isAnswered()) faults = []
-    await socket.write(joinBytes([ahead, STATUS_QUERIES]))
-  }
-
-  function readAnswers(): void {
-    faults = faultsInStatus(answers)
-    const { falseFault } = notes.current()
-    if (falseFault && !faults.includes(falseFault))
-      void notes.change({ falseFault: null })
-    if (faults.length === 0) onPaperLevel?.(answers.some(saysPaperLow))
-  }
-
-  async function ask(ahead?: Uint8Array): Promise<void> {
-    await startAsking(ahead)
-    await socket.until(hasAnswer, isAnswered() ? ANSWER_MS : FIRST_ANSWER_MS)
-    noteAnswerCount()
-    if (isAnswered() && hasAnswer()) readAnswers()
-  }
-
-  function requireNoFault(): void {
-    const found = fault()
-    if (found) throw new Failure(found)
-  }
-
-  function giveUp(): Failure {
-    if (faults.length > 0) {
-      void notes.change({ falseFault: null })
-      return new Failure(faults[0])
-    }
-    // If it has changed for good, the next connection finds that out.
-    void notes.change({ statusReplies: null, trustsMarks: false })
-    socket.close()
-    return new Failure("stalled")
-  }
-
-  async function awaitAnswer(): Promise<void> {
-    let isRepeated = false
-    for (let tries = 1; ; tries++) {
-      const heard = marksHeard
-      if (await socket.until(hasAnswer, ANSWER_MS)) break
-      if (marksHeard > heard) return
-      if (tries === TRIES) throw giveUp()
-      isRepeated = true
-      await socket.write(STATUS_QUERIES)
-    }
-    if (isRepeated) await socket.pause(SETTLE_MS)
-    readAnswers()
-  }
-
-  function requireAnswer(): Promise<void> {
-    return awaitAnswer().then(requireNoFault)
-  }
-
   return {
-    ask,
-    startAsking,
-    requireAnswer,
-    giveUp,
-    isAnswered,
-    requireNoFault,
-    hasFault: () => fault() !== undefined,
-    isLastMarkFaulty: () => isMarkFaulty && fault() !== undefined,
-    overlook: (one) => void (overlooked = one),
-    notePaperMoved() {
-      const isProven = notes.current().trustsMarks && !isMarkFaulty
-      if (isProven && overlooked && faults.includes(overlooked))
-        void notes.change({ falseFault: overlooked })
+    ask() {
+      if (clock.now() - askedAt > FORGET_MS) {
+        questions = []
+        lastAnswers = ""
+      }
+      questions.push((askedAt = clock.now()))
+      return socket.write(STATUS_QUERIES)
     },
-    async requireReady() {
-      if (isAnswered()) return startAsking().then(requireAnswer)
-      await ask()
-      requireNoFault()
+    askedAt: () => askedAt,
+    answers() {
+      if (learned.current().statusReplies !== null) return replyCount() > 0
+      const silentMs = clock.now() - Math.max(askedAt, last.heardAt)
+      if (askedAt === -Infinity || silentMs < LATEST_ANSWER_MS) return null
+      void learned.change({ statusReplies: 0 })
+      return false
+    },
+    last: () => last,
+    needsRepeating: () =>
+      !isRepeated &&
+      askedAt < last.heardAt &&
+      (replyCount() === 0 || reportedFault() !== undefined),
+    isClearAt: (time) => last.askedAt >= time && !reportedFault(),
+    fault: () => (isRepeated ? reportedFault() : undefined),
+    stoppedMs: () => stoppedMs,
+    forgetFaults() {
+      if (last.faults.length > 0) lastAnswers = ""
+      last = { ...last, faults: [] }
+    },
+    overlook: (fault) => void (overlooked = fault),
+    notePaperMoved() {
+      if (overlooked && last.faults.includes(overlooked))
+        void learned.change({ falseFault: overlooked })
     },
   }
 }

@@ -1,0 +1,86 @@
+import { joinBytes } from "@/lib/bytes"
+import type { Clock } from "@/lib/clock"
+import { spell } from "@/lib/escpos/control-codes"
+import { MARK_QUERY, SENSOR_BITS } from "@/lib/escpos/status"
+import type { LearnedStore } from "@/lib/sending/learned"
+import { createProof, type Timed } from "@/lib/sending/pacing/proof"
+import type { Socket } from "@/lib/sending/pacing/socket"
+import type { StatusCheck } from "@/lib/sending/pacing/status-check"
+
+/** One answer may be lost. `ESC @` erases the `r` that other printers keep. */
+const PROBE = joinBytes([MARK_QUERY, MARK_QUERY, MARK_QUERY, spell("ESC @")])
+const PROBE_MS = 3000
+
+/** Some printers set both of these bits in every mark, and none sets one. */
+const SPARE_BITS = 0x60
+
+export type Expected = Timed & { onMark(): void }
+
+/** Matches each mark to the piece that it was asked behind. */
+export type Marks = {
+  /** Asks whether the printer answers at all. It moves no paper. */
+  probe(): Promise<void>
+  areAnswered(): boolean
+  areProven(): boolean
+  /** Call it before the query is written. */
+  expect(piece: Expected): void
+  /** When a mark last came, expected or not. */
+  heardAt(): number
+  /** Some printers go on answering with no paper, and say so in the mark. */
+  sayPaperOut(): boolean
+  /** Gives up on those that have not come. */
+  forget(): void
+}
+
+export function createMarks(
+  socket: Socket,
+  status: StatusCheck,
+  learned: LearnedStore,
+  clock: Clock,
+): Marks {
+  const proof = createProof(status, learned, clock)
+  let expected: Expected[] = []
+  let probedAt = -Infinity
+  let heardAt = -Infinity
+  let lastByte: number | null = null
+  let sayPaperOut = false
+
+  function takeMark(): void {
+    heardAt = clock.now()
+    const piece = expected.shift()
+    if (!piece) return
+    proof.note(piece)
+    piece.onMark()
+  }
+
+  // Stray bytes look like marks, so a new value counts only if it comes twice.
+  socket.onReply(({ kind, bytes: [byte] }) => {
+    if (kind !== "mark" || (byte & SPARE_BITS) % SPARE_BITS !== 0) return
+    const isAsked = expected.length > 0 || clock.now() - probedAt < PROBE_MS
+    const isRepeated = isAsked && byte === lastByte
+    const paperOutBits = byte & SENSOR_BITS.paperOut
+    lastByte = isAsked ? byte : null
+    sayPaperOut = isRepeated && paperOutBits === SENSOR_BITS.paperOut
+    if (isRepeated && !paperOutBits && byte !== learned.current().markByte) {
+      void learned.change({ markByte: byte })
+      takeMark()
+    }
+    if (byte === learned.current().markByte) takeMark()
+  })
+
+  return {
+    probe() {
+      probedAt = clock.now()
+      return socket.write(PROBE)
+    },
+    areAnswered: () => learned.current().markByte !== null,
+    areProven: () => learned.current().leadRows !== null,
+    expect: (piece) => void expected.push(piece),
+    heardAt: () => heardAt,
+    sayPaperOut: () => sayPaperOut && expected.length > 0,
+    forget() {
+      expected = []
+      sayPaperOut = false
+    },
+  }
+}
