@@ -17,11 +17,20 @@ const ROLL_BYTES = 2_000_000
 export const VIRTUAL_DEVICES: Required<Device>[] = [
   { name: "Virtual 58 mm", address: "02:00:00:00:00:58", paperWidthDots: 384 },
   { name: "Virtual 80 mm", address: "02:00:00:00:00:80", paperWidthDots: 576 },
+  {
+    name: "Virtual ESC * printer",
+    address: "02:00:00:00:00:33",
+    paperWidthDots: 384,
+  },
 ]
 
 export const virtualPrinters: Record<string, VirtualPrinter> = {
   [VIRTUAL_DEVICES[0].address]: createVirtualPrinter(CHEAP, clock),
   [VIRTUAL_DEVICES[1].address]: createVirtualPrinter(GOOD, clock),
+  [VIRTUAL_DEVICES[2].address]: createVirtualPrinter(
+    { ...CHEAP, knowsRaster: false },
+    clock,
+  ),
 }
 
 const sockets = new Set<string>()

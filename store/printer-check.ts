@@ -1,11 +1,12 @@
 import { composeSetup } from "@/lib/commands/attached"
 import type { SendOptions } from "@/lib/sending/printer-queue"
-import { sendJob } from "@/lib/sending/send-job"
+import { sendPlainly } from "@/lib/sending/send-plainly"
+import { sendSlips } from "@/lib/sending/send-slips"
 import { checkJob, darkPictureJob } from "@/lib/slip/check-slip"
+import { record } from "@/store/activity"
 import { printerQueue } from "@/store/printer"
 import { progressTracker } from "@/store/printing"
 import { changeSettings, useSettings } from "@/store/settings"
-import { record } from "@/store/activity"
 
 export type CheckPrint = "slip" | "darkPicture"
 
@@ -18,13 +19,10 @@ export function printCheck(
       progressTracker.track(null, async (tracked) => {
         // An attached font or margin would make the ruler lie.
         const setup = composeSetup(useSettings.getState(), [])
-        await printer().requireReady()
         void record(changeSettings({ wasCheckOffered: true }))
-        await sendJob(
-          what === "slip" ? checkJob(setup) : darkPictureJob(setup),
-          printer(),
-          tracked,
-        )
+        await (what === "slip"
+          ? sendSlips(checkJob(setup), printer(), tracked)
+          : sendPlainly(darkPictureJob(setup), printer(), tracked))
       }),
     options,
   )

@@ -123,6 +123,11 @@ export function VirtualPrinterPanel({
         value={faults.isCoverOpen}
         onChange={(isCoverOpen) => changeFaults({ isCoverOpen })}
       />
+      <SwitchRow
+        title={t("virtual.tooHot")}
+        value={faults.isTooHot}
+        onChange={(isTooHot) => changeFaults({ isTooHot })}
+      />
       <View className="flex-row flex-wrap gap-2 p-3 pt-0">
         <Button
           kind="soft"

@@ -1,5 +1,6 @@
 import { type ReactElement, useState } from "react"
 import { useTranslation } from "react-i18next"
+import { View } from "react-native"
 
 import { openCheck } from "@/app/actions/check-printer"
 import { chooseSetting, setSettings } from "@/app/actions/settings"
@@ -8,21 +9,32 @@ import { AdvancedRows } from "@/app/settings/advanced-rows"
 import { ActionRow } from "@/components/action-row"
 import { Icon } from "@/components/icon"
 import { LinkRow } from "@/components/link-row"
+import { RowText } from "@/components/row-text"
 import { SectionCard } from "@/components/section-card"
 import { SwitchRow } from "@/components/switch-row"
 import { sampleOf } from "@/lib/escpos/code-pages"
 import { PAPER_WIDTHS, type PaperWidth } from "@/lib/geometry"
 import { columnsOf } from "@/lib/layout/page"
 import { palette } from "@/lib/palette"
+import { type Learned, reportsOf } from "@/lib/sending/learned"
 import { CODE_PAGES, ROLL_MM } from "@/lib/settings"
 import { useActivity } from "@/store/activity"
 import { useSettings } from "@/store/settings"
+
+function reportsKey(
+  learned: Learned,
+): "Unknown" | "Nothing" | "Faults" | "Progress" | "All" {
+  const { faults, progress } = reportsOf(learned)
+  if (progress) return faults ? "All" : "Progress"
+  if (faults === null) return "Unknown"
+  return faults ? "Faults" : "Nothing"
+}
 
 /** The current printer's own settings. */
 export function PrinterCard(): ReactElement {
   const { t } = useTranslation()
   const settings = useSettings()
-  const printerName = useActivity((state) => state.lastPrinter?.name)
+  const printer = useActivity((state) => state.lastPrinter)
   const [showsAdvanced, setShowsAdvanced] = useState(false)
   const paperName = (dots: PaperWidth): string =>
     t("settings.paper", { mm: ROLL_MM[dots], dots })
@@ -53,7 +65,7 @@ export function PrinterCard(): ReactElement {
     <SectionCard title={t("settings.printer")}>
       <LinkRow
         icon="print-outline"
-        title={printerName ?? t("settings.noPrinter")}
+        title={printer?.name ?? t("settings.noPrinter")}
         hint={t("settings.perPrinter")}
         onPress={() => navigation.navigate("PrinterPicker")}
       />
@@ -63,6 +75,16 @@ export function PrinterCard(): ReactElement {
         hint={t("check.hint")}
         onPress={openCheck}
       />
+      {printer && (
+        <View className="flex-row items-center gap-3 border-t border-gray-100 px-4 py-3">
+          <RowText
+            icon="information-circle-outline"
+            hue="gray"
+            title={t("settings.reports")}
+            hint={t(`settings.reports${reportsKey(printer.learned)}`)}
+          />
+        </View>
+      )}
       <LinkRow
         icon="resize-outline"
         hue="green"
