@@ -11,7 +11,7 @@ import {
   withPrinted,
 } from "@/lib/sending/history/sale"
 import type { SaleLog } from "@/lib/sending/history/sale-log"
-import type { JobWatcher } from "@/lib/sending/send-through-job"
+import type { JobWatcher } from "@/lib/sending/send-slips"
 
 /** Writes what the sender reports to an entry and to its sale. */
 export type Attempt = {

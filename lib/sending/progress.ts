@@ -1,7 +1,7 @@
 import type { FailureCode } from "@/lib/failure"
 import type { HistoryEntry } from "@/lib/sending/history/history-entry"
 import type { PrinterQueue } from "@/lib/sending/printer-queue"
-import type { JobWatcher } from "@/lib/sending/send-through-job"
+import type { JobWatcher } from "@/lib/sending/send-slips"
 
 export type Progress = {
   /** Null for a test print. */

@@ -63,6 +63,3 @@ export function withCount(
     isConfirmed: isConfirmed && entry.isConfirmed !== false,
   }
 }
-
-export type UnfinishedCopy = "spoiled" | "unsure"
-export type Count = { copiesSent: number; nextCopy: UnfinishedCopy | null }

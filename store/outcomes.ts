@@ -1,4 +1,0 @@
-export {
-  restoreSales as restoreOutcomes,
-  saleLog as entryLog,
-} from "@/store/sales"
