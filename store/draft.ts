@@ -61,6 +61,11 @@ export async function flagAsPrinted(
     await changeDraft({ [`${kind}IsPrinted`]: true })
 }
 
+/** The text, or the picture's path, that one mode holds. */
+export function heldIn(draft: Draft, kind: SlipKind): string {
+  return kind === "image" ? (draft.imagePath ?? "") : draft[kind]
+}
+
 /** The fields that belong to one mode. */
 export function partOf(draft: Draft, kind: SlipKind): Partial<Draft> {
   const { text, textIsPrinted, qr, qrIsPrinted, imagePath, treatment } = draft
