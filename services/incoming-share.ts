@@ -3,13 +3,17 @@ import { Linking } from "react-native"
 
 export type Share =
   | { kind: "text"; text: string }
-  | { kind: "image"; uri: string }
+  | { kind: "image"; uri: string; caption: string }
+  | { kind: "textFile"; uri: string; mimeType: string }
   | { kind: "other" }
 
 const OTHER: Share = { kind: "other" }
 
 /** What Android calls a picture whose file has no extension. */
 const UNKNOWN_TYPE = "application/octet-stream"
+
+/** Pages and formatted documents would print as their source. */
+const PLAIN_TEXT = /^text\/(?!html|rtf|richtext|xml)/
 
 /** expo-sharing announces each share as a link, also one with no payload. */
 function isAnnouncement(url: string | null): boolean {
@@ -18,16 +22,18 @@ function isAnnouncement(url: string | null): boolean {
 
 /** Not the "resolved" payloads, nor `useIncomingShare`: they fetch a shared link. */
 function takeShare(): Share | null {
-  const [payload] = getSharedPayloads()
+  const payloads = getSharedPayloads()
   clearSharedPayloads()
-  if (!payload) return null
-  const { value, shareType, mimeType } = payload
-  // A file's value is its address. One by `file://` could be this app's own.
-  if (value.startsWith("content://"))
-    return shareType === "image" || mimeType === UNKNOWN_TYPE
-      ? { kind: "image", uri: value }
-      : OTHER
-  return mimeType === "text/plain" ? { kind: "text", text: value } : OTHER
+  const words = payloads.find(({ shareType }) => shareType === "text")
+  const file = payloads.find((payload) => payload !== words)
+  if (!file) return words ? { kind: "text", text: words.value } : null
+
+  const { value: uri, shareType, mimeType = UNKNOWN_TYPE } = file
+  // A file by `file://` could be this app's own.
+  if (!uri.startsWith("content://")) return OTHER
+  if (shareType === "image" || mimeType === UNKNOWN_TYPE)
+    return { kind: "image", uri, caption: words?.value ?? "" }
+  return PLAIN_TEXT.test(mimeType) ? { kind: "textFile", uri, mimeType } : OTHER
 }
 
 /** Tells of each share once, the one that started the app included. */

@@ -218,7 +218,7 @@ describe("sharing into the app", () => {
     )
 
     expect(types).toEqual([
-      ["android.intent.action.SEND", "text/plain"],
+      ["android.intent.action.SEND", "text/*"],
       ["android.intent.action.SEND", "image/*"],
     ])
     // A running app then gets the share, and no second one starts.

@@ -1,19 +1,24 @@
 const ANNOUNCEMENT = "app.quickslip://expo-sharing"
 
 /** An ACTION_SEND intent: its type, EXTRA_TEXT and EXTRA_STREAM. */
-type SendIntent = { type: string; text?: string; stream?: string }
+type SendIntent = {
+  type: string
+  /** Styled text is a CharSequence that is no String. */
+  text?: string | { styled: string }
+  stream?: string
+}
 
+/** SimpleShareIntentDataParser.kt, with our patch. */
 function payloadsOf({ type, text, stream }: SendIntent) {
-  if (type === "text/plain") {
-    if (text === undefined) return []
-    const shareType = /^https?:\S+$/.test(text) ? "url" : "text"
-    return [{ value: text, shareType, mimeType: type }]
-  }
   const [family] = type.split("/")
-  const isKnown = ["image", "video", "audio", "text"].includes(family)
-  return stream
-    ? [{ value: stream, shareType: isKnown ? family : "file", mimeType: type }]
-    : []
+  const shareType = ["image", "video", "audio"].includes(family)
+    ? family
+    : "file"
+  const value = typeof text === "object" ? text.styled : text
+  return [
+    { value: stream, shareType, mimeType: type },
+    { value, shareType: "text", mimeType: "text/plain" },
+  ].filter((payload) => payload.value !== undefined)
 }
 
 /**
