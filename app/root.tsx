@@ -21,8 +21,9 @@ export default function Root(): ReactElement {
           <StartupProvider>
             <LinkEvents />
             <Frame>
-              <Navigator />
-              <ToastHost />
+              <ToastHost>
+                <Navigator />
+              </ToastHost>
               <SheetHost />
               <TapShield />
             </Frame>

@@ -3,13 +3,14 @@ import { useTranslation } from "react-i18next"
 
 import { useBusy } from "@/app/hooks/use-busy"
 import { useLeaveGuard } from "@/app/hooks/use-leave-guard"
-import { type ScreenProps, showTab } from "@/app/routes"
+import type { ScreenProps } from "@/app/routes"
 import { Button } from "@/components/button"
 import { SectionCard } from "@/components/section-card"
 import { StackedScreen } from "@/components/stacked-screen"
 import { TextField } from "@/components/text-field"
 import { LIMITS } from "@/lib/limits"
-import { firstLine, isFilledWithin } from "@/lib/text"
+import { firstWords } from "@/lib/markup/first-words"
+import { isFilledWithin } from "@/lib/text"
 import { notify } from "@/providers/toast-host"
 import { saveText } from "@/store/saved-texts"
 
@@ -18,7 +19,7 @@ export default function SavedEditorScreen({
 }: ScreenProps<"SavedEditor">): ReactElement {
   const { t } = useTranslation()
   const { original, body: draft = "" } = route.params
-  const start = original ?? { title: firstLine(draft), body: draft }
+  const start = original ?? { title: firstWords(draft), body: draft }
   const [title, setTitle] = useState(start.title)
   const [body, setBody] = useState(start.body)
   const [wasSubmitted, setWasSubmitted] = useState(false)
@@ -35,7 +36,6 @@ export default function SavedEditorScreen({
     await saveText(title, body, original)
     notify("success", t("saved.done", { name: title.trim() }))
     leave()
-    showTab("Saved")
   }
 
   return (

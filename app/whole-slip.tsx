@@ -14,7 +14,8 @@ export default function WholeSlipScreen({
 }: ScreenProps<"WholeSlip">): ReactElement {
   const { t } = useTranslation()
   const { bottom } = useSafeAreaInsets()
-  const { preview, failure } = usePreview(route.params) ?? {}
+  const { preview, failure } =
+    usePreview(route.params, undefined, route.params.slip) ?? {}
   if (failure)
     return (
       <EmptyState icon="alert-circle-outline" text={t(`failure.${failure}`)} />

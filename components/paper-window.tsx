@@ -1,93 +1,109 @@
-import { memo, type ReactElement, useState } from "react"
+import { memo, type ReactElement, useEffect, useRef, useState } from "react"
 import { useTranslation } from "react-i18next"
-import { View } from "react-native"
+import { Pressable, ScrollView, View } from "react-native"
 
-import { Icon } from "@/components/icon"
-import { Label } from "@/components/label"
 import { PaperStrip } from "@/components/paper-strip"
-import { Touchable } from "@/components/touchable"
-import { glanceStrips, type Preview, STRIP_ROWS } from "@/lib/emulator/preview"
-import { DOTS_PER_MM } from "@/lib/geometry"
-import { palette } from "@/lib/palette"
+import { type Preview, STRIP_ROWS } from "@/lib/emulator/preview"
 
 const SPOKEN_LINES = 24
 
-/** In dp. A slip that is too long to fit at the least width is cut off. */
-const LEAST_WIDTH = 150
-const MOST_WIDTH = 288
-const MARGINS = 24
+/** In dp. */
+const LEAST_WIDTH = 176
+const MOST_WIDTH = 340
+const MARGINS = 48
+const PADDING = 8
 
 type Size = { width: number; height: number }
 
-type GlanceProps = { preview: Preview; room: Size }
-
-function Glance({ preview, room }: GlanceProps): ReactElement {
-  const { rows, widthDots } = preview.paper
-  const height = room.height - 8
-  const width = Math.min(
-    Math.max((height * widthDots) / rows, LEAST_WIDTH),
-    MOST_WIDTH,
-    room.width - MARGINS,
-  )
-  const scale = width / widthDots
-  const top = Math.max(0, Math.min(preview.glanceTop, rows - height / scale))
-  return (
-    <View
-      className="self-center bg-white pt-1"
-      style={{ marginTop: -(top % STRIP_ROWS) * scale }}
-    >
-      {glanceStrips(preview, top).map((strip) => (
-        <PaperStrip
-          key={strip}
-          roll={preview}
-          strip={strip}
-          printedWidth={width}
-        />
-      ))}
-    </View>
-  )
+type PaperWindowProps = {
+  preview: Preview
+  /** For a picture or a code, which is better seen whole than large. */
+  shrinksToFit?: boolean
+  onPress?(): void
 }
 
-type PaperWindowProps = { preview: Preview; onShowAll(): void }
+function widthIn(
+  room: Size,
+  { preview, shrinksToFit }: PaperWindowProps,
+): number {
+  const { rows, widthDots } = preview.paper
+  const most = Math.min(room.width - MARGINS, MOST_WIDTH)
+  const fitted = ((room.height - 2 * PADDING) * widthDots) / rows
+  return shrinksToFit ? Math.min(most, Math.max(fitted, LEAST_WIDTH)) : most
+}
 
-/** A slip, or the start of its body, fitted to its parent, whose size it never changes. */
-export const PaperWindow = memo(function PaperWindow({
-  preview,
-  onShowAll,
-}: PaperWindowProps): ReactElement {
+/**
+ * A slip that scrolls within its parent, whose size it never changes. It opens at
+ * its body, and only the strips in view are painted. A list would do that too, but
+ * may not stand inside a screen that scrolls.
+ */
+export const PaperWindow = memo(function PaperWindow(
+  props: PaperWindowProps,
+): ReactElement {
+  const { preview, onPress } = props
+  const { paper, strips, glanceTop } = preview
   const { t } = useTranslation()
+  const scroll = useRef<ScrollView>(null)
   const [room, setRoom] = useState<Size | null>(null)
-  const { rows, lines } = preview.paper
-  const length = t("common.millimetres", {
-    value: Math.round(rows / DOTS_PER_MM),
-  })
+  const [topStrip, setTopStrip] = useState(0)
+  const width = room ? widthIn(room, props) : 0
+  const scale = width / paper.widthDots
+  const stripHeight = STRIP_ROWS * scale
+
+  useEffect(
+    () => scroll.current?.scrollTo({ y: glanceTop * scale, animated: false }),
+    [glanceTop, scale],
+  )
+
+  const first = Math.max(0, Math.min(topStrip, strips) - 1)
+  const inView = room ? Math.ceil(room.height / stripHeight) + 2 : 0
+  const shown = Array.from(
+    { length: Math.min(inView, strips - first) },
+    (_, index) => first + index,
+  )
   const spoken = [
     t("preview.paper"),
-    ...lines.slice(0, SPOKEN_LINES).filter(Boolean),
+    ...paper.lines.slice(0, SPOKEN_LINES).filter(Boolean),
   ]
   return (
-    <View className="absolute inset-0">
-      <View className="flex-row items-center gap-1.5 px-3 py-1">
-        <Icon name="eye-outline" size={16} color={palette.gray[600]} />
-        <Label variant="small" tone="gray" className="flex-1">
-          {preview.isWhole ? length : "…"}
-        </Label>
-        <Icon name="expand-outline" size={16} color={palette.indigo[600]} />
-      </View>
-      <View
+    <ScrollView
+      ref={scroll}
+      nestedScrollEnabled
+      keyboardShouldPersistTaps="handled"
+      scrollEventThrottle={32}
+      onScroll={({ nativeEvent }) =>
+        setTopStrip(Math.floor(nativeEvent.contentOffset.y / stripHeight))
+      }
+      onLayout={({ nativeEvent: { layout } }) => {
+        if (layout.width > MARGINS) setRoom(layout)
+      }}
+      className="absolute inset-0"
+      contentContainerClassName="grow"
+    >
+      <Pressable
         role="img"
-        accessible
         aria-label={spoken.join("\n")}
-        className="flex-1 overflow-hidden"
-        onLayout={(event) => setRoom(event.nativeEvent.layout)}
+        onPress={onPress}
+        className="grow items-center py-2"
       >
-        {!!room?.width && <Glance preview={preview} room={room} />}
-      </View>
-      <Touchable
-        aria-label={t("preview.showAll")}
-        onPress={() => onShowAll()}
-        className="absolute inset-0 active:bg-white"
-      />
-    </View>
+        <View className="bg-white pt-2 shadow-sm">
+          <View
+            style={{
+              height: paper.rows * scale,
+              paddingTop: first * stripHeight,
+            }}
+          >
+            {shown.map((strip) => (
+              <PaperStrip
+                key={strip}
+                roll={preview}
+                strip={strip}
+                printedWidth={width}
+              />
+            ))}
+          </View>
+        </View>
+      </Pressable>
+    </ScrollView>
   )
 })

@@ -23,9 +23,9 @@ export function ToastCard({
   percent,
 }: ToastCardProps): ReactElement {
   return (
-    <View className="w-11/12 max-w-md overflow-hidden rounded-xl border border-gray-200 bg-white shadow-lg">
+    <View className="mx-2 mb-2 overflow-hidden rounded-xl border border-gray-200 bg-white shadow-sm">
       <View className="min-h-12 flex-row flex-wrap content-center items-center justify-end">
-        <View className="grow basis-48 flex-row items-center gap-2 px-3 py-2">
+        <View className="grow basis-40 flex-row items-center gap-2 px-3 py-1">
           <Icon name={icon} size={24} color={palette[hue][600]} />
           <Label
             variant="control"

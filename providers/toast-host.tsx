@@ -1,21 +1,19 @@
-import { type ReactElement, useEffect } from "react"
-import { useTranslation } from "react-i18next"
-import { AccessibilityInfo, StyleSheet, View } from "react-native"
+import { type ReactElement, type ReactNode, useEffect } from "react"
+import { AccessibilityInfo, View } from "react-native"
 import { useSafeAreaInsets } from "react-native-safe-area-context"
-import Toast, { type ToastConfig } from "react-native-toast-message"
 import { create } from "zustand"
 
 import { Button } from "@/components/button"
 import { shieldTaps } from "@/components/tap-shield"
 import { ToastCard } from "@/components/toast-card"
+import { ToastContext } from "@/components/toast-slot"
 import { codeOf } from "@/lib/failure"
 import { ProgressToast } from "@/providers/progress-toast"
-import { useKeyboardHeight } from "@/providers/use-keyboard-height"
-import { useActivity } from "@/store/activity"
+import { hasJobs, useActivity } from "@/store/activity"
 import { translator } from "@/store/language"
 
-/** Clears the tab bar, or a stacked screen's buttons. */
-const BAR_HEIGHT = 72
+const BRIEF_MS = 3000
+const LONG_MS = 8000
 
 const LOOKS = {
   success: { icon: "checkmark-circle-outline", hue: "green" },
@@ -23,52 +21,58 @@ const LOOKS = {
   info: { icon: "information-circle-outline", hue: "indigo" },
 } as const
 
-// CSS has no `box-none`, so this cannot be a class.
-const layer = StyleSheet.create({
-  seeThrough: { pointerEvents: "box-none", alignItems: "center" },
-  messages: { flex: 1, width: "100%" },
-})
-
-type Kind = keyof typeof LOOKS
-type Notification = {
-  kind: Kind
+type Action = { label: string; run(): Promise<unknown> }
+type Toast = {
+  kind: keyof typeof LOOKS
   text: string
-  undo?: () => Promise<unknown>
-  /** Called once, when `undo` has ended or can no longer be tapped. */
-  onGone?: () => void
+  action?: Action
+  /** Called once, when the action has ended or can no longer be tapped. */
+  onGone?(): void
 }
 
-let shown: Notification | null = null
+const useToast = create<{ shown: Toast | null }>(() => ({ shown: null }))
 
-function endShown(): void {
-  const ended = shown
-  shown = null
-  ended?.onGone?.()
+/** Takes the toast away, and with it whatever it offers. */
+export function dismissToast(): void {
+  const { shown } = useToast.getState()
+  useToast.setState({ shown: null })
+  shown?.onGone?.()
 }
 
-function undoShown(): void {
-  if (!shown?.undo) return
-  const { undo, onGone } = shown
-  shown = null
-  Toast.hide()
+/** Returns what dismisses this toast, and leaves any later one. */
+function show(toast: Toast): () => void {
+  const dismiss = (): void => {
+    if (useToast.getState().shown === toast) dismissToast()
+  }
+  dismissToast()
+  useToast.setState({ shown: toast })
+  const needsTime = toast.action || toast.kind === "error"
+  setTimeout(dismiss, needsTime ? LONG_MS : BRIEF_MS)
+  AccessibilityInfo.announceForAccessibility(toast.text)
+  return dismiss
+}
+
+function runAction(): void {
+  const { shown } = useToast.getState()
+  if (!shown?.action) return
+  useToast.setState({ shown: null })
   shieldTaps()
-  void reporting(undo()).then(onGone)
+  void reporting(shown.action.run()).then(shown.onGone)
 }
-
-/** The height of what the screen in view has above the tab bar. */
-export const useFooterHeight = create<number>(() => 0)
 
 export function notify(
-  kind: Kind,
+  kind: Toast["kind"],
   text: string,
-  undo?: Notification["undo"],
-  onGone?: Notification["onGone"],
+  undo?: Action["run"],
+  onGone?: Toast["onGone"],
 ): void {
-  endShown()
-  shown = { kind, text, undo, onGone }
-  const visibilityTime = undo || kind === "error" ? 8000 : 3000
-  Toast.show({ props: shown, visibilityTime, onHide: endShown })
-  AccessibilityInfo.announceForAccessibility(text)
+  const action = undo && { label: translator.t("common.undo"), run: undo }
+  show({ kind, text, action, onGone })
+}
+
+/** A toast with a button other than Undo. Returns what withdraws it. */
+export function offer(text: string, action: Action): () => void {
+  return show({ kind: "info", text, action })
 }
 
 export function notifyFailure(error: unknown): void {
@@ -86,32 +90,59 @@ export function reporting(work: Promise<unknown>): Promise<boolean> {
   )
 }
 
-function Message({ kind, text, undo }: Notification): ReactElement {
-  const { t } = useTranslation()
+function Message(): ReactElement | null {
+  const shown = useToast((state) => state.shown)
+  if (!shown) return null
+  const { kind, text, action } = shown
   return (
     <ToastCard {...LOOKS[kind]} text={text}>
-      {undo && (
-        <Button kind="plain" label={t("common.undo")} onPress={undoShown} />
+      {action && (
+        <Button kind="plain" label={action.label} onPress={runAction} />
       )}
     </ToastCard>
   )
 }
 
-const CONFIG: ToastConfig = {
-  card: ({ props, isVisible }) => isVisible && <Message {...props} />,
+const useClaims = create(() => 0)
+
+const TOASTS = {
+  // Progress comes last, so that a message neither hides nor moves its Cancel.
+  cards: (
+    <>
+      <Message />
+      <ProgressToast />
+    </>
+  ),
+  claim(): () => void {
+    useClaims.setState((claims) => claims + 1)
+    return () => useClaims.setState((claims) => claims - 1)
+  },
 }
 
-/** Progress has a place of its own, so that no message hides its Cancel. */
-export function ToastHost(): ReactElement {
-  const bottom =
-    useSafeAreaInsets().bottom +
-    Math.max(BAR_HEIGHT, useKeyboardHeight()) +
-    useFooterHeight()
-  const isPrinting = useActivity((state) => state.progress !== null)
+/** For a screen that has no `ToastSlot`. */
+function ToastsBelow(): ReactElement | null {
+  const { bottom } = useSafeAreaInsets()
+  const isClaimed = useClaims((claims) => claims > 0)
+  const hasMessage = useToast(({ shown }) => shown !== null)
+  const isPrinting = useActivity(hasJobs)
+  if (isClaimed || !(hasMessage || isPrinting)) return null
+  return (
+    <View className="bg-page pt-2" style={{ paddingBottom: bottom }}>
+      {TOASTS.cards}
+    </View>
+  )
+}
+
+type ToastHostProps = { children: ReactNode }
+
+/** Toasts take their room in the layout, and so cover nothing. */
+export function ToastHost({ children }: ToastHostProps): ReactElement {
+  const isPrinting = useActivity(hasJobs)
   const storageFaults = useActivity((state) => state.storageFaults)
 
+  // The last print's result must not be read as this one's.
   useEffect(() => {
-    if (isPrinting) Toast.hide()
+    if (isPrinting) dismissToast()
   }, [isPrinting])
 
   useEffect(() => {
@@ -119,11 +150,9 @@ export function ToastHost(): ReactElement {
   }, [storageFaults])
 
   return (
-    <View style={[StyleSheet.absoluteFill, layer.seeThrough, { bottom }]}>
-      <View style={[layer.seeThrough, layer.messages]}>
-        <Toast config={CONFIG} type="card" position="bottom" bottomOffset={8} />
-      </View>
-      <ProgressToast />
-    </View>
+    <ToastContext value={TOASTS}>
+      {children}
+      <ToastsBelow />
+    </ToastContext>
   )
 }

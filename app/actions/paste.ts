@@ -1,32 +1,21 @@
 import { getStringAsync } from "expo-clipboard"
 
-import { replaceDraft } from "@/app/actions/draft"
-import { placeCaret, useCaret } from "@/app/print/caret"
+import { replaceDraft, rewriteText } from "@/app/actions/draft"
+import { currentSelection, editAt, isEditing } from "@/app/print/typing"
 import { createDoubleTapCheck } from "@/lib/double-tap"
-import { appendLines, insertAt, isFlood } from "@/lib/text"
+import { caretAt, insertAt, isBlank, isFlood } from "@/lib/text"
 import { notify } from "@/providers/toast-host"
 import { clock } from "@/services/clock"
-import { useActivity } from "@/store/activity"
-import { changeDraft, type TypedKind, useDraft } from "@/store/draft"
+import { type TypedKind, useDraft } from "@/store/draft"
 import { translator } from "@/store/language"
 
 const { t } = translator
 
 const isDoubleTap = createDoubleTapCheck()
 
-/** Whether the draft has been printed as it stands, or is printing now. */
-function isOnPaper(kind: TypedKind): boolean {
-  const draft = useDraft.getState()
-  const printing = useActivity.getState().progress?.entry
-  return (
-    draft[`${kind}IsPrinted`] ||
-    (printing?.kind === kind && printing.content === draft[kind])
-  )
-}
-
 /**
- * Inserts at the caret. With no caret, it replaces a draft that was printed,
- * as the next bill, and goes below one that was not.
+ * Paste starts the next slip. In the middle of editing a text, it goes in at the
+ * caret instead.
  */
 export async function pasteIntoDraft(kind: TypedKind): Promise<void> {
   const tappedAt = clock.now()
@@ -34,14 +23,21 @@ export async function pasteIntoDraft(kind: TypedKind): Promise<void> {
   if (piece === "") return notify("info", t("print.clipboardEmpty"))
   if (isDoubleTap(piece, tappedAt)) return
 
-  const current = useDraft.getState()[kind]
-  const { selection } = useCaret.getState()
-  const replaces = !selection && isOnPaper(kind)
-  if (isFlood(replaces ? piece : current + piece))
+  const { text } = useDraft.getState()
+  const selection = currentSelection()
+  const [before, after] = [
+    text.slice(0, selection.start),
+    text.slice(selection.end),
+  ]
+  const inserts = kind === "text" && isEditing() && !isBlank(before + after)
+  if (isFlood(inserts ? before + piece + after : piece))
     return notify("error", t("common.flood"))
-  if (replaces) return replaceDraft({ kind, content: piece, imagePath: null })
-  if (!selection) return changeDraft({ [kind]: appendLines(current, piece) })
-  const { text, caret } = insertAt(current, selection, piece)
-  placeCaret({ start: caret, end: caret })
-  await changeDraft({ [kind]: text })
+  if (!inserts) return replaceDraft({ kind, content: piece, imagePath: null })
+
+  // Whole lines that follow a price must not run into it.
+  const needsBreak =
+    /\S/.test(before.slice(-1)) && /^\S.*[\r\n]+\s*\S/.test(piece)
+  const pasted = insertAt(text, selection, needsBreak ? `\n${piece}` : piece)
+  editAt(caretAt(pasted.caret))
+  await rewriteText(pasted.text)
 }

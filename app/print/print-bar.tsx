@@ -2,43 +2,51 @@ import type { ReactElement } from "react"
 import { useTranslation } from "react-i18next"
 import { View } from "react-native"
 
-import { DRAFT_JOB, startPrint } from "@/app/actions/print"
-import { useUnderWay } from "@/app/actions/printer-gate"
+import { printDraft } from "@/app/actions/print-draft"
 import { setSettings } from "@/app/actions/settings"
 import { AdBanner } from "@/app/print/ad-banner"
-import { forgetCaret } from "@/app/print/caret"
 import { useDraftPreview } from "@/app/print/draft-preview"
+import { OptionsRow } from "@/app/print/options-row"
 import { PinnedCommands } from "@/app/print/pinned-commands"
 import { Button } from "@/components/button"
 import { Stepper } from "@/components/stepper"
-import { MAX_COPIES } from "@/lib/limits"
-import { refusalOf } from "@/lib/slip/slip"
-import { contentOf, useDraft } from "@/store/draft"
+import { exceeds, LIMITS, MAX_COPIES } from "@/lib/limits"
+import type { SlipKind } from "@/lib/slip/slip"
+import { isBlank } from "@/lib/text"
+import { heldIn, useDraft } from "@/store/draft"
 import { useEntitlement } from "@/store/entitlement"
 import { useIsImageLoading } from "@/store/picked-image"
 import { useSettings } from "@/store/settings"
 
-function printDraft(): void {
-  forgetCaret()
-  void startPrint(contentOf(useDraft.getState()))
-}
+type PrintButtonProps = { kind: SlipKind; copies: number }
 
-type PrintButtonProps = { copies: number }
-
-function PrintButton({ copies }: PrintButtonProps): ReactElement {
+function PrintButton({ kind, copies }: PrintButtonProps): ReactElement {
   const { t } = useTranslation()
-  const isImage = useDraft((draft) => draft.kind === "image")
-  const isRefused = useDraft((draft) => refusalOf(contentOf(draft)) !== null)
+  const { plan, failure } = useDraftPreview()
+  // The plan waits for a pause in the typing, and the button must not.
+  const isRefused = useDraft((draft) => {
+    const held = heldIn(draft, kind)
+    return isBlank(held) || (kind !== "image" && exceeds(held, LIMITS[kind]))
+  })
   // Only drawing a picture shows whether it can print. The preview says why not.
-  const cannotBeDrawn = !!useDraftPreview()?.failure
-  const isPrinting = useUnderWay(({ names }) => names.includes(DRAFT_JOB))
+  const cannotBeDrawn = kind === "image" && !!failure
   const isLoading = useIsImageLoading()
   return (
     <Button
-      label={t("print.button", { count: copies })}
+      label={
+        plan.isBatch
+          ? t("print.buttonSlips", { count: plan.slips })
+          : t("print.button", { count: copies })
+      }
+      detail={
+        plan.numbers &&
+        // The direction marks keep a range in order on a right-to-left phone.
+        t("history.number", { number: `\u202d${plan.numbers}\u202c` })
+      }
       icon="print-outline"
-      disabled={isRefused || (isImage && cannotBeDrawn)}
-      busy={isPrinting || isLoading}
+      mostScale={1.4}
+      disabled={isRefused || plan.refusal === "tooManySlips" || cannotBeDrawn}
+      busy={isLoading}
       onPress={printDraft}
       className="flex-1"
     />
@@ -46,28 +54,32 @@ function PrintButton({ copies }: PrintButtonProps): ReactElement {
 }
 
 type PrintBarProps = {
+  kind: SlipKind
   /** Leaves the room above the keyboard to the text. */
   isCompact: boolean
 }
 
-export function PrintBar({ isCompact }: PrintBarProps): ReactElement {
+export function PrintBar({ kind, isCompact }: PrintBarProps): ReactElement {
   const { t } = useTranslation()
   const copies = useSettings((settings) => settings.copies)
   const isPaid = useEntitlement((entitlement) => entitlement.isPaid)
   return (
     <View>
-      {!isCompact && <PinnedCommands />}
-      <View className="flex-row items-center gap-2 px-3 py-2">
-        <Stepper
-          name={t("print.copies")}
-          value={copies}
-          least={1}
-          most={MAX_COPIES}
-          onStep={(step) =>
-            setSettings((current) => ({ copies: current.copies + step }))
-          }
-        />
-        <PrintButton copies={copies} />
+      {!isCompact && <OptionsRow kind={kind} />}
+      <View className="gap-1.5 px-2 pb-1.5 pt-1">
+        {!isCompact && <PinnedCommands />}
+        <View testID="print-row" className="flex-row items-center gap-2">
+          <Stepper
+            name={t("print.copies")}
+            value={copies}
+            least={1}
+            most={MAX_COPIES}
+            onStep={(step) =>
+              setSettings((current) => ({ copies: current.copies + step }))
+            }
+          />
+          <PrintButton kind={kind} copies={copies} />
+        </View>
       </View>
       {!isPaid && (
         <View className={isCompact ? "hidden" : "flex"}>

@@ -1,5 +1,5 @@
 import { type RefObject, useEffect, useRef } from "react"
-import { Keyboard, type ScrollView } from "react-native"
+import type { ScrollView } from "react-native"
 import { create } from "zustand"
 
 import { showTab } from "@/app/routes"
@@ -8,7 +8,6 @@ const useTimesShown = create(() => 0)
 
 /** Opens Print at its top, for a draft that has come from elsewhere. */
 export function showDraft(): void {
-  Keyboard.dismiss()
   showTab("Print")
   useTimesShown.setState((times) => times + 1)
 }

@@ -5,22 +5,21 @@ import { isBlank } from "@/lib/text"
 import { newSlip } from "@/store/new-slip"
 import { useSettings } from "@/store/settings"
 
-type OptionsInEffect = Record<"align" | "tidy" | "strict", boolean>
+type OptionsInEffect = Record<"align" | "strict", boolean>
 
 /** Around a picture or a code, only the date and the default text are text. */
 function optionsInEffect(kind: SlipKind): OptionsInEffect {
-  if (kind === "text") return { align: true, tidy: true, strict: true }
+  if (kind === "text") return { align: true, strict: true }
   const { options } = newSlip({ kind, content: "", imagePath: null })
   const ends = [options.top, options.bottom].filter((end) => end !== null)
   const hasText = ends.some((end) => !isBlank(end.text))
   return {
     align: options.dateEnabled || ends.some((end) => end.align === null),
-    tidy: hasText,
     strict: options.dateEnabled || hasText,
   }
 }
 
-/** Which options can change the slip in this mode. The others are hidden. */
+/** Which options can change the slip in this mode. */
 export function useOptionsInEffect(kind: SlipKind): OptionsInEffect {
   return useSettings(useShallow(() => optionsInEffect(kind)))
 }

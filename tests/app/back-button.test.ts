@@ -27,14 +27,14 @@ test("Back closes a sheet, then returns to Print, then leaves the app", async ()
 
 test.each([
   ["a saved text", ["Saved", "Add a saved text"], "Title"],
-  ["a command", [/^Commands,/, "Add command"], "Bytes"],
+  ["a command", ["More options", /^Commands,/, "Add command"], "Bytes"],
 ])("Back asks before it throws away %s", async (_, path, field) => {
   await launch()
   await tap(...path)
   await pressBack()
   expect(controls(field)).toEqual([])
 
-  await tap(path[1])
+  await tap(path.at(-1))
   await type(field, "1B")
   await pressBack()
   expectText("Leave without saving?")

@@ -86,14 +86,23 @@ test("a stacked screen's buttons sit on the navigation bar or on the keyboard", 
   expect(buttonsEnd()).toBe(SCREEN.height - INSETS.bottom)
 })
 
-test("a toast stays above the keyboard", async () => {
+test("a toast takes its room in the layout, and so rises with the keyboard", async () => {
   await launchStyled()
   await openKeyboard(SCREEN.height)
   await tap("Paste")
   const [toast] = screen.getAllByText("There is no text to paste")
-  expect(SCREEN.height - sum(around(toast, "bottom"))).toBeLessThanOrEqual(
-    KEYBOARD_TOP,
+  expect(
+    SCREEN.height - sum(around(toast, "paddingBottom")),
+  ).toBeLessThanOrEqual(KEYBOARD_TOP)
+  const { KeyboardAvoidingView } = load("react-native")
+  const inScreen = screen.UNSAFE_getByType(KeyboardAvoidingView)
+  const floating = inScreen.findAll(
+    (node) =>
+      typeof node.type === "string" && styleOf(node).position === "absolute",
   )
+  expect(
+    floating.filter((view) => view.findAll((node) => node === toast).length),
+  ).toEqual([])
 })
 
 test("the keyboard leaves the text room: the banner and the hint make way", async () => {
@@ -124,7 +133,8 @@ test("a sheet slides in by the Modal's own animation, and clears both system bar
 test("a field of several lines is that tall while empty", async () => {
   await launchStyled()
   // On Android, numberOfLines is only the most that a field grows to.
-  const field = control("Text to print")
+  await tap("Saved", "Add a saved text")
+  const field = control("Text")
   const { minHeight, lineHeight } = styleOf(field)
   expect(field.props).toMatchObject({
     multiline: true,
@@ -150,13 +160,18 @@ test("classes reach the content of scroll views and lists", async () => {
   const { StyleSheet } = load("react-native")
   await launchStyled()
   await type("Text to print", "Line\n".repeat(40))
-  await tap("Saved", "Print", "Show the whole slip")
+  await tap("Preview", "Saved", "Print", "Show the whole slip")
   const contents = views("RCTScrollView").map(({ props }) =>
     StyleSheet.flatten(props.contentContainerStyle),
   )
   const filling = { flexGrow: 1 }
-  expect(contents).toMatchObject([filling, filling, { paddingTop: 16 }])
-  expect(styleOf(views("RCTScrollView")[2])).toMatchObject({
+  expect(contents).toMatchObject([
+    filling,
+    filling,
+    filling,
+    { paddingTop: 16 },
+  ])
+  expect(styleOf(views("RCTScrollView")[3])).toMatchObject({
     flexGrow: 1,
     backgroundColor: "#e5e7eb",
   })

@@ -73,7 +73,7 @@ test.describe("acceptance checks", () => {
     await shop.launch()
     await shop.connect()
     await shop.tap(/^Date and time/, "switch")
-    await shop.tap("Date format")
+    await shop.option("Date format")
     await expect(page.getByRole("dialog").getByRole("radio")).toContainText([
       "03-03-2025 02:05 PM",
       "03-03-2025 14:05 PM",
@@ -107,7 +107,7 @@ test.describe("acceptance checks", () => {
     await shop.fill("Text to print", "கடல")
     await shop.sees("Turn on Strict mode for this language")
     await shop.tap(/^Strict mode/, "switch")
-    await shop.tap("High", "radio")
+    await shop.option("High", "radio")
     await shop.seesNo("Turn on Strict mode for this language")
     await shop.print()
     const paper = await shop.paper()
@@ -176,7 +176,7 @@ test.describe("acceptance checks", () => {
   })
 
   test("10. Command validation", async ({ shop, page }) => {
-    await shop.tap(/^Commands/)
+    await shop.option(/^Commands/)
     await shop.tap("Add command")
     await shop.fill("Name", "Broken")
     await shop.fill("Bytes", "\\x1B\\xZZ")
@@ -184,7 +184,7 @@ test.describe("acceptance checks", () => {
     await shop.sees("Invalid byte at position 2")
     await expect(page.getByTestId("invalid-piece")).toHaveText("\\xZZ")
     await shop.launch()
-    await shop.tap(/^Commands/)
+    await shop.option(/^Commands/)
     await shop.sees(/^No commands yet/)
   })
 

@@ -106,6 +106,7 @@ test.describe("taps 100 to 400 ms apart", () => {
       expect(await others()).toEqual(before)
     }
     await shop.launchWith({})
+    await open("More options")
     await open("Date format")
     await answer(/MMM dd yyyy$/, "radio")
     await expect(shop.control(/^Date and time/, "switch")).toBeChecked()
@@ -200,7 +201,7 @@ test.describe("taps 100 to 400 ms apart", () => {
   test("run, confirm and manage commands once", async ({ shop }) => {
     const { open, answer, tap } = hurried(shop)
     await shop.connect()
-    await shop.tap(/^Commands/)
+    await shop.option(/^Commands/)
     await addCommand(shop, "Logo", WRITES_MEMORY)
     await addCommand(shop, "Status", "10 04 04")
     await addCommand(shop, "Feed", "1B 64 03")

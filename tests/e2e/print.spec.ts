@@ -31,15 +31,11 @@ test("text over the limit is kept but cannot be printed, and a flood is refused"
 
 test("Paste lands at the caret, Clear can be undone, and the draft survives a restart", async ({
   shop,
-  page,
-  context,
 }) => {
-  await context.grantPermissions(["clipboard-read", "clipboard-write"])
-  await page.evaluate(() => navigator.clipboard.writeText("Dal 120\n"))
   const input = shop.control("Text to print", "textbox")
   await input.fill("Total")
   await input.press("Home")
-  await shop.tap("Paste")
+  await shop.paste("Dal 120\n")
   await expect(input).toHaveValue("Dal 120\nTotal")
   await shop.tap("Clear")
   await expect(input).toHaveValue("")
@@ -49,28 +45,32 @@ test("Paste lands at the caret, Clear can be undone, and the draft survives a re
   await expect(input).toHaveValue("Dal 120\nTotal")
 })
 
-test("a bill pasted from a chat replaces the one just printed, unless the caret was moved", async ({
+test("a pasted bill reaches paper in two taps, each on a slip of its own", async ({
   shop,
-  page,
-  context,
 }) => {
-  await context.grantPermissions(["clipboard-read", "clipboard-write"])
-  const input = shop.control("Text to print", "textbox")
-  const paste = async (text) => {
-    await page.evaluate((copied) => navigator.clipboard.writeText(copied), text)
-    await shop.tap("Paste")
-  }
   await shop.connect()
-  await paste("\u200eRice\u00a0450\n")
+  await shop.paste("\u200eRice\u00a0450\n")
   await shop.print()
-  await paste("Dal 120")
-  await expect(input).toHaveValue("Dal 120")
+  await shop.preview().click()
+  await shop.paste("Dal 120")
   await shop.print()
   expect(await shop.printedLines()).toEqual(["Rice 450", "Dal 120"])
-  await input.press("Home")
-  await input.press("End")
-  await paste(" paid")
-  await expect(input).toHaveValue("Dal 120 paid")
+})
+
+test("40 vouchers go from the clipboard to paper in four taps", async ({
+  shop,
+}) => {
+  const codes = Array.from({ length: 40 }, (_, at) => `WIFI-${7300 + at}-K`)
+  await shop.launchWith({ feedLines: 1 })
+  await shop.connect(80)
+  await shop.paste(codes.join("\r\n"))
+  await shop.tap("Split")
+  await shop.tap(/^One slip for each line, First slip: WIFI-7300-K, 40 slips/)
+  await shop.tap("Print 40 slips")
+  await expect(shop.text("Printed 40 slips")).toBeVisible({ timeout: 60_000 })
+  expect((await shop.paper(576)).lines).toEqual(
+    codes.flatMap((code) => [code, ""]),
+  )
 })
 
 test("the preview shows the wraps, the length and the blade that then print", async ({
@@ -82,8 +82,9 @@ test("the preview shows the wraps, the length and the blade that then print", as
     defaultText: "Corner Store",
   })
   await shop.connect()
-  await shop.tap("Large", "radio")
-  await shop.fill("Text to print", "1234 5678 9012 3456 7890")
+  await shop.tap("Font size: Small")
+  await shop.tap("Font size: Medium")
+  await shop.write("1234 5678 9012 3456 7890")
   await expect(shop.preview()).toHaveAccessibleName(
     /Corner Store 1234 5678 9012 3456 7890$/,
   )
@@ -102,7 +103,7 @@ test("the preview shows the wraps, the length and the blade that then print", as
 })
 
 test("a long slip opens in full", async ({ shop, page }) => {
-  await shop.fill("Text to print", "line\n".repeat(100))
+  await shop.write("line\n".repeat(100))
   await shop.tap("Show the whole slip")
   await expect(
     page

@@ -38,6 +38,26 @@ export class Shop {
     return this.control(name, "textbox").fill(value)
   }
 
+  /** Types the draft, and goes back from the field to the slip. */
+  async write(text) {
+    await this.fill("Text to print", text)
+    await this.tap("Preview")
+  }
+
+  async paste(text) {
+    const { page } = this
+    await page.context().grantPermissions(["clipboard-read", "clipboard-write"])
+    await page.evaluate((copied) => navigator.clipboard.writeText(copied), text)
+    await this.tap("Paste")
+  }
+
+  /** Taps a control in the sheet of Print's options, and closes it if it stays. */
+  async option(name, role = "button") {
+    await this.tap("More options")
+    await this.tap(name, role)
+    if (role !== "button") await this.tap("Close")
+  }
+
   sees(text) {
     return expect(this.text(text)).toBeVisible()
   }
@@ -78,8 +98,8 @@ export class Shop {
   /** Waits out the moment in which a second tap would count as a double tap. */
   async print() {
     await this.page.waitForTimeout(550)
-    await this.tap(/^Print \d+ cop/)
-    await this.sees(/^Printed \d+ cop/)
+    await this.tap(/^Print \d+ (cop|slip)/)
+    await this.sees(/^Printed \d+ (cop|slip)/)
   }
 
   async printText(text) {

@@ -1,0 +1,55 @@
+import type { ReactElement } from "react"
+import { useTranslation } from "react-i18next"
+
+import { correctTotals, disputeNote } from "@/app/actions/add-up"
+import { useCheckNotice } from "@/app/actions/check-printer"
+import { setSettings } from "@/app/actions/settings"
+import { useDraftPreview } from "@/app/print/draft-preview"
+import { useTooWideNotice } from "@/app/too-wide-codes"
+import { Notice } from "@/components/notice"
+import { shieldTaps } from "@/components/tap-shield"
+import { cutsIntoSlip } from "@/lib/settings"
+import { useSettings } from "@/store/settings"
+
+/** Each answer takes the notice away, and puts something else under the finger. */
+const shielded = (answer: () => unknown) => (): void => {
+  shieldTaps()
+  answer()
+}
+
+/** The one thing most worth knowing before the draft is printed. */
+export function PrintNotice(): ReactElement | null {
+  const { t } = useTranslation()
+  const { preview, suggestsStrict, dispute } = useDraftPreview()
+  const tooWide = useTooWideNotice()
+  const check = useCheckNotice()
+  const bladeIsInside = useSettings(cutsIntoSlip)
+  const isStrictSettled = useSettings(
+    (settings) => settings.strictHintDismissed || settings.strictMode,
+  )
+  if (dispute)
+    return (
+      <Notice
+        text={disputeNote(dispute)}
+        action={{ label: t("print.correct"), onPress: shielded(correctTotals) }}
+      />
+    )
+  if (preview?.mayNotScan) return <Notice text={t("print.mayNotScan")} />
+  if (suggestsStrict && !isStrictSettled)
+    return (
+      <Notice
+        text={t("print.turnOnStrict")}
+        action={{
+          label: t("print.turnOn"),
+          onPress: shielded(() => setSettings({ strictMode: true })),
+        }}
+        dismiss={{
+          label: t("print.dismissHint"),
+          onPress: shielded(() => setSettings({ strictHintDismissed: true })),
+        }}
+      />
+    )
+  if (tooWide) return <Notice {...tooWide} />
+  if (bladeIsInside) return <Notice text={t("preview.bladeInside")} />
+  return check && <Notice {...check} />
+}
