@@ -21,6 +21,7 @@ import { addScriptFonts } from "@/services/script-fonts"
 import { hasJobs, noteStorageFault, useActivity } from "@/store/activity"
 import { restoreCommands } from "@/store/commands"
 import { restoreDraft } from "@/store/draft"
+import { restoreDraftSteps } from "@/store/draft-steps"
 import { recheckEntitlement, restoreEntitlement } from "@/store/entitlement"
 import { purgeHistory } from "@/store/history"
 import { pickImage } from "@/store/picked-image"
@@ -53,6 +54,7 @@ async function loadFirstScreen(): Promise<void> {
     ]).catch(noteStorageFault),
     restoreSettings(),
     restoreDraft(),
+    restoreDraftSteps(),
     restoreEntitlement(),
   ])
 }

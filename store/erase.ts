@@ -1,7 +1,7 @@
 import { emptyDatabase } from "@/services/storage/database"
 import { forgetSocketKinds } from "@/services/storage/socket-kinds"
 import { restoreCommands } from "@/store/commands"
-import { changeDraft, EMPTY_DRAFT } from "@/store/draft"
+import { forgetDraft } from "@/store/draft-steps"
 import { history } from "@/store/history"
 import { sweepImages } from "@/store/image-sweep"
 import { printerQueue, restoreLastPrinter } from "@/store/printer"
@@ -22,6 +22,6 @@ export async function eraseAllData(): Promise<void> {
     searchSavedTexts(""),
   ])
   await resetSettings()
-  await changeDraft(EMPTY_DRAFT)
+  await forgetDraft()
   await sweepImages()
 }

@@ -4,7 +4,7 @@ import { useUnderWay } from "@/app/actions/printer-gate"
 import { ActionRow } from "@/components/action-row"
 import { SwitchRow } from "@/components/switch-row"
 import { ask, closeSheet } from "@/providers/sheet-host"
-import { notify, reporting } from "@/providers/toast-host"
+import { dismissToast, notify, reporting } from "@/providers/toast-host"
 import { hasJobs, useActivity } from "@/store/activity"
 import { eraseAllData } from "@/store/erase"
 import { translator } from "@/store/language"
@@ -17,6 +17,8 @@ let isErasing = false
 async function erase(): Promise<void> {
   if (isErasing) return
   isErasing = true
+  // An Undo that is still on offer could bring something back.
+  dismissToast()
   const isErased = await reporting(eraseAllData())
   isErasing = false
   closeSheet()
