@@ -40,6 +40,22 @@ export function inkedBytes({ bits, bytesPerRow }: Bitmap, row: number): number {
   return end - start
 }
 
+/** Inks or clears the dots of a row from `left` up to `right`, as far as the bitmap has them. */
+export function fillRow(
+  { bits, bytesPerRow }: Bitmap,
+  row: number,
+  left: number,
+  right: number,
+  isInk: boolean,
+): void {
+  const end = Math.min(right, 8 * bytesPerRow)
+  for (let x = Math.max(0, left); x < end; x++) {
+    const at = row * bytesPerRow + (x >> 3)
+    if (isInk) bits[at] |= 0x80 >> (x & 7)
+    else bits[at] &= ~(0x80 >> (x & 7))
+  }
+}
+
 /** Copies `ink` onto `sheet`, `left` dots in, which is a multiple of 8. */
 export function copyOnto(sheet: Bitmap, ink: Bitmap, left: number): void {
   for (let row = 0; row < ink.rows; row++) {

@@ -1,11 +1,17 @@
 import type { YieldToScreen } from "@/lib/clock"
 import { Failure } from "@/lib/failure"
+import { PAPER_WIDTHS } from "@/lib/geometry"
 import { MAX_IMAGE_ROWS } from "@/lib/limits"
 import { type Bitmap, blankBitmap, type Greys } from "@/lib/raster/bitmap"
+import { decodeQrCodes } from "@/lib/raster/decode-qr"
 import { dither, freshErrors } from "@/lib/raster/dither"
 import { drawDocument } from "@/lib/raster/document/draw-document"
-import { readGreys } from "@/lib/raster/greys"
-import type { PictureRasterizer, Size } from "@/lib/raster/picture-rasterizer"
+import {
+  type PictureRasterizer,
+  scaledRows,
+  type Size,
+} from "@/lib/raster/picture-rasterizer"
+import { readerOf } from "@/lib/raster/picture-reader"
 import { inStrips } from "@/lib/raster/strips"
 
 /** `auto` leaves the choice to the picture's content. */
@@ -15,11 +21,6 @@ export type Treatment = (typeof TREATMENTS)[number]
 export type DrawnPicture = {
   bitmap: Bitmap
   treatment: Exclude<Treatment, "auto">
-}
-
-/** The height of a picture scaled to `width`: at least one row. */
-export function scaledRows(size: Size, width: number): number {
-  return Math.max(1, Math.round((size.height * width) / size.width))
 }
 
 export function printedRows(size: Size, widthDots: number): number {
@@ -64,20 +65,42 @@ export async function drawPicture(
     rasterizer.openPicture(file, widthDots),
   )
   try {
-    const size = { width: widthDots, height: printedRows(picture, widthDots) }
-    const greys = await readGreys(picture, size, yieldToScreen)
+    printedRows(picture, widthDots)
+    const reader = readerOf(picture, yieldToScreen)
     const document =
       treatment === "photo"
         ? null
         : await drawDocument(
-            picture,
-            greys,
+            reader,
+            widthDots,
             treatment === "auto",
             yieldToScreen,
           )
-    const bitmap = document ?? (await drawPhoto(greys, yieldToScreen))
+    const bitmap =
+      document ??
+      (await drawPhoto(await reader.greys(widthDots), yieldToScreen))
     if (!bitmap.bits.some(Boolean)) throw new Failure("imageBlank")
     return { bitmap, treatment: document ? "document" : "photo" }
+  } finally {
+    picture.close()
+  }
+}
+
+/** The exact text of the largest QR code in an image file, or null. */
+export async function qrTextIn(
+  file: Uint8Array,
+  rasterizer: Pick<PictureRasterizer, "openPicture">,
+  yieldToScreen?: YieldToScreen,
+): Promise<string | null> {
+  const picture = rasterizer.openPicture(file, PAPER_WIDTHS[0])
+  try {
+    const reader = readerOf(picture, yieldToScreen)
+    // The first is quick, the second finds a small code, and the third a blurred one.
+    for (const width of [576, 1152, 384]) {
+      const [code] = decodeQrCodes(await reader.greys(width))
+      if (code) return code.text
+    }
+    return null
   } finally {
     picture.close()
   }

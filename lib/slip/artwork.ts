@@ -7,6 +7,7 @@ import { type Bitmap, blankBitmap, copyOnto } from "@/lib/raster/bitmap"
 import {
   type DrawnPicture,
   drawPicture,
+  qrTextIn,
   type Treatment,
 } from "@/lib/raster/picture"
 import { drawQr, planQr, SAFE_MODULE_DOTS } from "@/lib/raster/qr-code"
@@ -36,6 +37,11 @@ export type Artwork = {
     yieldToScreen?: YieldToScreen,
   ): Promise<DrawnPicture>
   qr(content: string, widthDots: number): DrawnQr
+  /** The exact text of the largest QR code in an image file, or null. */
+  qrTextIn(
+    file: Uint8Array,
+    yieldToScreen?: YieldToScreen,
+  ): Promise<string | null>
 }
 
 export type ReadImage = (path: string) => Promise<Uint8Array>
@@ -97,6 +103,8 @@ export function createArtwork(
       }
       return drawn
     },
+    qrTextIn: (file, yieldToScreen) =>
+      qrTextIn(file, rasterizer, yieldToScreen),
     qr(content, widthDots) {
       const key = JSON.stringify([content, widthDots])
       let drawn = codes.get(key)

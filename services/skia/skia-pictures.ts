@@ -12,6 +12,7 @@ import {
   onSurface,
   pixelsOf,
   type ReadLevels,
+  readRgba,
   RGBA,
   type SkiaApi,
   stretch,
@@ -27,6 +28,7 @@ export function createSkiaPictures(
 ): PictureRasterizer {
   const plain = skia.Paint()
   const paints = {
+    colour: plain,
     grey: greyPaint(skia),
     opacity: matrixPaint(skia, TO_OPACITY),
   }
@@ -44,7 +46,8 @@ export function createSkiaPictures(
         onSurface(skia, width, height, (canvas) => {
           const to = { x: -left, y: -top, ...size }
           stretch(canvas, image, to, FilterMode.Linear, paints[channel])
-          const levels = readLevels(canvas, { width, height })
+          const read = channel === "colour" ? readRgba : readLevels
+          const levels = read(canvas, { width, height })
           if (!levels) throw new Failure("drawingFailed")
           return levels
         }),

@@ -37,6 +37,9 @@ export const readLevels: ReadLevels = (canvas, size) =>
     alphaType: AlphaType.Opaque,
   }) as Uint8Array | null
 
+export const readRgba: ReadLevels = (canvas, size) =>
+  canvas.readPixels(0, 0, { ...size, ...RGBA }) as Uint8Array | null
+
 /** Disposes of a Skia object after `work`. */
 export function using<Thing extends { dispose(): void }, Result>(
   thing: Thing | null,
@@ -81,9 +84,9 @@ export function pixelsOf(
 ): Pixels {
   return onSurface(skia, width, height, (canvas) => {
     draw(canvas)
-    const data = canvas.readPixels(0, 0, { width, height, ...RGBA })
+    const data = readRgba(canvas, { width, height })
     if (!data) throw new Failure("drawingFailed")
-    return { width, height, data: data as Uint8Array }
+    return { width, height, data }
   })
 }
 
