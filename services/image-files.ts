@@ -28,6 +28,16 @@ export function discardTemporary(uri: string): void {
   }
 }
 
+/** The last picture that the camera or its crop wrote for the picker, if it was after `time`. */
+export function pickerFileSince(time: number): string | null {
+  const cache = new Directory(Paths.cache, "ImagePicker")
+  const files = (cache.exists ? cache.list() : [])
+    .filter((file): file is File => file instanceof File && file.size > 0)
+    .filter((file) => file.lastModified! >= time)
+    .sort((a, b) => b.lastModified! - a.lastModified!)
+  return files[0]?.uri ?? null
+}
+
 /** A picked or shared file. One that is too large is refused unread. */
 export function readChosen(uri: string): Promise<Uint8Array> {
   const file = new File(uri)

@@ -24,6 +24,10 @@ export function discardTemporary(uri: string): void {
   URL.revokeObjectURL(uri)
 }
 
+export function pickerFileSince(_time: number): string | null {
+  return null
+}
+
 export async function readChosen(uri: string): Promise<Uint8Array> {
   const file = await (await fetch(uri)).blob()
   checkFileLength(file.size)

@@ -1,34 +1,45 @@
 import { randomUUID } from "expo-crypto"
 import {
-  ImageManipulator,
-  type ImageRef,
-  SaveFormat,
-} from "expo-image-manipulator"
-import {
   getPendingResultAsync,
   type ImagePickerResult,
   launchCameraAsync,
   launchImageLibraryAsync,
   requestCameraPermissionsAsync,
 } from "expo-image-picker"
+import * as v from "valibot"
 
 import { yieldingEvery } from "@/lib/clock"
+import { DEFAULT_TEXTS } from "@/lib/default-text-settings"
 import { failingAs, Failure, type FailureCode } from "@/lib/failure"
-import { WIDEST_PAPER } from "@/lib/geometry"
-import { printedRows, scaledRows } from "@/lib/raster/picture"
-import { checkFile, decodingFailure } from "@/lib/raster/picture-file"
-import type { Size } from "@/lib/raster/picture-rasterizer"
-import { checkPngPixels } from "@/lib/raster/png-checksums"
+import { PAPER_WIDTHS, WIDEST_PAPER } from "@/lib/geometry"
 import { clock } from "@/services/clock"
-import { discardTemporary, keepImage, readChosen } from "@/services/image-files"
+import {
+  discardTemporary,
+  keepImage,
+  pickerFileSince,
+  readChosen,
+} from "@/services/image-files"
+import { scaledCopy } from "@/services/image-scaling"
+import { loadJobBuilder } from "@/services/job-builder"
+import { readValue, writeValue } from "@/services/storage/values"
 
-/** `interrupted` is a capture during which Android closed the app. */
-export type ImageSource = "gallery" | "camera" | "interrupted"
+export type ImageSource = "gallery" | "camera"
 
-/** Kept at the widest paper's width, so that it can be reprinted on either. */
-const KEPT_WIDTH = WIDEST_PAPER
+/** Stored while the camera or gallery is open, since Android may close the app meanwhile. */
+const openPickSchema = v.object({
+  purpose: v.union([
+    v.literal("draft"),
+    v.object({
+      key: v.picklist(DEFAULT_TEXTS),
+      use: v.picklist(["logo", "code"]),
+    }),
+  ]),
+  openedAt: v.number(),
+})
 
-const SLICE_MS = 30
+export type PickPurpose = v.InferOutput<typeof openPickSchema>["purpose"]
+
+const SLICE_MS = 10
 
 /** The picker's errors that are no fault of the picture. */
 const PICKER_FAILURES: Record<string, FailureCode> = {
@@ -39,22 +50,26 @@ const PICKER_FAILURES: Record<string, FailureCode> = {
   ERR_FAILED_TO_WRITE_FILE: "storage",
 }
 
-async function open(source: ImageSource): Promise<ImagePickerResult | null> {
-  if (source === "interrupted") {
-    const pending = await getPendingResultAsync()
-    return pending && "assets" in pending ? pending : null
-  }
+/** Ends the wait for a pick, which never answers once Android has destroyed the activity. */
+let abandonPick: (() => void) | null = null
+/** The picker then takes itself to be open still, and cancels the next pick. */
+let isPickerStuck = false
+
+async function launch(source: ImageSource): Promise<ImagePickerResult> {
   if (source === "gallery")
     return launchImageLibraryAsync({ mediaTypes: "images" })
   if (!(await requestCameraPermissionsAsync()).granted)
     throw new Failure("cameraDenied")
-  return launchCameraAsync({ mediaTypes: "images" })
+  // Uncropped, a photographed sheet is small on the paper.
+  return launchCameraAsync({ mediaTypes: "images", allowsEditing: true })
 }
 
-/** Resolves with a temporary file, or with null if the user chose nothing. */
-export async function chooseImage(source: ImageSource): Promise<string | null> {
+async function pick(source: ImageSource): Promise<string | null> {
   try {
-    return (await open(source))?.assets?.[0]?.uri ?? null
+    let result = await launch(source)
+    if (isPickerStuck && result.canceled) result = await launch(source)
+    isPickerStuck = false
+    return result.assets?.[0]?.uri ?? null
   } catch (error) {
     if (error instanceof Failure) throw error
     const { code = "" } = error as { code?: string }
@@ -62,71 +77,84 @@ export async function chooseImage(source: ImageSource): Promise<string | null> {
   }
 }
 
-async function shrink(uri: string, paperWidthDots: number): Promise<string> {
-  const context = ImageManipulator.manipulate(uri)
-  const images: ImageRef[] = []
-  const render = async (): Promise<ImageRef> => {
-    images.push(await context.renderAsync())
-    return images[images.length - 1]
-  }
+/** Only a recovery needs this, so a failure to store it stops no pick. */
+function noteOpenPick(note: object): Promise<void> {
+  return writeValue("openPick", note).catch(() => {})
+}
+
+/** Resolves with a temporary file, or with null if the user chose nothing. */
+export async function chooseImage(
+  source: ImageSource,
+  purpose: PickPurpose = "draft",
+): Promise<string | null> {
+  await noteOpenPick({ purpose, openedAt: Date.now() })
   try {
-    // Only the rendered picture is sure to have been turned upright.
-    const { width, height } = await render()
-    printedRows({ width, height }, paperWidthDots)
-    // Android's scaling skips pixels when it shrinks by more than half at once.
-    for (let step = width; step > KEPT_WIDTH;) {
-      step = Math.max(KEPT_WIDTH, Math.ceil(step / 2))
-      context.resize({
-        width: step,
-        height: scaledRows({ width, height }, step),
-      })
-    }
-    const small = await render()
-    const saved = await failingAs("storage", () =>
-      small.saveAsync({ format: SaveFormat.PNG }),
-    )
-    return saved.uri
+    return await new Promise((resolve, reject) => {
+      abandonPick = () => resolve(null)
+      pick(source).then(resolve, reject)
+    })
   } finally {
-    for (const image of images) image.release()
-    context.release()
+    abandonPick = null
+    await noteOpenPick({})
   }
 }
 
-/** Android's error keeps its cause only in its message. */
-function orNoMemory(error: unknown, otherwise: Failure): Failure {
-  if (error instanceof Failure) return error
-  const isOutOfMemory = /OutOfMemoryError|Failed to allocate/.test(`${error}`)
-  return isOutOfMemory ? new Failure("imageNoMemory", error) : otherwise
+/**
+ * The picture of a pick during which Android destroyed the activity or killed
+ * the app. Call it whenever the screens are created.
+ */
+export async function interruptedPick(): Promise<{
+  uri: string
+  purpose: PickPurpose
+} | null> {
+  const open = v.safeParse(openPickSchema, await readValue("openPick"))
+  if (abandonPick) isPickerStuck = true
+  abandonPick?.()
+  if (!open.success) return null
+  await noteOpenPick({})
+  const pending = await getPendingResultAsync()
+  // The picker mostly loses its result, but the camera has written its file.
+  const uri =
+    (pending && "assets" in pending && pending.assets?.[0]?.uri) ||
+    pickerFileSince(open.output.openedAt)
+  return uri ? { uri, purpose: open.output.purpose } : null
 }
 
-/** Re-encoding would hide that a file is cut short, so it is judged first. */
-async function judge(uri: string, paperWidthDots: number): Promise<Size> {
-  try {
-    const file = await readChosen(uri)
-    const size = checkFile(file, paperWidthDots)
-    await checkPngPixels(file, yieldingEvery(clock, SLICE_MS))
-    return size
-  } catch (error) {
-    throw orNoMemory(error, new Failure("imageMissing", error))
-  }
-}
-
-/** Copies a chosen picture into the app's folder. Resolves with its path. */
-export async function importImage(
+/** Gives `work` a scaled copy of a chosen picture, and then discards both. */
+async function withCopy<Result>(
   uri: string,
+  mostWidth: number,
   paperWidthDots: number,
-): Promise<string> {
+  work: (copy: string) => Promise<Result>,
+): Promise<Result> {
   const temporary = [uri]
   try {
-    const size = await judge(uri, paperWidthDots)
-    const small = await shrink(uri, paperWidthDots).catch((error: unknown) => {
-      throw orNoMemory(error, decodingFailure(size, error))
-    })
-    temporary.push(small)
-    const path = `${randomUUID()}.png`
-    await failingAs("storage", () => keepImage(small, path))
-    return path
+    temporary.push(await scaledCopy(uri, mostWidth, paperWidthDots))
+    return await work(temporary[1])
   } finally {
     temporary.forEach(discardTemporary)
   }
+}
+
+/** Stores a chosen picture at the widest paper's width, to print on any. Resolves with its path. */
+export function importImage(
+  uri: string,
+  paperWidthDots: number,
+): Promise<string> {
+  return withCopy(uri, WIDEST_PAPER, paperWidthDots, async (copy) => {
+    const path = `${randomUUID()}.png`
+    await failingAs("storage", () => keepImage(copy, path))
+    return path
+  })
+}
+
+/** The exact text of the largest QR code in a chosen picture, or null if none can be read. */
+export function readQrCode(uri: string): Promise<string | null> {
+  return withCopy(uri, 2 * WIDEST_PAPER, PAPER_WIDTHS[0], async (copy) => {
+    const { artwork } = await loadJobBuilder()
+    return artwork.qrTextIn(
+      await readChosen(copy),
+      yieldingEvery(clock, SLICE_MS),
+    )
+  })
 }

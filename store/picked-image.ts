@@ -1,6 +1,7 @@
 import { create } from "zustand"
 
 import { yieldingEvery } from "@/lib/clock"
+import type { DrawnPicture } from "@/lib/raster/picture"
 import { clock } from "@/services/clock"
 import {
   chooseImage,
@@ -34,26 +35,39 @@ async function whileLoading(work: () => Promise<void>): Promise<void> {
   }
 }
 
-async function load(uri: string, put: Put): Promise<void> {
-  const { paperWidthDots } = useSettings.getState()
-  const path = await importImage(uri, paperWidthDots)
-  const { artwork } = await loadJobBuilder()
-  // The pick is kept, so that it holds on other paper and for a Reprint.
-  const { treatment } = await artwork.picture(
-    { kind: "picture", path, treatment: "auto" },
-    paperWidthDots,
-    yieldingEvery(clock, SLICE_MS),
-  )
-  await put({ kind: "image", imagePath: path, treatment })
-}
-
-/** Makes the picture at `uri` the draft, unless it cannot be printed. */
-export async function takeImage(uri: string, put: Put): Promise<void> {
+/**
+ * Stores the picture at `uri` and hands it to `keep`, unless it cannot be
+ * printed. The file goes again if `keep` leaves it unnamed.
+ */
+export async function storePicture(
+  uri: string,
+  keep: (path: string, treatment: DrawnPicture["treatment"]) => Promise<void>,
+): Promise<void> {
   try {
-    await whileLoading(() => betweenSweeps(() => load(uri, put)))
+    await betweenSweeps(async () => {
+      const { paperWidthDots } = useSettings.getState()
+      const path = await importImage(uri, paperWidthDots)
+      const { artwork } = await loadJobBuilder()
+      const { treatment } = await artwork.picture(
+        { kind: "picture", path, treatment: "auto" },
+        paperWidthDots,
+        yieldingEvery(clock, SLICE_MS),
+      )
+      await keep(path, treatment)
+    })
   } finally {
     await sweepImages()
   }
+}
+
+/** Makes the picture at `uri` the draft, unless it cannot be printed. */
+export function takeImage(uri: string, put: Put): Promise<void> {
+  // The treatment is kept, so that it holds on other paper and for a Reprint.
+  return whileLoading(() =>
+    storePicture(uri, (imagePath, treatment) =>
+      put({ kind: "image", imagePath, treatment }),
+    ),
+  )
 }
 
 /** The picker is gone from the screen before it has copied the picture. */

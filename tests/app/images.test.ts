@@ -55,7 +55,10 @@ test("a sideways photo prints upright, and its file goes with its entry", async 
 })
 
 test("a photo taken while Android closed the app is there at launch", async () => {
-  phone.images.pending = halfBlack(40, 10)
+  await launch()
+  phone.images.next = halfBlack(40, 10)
+  phone.images.interruption = "resultLost"
+  await tap("Image", "Camera")
   await launch()
   expect(controls("Remove image")).toHaveLength(1)
   expect(canPrint()).toBe(true)

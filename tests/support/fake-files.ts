@@ -8,6 +8,7 @@ const parentOf = (uri: string): string => uri.replace(/[^/]+\/?$/, "")
 /** expo-file-system's native module. Folders' addresses end in a slash. */
 export function createFakeFiles(faults: Faults) {
   const files = new Map<string, Uint8Array>()
+  const modified = new Map<string, number>()
   const folders = new Set([DOCUMENTS, CACHE])
   const under = (folder: string): string[] =>
     [...files.keys()].filter((uri) => uri.startsWith(folder))
@@ -20,6 +21,7 @@ export function createFakeFiles(faults: Faults) {
   function write(uri: string, bytes: Uint8Array): void {
     folders.add(parentOf(uri))
     files.set(uri, bytes)
+    modified.set(uri, Date.now())
   }
 
   class FileSystemFile {
@@ -33,6 +35,9 @@ export function createFakeFiles(faults: Faults) {
     }
     get size() {
       return files.get(this.uri)?.length ?? null
+    }
+    get lastModified() {
+      return this.exists ? modified.get(this.uri) : null
     }
     async bytes() {
       if (faults.has("files.memory"))

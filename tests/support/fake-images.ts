@@ -17,7 +17,8 @@ type Bitmap = {
  * are its bytes: Android decodes what there is of them, and does not complain.
  */
 export type Photo =
-  (Bitmap & { isSideways?: boolean; file?: Uint8Array }) | "damaged"
+  | (Bitmap & { isSideways?: boolean; isAnimated?: boolean; file?: Uint8Array })
+  | "damaged"
 
 export const BLACK = 0x000000ff
 export const WHITE = 0xffffffff
@@ -75,15 +76,25 @@ export function photoOf(file: Uint8Array): Photo {
   return { width, height, at, file }
 }
 
-/** The native modules of expo-image-picker and expo-image-manipulator. */
+/** The native modules of expo-image-picker, expo-image and expo-image-manipulator. */
 export function createFakeImages(files: FakeFiles, faults: Faults) {
   const photos = new WeakMap<Uint8Array, Photo>()
   const unreleased = new Set()
   const state = {
     /** What the user picks or shoots next. Null backs out. */
     next: null as Photo | null,
-    /** Shot while Android had closed the app. */
-    pending: null as Photo | null,
+    /** What the user crops a photo to, if the crop is offered. */
+    cropped: null as Photo | null,
+    /**
+     * Makes the next pick never answer, as when Android destroys the activity or
+     * kills the app behind the picker. Only if it did both, one after the other,
+     * does the picker keep the result.
+     */
+    interruption: null as "resultLost" | "resultKept" | null,
+    /** The pixels of the largest bitmap that was decoded. */
+    largestDecoded: 0,
+    /** Glide's copies of what expo-image has loaded, by address. */
+    loadedCopies: new Map<string, Bitmap>(),
     allowsCamera: true,
     /** Asked for by the camera itself before Android 10. */
     allowsStorage: true,
@@ -115,26 +126,46 @@ export function createFakeImages(files: FakeFiles, faults: Faults) {
     return { canceled: false, assets: [{ uri: cacheCopy(photo) }] }
   }
 
+  let isPickerOpen = false
+  let pending: Photo | null = null
+
+  function launch(photo: Photo | null, whileOpen = () => {}) {
+    if (isPickerOpen) {
+      isPickerOpen = false
+      return resultOf(null)
+    }
+    const { interruption } = state
+    if (!interruption) return resultOf(photo)
+    state.interruption = null
+    isPickerOpen = true
+    if (interruption === "resultKept") pending = photo
+    whileOpen()
+    return new Promise(() => {})
+  }
+
   const picker = {
     async requestCameraPermissionsAsync() {
       state.cameraPrompts++
       return { granted: state.allowsCamera }
     },
-    launchImageLibraryAsync: async () => resultOf(state.next),
-    async launchCameraAsync() {
+    launchImageLibraryAsync: async () => launch(state.next),
+    async launchCameraAsync({ allowsEditing = false }) {
       if (!state.hasCameraApp)
         throw codedError("ERR_MISSING_ACTIVITY_TO_HANDLE_INTENT")
       if (!state.allowsCamera || !state.allowsStorage)
         throw codedError("ERR_USER_REJECTED_PERMISSIONS")
-      return resultOf(state.next)
+      const { next, cropped } = state
+      // The camera's own output file is made empty, and deleted once the pick answers.
+      return launch((allowsEditing && cropped) || next, () =>
+        next
+          ? cacheCopy(next)
+          : files.write(`${CACHE}ImagePicker/empty.jpg`, new Uint8Array()),
+      )
     },
     async getPendingResultAsync() {
-      const { pending } = state
-      state.pending = null
-      if (!pending) return null
-      // The camera's own output file: the call that would delete it was killed.
-      cacheCopy(pending)
-      return resultOf(pending)
+      const result = pending && resultOf(pending)
+      pending = null
+      return result
     },
   }
 
@@ -144,17 +175,29 @@ export function createFakeImages(files: FakeFiles, faults: Faults) {
     return object
   }
 
-  function decode(uri: string): Bitmap {
+  function decode(uri: string, maxWidth = Infinity): Bitmap {
     const photo = photos.get(files.read(uri))
     state.decodes++
     // Glide's reason is not passed on.
-    if (
-      !photo ||
-      photo === "damaged" ||
-      photo.width * photo.height > state.mostPixels
-    )
-      throw codedError("ERR_IMAGE_LOADING_FAILED")
-    return photo.isSideways ? turned(photo) : photo
+    const failure = codedError("ERR_IMAGE_LOADING_FAILED")
+    if (!photo || photo === "damaged") throw failure
+    const whole = photo.isSideways ? turned(photo) : photo
+    const bitmap =
+      whole.width > maxWidth ? scaled(whole, { width: maxWidth }) : whole
+    const pixels = bitmap.width * bitmap.height
+    if (pixels > state.mostPixels) throw failure
+    state.largestDecoded = Math.max(state.largestDecoded, pixels)
+    return { ...bitmap, isAnimated: !!photo.isAnimated }
+  }
+
+  const loader = {
+    async loadAsync({ uri }, { maxWidth }) {
+      const bitmap = state.loadedCopies.get(uri) ?? decode(uri, maxWidth)
+      state.loadedCopies.set(uri, bitmap)
+      return shared(bitmap)
+    },
+    clearDiskCache: async () => state.loadedCopies.clear(),
+    clearMemoryCache: async () => true,
   }
 
   function imageRef(bitmap: Bitmap) {
@@ -171,14 +214,23 @@ export function createFakeImages(files: FakeFiles, faults: Faults) {
   }
 
   const manipulator = {
-    manipulate(uri: string) {
+    manipulate(source) {
+      if (source.isAnimated)
+        throw new Error("The drawable cannot be converted to a bitmap")
       const sizes = []
+      const load = () => (typeof source === "string" ? decode(source) : source)
       return shared({
         resize: (size) => sizes.push(size),
-        renderAsync: async () => imageRef(sizes.reduce(scaled, decode(uri))),
+        renderAsync: async () => imageRef(sizes.reduce(scaled, load())),
       })
     },
   }
 
-  return Object.assign(state, { picker, manipulator, shared: sharedByApp })
+  return Object.assign(state, {
+    picker,
+    loader,
+    manipulator,
+    shared: sharedByApp,
+    endProcess: () => void (isPickerOpen = false),
+  })
 }

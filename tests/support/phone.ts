@@ -40,11 +40,13 @@ export let phone: ReturnType<typeof createPhone>
 export function killApp(): void {
   const { database, files, images, sharing, storage, system } = phone
   sharing.endProcess()
+  images.endProcess()
   Object.assign(globalThis.expo.modules, system.expoModules(), {
     ExpoSQLite: database.module,
     ExpoSharing: sharing.module,
     FileSystem: files.module,
     ExponentImagePicker: images.picker,
+    ExpoImage: images.loader,
     ExpoImageManipulator: images.manipulator,
   })
   globalThis.expo.reloadAppAsync = async () => void system.reloads++
