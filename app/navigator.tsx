@@ -13,6 +13,7 @@ import { type ReactElement, useEffect, useRef } from "react"
 import { useTranslation } from "react-i18next"
 import { useSafeAreaInsets } from "react-native-safe-area-context"
 
+import { resumeInterruptedPick } from "@/app/actions/interrupted-pick"
 import { announceInterrupted } from "@/app/actions/sale-options"
 import { openShare } from "@/app/actions/share"
 import CodeTableScreen from "@/app/code-table"
@@ -109,6 +110,12 @@ function TabScreens(): ReactElement {
   )
 }
 
+/** Takes up what Android cut short by ending the app. */
+function resumeInterrupted(): void {
+  announceInterrupted()
+  resumeInterruptedPick()
+}
+
 export function Navigator(): ReactElement {
   const { t } = useTranslation()
   const stackIndex = useRef(0)
@@ -123,7 +130,7 @@ export function Navigator(): ReactElement {
     <NavigationContainer
       ref={navigation}
       theme={THEME}
-      onReady={announceInterrupted}
+      onReady={resumeInterrupted}
       onStateChange={shieldIfStackMoved}
       direction={isMirrored() ? "rtl" : "ltr"}
       documentTitle={{ enabled: false }}

@@ -24,7 +24,6 @@ import { restoreDraft } from "@/store/draft"
 import { restoreDraftSteps } from "@/store/draft-steps"
 import { recheckEntitlement, restoreEntitlement } from "@/store/entitlement"
 import { purgeHistory } from "@/store/history"
-import { pickImage } from "@/store/picked-image"
 import { printerQueue, restoreLastPrinter } from "@/store/printer"
 import { restoreSales } from "@/store/sales"
 import { restoreSettings } from "@/store/settings"
@@ -63,7 +62,6 @@ function startChores(): void {
   tellOfDamagedSettings()
   for (const chore of [
     loadJobBuilder(),
-    pickImage("interrupted"),
     purgeHistory(),
     recheckEntitlement(),
   ]) {
