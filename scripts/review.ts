@@ -1,15 +1,9 @@
 import { toHex } from "@/lib/commands/parse"
 import { reviewCommand } from "@/lib/commands/review"
-import { defaultSettings } from "@/lib/settings"
 
 /** What the editor says about a value under the default settings, as JSON. */
 export function reviewJson(value: string): string {
-  const { codePage, paperWidthDots } = defaultSettings(false)
-  const { parsed, offers, warnings } = reviewCommand(
-    value,
-    codePage,
-    paperWidthDots,
-  )
+  const { parsed, offers, warnings } = reviewCommand(value)
   const report = {
     bytes: parsed.ok ? toHex(parsed.bytes) : null,
     offers: offers.map(({ hex }) => hex),

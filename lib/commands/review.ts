@@ -1,8 +1,9 @@
 import { NO_BYTES } from "@/lib/bytes"
+import { withCodePage } from "@/lib/commands/code-page"
 import type { Attachment } from "@/lib/commands/custom-command"
 import { explainBytes, type Meaning } from "@/lib/commands/explain"
 import { parseCommand, type Parsed, toHex } from "@/lib/commands/parse"
-import { findRewrites } from "@/lib/commands/rewrite"
+import { findRewrites, type Rewrite } from "@/lib/commands/rewrite"
 import {
   findAttachmentWarnings,
   findSettingWarnings,
@@ -14,10 +15,10 @@ import {
   headAfter,
   type Warning,
 } from "@/lib/commands/warnings"
+import { codeTableOf } from "@/lib/escpos/code-pages"
 import { decode, type Token } from "@/lib/escpos/decoder"
-import { PAPER_WIDTHS } from "@/lib/geometry"
 import { type Message, say } from "@/lib/message"
-import type { CodePage } from "@/lib/settings"
+import { DEFAULT_PROFILE, type Profile } from "@/lib/settings"
 
 /** A value to put in place of the typed one, if the user agrees. */
 export type Offer = { hex: string; notation: Message; meanings: Meaning[] }
@@ -37,6 +38,14 @@ export type Review = {
   expectsReply: boolean
 }
 
+/** Typed letters are encoded in the printer's code page, so the offer selects it. */
+function offerOf({ bytes, notation }: Rewrite, profile: Profile): Offer {
+  const offered =
+    codeTableOf(profile) === 0 ? bytes : withCodePage(bytes, profile)
+  const meanings = explainBytes(offered, profile.codePage)
+  return { hex: toHex(offered), notation, meanings }
+}
+
 function whyNotAttach(
   tokens: Token[],
   warnings: Warning[],
@@ -52,14 +61,14 @@ function whyNotAttach(
 /** All that the editor says about a value as it is typed. */
 export function reviewCommand(
   value: string,
-  codePage: CodePage = 437,
-  widthDots: number = PAPER_WIDTHS[0],
+  profile: Profile = DEFAULT_PROFILE,
   attachment: Attachment = "none",
 ): Review {
+  const { codePage, paperWidthDots } = profile
   const parsed = parseCommand(value)
   const bytes = parsed.ok ? parsed.bytes : NO_BYTES
   const tokens = decode(bytes)
-  const head = headAfter(bytes, tokens, widthDots)
+  const head = headAfter(bytes, tokens, paperWidthDots)
   const warnings = findWarnings(bytes, tokens, head)
   const { readings, placeholders } = findRewrites(value, codePage)
 
@@ -68,11 +77,7 @@ export function reviewCommand(
     meanings: explainBytes(bytes, codePage),
     warnings: [...warnings, ...findSettingWarnings(tokens, head, attachment)],
     attachmentWarnings: findAttachmentWarnings(tokens, head, attachment),
-    offers: readings.map((reading) => ({
-      hex: toHex(reading.bytes),
-      notation: reading.notation,
-      meanings: explainBytes(reading.bytes, codePage),
-    })),
+    offers: readings.map((reading) => offerOf(reading, profile)),
     placeholders,
     cannotAttach: whyNotAttach(tokens, warnings, attachment),
     permanent: anyHasFlag(tokens, "permanent"),

@@ -1,5 +1,6 @@
 import { fillPreset } from "@/lib/commands/content-presets"
 import { reviewCommand } from "@/lib/commands/review"
+import { DEFAULT_PROFILE } from "@/lib/settings"
 import { print } from "@/tests/support/slips"
 import { scanPaper } from "@/tests/support/zbar"
 
@@ -36,7 +37,8 @@ describe.each([384, 576])("on %i dots", (width) => {
     ["qr", "x".repeat(500), `QR-Code:${"x".repeat(500)}`],
   ])("%s of %j is read back from the paper", async (id, content, expected) => {
     const { value } = fill(id, content, width)
-    expect(reviewCommand(value, 437, width, "afterCopy").warnings).toEqual([])
+    const profile = { ...DEFAULT_PROFILE, paperWidthDots: width }
+    expect(reviewCommand(value, profile, "afterCopy").warnings).toEqual([])
     expect(await scan(value, width)).toBe(expected)
   })
 })

@@ -71,7 +71,7 @@ test("any content is refused, or prints whole, holds no real-time command and ca
       (id, content) => {
         const { value } = fill(id, content)
         if (!value) return
-        expect(reviewCommand(value, 437).warnings).toEqual([])
+        expect(reviewCommand(value).warnings).toEqual([])
         expect(latin(hex(value))).not.toMatch(/\x10[\x04\x05\x14][\0-\x08]/)
         expect(fillPreset(presetOfValue(value), 384).value).toBe(value)
       },

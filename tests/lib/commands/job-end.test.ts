@@ -10,6 +10,7 @@ import { initialModes } from "@/lib/emulator/printer-modes"
 import { COMMANDS, hasFlag } from "@/lib/escpos/command-table"
 import { decode } from "@/lib/escpos/decoder"
 import { bytesOf } from "@/lib/escpos/segment"
+import { DEFAULT_PROFILE } from "@/lib/settings"
 import { hex } from "@/tests/lib/commands/helpers"
 import { wholeCommand } from "@/tests/support/command-bytes"
 import { commandsIn, compose, latin, print, run } from "@/tests/support/slips"
@@ -20,7 +21,7 @@ const QR = fillPreset({ id: "qr", content: "https://example.com" }, 384).value
 const MARGIN = "1D 4C 80 00"
 
 const canAttach = ({ value, attachment }) =>
-  !reviewCommand(value, 437, 384, attachment).cannotAttach
+  !reviewCommand(value, DEFAULT_PROFILE, attachment).cannotAttach
 
 /** All that a job sends, its after-job commands included. */
 async function jobBytes(changes, commands, text = "Tea 20") {

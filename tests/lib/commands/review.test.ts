@@ -2,10 +2,13 @@ import * as fc from "fast-check"
 import { parseCommand, toHex } from "@/lib/commands/parse"
 import { PRESETS } from "@/lib/commands/presets"
 import { reviewCommand } from "@/lib/commands/review"
+import { DEFAULT_PROFILE } from "@/lib/settings"
 import { english } from "@/tests/lib/commands/helpers"
 import { commandBytes } from "@/tests/support/command-bytes"
 
-const review = (value, attachment) => reviewCommand(value, 437, 384, attachment)
+const review = (value, attachment) =>
+  reviewCommand(value, DEFAULT_PROFILE, attachment)
+const LATIN = { ...DEFAULT_PROFILE, codePage: 850 }
 const texts = (items) => items.map(({ message }) => english(message))
 const codes = (value) => review(value).warnings.map(({ code }) => code)
 
@@ -68,8 +71,14 @@ test.each([
 })
 
 test("text is shown in the code page that will print it", () => {
-  expect(texts(reviewCommand("C6", 850).meanings)).toEqual(["Text “ã”"])
+  expect(texts(reviewCommand("C6", LATIN).meanings)).toEqual(["Text “ã”"])
   expect(texts(review("1B 74 11 80").meanings)[1]).toBe("Text “А”")
+})
+
+test("an offer with accented text selects the code page that it is written in", () => {
+  const [{ hex, meanings }] = reviewCommand('ESC @ "pão" LF', LATIN).offers
+  expect(hex).toBe("1B 40 1C 2E 1B 74 02 70 C6 6F 0A")
+  expect(texts(meanings)).toContain("Text “pão”")
 })
 
 test.each([
