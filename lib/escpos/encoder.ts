@@ -1,7 +1,6 @@
 import type { Attached } from "@/lib/escpos/attached"
 import { createBandEncoder } from "@/lib/escpos/bands"
 import { charsetOf, codeTableOf } from "@/lib/escpos/code-pages"
-import type { Command, CommandId } from "@/lib/escpos/command-table"
 import { ESC, FS, GS, LF } from "@/lib/escpos/control-codes"
 import { decode, isCommand } from "@/lib/escpos/decoder"
 import { type Segment, setupSegment } from "@/lib/escpos/segment"
@@ -19,11 +18,11 @@ export type Setup = Profile & { feedLines: number; attached: Attached }
 export type Printable =
   | Placed
   | { kind: "bitmap"; bitmap: Bitmap }
-  | { kind: "codeTable"; table: number }
   /** `FS .`, for text above 0x7F that is found after the opening was sent. */
   | { kind: "chineseOff" }
 
 const INITIALIZE = [ESC, 0x40]
+const ALIGN_LEFT = [ESC, 0x61, 0]
 const DEFAULT_LINE_SPACING = [ESC, 0x32]
 
 export function selectCodePage(
@@ -70,8 +69,6 @@ export function* encodeSection(
       yield* text.encode(item)
     } else if (item.kind === "chineseOff") {
       yield setupSegment([FS, 0x2e])
-    } else if (item.kind === "codeTable") {
-      yield setupSegment([ESC, 0x74, item.table])
     } else {
       yield* text.alignLeft()
       yield* item.kind === "drawn"
@@ -83,32 +80,24 @@ export function* encodeSection(
   yield* text.finish()
 }
 
-/** What undoes one of the slip's own commands, if the ending does not. */
-function undoOf({ id, args }: Command, setup: Setup): number[] {
-  if (id === "align" && args[0] !== 0) return [ESC, 0x61, 0]
-  const isOtherPage = id === "codeTable" && args[0] !== codeTableOf(setup)
-  return isOtherPage ? selectCodePage(setup, false) : []
-}
-
 /**
  * A slip up to its feed: the body, then the commands attached after it. It ends
- * aligned left and on the printer's code page, as Run now assumes.
+ * aligned left, as Run now assumes.
  */
 export function* finishSlip(
   body: Iterable<Segment>,
-  setup: Setup,
+  { attached }: Setup,
 ): Generator<Segment> {
-  const undos = new Map<CommandId, number[]>()
-  for (const segments of [body, setup.attached.afterCopy]) {
+  let isLeft = true
+  for (const segments of [body, attached.afterCopy]) {
     for (const segment of segments) {
       yield segment
       if (segment.kind !== "setup") continue
-      for (const command of decode(segment.bytes).filter(isCommand))
-        undos.set(command.id, undoOf(command, setup))
+      for (const { id, args } of decode(segment.bytes).filter(isCommand))
+        if (id === "align") isLeft = args[0] === 0
     }
   }
-  const undo = [...undos.values()].flat()
-  if (undo.length > 0) yield setupSegment(undo)
+  if (!isLeft) yield setupSegment(ALIGN_LEFT)
 }
 
 /**
