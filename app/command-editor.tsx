@@ -8,9 +8,9 @@ import { AttachmentCard } from "@/app/command-editor/attachment-card"
 import { CommandPaper } from "@/app/command-editor/command-paper"
 import { PrinterCard } from "@/app/command-editor/printer-card"
 import { useCommandForm } from "@/app/command-editor/use-command-form"
-import { useReveal } from "@/app/command-editor/use-reveal"
 import { PresetField, ValueField } from "@/app/command-editor/value-field"
 import { WarningList } from "@/app/command-editor/warning-list"
+import { useReveal } from "@/app/commands/use-reveal"
 import { useBusy } from "@/app/hooks/use-busy"
 import { useLeaveGuard } from "@/app/hooks/use-leave-guard"
 import type { ScreenProps } from "@/app/routes"
@@ -106,17 +106,6 @@ export default function CommandEditorScreen({
     <StackedScreen buttons={buttons} scrollRef={scrollRef}>
       <View ref={contentRef} collapsable={false} className="gap-3">
         <SectionCard padded>
-          <View ref={nameRef} collapsable={false}>
-            <TextField
-              label={t("commands.name")}
-              value={fields.name}
-              placeholder={form.suggestedName}
-              selectTextOnFocus={!form.isNameTyped}
-              onChange={(name) => change({ name })}
-              limit={LIMITS.commandName}
-              required={needsName && !form.suggestedName}
-            />
-          </View>
           <View ref={valueRef} collapsable={false}>
             {preset ? (
               <PresetField
@@ -152,6 +141,19 @@ export default function CommandEditorScreen({
             })
           }
         />
+        <SectionCard padded>
+          <View ref={nameRef} collapsable={false}>
+            <TextField
+              label={t("commands.name")}
+              value={fields.name}
+              placeholder={form.suggestedName}
+              selectTextOnFocus={!form.isNameTyped}
+              onChange={(name) => change({ name })}
+              limit={LIMITS.commandName}
+              required={needsName && !form.suggestedName}
+            />
+          </View>
+        </SectionCard>
         <CommandPaper bytes={bytes} />
         {review.parsed.ok && (
           <SectionCard

@@ -1,10 +1,12 @@
-import type { ReactElement, ReactNode } from "react"
+import { useIsFocused } from "@react-navigation/native"
+import { type ReactElement, type ReactNode, useEffect, useRef } from "react"
 import { useTranslation } from "react-i18next"
 import { View } from "react-native"
 
 import { CommandList } from "@/app/commands/command-list"
 import { PrintSteps } from "@/app/commands/print-steps"
 import { usePrinterNames } from "@/app/commands/use-printer-names"
+import { useReveal } from "@/app/commands/use-reveal"
 import { navigation } from "@/app/routes"
 import { TooWideCodes } from "@/app/too-wide-codes"
 import { Button } from "@/components/button"
@@ -14,8 +16,15 @@ import { StackedScreen } from "@/components/stacked-screen"
 import { PRESETS } from "@/lib/commands/presets"
 import { render } from "@/lib/message"
 import { ask, type Option } from "@/providers/sheet-host"
-import { useCommands, useCurrentCommands } from "@/store/commands"
+import {
+  useCommands,
+  useCurrentCommands,
+  useLastPlaced,
+} from "@/store/commands"
 import { useSettings } from "@/store/settings"
+
+/** Leaves the heading above a new command in view. */
+const REVEAL_MARGIN = 160
 
 type GroupProps = { title: string; children: ReactNode }
 
@@ -39,6 +48,18 @@ export default function CommandsScreen(): ReactElement {
   const printerNames = usePrinterNames()
   const address = useSettings((settings) => settings.printerAddress)
   const printerName = address && printerNames[address]
+
+  const { scrollRef, contentRef, reveal } = useReveal(REVEAL_MARGIN)
+  const lastPlacedRef = useRef<View>(null)
+  const context = { printerNames, lastPlacedRef }
+  const lastPlaced = useLastPlaced()
+  const revealed = useRef(lastPlaced)
+  const isFocused = useIsFocused()
+  useEffect(() => {
+    if (!isFocused || revealed.current === lastPlaced) return
+    revealed.current = lastPlaced
+    reveal(lastPlacedRef)
+  }, [isFocused, lastPlaced, reveal])
 
   const showPresets = (): void => {
     const byMaker = { hue: "amber", label: t("commands.byMaker") } as const
@@ -77,31 +98,33 @@ export default function CommandsScreen(): ReactElement {
     </>
   )
   return (
-    <StackedScreen buttons={buttons}>
-      <TooWideCodes />
-      {all.length === 0 ? (
-        <EmptyState icon="code-slash-outline" text={t("commands.empty")} />
-      ) : (
-        <Group
-          title={
-            printerName
-              ? t("commands.printOn", { name: printerName })
-              : t("commands.print")
-          }
-        >
-          <PrintSteps commands={current} printerNames={printerNames} />
-        </Group>
-      )}
-      {unattached.length > 0 && (
-        <Group title={t("commands.unattached")}>
-          <CommandList commands={unattached} printerNames={printerNames} />
-        </Group>
-      )}
-      {others.length > 0 && (
-        <Group title={t("commands.otherPrinters")}>
-          <CommandList isMixed commands={others} printerNames={printerNames} />
-        </Group>
-      )}
+    <StackedScreen buttons={buttons} scrollRef={scrollRef}>
+      <View ref={contentRef} collapsable={false} className="grow gap-3">
+        <TooWideCodes />
+        {all.length === 0 ? (
+          <EmptyState icon="code-slash-outline" text={t("commands.empty")} />
+        ) : (
+          <Group
+            title={
+              printerName
+                ? t("commands.printOn", { name: printerName })
+                : t("commands.print")
+            }
+          >
+            <PrintSteps commands={current} {...context} />
+          </Group>
+        )}
+        {unattached.length > 0 && (
+          <Group title={t("commands.unattached")}>
+            <CommandList commands={unattached} {...context} />
+          </Group>
+        )}
+        {others.length > 0 && (
+          <Group title={t("commands.otherPrinters")}>
+            <CommandList isMixed commands={others} {...context} />
+          </Group>
+        )}
+      </View>
     </StackedScreen>
   )
 }

@@ -58,6 +58,8 @@ export function CommandCard({
       .slice(0, SUMMED_UP)
       .map(({ message }) => render(message, t))
       .join(" · ")
+  // A name that was filled in from the meaning says it already.
+  const repeatsName = summary.replaceAll(" · ", ", ") === name
   const badges: { hue: Hue; label: string }[] = []
   if (printerName) {
     const label = t("commands.onlyPrinter", { name: printerName })
@@ -116,9 +118,11 @@ export function CommandCard({
         <Label variant="mono" tone="accent" numberOfLines={1}>
           {value}
         </Label>
-        <Label tone="soft" numberOfLines={2}>
-          {summary}
-        </Label>
+        {!repeatsName && (
+          <Label tone="soft" numberOfLines={2}>
+            {summary}
+          </Label>
+        )}
         <View className="flex-row flex-wrap gap-2">
           {badges.map((badge) => (
             <Badge key={badge.hue} {...badge} />

@@ -31,19 +31,23 @@ export function CommandRewrites({
   return (
     <>
       {offers.map(({ hex, notation, meanings }) => (
-        <SectionCard
-          padded
-          key={hex}
-          title={render(notation, t)}
-          aside={
+        <SectionCard padded key={hex}>
+          <View className="flex-row flex-wrap items-center gap-2">
+            <Label
+              variant="strong"
+              role="heading"
+              className="shrink grow basis-44"
+            >
+              {render(notation, t)}
+            </Label>
             <Button
               kind={isSure ? "filled" : "soft"}
               label={t("commands.useRewrite")}
               spokenLabel={`${t("commands.useRewrite")}: ${render(notation, t)}`}
+              className="grow"
               onPress={() => onRewrite(hex)}
             />
-          }
-        >
+          </View>
           <MeaningList meanings={meanings} />
         </SectionCard>
       ))}

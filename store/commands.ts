@@ -15,6 +15,9 @@ export const useCommands = create<{ commands: CustomCommand[] }>(() => ({
   commands: [],
 }))
 
+/** The latest command to be added, or moved to another place. */
+export const useLastPlaced = create<{ id: string | null }>(() => ({ id: null }))
+
 /** The commands that are for the current printer or for all. */
 export function useCurrentCommands(): CustomCommand[] {
   const address = useSettings((settings) => settings.printerAddress)
@@ -39,20 +42,20 @@ export async function saveCommand(
   original?: CustomCommand,
 ): Promise<void> {
   const { name, value, pinned, attachment, printerAddress } = fields
+  const id = original?.id ?? randomUUID()
+  const keepsPlace = original?.attachment === attachment
   await put("commands", {
-    id: original?.id ?? randomUUID(),
+    id,
     name: name.trim(),
     value,
     pinned,
     attachment,
     printerAddress: (isInUse(fields) && printerAddress) || null,
-    position:
-      original?.attachment === attachment
-        ? original.position
-        : lastPosition() + 1,
+    position: keepsPlace ? original.position : lastPosition() + 1,
     createdAt: original?.createdAt ?? new Date().toISOString(),
   })
   await restoreCommands()
+  if (!keepsPlace) useLastPlaced.setState({ id })
 }
 
 /** Puts a command on the other side of `passed`. The rest keep their order. */

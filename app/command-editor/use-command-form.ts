@@ -45,7 +45,6 @@ export function useCommandForm(
 ): CommandForm {
   const { t } = useTranslation()
   const settings = useSettings()
-  const { codePage, paperWidthDots } = settings
   const initial = initialFields(params)
   const [typed, setTyped] = useState(initial)
   const [preset, setPreset] = useState<PresetState | undefined>(() =>
@@ -56,8 +55,8 @@ export function useCommandForm(
 
   const { value, attachment } = typed
   const review = useMemo(
-    () => reviewCommand(value, codePage, paperWidthDots, attachment),
-    [value, codePage, paperWidthDots, attachment],
+    () => reviewCommand(value, settings, attachment),
+    [value, settings, attachment],
   )
   const bytes = review.parsed.ok ? review.parsed.bytes : NO_BYTES
   const suggestedName = suggestName(review.meanings, t)
@@ -81,7 +80,7 @@ export function useCommandForm(
     changeContent(content) {
       if (!preset) return
       const filled = { id: preset.id, content }
-      const built = fillPreset(filled, paperWidthDots)
+      const built = fillPreset(filled, settings.paperWidthDots)
       setPreset({ ...filled, error: built.error })
       change({ value: built.value })
     },

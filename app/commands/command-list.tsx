@@ -1,5 +1,5 @@
-import type { ReactElement, ReactNode } from "react"
-import { Fragment } from "react"
+import type { ReactElement, ReactNode, Ref } from "react"
+import { View } from "react-native"
 
 import { showItemMenu } from "@/app/actions/item-menu"
 import { runNow } from "@/app/actions/run-command"
@@ -14,6 +14,7 @@ import {
   moveCommand,
   saveCommand,
   useCommands,
+  useLastPlaced,
 } from "@/store/commands"
 import { useSettings } from "@/store/settings"
 
@@ -44,9 +45,14 @@ function showMenu(command: CustomCommand): void {
   })
 }
 
-type CommandListProps = {
-  commands: CustomCommand[]
+/** What all the lists of the screen share. */
+export type ListContext = {
   printerNames: Record<string, string>
+  lastPlacedRef: Ref<View>
+}
+
+type CommandListProps = ListContext & {
+  commands: CustomCommand[]
   /** For commands of mixed places, which say where they go and cannot be moved. */
   isMixed?: boolean
   noticeFor?(command: CustomCommand): ReactNode
@@ -55,10 +61,12 @@ type CommandListProps = {
 export function CommandList({
   commands,
   printerNames,
+  lastPlacedRef,
   isMixed,
   noticeFor,
 }: CommandListProps): ReactElement {
   const codePage = useSettings((settings) => settings.codePage)
+  const lastPlaced = useLastPlaced((state) => state.id)
   return (
     <>
       {commands.map((command, index) => {
@@ -70,7 +78,12 @@ export function CommandList({
             : undefined
         }
         return (
-          <Fragment key={id}>
+          <View
+            key={id}
+            ref={id === lastPlaced ? lastPlacedRef : undefined}
+            collapsable={false}
+            className="gap-2"
+          >
             {noticeFor?.(command)}
             <CommandCard
               command={command}
@@ -83,7 +96,7 @@ export function CommandList({
               onMoveUp={moveBy(-1)}
               onMoveDown={moveBy(1)}
             />
-          </Fragment>
+          </View>
         )
       })}
     </>

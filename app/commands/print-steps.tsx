@@ -2,7 +2,11 @@ import { type ReactElement, type ReactNode, useMemo } from "react"
 import { useTranslation } from "react-i18next"
 import { View } from "react-native"
 
-import { CommandList, moveCommandPast } from "@/app/commands/command-list"
+import {
+  CommandList,
+  type ListContext,
+  moveCommandPast,
+} from "@/app/commands/command-list"
 import { Icon, type IconName } from "@/components/icon"
 import { Label } from "@/components/label"
 import { Notice } from "@/components/notice"
@@ -60,15 +64,12 @@ function Step({
   )
 }
 
-type PrintStepsProps = {
-  commands: CustomCommand[]
-  printerNames: Record<string, string>
-}
+type PrintStepsProps = ListContext & { commands: CustomCommand[] }
 
 /** A print in the order that it is sent, with each attached command in its place. */
 export function PrintSteps({
   commands,
-  printerNames,
+  ...context
 }: PrintStepsProps): ReactElement {
   const { t } = useTranslation()
   const feedLines = useSettings((settings) => settings.feedLines)
@@ -106,11 +107,7 @@ export function PrintSteps({
         title={t(`commands.attachment.${place}`)}
         hint={here.length === 0 ? t("commands.nothing") : undefined}
       >
-        <CommandList
-          commands={here}
-          printerNames={printerNames}
-          noticeFor={noticeFor}
-        />
+        <CommandList commands={here} {...context} noticeFor={noticeFor} />
       </Step>
     )
   }

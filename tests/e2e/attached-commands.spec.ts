@@ -59,7 +59,7 @@ test("what would print after a cut is pointed out, and can be moved before it", 
   await saveAndReturn(shop)
   await attach(shop, "Thanks", "42 79 65 0A", /^At the end of each copy/)
   await shop.tap("Save")
-  await shop.sees(notice)
+  await expect(shop.text(notice)).toBeInViewport()
   await shop.tap("Move before the cut")
   await shop.seesNo(notice)
 

@@ -39,7 +39,7 @@ test("missing bytes warn, and such a command cannot be attached", async ({
   await startCommand(shop, "Short", "1B 70 00")
   await shop.sees(/^2 bytes are missing/)
   await shop.tap(/^Once after the job/, "radio")
-  await shop.control("Name", "textbox").scrollIntoViewIfNeeded()
+  await shop.control("Bytes", "textbox").scrollIntoViewIfNeeded()
   const error = shop.text("An unfinished command cannot be attached to prints.")
   await expect(error).not.toBeInViewport()
   await shop.tap("Save")

@@ -1,4 +1,4 @@
-import { type RefObject, useEffect, useRef, useState } from "react"
+import { type RefObject, useCallback, useEffect, useRef, useState } from "react"
 import { Keyboard, type ScrollView, type View } from "react-native"
 
 type Reveal = {
@@ -8,8 +8,8 @@ type Reveal = {
   reveal(part: RefObject<View | null>): void
 }
 
-/** Scrolls a part of a form to the top, once the error that it shows is laid out. */
-export function useReveal(): Reveal {
+/** Scrolls a part of a screen to `margin` below the top, once it is laid out anew. */
+export function useReveal(margin = 0): Reveal {
   const scrollRef = useRef<ScrollView>(null)
   const contentRef = useRef<View>(null)
   const [wanted, setWanted] = useState<{ part: RefObject<View | null> }>()
@@ -18,9 +18,13 @@ export function useReveal(): Reveal {
     if (!wanted || !contentRef.current) return
     Keyboard.dismiss()
     wanted.part.current?.measureLayout(contentRef.current, (_x, y) =>
-      scrollRef.current?.scrollTo({ y }),
+      scrollRef.current?.scrollTo({ y: Math.max(0, y - margin) }),
     )
-  }, [wanted])
+  }, [wanted, margin])
 
-  return { scrollRef, contentRef, reveal: (part) => setWanted({ part }) }
+  const reveal = useCallback<Reveal["reveal"]>(
+    (part) => setWanted({ part }),
+    [],
+  )
+  return { scrollRef, contentRef, reveal }
 }
