@@ -13,7 +13,7 @@ type TooWideNotice = {
   action: { label: string; onPress(): void }
 }
 
-function useNotices(inUseOnly?: boolean): TooWideNotice[] {
+function useNotices(inUseOnly: boolean): TooWideNotice[] {
   const { t } = useTranslation()
   const commands = useCurrentCommands()
   const widthDots = useSettings((settings) => settings.paperWidthDots)
@@ -35,14 +35,10 @@ export function useTooWideNotice(): TooWideNotice | null {
 }
 
 /** A notice for each command whose code the current printer has no room for. */
-export function TooWideCodes({
-  inUseOnly,
-}: {
-  inUseOnly?: boolean
-}): ReactElement {
+export function TooWideCodes(): ReactElement {
   return (
     <>
-      {useNotices(inUseOnly).map((notice, index) => (
+      {useNotices(false).map((notice, index) => (
         <Notice key={index} {...notice} />
       ))}
     </>

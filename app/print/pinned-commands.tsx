@@ -5,20 +5,15 @@ import { View } from "react-native"
 import { runNow } from "@/app/actions/run-command"
 import { Button } from "@/components/button"
 import { IconButton } from "@/components/icon-button"
-import type { CustomCommand } from "@/lib/commands/custom-command"
 import { ask } from "@/providers/sheet-host"
 import { useCurrentCommands } from "@/store/commands"
 
 const BUTTONS = 2
 
-export function usePinnedCommands(): CustomCommand[] {
-  return useCurrentCommands().filter((command) => command.pinned)
-}
-
 /** Always one row: those that have no button are in a sheet. */
 export function PinnedCommands(): ReactElement | null {
   const { t } = useTranslation()
-  const pinned = usePinnedCommands()
+  const pinned = useCurrentCommands().filter((command) => command.pinned)
   if (pinned.length === 0) return null
 
   const showAll = (): void =>
