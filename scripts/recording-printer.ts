@@ -15,6 +15,8 @@ const STILL_MS = 6
 
 const WAKING_MS = 200
 
+type Delay = number | (() => number)
+
 type ReplyKind = ModelReply["kind"]
 
 /** A virtual printer that notes all that happens, and can be made to misbehave. */
@@ -37,7 +39,7 @@ export type RecordingPrinter = VirtualPrinter & {
   /** It takes nothing until 200 ms after a NUL. */
   fallAsleep(): void
   missReplies(count: number, kind?: ReplyKind): void
-  delayReplies(count: number, ms: number, kind?: ReplyKind): void
+  delayReplies(count: number, ms: Delay, kind?: ReplyKind): void
   /** The bytes of `writes`, those that were then lost included. */
   received(): Uint8Array
   /** How often a row has found the paper still. */
@@ -53,7 +55,7 @@ export function createRecordingPrinter(
   model: Model,
   clock: Clock,
 ): RecordingPrinter {
-  let late: { count: number; ms: number; kind?: ReplyKind } | null = null
+  let late: { count: number; ms: Delay; kind?: ReplyKind } | null = null
   let firstDotMs = Infinity
   let lastDotMs = -Infinity
   let lastRowMs = -Infinity
@@ -62,7 +64,8 @@ export function createRecordingPrinter(
 
   function delayOf(kind: ReplyKind): number {
     if (!late || kind === "unasked" || kind !== (late.kind ?? kind)) return 0
-    return late.count-- > 0 ? late.ms : 0
+    if (late.count-- <= 0) return 0
+    return typeof late.ms === "number" ? late.ms : late.ms()
   }
 
   const virtual = createVirtualPrinter(model, clock, {

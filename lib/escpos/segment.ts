@@ -1,11 +1,12 @@
 import { joinBytes } from "@/lib/bytes"
-import { LF } from "@/lib/escpos/control-codes"
+import { GS, LF } from "@/lib/escpos/control-codes"
+import { readRasterHeader } from "@/lib/escpos/raster"
 
 /** Bytes that end on a command boundary, and what they do to the paper. */
 export type Segment = {
   /**
    * `text` is whole lines of one height, with no `LF` but those that end them.
-   * `band` is one `GS v 0`, `custom` the user's own bytes,
+   * `band` is one picture command, `custom` the user's own bytes,
    * and `ending` a copy's feed and cut.
    */
   kind: "setup" | "text" | "band" | "custom" | "ending"
@@ -32,4 +33,13 @@ export function splitLines(text: Segment): Segment[] {
   }
   const rows = text.rows / lines.length
   return lines.map((line) => ({ ...text, bytes: line, rows }))
+}
+
+/** The pixels of each row of a raster band. Null for a band of columns. */
+export function rasterRows({ bytes }: Segment): Uint8Array[] | null {
+  if (bytes[0] !== GS) return null
+  const { bits, bytesPerRow, rows } = readRasterHeader(bytes)
+  return Array.from({ length: rows }, (_, row) =>
+    bits.subarray(row * bytesPerRow, (row + 1) * bytesPerRow),
+  )
 }

@@ -68,19 +68,22 @@ export function saysPaperLow(status: number): boolean {
   return (status & PAPER_BITS.low) === PAPER_BITS.low
 }
 
-/** Reads the answers to `STATUS_QUERIES`, of which the last may be missing. */
+/**
+ * Reads the answers to `STATUS_QUERIES`, of which the last may be missing. A lost
+ * byte can shift them, so their order decides only what an error is called.
+ */
 export function faultsInStatus(answers: number[]): Fault[] {
-  const [stop, paper = 0, errors = 0] = answers
-  // Some printers say "stopped for paper" when it is only low.
-  const isOnlyLow = saysPaperLow(paper) && !(paper & PAPER_BITS.out)
-  // Some set the cover's bit in every answer.
-  const isCoverBitStuck = answers.every((byte) => byte & STOP_BITS.coverOpen)
+  const any = (mask: number, bits = mask): boolean =>
+    answers.some((byte) => (byte & mask) === bits)
+  // Some printers set the cover's bit in every answer.
+  const isCoverBitStuck = !any(STOP_BITS.coverOpen, 0)
   const found = {
-    coverOpen: stop & STOP_BITS.coverOpen && !isCoverBitStuck,
+    coverOpen: any(PAPER_BITS.low, STOP_BITS.coverOpen) && !isCoverBitStuck,
+    // Some say "stopped for paper" when it is only low.
     paperOut:
-      paper & PAPER_BITS.out || (stop & STOP_BITS.paperOut && !isOnlyLow),
-    tooHot: errors & ERROR_BITS.tooHot,
-    printerError: stop & STOP_BITS.error,
+      any(PAPER_BITS.out) || (any(STOP_BITS.paperOut) && !any(PAPER_BITS.low)),
+    tooHot: answers[2] & ERROR_BITS.tooHot,
+    printerError: any(PAPER_BITS.out, STOP_BITS.error),
   }
   return FAULTS.filter((fault) => found[fault])
 }

@@ -89,6 +89,8 @@ export function createClearing(
   async function waitForHeldBytes(): Promise<void> {
     const since = printingSince
     printingSince = Infinity
+    // A header that was cut off would take the query for the band's size.
+    await socket.write(new Uint8Array(RASTER_HEADER_BYTES))
     await requireNoFault(parts)
     const leftMs = heldMs - Math.max(0, clock.now() - since)
     if (!marks.areProven()) await socket.pause(leftMs)
@@ -137,7 +139,9 @@ export function createClearing(
       const zeros = new Uint8Array(
         CLEARING_BYTES + Math.min(missingBytes, MOST_ZEROS),
       )
-      const bytes = joinBytes(needsFeed ? [zeros, RESET.bytes] : [zeros])
+      // The zeros finish a command of the user's, whose effect must stay.
+      const keepsModes = missingBytes > 0 && !needsFeed
+      const bytes = joinBytes(keepsModes ? [zeros] : [zeros, RESET.bytes])
       await sendAll(openPieces({ ...RESET, bytes }, limits()))
       needsClearing = false
       missingBytes = 0

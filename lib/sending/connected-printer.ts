@@ -73,7 +73,10 @@ export function connectPrinter(
     marks,
     learned,
     clock,
-    limits: () => PACE_LIMITS[pace()],
+    limits: () => ({
+      ...PACE_LIMITS[pace()],
+      keepsBands: status.answers() === false && !marks.areAnswered(),
+    }),
     observer: () => observer,
   }
   const pacer = createPacer(parts)

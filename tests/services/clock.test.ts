@@ -75,7 +75,9 @@ test("a photo goes on, as paced as ever, after a switch of apps", async () => {
     })
     const entry = await rig.print(photo(600))
     expect(entry.status).toBe("sent")
-    expect(dotsIn(rig.printer.printed())).toBe(dotsIn(await rig.copyOf(entry)))
+    expect(dotsIn(rig.printer.printed())).toBe(
+      dotsIn(await rig.bytesOf(photo(600))),
+    )
     return rig.printer.writes.map(({ ms }) => ms)
   }
   expect(await printPhoto(true)).toEqual(await printPhoto(false))

@@ -23,6 +23,8 @@ export type PrinterTraits = {
   answers: boolean
   /** What a new roll does to the bytes that it still holds. */
   atRollChange: "keeps" | "drops"
+  /** How fast the link passes bytes on, as a module behind a serial line does. */
+  linkBytesPerSecond: number
   /** How long an attempt to connect takes, to succeed or to fail. */
   connectMs: number
   /** Refuses a secure socket, as some clones do. */
@@ -74,6 +76,7 @@ export function createRemote(traits: PrinterTraits, clock: Clock): Remote {
   let wire: Wire | null = null
   let bytesBeforeDrop = Infinity
   let hasVanished = false
+  let passedOnAt = 0
   let stalled: Promise<void> | null = null
   let release = (): void => {}
 
@@ -140,7 +143,13 @@ export function createRemote(traits: PrinterTraits, clock: Clock): Remote {
 
       const bytes = chunk.slice(0, bytesBeforeDrop)
       bytesBeforeDrop -= bytes.length
-      if (bytes.length > 0) await recording.write(bytes)
+      if (printer.linkBytesPerSecond < Infinity) {
+        const ms = (1000 * bytes.length) / printer.linkBytesPerSecond
+        passedOnAt = Math.max(passedOnAt, clock.now()) + ms
+        clock.after(passedOnAt - clock.now(), () => void recording.write(bytes))
+      } else if (bytes.length > 0) {
+        await recording.write(bytes)
+      }
       if (bytes.length === chunk.length) return
       await sleep(clock, TRAVEL_MS + 1)
       if (wire === to) printer.drop()

@@ -161,6 +161,7 @@ export function installFakeBluetooth({
           differences: {},
           answers: true,
           atRollChange: "keeps",
+          linkBytesPerSecond: Infinity,
           connectMs: 20,
           insecureOnly: false,
           ...traits,

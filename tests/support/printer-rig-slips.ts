@@ -6,9 +6,9 @@ import { pictureOf } from "@/scripts/bench/drawn-picture"
 import type { FakePrinter } from "@/tests/support/fake-bluetooth-printer"
 
 /** Uneven greys, so that bands are full and hold bytes of every kind. */
-function speckles(width: number, height: number): Pixels {
+function speckles(width: number, height: number, isBlack = false): Pixels {
   const data = new Uint8Array(width * height * 4)
-  for (let at = 0; at < width * height; at++)
+  for (let at = 0; !isBlack && at < width * height; at++)
     data[at * 4 + 1] = Math.imul(at, 0x9e3779b1) >>> 24
   return { width, height, data }
 }
@@ -19,9 +19,10 @@ export const builder = createJobBuilder(
     measure: (word) => word.length * 12,
     drawLine: (line, rows) => speckles(line.widthDots, rows),
     drawModules: (_grid, width, rows) => speckles(width, rows),
-    openPicture: (file) => pictureOf(speckles(384, file.length)),
+    openPicture: (file) => pictureOf(speckles(384, file.length, file[0] === 1)),
   },
-  async (path) => new Uint8Array(Number(path)),
+  async (path) =>
+    new Uint8Array(parseInt(path)).fill(path.endsWith("black") ? 1 : 0),
 )
 
 export const text = (content: string): Content => ({
@@ -34,6 +35,12 @@ export const photo = (rows: number): Content => ({
   kind: "image",
   content: "",
   imagePath: String(rows),
+})
+
+export const blackPicture = (rows: number): Content => ({
+  ...photo(rows),
+  imagePath: `${rows} black`,
+  treatment: "photo",
 })
 
 /** Numbered lines of 31 characters, each starting with `tag`. */

@@ -1,16 +1,5 @@
-import { copiesLeft } from "@/lib/sending/history/history-entry"
 import { connectedRig } from "@/tests/support/printer-rig"
 import { paperOf, photo } from "@/tests/support/printer-rig-slips"
-
-export const MODELS = [
-  "cheap",
-  "tired",
-  "good",
-  "chatty",
-  "basic",
-  "eager",
-  "silent",
-]
 
 /** Two lines, two bands and two lines, with a feed and a cut. */
 const SETTINGS = {
@@ -22,8 +11,6 @@ const SETTINGS = {
 }
 const PICTURE_ROWS = 30
 const SLIP_ROWS = 4 * 30 + PICTURE_ROWS
-export const FEED_ROWS = 2 * 30
-export const COPY_ROWS = SLIP_ROWS + FEED_ROWS
 
 /** The slips that are all there, and not in two parts on two rolls. */
 export function wholeSlips(printer, rollEnd = -1) {
@@ -60,19 +47,18 @@ export async function pointsOn(model) {
 export async function stopAt(model, point, stop) {
   const rig = await connectedRig({ printer: { model }, settings: SETTINGS })
   let count = 0
-  let rowsAtStop
-  rig.printer.onPiece = () => {
-    if (count++ !== point) return
-    rowsAtStop = paperOf(rig.printer).rows
-    stop(rig.printer)
-  }
-  const entry = await rig.print(photo(PICTURE_ROWS))
+  rig.printer.onPiece = () => void (count++ === point && stop(rig.printer))
+  const attempt = await rig.print(photo(PICTURE_ROWS))
   await rig.wait(3000)
-  return { rig, entry, rowsAtStop, whole: wholeSlips(rig.printer) }
+  return { rig, attempt }
 }
 
-export async function printWhatIsLeft(rig, entry) {
-  if (copiesLeft(entry) > 0)
-    expect(await rig.printRest(entry)).toMatchObject({ status: "sent" })
-  await rig.wait(3000)
+/** The user looks at a slip that is in doubt, and counts it if it is whole. */
+export async function printWhatIsLeft(rig, { printed, next }, whole) {
+  expect(whole - printed).toBeGreaterThanOrEqual(0)
+  expect(whole - printed).toBeLessThanOrEqual(next === "unsure" ? 1 : 0)
+  if (whole < 3)
+    expect(
+      await rig.print(photo(PICTURE_ROWS), { copies: 3 - whole }),
+    ).toMatchObject({ status: "sent" })
 }

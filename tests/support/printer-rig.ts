@@ -2,106 +2,40 @@ import { type Clock, sleep } from "@/lib/clock"
 import { composeSetup, customSegments } from "@/lib/commands/attached"
 import type { CustomCommand } from "@/lib/commands/custom-command"
 import { bytesOf } from "@/lib/escpos/segment"
-import { createEntryLog } from "@/lib/sending/history/entry-log"
-import type { HistoryEntry } from "@/lib/sending/history/history-entry"
-import { createSaleNumbers } from "@/lib/sending/history/sale-numbers"
+import { codeOf, type FailureCode } from "@/lib/failure"
 import type { SendOptions } from "@/lib/sending/printer-queue"
-import { createProgressTracker, type Progress } from "@/lib/sending/progress"
 import { runCommand } from "@/lib/sending/run-command"
-import { createSpooler } from "@/lib/sending/spooler"
+import {
+  type JobWatcher,
+  type PauseReason,
+  sendSlips,
+} from "@/lib/sending/send-slips"
 import type { Settings } from "@/lib/settings"
-import { composeSlip, withNumber } from "@/lib/slip/compose"
-import { usesField } from "@/lib/slip/default-text"
-import type { Content, Slip } from "@/lib/slip/slip"
+import { composeSlip } from "@/lib/slip/compose"
+import { allSlips } from "@/lib/slip/job"
+import type { Content } from "@/lib/slip/slip"
 import { slipSource } from "@/lib/slip/slip-source"
 import { createSimulatedClock } from "@/scripts/simulated-clock"
 import { installFakeBluetooth } from "@/tests/support/fake-bluetooth"
 import type { PrinterTraits } from "@/tests/support/fake-bluetooth-printer"
 import { builder } from "@/tests/support/printer-rig-slips"
-import {
-  deviceOf,
-  launchQueue,
-  newDisk,
-  type QueueDisk,
-} from "@/tests/support/rig-queue"
-
-const MOMENT = { date: new Date("2025-03-03T14:05:00Z"), offset: "+00:00" }
-
-/** What survives a restart. */
-export type Disk = QueueDisk & {
-  commands: CustomCommand[]
-  entries: Map<string, HistoryEntry>
-}
+import { deviceOf, launchQueue, newDisk } from "@/tests/support/rig-queue"
 
 export { deviceOf }
 
-let lastId = 0
+const MOMENT = { date: new Date("2025-03-03T14:05:00Z"), offset: "+00:00" }
 
-/** One run of the app, wired as its stores wire it. */
-function launch(base: Clock, disk: Disk) {
-  const app = launchQueue(base, disk)
-  const { clock, store, record, queue } = app
-  const screen = Object.assign(app.screen, {
-    progress: null as Progress | null,
-    progresses: [] as Progress[],
-    waiting: [] as string[],
-  })
-  const tracker = createProgressTracker({
-    queue,
-    waitsBetweenCopies: () => disk.settings.waitBetweenCopies,
-    onProgress(progress) {
-      screen.progress = progress
-      if (progress) screen.progresses.push(progress)
-    },
-  })
-  const change = (isIt: (entry: HistoryEntry) => boolean, fields: object) => {
-    for (const entry of [...disk.entries.values()].filter(isIt))
-      disk.entries.set(entry.id, { ...entry, ...fields })
-  }
-  const log = createEntryLog({
-    record,
-    saveEntry: (entry) =>
-      store("history", () => {
-        disk.entries.set(entry.id, entry)
-        change(({ id }) => id === entry.restOfId, { restTaken: true })
-      }),
-    saveOutcome: (entryId, outcome) =>
-      store("history", () => change(({ id }) => id === entryId, outcome)),
-    saveAfterJobDone: (sale) =>
-      store("history", () =>
-        change(({ saleId }) => saleId === sale, { afterJob: "done" }),
-      ),
-    saveUnsaved: async () => {},
-    onChange() {},
-  })
-  const numbers = createSaleNumbers({
-    numberSlip: async (slip) =>
-      slip.options.number === null && usesField(slip.options, "no")
-        ? withNumber(
-            slip,
-            await store("numbers", () => disk.settings.nextSlipNumber++),
-          )
-        : slip,
-    saveSaleNumber: (saleId, number) =>
-      store("history", () => {
-        for (const entry of disk.entries.values())
-          if (entry.saleId === saleId)
-            disk.entries.set(entry.id, withNumber(entry, number))
-      }),
-  })
-  const spooler = createSpooler({
-    queue,
-    tracker,
-    log,
-    clock,
-    builder: async () => builder,
-    setup: () => composeSetup(disk.settings, disk.commands),
-    numbers,
-    newId: () => String(++lastId),
-    onWaiting: (ids) => (screen.waiting = ids),
-  })
-
-  return { ...app, tracker, log, spooler, screen }
+/** All that the sender has reported of a job. */
+export type Attempt = {
+  status: "sending" | "sent" | "failed"
+  error: FailureCode | null
+  printed: number
+  /** The slip behind those, if it has started. */
+  next: "unsure" | "spoiled" | null
+  isConfirmed: boolean | null
+  pauses: (PauseReason | null)[]
+  /** Of the whole job. */
+  share: number
 }
 
 export type RigOptions = {
@@ -112,30 +46,81 @@ export type RigOptions = {
   appClock?: Clock
 }
 
+type PrintOptions = SendOptions & {
+  watcher?: JobWatcher
+  send?: typeof sendSlips
+}
+
 /** The real sender and adapter on a fake phone with one printer, in simulated time. */
 export function createRig(options: RigOptions = {}) {
   const clock = createSimulatedClock()
   const bluetooth = installFakeBluetooth({ apiLevel: options.apiLevel, clock })
   bluetooth.setPermitted(true)
   const printer = bluetooth.addPrinter({ model: "cheap", ...options.printer })
-  const disk: Disk = {
-    ...newDisk(options.settings),
-    commands: [],
-    entries: new Map(),
+  const disk = { ...newDisk(options.settings), commands: [] as CustomCommand[] }
+  const launch = () => launchQueue(options.appClock ?? bluetooth.appClock, disk)
+  let cancelling = new AbortController()
+
+  function jobOf(content: Content, changes?: Partial<Settings>) {
+    const settings = { ...disk.settings, ...changes }
+    const slip = composeSlip(content, settings, MOMENT, "en")
+    return builder.build(
+      slipSource(slip),
+      composeSetup(settings, disk.commands),
+    )
   }
-  const start = () => launch(options.appClock ?? bluetooth.appClock, disk)
+
+  function start(
+    content: Content,
+    settings?: Partial<Settings>,
+    { watcher, send = sendSlips, ...sendOptions }: PrintOptions = {},
+  ): Promise<Attempt> {
+    const attempt: Attempt = {
+      status: "sending",
+      error: null,
+      printed: 0,
+      next: null,
+      isConfirmed: null,
+      pauses: [],
+      share: 0,
+    }
+    const note = (change: Partial<Attempt>) => Object.assign(attempt, change)
+    return rig.app.queue
+      .enqueue(async (connected) => {
+        rig.attempt = attempt
+        cancelling = new AbortController()
+        const job = await jobOf(content, settings)
+        await send(job, connected(), {
+          cancel: cancelling.signal,
+          beforeSlip: async () => note({ next: "unsure" }),
+          onSpoiled: () => note({ next: "spoiled" }),
+          onPrinted: (printed, isConfirmed) =>
+            note({ printed, isConfirmed, next: null }),
+          onPause: (reason) => attempt.pauses.push(reason),
+          onProgress: (index, share) =>
+            note({ share: (index + share) / job.slipCount }),
+          ...watcher,
+        })
+      }, sendOptions)
+      .then(
+        () => note({ status: "sent" }),
+        (error) => note({ status: "failed", error: codeOf(error) }),
+      )
+  }
 
   const rig = {
     clock,
     bluetooth,
     printer,
     disk,
-    app: start(),
+    app: launch(),
+    /** The job that is under way, or else the last one. */
+    attempt: null as Attempt | null,
     run: clock.run,
     wait: (ms: number) => clock.run(sleep(clock, ms)),
     /** Resolves once all that was queued is done. */
     idle: () => clock.run(rig.app.queue.enqueue(async () => {})),
-    entries: () => [...disk.entries.values()],
+    learned: () => disk.learned.get(printer.address),
     /** What the status chip shows: the printer's name, or else the status. */
     chip() {
       const { chip } = rig.app.screen
@@ -150,26 +135,15 @@ export function createRig(options: RigOptions = {}) {
     },
     /** A launch or a return to the foreground. */
     wake: () => rig.app.queue.wake(disk.lastPrinter),
-    slip: (content: Content, settings?: Partial<Settings>): Slip =>
-      composeSlip(content, { ...disk.settings, ...settings }, MOMENT, "en"),
-    start: (content: Content, settings?: Partial<Settings>) =>
-      rig.app.spooler.print(() => rig.slip(content, settings)),
-    print: (content: Content, settings?: Partial<Settings>) =>
-      clock.run(rig.start(content, settings)),
-    reprint: (entry: HistoryEntry, options?: SendOptions) =>
-      clock.run(rig.app.spooler.reprint(entry, options)),
-    printRest: (entry: HistoryEntry) =>
-      clock.run(rig.app.spooler.printRest(entry)),
+    start,
+    print: (...args: Parameters<typeof start>) => clock.run(start(...args)),
+    cancel: () => cancelling.abort(),
     /** Attaches a command that opens the drawer after each job. */
     attachDrawer: () =>
       disk.commands.push({
-        id: "1",
-        name: "Drawer",
         value: "1B 70 00 19 FA",
-        createdAt: "",
-        pinned: false,
         attachment: "afterJob",
-      }),
+      } as CustomCommand),
     command(bytes: ArrayLike<number>, options?: SendOptions) {
       const [command] = customSegments(Uint8Array.from(bytes), 384)
       return rig.app.queue.enqueueBrief(
@@ -177,20 +151,23 @@ export function createRig(options: RigOptions = {}) {
         options,
       )
     },
-    /** The bytes of one copy, as the builder makes them. */
-    async copyOf(slip: Slip, index = 0) {
-      const setup = composeSetup(disk.settings, disk.commands)
-      return bytesOf((await builder.build(slipSource(slip), setup)).slip(index))
-    },
+    /** A job's bytes, as the builder makes them. */
+    bytesOf: async (content: Content, settings?: Partial<Settings>) =>
+      bytesOf(allSlips(await jobOf(content, settings))),
     /** Calls `act` as the printer takes its `count`th write from now. */
     atWrite(count: number, act: () => void) {
       printer.onWrite = () => void (--count === 0 && act())
+    },
+    /** Calls `act` once the printer has printed this many rows from now. */
+    atRow(rows: number, act: () => void) {
+      printer.onPiece = (piece) =>
+        void (rows > 0 && (rows -= piece.rows) <= 0 && act())
     },
     /** Kills the app and launches it again, not yet connected. */
     restart() {
       rig.app.kill()
       bluetooth.restartApp()
-      rig.app = start()
+      rig.app = launch()
     },
   }
   return rig
@@ -202,6 +179,7 @@ export type Rig = ReturnType<typeof createRig>
 export async function connectedRig(options?: RigOptions): Promise<Rig> {
   const rig = createRig(options)
   await rig.connect()
+  await rig.run(rig.printer.idle())
   rig.printer.tearOff()
   return rig
 }

@@ -8,7 +8,11 @@ import type { Socket } from "@/lib/sending/pacing/socket"
 import type { StatusCheck } from "@/lib/sending/pacing/status-check"
 
 /** One answer may be lost. `ESC @` erases the `r` that other printers keep. */
-const PROBE = joinBytes([MARK_QUERY, MARK_QUERY, MARK_QUERY, spell("ESC @")])
+const PROBE_MARKS = 3
+const PROBE = joinBytes([
+  ...Array(PROBE_MARKS).fill(MARK_QUERY),
+  spell("ESC @"),
+])
 const PROBE_MS = 3000
 
 /** Some printers set both of these bits in every mark, and none sets one. */
@@ -40,23 +44,30 @@ export function createMarks(
 ): Marks {
   const proof = createProof(status, learned, clock)
   let expected: Expected[] = []
-  let probedAt = -Infinity
+  /** Their marks have come suspiciously fast. The next mark decides. */
+  let doubted: Expected[] = []
+  let probe = { marksLeft: 0, endsAt: -Infinity }
   let heardAt = -Infinity
   let lastByte: number | null = null
   let sayPaperOut = false
 
+  const isProbing = (): boolean =>
+    probe.marksLeft > 0 && clock.now() < probe.endsAt
+
   function takeMark(): void {
     heardAt = clock.now()
+    if (isProbing()) return void probe.marksLeft--
     const piece = expected.shift()
     if (!piece) return
-    proof.note(piece)
-    piece.onMark()
+    doubted.push(piece)
+    if (proof.note(piece) || expected.length === 0)
+      for (const { onMark } of doubted.splice(0)) onMark()
   }
 
   // Stray bytes look like marks, so a new value counts only if it comes twice.
   socket.onReply(({ kind, bytes: [byte] }) => {
     if (kind !== "mark" || (byte & SPARE_BITS) % SPARE_BITS !== 0) return
-    const isAsked = expected.length > 0 || clock.now() - probedAt < PROBE_MS
+    const isAsked = expected.length > 0 || isProbing()
     const isRepeated = isAsked && byte === lastByte
     const paperOutBits = byte & SENSOR_BITS.paperOut
     lastByte = isAsked ? byte : null
@@ -70,7 +81,7 @@ export function createMarks(
 
   return {
     probe() {
-      probedAt = clock.now()
+      probe = { marksLeft: PROBE_MARKS, endsAt: clock.now() + PROBE_MS }
       return socket.write(PROBE)
     },
     areAnswered: () => learned.current().markByte !== null,
@@ -80,6 +91,7 @@ export function createMarks(
     sayPaperOut: () => sayPaperOut && expected.length > 0,
     forget() {
       expected = []
+      doubted = []
       sayPaperOut = false
     },
   }

@@ -1,13 +1,13 @@
 import { joinBytes, NO_BYTES } from "@/lib/bytes"
 import { MARK_QUERY } from "@/lib/escpos/status"
-import type { PaceLimits } from "@/lib/sending/pacing/paces"
+import { bytesMs, type PaceLimits } from "@/lib/sending/pacing/paces"
 import type { Piece } from "@/lib/sending/pacing/pieces"
 import { MOST_LEAD_ROWS } from "@/lib/sending/pacing/proof"
 import { LATEST_ANSWER_MS } from "@/lib/sending/pacing/status-check"
 import { waitOn, type WaitingParts } from "@/lib/sending/pacing/waiting"
 
-/** A question for room is asked this early, so that its answer is in time. */
-const ROUND_TRIP_MS = 50
+/** Over the radio, each way. */
+const TRAVEL_MS = 25
 
 /** For the reply to a query of the user's. */
 const REPLY_MS = 200
@@ -90,7 +90,8 @@ export function createPacer(parts: PacerParts): Pacer {
     let end = 0
     for (const piece of pieces) {
       const [size, hasMark] = [sizeOf(piece), getsMark(piece)]
-      const record: Sent = { ...piece, size, hasMark, dueAt: Infinity }
+      const ms = piece.ms + bytesMs(size - piece.bytes.length) / limits().speed
+      const record: Sent = { ...piece, ms, size, hasMark, dueAt: Infinity }
       const onMark = (): void => void (record.markedAt = runningNow())
       const timing = { ...record, end: (end += size), writtenAt: 0, onMark }
       chunks.push(piece.bytes, hasMark ? MARK_QUERY : NO_BYTES)
@@ -123,7 +124,8 @@ export function createPacer(parts: PacerParts): Pacer {
   /** Until `time` has come, and a printer that answers is then without a fault. */
   function waitForTime(time: number, isForCount: boolean): Promise<void> {
     const dueAt = (): number => time + status.stoppedMs()
-    const askAt = (): number => dueAt() - (isForCount ? 0 : ROUND_TRIP_MS)
+    // For room, it is enough that the answer arrives by then.
+    const askAt = (): number => dueAt() - (isForCount ? 0 : 2 * TRAVEL_MS)
     const needsReport = (): boolean =>
       mayAsk() && (status.answers() ?? isForCount)
     return waitOn(parts, {
@@ -132,6 +134,7 @@ export function createPacer(parts: PacerParts): Pacer {
       mayAsk: mayAsk(),
       askAt,
       dueAt,
+      busyUntil: () => (unfinished().at(-1)?.dueAt ?? 0) + status.stoppedMs(),
     })
   }
 
@@ -214,7 +217,7 @@ export function createPacer(parts: PacerParts): Pacer {
     let time = sent[last].markedAt ?? -Infinity
     for (let at = index; at >= 0 && rows < lead(); rows += sent[at--].rows)
       time += TIRED * sent[at].ms
-    if (!isProvenBy(piece)) time = Math.max(time, piece.dueAt)
+    if (!isProvenBy(piece)) time = Math.max(time, piece.dueAt + TRAVEL_MS)
     await waitForTime(time, true)
   }
 

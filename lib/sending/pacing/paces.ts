@@ -1,5 +1,5 @@
-import { BAND_HEADER_BYTES } from "@/lib/escpos/bands"
-import type { Segment } from "@/lib/escpos/segment"
+import { RASTER_HEADER_BYTES } from "@/lib/escpos/raster"
+import { rasterRows, type Segment } from "@/lib/escpos/segment"
 import { DOTS_PER_MM } from "@/lib/geometry"
 import type { Pace } from "@/lib/settings"
 
@@ -10,6 +10,8 @@ export type PaceLimits = {
   speed: number
   /** A full buffer makes the write wait, so no byte can be lost. */
   hasFlowControl: boolean
+  /** The printer is asked nothing, so a band can go in parts as it is. */
+  keepsBands?: boolean
 }
 
 /** The windows leave room for 30 s of queries in a 4 KB and a 1 KB buffer. */
@@ -33,15 +35,19 @@ function countDots(bytes: Uint8Array): number {
   return count
 }
 
-function bandMs({ bytes, rows }: Segment): number {
-  const pixels = bytes.subarray(BAND_HEADER_BYTES)
-  const width = pixels.length / rows
-  let ms = bytesMs(BAND_HEADER_BYTES)
-  for (let row = 0; row < rows; row++) {
-    const dots = countDots(pixels.subarray(row * width, (row + 1) * width))
-    ms += Math.max(bytesMs(width), ROW_MS, dots * DOT_MS)
-  }
-  return ms
+function printingMs(pixels: Uint8Array, rows: number): number {
+  return Math.max(rows * ROW_MS, countDots(pixels) * DOT_MS)
+}
+
+/** A raster prints row by row as it is read. Columns print only once all are read. */
+function bandMs(band: Segment): number {
+  const { bytes, rows } = band
+  return (
+    rasterRows(band)?.reduce(
+      (ms, row) => ms + Math.max(bytesMs(row.length), printingMs(row, 1)),
+      bytesMs(RASTER_HEADER_BYTES),
+    ) ?? bytesMs(bytes.length) + printingMs(bytes, rows)
+  )
 }
 
 /** How long a cheap clone takes over a segment. */

@@ -46,7 +46,8 @@ function cutUp(piece: Piece, limits: PaceLimits): Piece[] {
 
 function split(segment: Segment, limits: PaceLimits): Segment[] {
   const { kind, rows } = segment
-  if (kind === "band") return splitBand(segment, mostBytes(limits))
+  if (kind === "band" && !limits.keepsBands)
+    return splitBand(segment, mostBytes(limits))
   const isLines = kind === "text" || (kind === "ending" && rows > 0)
   return isLines ? splitLines(segment) : [segment]
 }

@@ -1,4 +1,5 @@
 import type { Clock } from "@/lib/clock"
+import { LINE_ROWS } from "@/lib/geometry"
 import type { LearnedStore } from "@/lib/sending/learned"
 import { bytesMs } from "@/lib/sending/pacing/paces"
 import type { StatusCheck } from "@/lib/sending/pacing/status-check"
@@ -34,7 +35,10 @@ type Point = { at: number; writtenAt: number; row: number; byte: number }
 type Gap = { fromRow: number; rowMs: number; isText: boolean }
 
 /** Decides from the marks' timing whether they wait for the paper. */
-export type Proof = { note(piece: Timed): void }
+export type Proof = {
+  /** Takes a mark. False if it came too fast, and one more such ends the proof. */
+  note(piece: Timed): boolean
+}
 
 export function createProof(
   status: StatusCheck,
@@ -45,7 +49,9 @@ export function createProof(
   let last: Point = { at: -Infinity, writtenAt: -Infinity, row: 0, byte: 0 }
   let base = last
   let gaps: Gap[] = []
-  let tooFast = { rows: 0, size: 0 }
+  /** What the latest marks that did not wait for the paper stood behind. */
+  let prompt = { rows: 0, size: 0 }
+  let isDoubted = false
 
   /** Null unless the time between two marks can only be the paper's. */
   function gapBetween(from: Point, to: Point): Gap | null {
@@ -77,23 +83,22 @@ export function createProof(
       gaps = gap ? [...gaps.slice(-TEXT_GAPS), gap] : []
       if (gaps.slice(-PICTURE_GAPS).every(({ isText }) => !isText))
         prove(PICTURE_GAPS, () => MOST_LEAD_ROWS)
-      // The parser is held up, so it is no further ahead than it has come.
+      // The parser is held up, so it is within a line of how far it had come.
       if (gaps.slice(-TEXT_GAPS).every(({ isText }) => isText))
-        prove(TEXT_GAPS, ([first]) => first.fromRow)
+        prove(TEXT_GAPS, ([first]) => first.fromRow + LINE_ROWS)
     }
     base = point
   }
 
-  function withdrawIfTooFast(piece: Timed, waitedMs: number): void {
+  /** Whether the marks up to this one have come faster than any paper moves. */
+  function outrunsPaper(piece: Timed, waitedMs: number): boolean {
     const lead = learned.current().leadRows ?? Infinity
-    const rows = tooFast.rows + piece.rows
-    const size = tooFast.size + piece.size
+    const rows = prompt.rows + piece.rows
+    const size = prompt.size + piece.size
     const paperMs = Math.max(STEP_ROWS, rows - lead) * FASTEST_ROW_MS
-    const isTooFast = waitedMs < (2 / 3) * paperMs
-    tooFast = isTooFast ? { rows, size } : { rows: 0, size: 0 }
-    if (tooFast.rows < lead + STEP_ROWS && tooFast.size < BAND_BYTES) return
-    gaps = []
-    void learned.change({ leadRows: null })
+    const isPrompt = waitedMs < (2 / 3) * paperMs
+    prompt = isPrompt ? { rows, size } : { rows: 0, size: 0 }
+    return prompt.rows >= lead + STEP_ROWS || prompt.size >= BAND_BYTES
   }
 
   return {
@@ -103,13 +108,17 @@ export function createProof(
       if (writtenAt - last.at > IDLE_MS) {
         last = { ...last, row: 0 }
         gaps = []
-        tooFast = { rows: 0, size: 0 }
+        prompt = { rows: 0, size: 0 }
       }
       last = { at, writtenAt, row: last.row + rows, byte: last.byte + size }
-      if (roundTripMs < Infinity && rows > 0)
-        withdrawIfTooFast(piece, at - writtenAt - roundTripMs)
+      if (roundTripMs < Infinity && rows > 0) {
+        const wasDoubted = isDoubted
+        isDoubted = outrunsPaper(piece, at - writtenAt - roundTripMs)
+        if (wasDoubted && isDoubted) void learned.change({ leadRows: null })
+      }
       roundTripMs = Math.min(roundTripMs, at - writtenAt)
       noteGap(last)
+      return !isDoubted || learned.current().leadRows === null
     },
   }
 }

@@ -1,3 +1,4 @@
+import type { Clock } from "@/lib/clock"
 import { FIRST_TEXT_BYTE } from "@/lib/escpos/control-codes"
 import {
   AUTOMATIC_STATUS_BYTES,
@@ -11,8 +12,13 @@ import {
 /** Starts the text with which a printer answers `GS I`. */
 const TEXT_HEADER = 0x5f
 
-/** Letters, less those that are also common replies. */
-const STARTS_WORD = /(?![RVclorv])[a-zA-Z]/
+const LETTER = /[a-z]/i
+
+/** Two letters or more, of which one is never a reply. */
+const WORD = /^(?=..).*[^RVcorv]/
+
+/** The letters of a word come within this time of each other. */
+const WORD_GAP_MS = 10
 
 export type Reply = {
   kind: "mark" | "status" | "automatic" | "xon" | "xoff" | "other"
@@ -33,11 +39,13 @@ export type ReplyReader = {
 }
 
 export function createReplyReader(
+  clock: Clock,
   onReply: (reply: Reply) => void,
 ): ReplyReader {
   let automatic: number[] = []
   let isInText = false
-  let isInWord = false
+  let letters: number[] = []
+  let cancelGap = (): void => {}
   let diversion: { to(bytes: number[]): void; wantsAutomatic: boolean } | null =
     null
 
@@ -63,10 +71,6 @@ export function createReplyReader(
         emit("automatic", automatic.splice(0))
       return
     }
-    // Bluetooth modules send words, such as READY. A word ends with its read.
-    isInWord &&= byte >= FIRST_TEXT_BYTE
-    if (isInWord) return emit("other", [byte])
-    isInWord = STARTS_WORD.test(String.fromCharCode(byte))
     if (isStatusByte(byte)) return emit("status", [byte])
     dropAutomatic()
     if (startsAutomaticStatus(byte)) return void (automatic = [byte])
@@ -74,14 +78,32 @@ export function createReplyReader(
     emit(isSensorByte(byte) ? "mark" : "other", [byte])
   }
 
+  // Bluetooth modules send words, and the R of READY is also a status byte.
+  function endLetters(): void {
+    const run = letters
+    letters = []
+    cancelGap()
+    if (WORD.test(String.fromCharCode(...run))) emit("other", run)
+    else run.forEach(readByte)
+  }
+
   return {
     read(bytes) {
-      isInWord = false
-      bytes.forEach(readByte)
+      for (const byte of bytes) {
+        if (!isInText && LETTER.test(String.fromCharCode(byte))) {
+          letters.push(byte)
+        } else {
+          endLetters()
+          readByte(byte)
+        }
+      }
+      cancelGap()
+      if (letters.length > 0) cancelGap = clock.after(WORD_GAP_MS, endLetters)
     },
     divert(to, wantsAutomatic) {
       diversion = { to, wantsAutomatic }
       return () => {
+        endLetters()
         dropAutomatic()
         diversion = null
       }

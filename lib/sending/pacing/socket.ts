@@ -1,4 +1,5 @@
 import { type Clock, within } from "@/lib/clock"
+import { STATUS_QUERIES } from "@/lib/escpos/status"
 import { codeOf, Failure } from "@/lib/failure"
 import {
   createReplyReader,
@@ -58,10 +59,11 @@ export function createSocket(
   let lastWriteAt = -Infinity
   let pauseEndsAt = -Infinity
 
-  const reader = createReplyReader((reply) => {
+  const reader = createReplyReader(clock, (reply) => {
     if (reply.kind === "xon" || reply.kind === "xoff")
       isHeldByXoff = reply.kind === "xoff"
     listeners.forEach((listener) => listener(reply))
+    wake()
   })
   const wake = (): void => waits.forEach((test) => test())
   const stopReading = port.onData((bytes) => {
@@ -123,8 +125,10 @@ export function createSocket(
       return () => void listeners.delete(listener)
     },
     async write(bytes, onChunk) {
+      // A question is no chunk of a job, and needs no pause.
+      if (bytes === STATUS_QUERIES) return writeChunk(bytes)
       for (let at = 0; at < bytes.length; at += CHUNK_BYTES) {
-        if (at > 0) await pause(pauseEndsAt - clock.now())
+        await pause(pauseEndsAt - clock.now())
         const chunk = bytes.subarray(at, at + CHUNK_BYTES)
         onChunk?.(at + chunk.length)
         await writeChunk(chunk)

@@ -5,18 +5,19 @@ import {
   saysPaperLow,
   STATUS_QUERIES,
   STATUS_QUERY_NUMBERS,
+  STOP_BITS,
 } from "@/lib/escpos/status"
 import type { LearnedStore } from "@/lib/sending/learned"
 import type { Socket } from "@/lib/sending/pacing/socket"
 
 /** The answers to one question come together, within this time of each other. */
-const ANSWER_GAP_MS = 50
+const ANSWER_GAP_MS = 250
 
 /** By now, the answer to a printer's first question is not expected any more. */
 export const LATEST_ANSWER_MS = 1500
 
-/** The longest that a printer goes unasked while it is waited for. */
-export const LONGEST_POLL_MS = 1500
+/** A fault is found within this time of its start. */
+const NOTICE_MS = 1500
 
 const ALL_WELL = 0x12
 
@@ -81,8 +82,9 @@ export function createStatusCheck(
     isRepeated = String(bytes) === lastAnswers
     lastAnswers = String(bytes)
     last = { askedAt: questions.shift()!, heardAt: clock.now(), faults }
-    if (before.fault || reportedFault())
-      stoppedMs += Math.min(last.askedAt - before.askedAt, LONGEST_POLL_MS)
+    const betweenMs = last.askedAt - before.askedAt
+    if (before.fault) stoppedMs += betweenMs
+    else if (reportedFault()) stoppedMs += Math.min(betweenMs, NOTICE_MS)
     if (faults.length === 0) onPaperLevel?.(bytes.some(saysPaperLow))
     if (!isRepeated) return
     const { falseFault } = learned.current()
@@ -94,6 +96,13 @@ export function createStatusCheck(
 
   socket.onReply(({ kind, bytes }) => {
     if (kind !== "status" || questions.length === 0) return
+    // The feed button is held, or the byte is stray. Neither starts a report.
+    if (
+      answers.length === 0 &&
+      bytes[0] & STOP_BITS.feedButton &&
+      !saysPaperLow(bytes[0])
+    )
+      return
     cancelGap()
     const expected = replyCount() || STATUS_QUERY_NUMBERS.length
     if (answers.push(bytes[0]) === expected) readReport()

@@ -6,11 +6,13 @@ import type { Marks } from "@/lib/sending/pacing/marks"
 import { PATIENCE_MS, type Socket, STALL_MS } from "@/lib/sending/pacing/socket"
 import {
   LATEST_ANSWER_MS,
-  LONGEST_POLL_MS,
   type StatusCheck,
 } from "@/lib/sending/pacing/status-check"
 
 const POLL_MS = 500
+
+/** Questions pile up in a printer that has stopped, so it is asked less often. */
+const STALLED_POLL_MS = 1500
 
 /** Why a job is waiting for its printer. */
 export type PauseReason = "tooHot" | "printerError" | "stalled"
@@ -36,9 +38,12 @@ export type Wait = {
   isDone(): boolean
   /** False while the last byte written may be inside a command. */
   mayAsk: boolean
-  /** The time from which a report is needed, and before which the wait cannot end. */
+  /** A report is needed that was asked for at this time or later. */
   askAt?(): number
+  /** The wait cannot end before this time. */
   dueAt?(): number
+  /** Until then silence is no stall: some printers answer only behind their work. */
+  busyUntil?(): number
   /** Takes a turn with each question to a printer that has stalled with no fault. */
   onStall?(): Promise<unknown>
 }
@@ -91,7 +96,7 @@ export async function waitOn(parts: WaitingParts, wait: Wait): Promise<void> {
     const start = clock.now()
     const heardAt = marks.heardAt()
     const report = status.last()
-    const pollMs = stuckMs < STALL_MS ? POLL_MS : LONGEST_POLL_MS
+    const pollMs = stuckMs < STALL_MS ? POLL_MS : STALLED_POLL_MS
     const isPollDue = start >= Math.max(polledAt, heardAt) + pollMs
     // Also after an answer to an earlier question, which a lost one leads to.
     const isReportNeeded =
@@ -113,7 +118,8 @@ export async function waitOn(parts: WaitingParts, wait: Wait): Promise<void> {
       () => marks.heardAt() > heardAt || status.last() !== report || isDone(),
       Math.min(...nextAt) - clock.now(),
     )
-    const isMoving = marks.heardAt() > heardAt || (!fault && start < dueAt())
+    const isBusy = !fault && start < Math.max(dueAt(), wait.busyUntil?.() ?? 0)
+    const isMoving = isBusy || marks.heardAt() > heardAt
     // Time for which Android froze the app does not count.
     const waitedMs = Math.min(clock.now() - start, 2 * POLL_MS)
     stuckMs = isMoving ? 0 : stuckMs + waitedMs

@@ -17,9 +17,12 @@ const band = (rowBytes: number, rows: number) => [
   ...Array(rowBytes * rows).fill(0xff),
 ]
 
-function setUp(name = "cheap") {
+function setUp(name = "cheap", differences = {}) {
   const clock = createSimulatedClock()
-  const printer = createRecordingPrinter(modelAt(name), clock)
+  const printer = createRecordingPrinter(
+    { ...modelAt(name), ...differences },
+    clock,
+  )
   const replies: [number, number][] = []
   const open = () =>
     printer.open((bytes) =>
@@ -44,6 +47,9 @@ test.each([
   ["a line", "tired", lines(1), 125],
   ["a line of double height", "cheap", [0x1d, 0x21, 1, ...lines(1)], 120.26],
   ["a cut", "good", [0x1d, 0x56, 1], 300],
+  ["a cut", "heavy", [0x1d, 0x56, 1], 1000],
+  ["a black band", "heavy", band(48, 24), 202.3],
+  ["a line", "brisk", lines(1), 41.67],
   ["a band that waits for its bytes", "cheap", band(48, 24), 100.87],
   ["a band that waits for the paper", "good", band(48, 24), 33.47],
 ])(
@@ -51,7 +57,7 @@ test.each([
   async (_what, name, bytes, ms) => {
     const { printer, write, wait } = setUp(name)
     await write(bytes)
-    await wait(1000)
+    await wait(2000)
     expect(printer.lastDotMs()).toBeCloseTo(20 + ms, 1)
     expect(floorMs(Uint8Array.from(bytes), modelAt(name))).toBeCloseTo(ms, 1)
   },
@@ -103,12 +109,24 @@ test("a printer that lacks marks keeps a stray r", async () => {
   expect(paper().lines).toEqual(["r"])
 })
 
-test("the chatty printer sends XON, and automatic status also at a fault", async () => {
+test("the chatty printer sends words, XON, and automatic status also at a fault", async () => {
   const { printer, wait, heard } = setUp("chatty")
   await wait(3500)
   printer.setFaults({ isCoverOpen: true })
   await wait(100)
-  expect(heard()).toEqual([0x11, 0x11, 0x11, 0x10, 0, 0, 0, 0x38, 0, 0, 0])
+  expect(heard()).toEqual([
+    ...Buffer.from("READY\x11OK\r\n"),
+    0x11,
+    0x11,
+    0x10,
+    0,
+    0,
+    0,
+    0x38,
+    0,
+    0,
+    0,
+  ])
 })
 
 test.each([
@@ -191,4 +209,28 @@ test("a missed reply never comes, and a late one holds back those behind it", as
     [1240, 0x12],
     [1240, 0x12],
   ])
+})
+
+test("the ahead printer answers a mark with 192 rows still to print", async () => {
+  const { printer, write, wait, replies } = setUp("ahead")
+  await write(lines(10), MARK)
+  await wait(1000)
+  const [[at]] = replies
+  expect((printer.lastDotMs() - (at - 20)) * 0.72).toBeCloseTo(180, -1)
+})
+
+test("a motor start is a row that finds the paper still", async () => {
+  const { printer, write, wait } = setUp()
+  await write(lines(2), MARK, band(48, 24))
+  await wait(1000)
+  await write(lines(1))
+  await wait(1000)
+  expect(printer.motorStarts()).toBe(2)
+})
+
+test("a printer without GS v 0 prints its pixels as text", async () => {
+  const { write, wait, paper } = setUp("cheap", { knowsRaster: false })
+  await write([0x1d, 0x76, 0x30, 0, 2, 0, 1, 0, 0x7e, 0x7e, 0x0a])
+  await wait(1000)
+  expect(paper().lines).toEqual(["0~~"])
 })

@@ -1,10 +1,11 @@
 import { createReplyReader } from "@/lib/sending/pacing/replies"
+import { createSimulatedClock } from "@/scripts/simulated-clock"
 
 const bytesOf = (hex) => Buffer.from(hex.replaceAll(" ", ""), "hex")
 
 function readerWithLog() {
   const log = []
-  const reader = createReplyReader(({ kind, bytes }) =>
+  const reader = createReplyReader(createSimulatedClock(), ({ kind, bytes }) =>
     log.push(`${kind} ${Buffer.from(bytes).toString("hex")}`),
   )
   return { reader, log }
@@ -17,6 +18,8 @@ test.each([
   ["30 00 11 12 0c 00 03", "xon 11,status 12,automatic 30000c00,mark 03"],
   ["10 00 ff 00", "other 1000,other ff,mark 00"],
   ["5f 72 30 00 00", "other 5f,other 72,other 30,other 00,mark 00"],
+  ["52 45 41 44 59 00", "other 5245414459,mark 00"],
+  ["72 72 52 12", "status 72,status 72,status 52,status 12"],
   ["5f 12", "other 5f,status 12"],
 ])("%s is read as %s, at once or byte by byte", (hex, expected) => {
   const whole = readerWithLog()

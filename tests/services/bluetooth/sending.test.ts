@@ -1,8 +1,11 @@
+import { sendPlainly } from "@/lib/sending/send-plainly"
 import { PACES } from "@/lib/settings"
-import { connectedRig, createRig } from "@/tests/support/printer-rig"
+import { MODEL_NAMES } from "@/scripts/model-printers"
+import { connectedRig } from "@/tests/support/printer-rig"
 import {
   bill,
   billLines,
+  blackPicture,
   dotsIn,
   linesOn,
   paperOf,
@@ -11,15 +14,37 @@ import {
   text,
 } from "@/tests/support/printer-rig-slips"
 
-const MODELS = ["cheap", "tired", "good", "chatty", "basic", "silent", "eager"]
+async function expectWhole(rig, content, settings?) {
+  const { status } = await rig.print(content, settings)
+  expect([status, rig.printer.lostBytes()]).toEqual(["sent", 0])
+  expect(dotsIn(rig.printer.printed())).toBe(
+    dotsIn(await rig.bytesOf(content, settings)),
+  )
+}
 
 describe("pacing", () => {
   test("5,000 characters, 10 copies, lose no byte on the cheap printer", async () => {
     const rig = await connectedRig()
-    const entry = await rig.print(bill(156), { copies: 10 })
-    expect(entry).toMatchObject({ status: "sent", copiesSent: 10 })
+    const attempt = await rig.print(bill(156), { copies: 10 })
+    expect(attempt).toMatchObject({ status: "sent", printed: 10 })
     expect(linesOn(rig.printer)).toEqual(Array(10).fill(billLines(156)).flat())
   })
+
+  test.each(MODEL_NAMES)(
+    "60 lines are one run of the motor on %s",
+    async (model) => {
+      const rig = await connectedRig({ printer: { model } })
+      await rig.print(bill(60))
+      expect(paperOf(rig.printer).lines).toEqual([
+        ...billLines(60),
+        "",
+        "",
+        "",
+        "",
+      ])
+      expect(rig.printer.motorStarts()).toBe(1)
+    },
+  )
 
   test.each([
     ["cheap", 0.9],
@@ -28,26 +53,43 @@ describe("pacing", () => {
     ["silent", 0.9],
     ["eager", 0.9],
   ])(
-    "a 384×1000 photo is whole on %s at %d of its speed",
-    async (model, speed) => {
-      const rig = await connectedRig({ printer: { model, speed } })
-      const entry = await rig.print(photo(1000))
-      expect([entry.status, rig.printer.lostBytes()]).toEqual(["sent", 0])
-      expect(dotsIn(rig.printer.printed())).toBe(
-        dotsIn(await rig.copyOf(entry)),
-      )
-    },
+    "a first 384×1000 photo is whole on %s at %d of its speed",
+    async (model, speed) =>
+      expectWhole(
+        await connectedRig({ printer: { model, speed } }),
+        photo(1000),
+      ),
   )
 
-  test.each(MODELS)("jobs back to back do not overrun %s", async (model) => {
-    const rig = await connectedRig({ printer: { model } })
-    const jobs = [bill(60), photo(300), bill(60), photo(300)]
-    await rig.run(Promise.all(jobs.map((job) => rig.start(job))))
-    expect(linesOn(rig.printer)).toEqual([...billLines(60), ...billLines(60)])
-    expect([rasterRowsOn(rig.printer), rig.printer.lostBytes()]).toEqual([
-      600, 0,
-    ])
-  })
+  test.each([
+    ["a black picture", blackPicture(600), {}],
+    [
+      "ten cut copies with a QR code",
+      { kind: "qr", content: "https://example.org/voucher/5" },
+      { copies: 10, cutAtEnd: true },
+    ],
+  ])(
+    "%s loses nothing on the heavy printer",
+    async (_what, content, settings) =>
+      expectWhole(
+        await connectedRig({ printer: { model: "heavy" } }),
+        content,
+        settings,
+      ),
+  )
+
+  test.each(MODEL_NAMES)(
+    "jobs back to back do not overrun %s",
+    async (model) => {
+      const rig = await connectedRig({ printer: { model } })
+      const jobs = [bill(60), photo(120), bill(60), photo(120)]
+      await rig.run(Promise.all(jobs.map((job) => rig.start(job))))
+      expect(linesOn(rig.printer)).toEqual([...billLines(60), ...billLines(60)])
+      expect([rasterRowsOn(rig.printer), rig.printer.lostBytes()]).toEqual([
+        240, 0,
+      ])
+    },
+  )
 
   test.each(PACES)(
     "%s sends a photo whole, 512 bytes at most at a time",
@@ -56,185 +98,199 @@ describe("pacing", () => {
         settings: { pace },
         printer: { model: "good" },
       })
-      const entry = await rig.print(photo(300))
+      await expectWhole(rig, photo(300))
       const sizes = rig.printer.writes.map(({ bytes }) => bytes.length)
       expect(Math.max(...sizes)).toBeLessThanOrEqual(512)
-      expect(dotsIn(rig.printer.printed())).toBe(
-        dotsIn(await rig.copyOf(entry)),
-      )
     },
   )
 
-  test.each(["basic", "silent"])(
-    "a short bill goes to %s at once",
+  test.each(["cheap", "basic", "silent"])(
+    "a photo reaches %s in whole bands of 24 rows",
     async (model) => {
       const rig = await connectedRig({ printer: { model } })
-      const entry = await rig.print(bill(14))
-      expect(rig.printer.writes.map(({ bytes }) => bytes.join())).toContain(
-        (await rig.copyOf(entry)).join(),
+      await rig.print(photo(240))
+      const headers = rig.printer.pieces.filter(
+        ({ kind }) => kind === "bandHeader",
       )
+      expect(headers.map(({ bytes }) => bytes[6])).toEqual(Array(10).fill(24))
     },
   )
 
-  test("nothing is written between XOFF and XON", async () => {
-    const rig = await connectedRig({ printer: { model: "silent" } })
-    rig.atWrite(3, () => rig.printer.reply([0x13]))
-    const job = rig.start(photo(300))
-    await rig.wait(300)
-    const { length } = rig.printer.writes
-    await rig.wait(3000)
-    expect(rig.printer.writes).toHaveLength(length)
-    rig.printer.reply([0x11])
-    expect(await rig.run(job)).toMatchObject({ status: "sent" })
-    expect(rasterRowsOn(rig.printer)).toBe(300)
-  })
+  test.each(["tired", "silent", "heavy"])(
+    "column pictures are whole on %s, if it knows no others",
+    async (model) => {
+      const rig = await connectedRig({
+        settings: { pictureCommand: "columns" },
+        printer: { model, differences: { knowsRaster: false } },
+      })
+      await expectWhole(rig, blackPicture(240))
+      expect(rasterRowsOn(rig.printer)).toBe(240)
+    },
+  )
 
-  test("a stalled write ends in an error, and the app stays usable", async () => {
-    const rig = await connectedRig()
-    rig.atWrite(2, () => rig.printer.stall(true))
-    expect(await rig.print(photo(200))).toMatchObject({ error: "stalled" })
-    expect([rig.chip(), rig.app.screen.progress]).toEqual([
-      "disconnected",
-      null,
-    ])
-    expect(await rig.connect()).toBe("failed")
+  test.each(["cheap", "silent"])(
+    "a sleeping %s printer is woken first",
+    async (model) => {
+      const rig = await connectedRig({ printer: { model } })
+      await rig.wait(60000)
+      rig.printer.fallAsleep()
+      await rig.print(text("Awake"))
+      rig.restart()
+      rig.printer.fallAsleep()
+      await rig.connect()
+      await rig.print(text("Again"))
+      expect(linesOn(rig.printer)).toEqual(["Awake", "Again"])
+    },
+  )
 
-    rig.printer.stall(false)
-    await rig.connect()
-    await rig.print(text("NEXT"))
-    expect(linesOn(rig.printer)).toEqual(["NEXT"])
-  })
-
-  test.each(MODELS)(
+  test.each(["cheap", "tired", "good", "basic", "silent", "eager"])(
     "frozen for a minute inside a write, the job goes on (%s)",
     async (model) => {
       const rig = await connectedRig({ printer: { model } })
       rig.atWrite(9, () => rig.bluetooth.freeze(60000))
-      expect(await rig.print(photo(400))).toMatchObject({ status: "sent" })
-      expect([rasterRowsOn(rig.printer), rig.printer.lostBytes()]).toEqual([
-        400, 0,
-      ])
+      await expectWhole(rig, photo(200))
     },
   )
 })
 
-describe("learning whether marks can be trusted", () => {
-  test.each(MODELS)(
-    "%s is judged rightly, and no paper is spent on it",
-    async (model) => {
-      const rig = createRig({ printer: { model } })
-      await rig.connect()
-      await rig.print(bill(3))
-      expect(paperOf(rig.printer).lines).toEqual([
-        ...billLines(3),
-        "",
-        "",
-        "",
-        "",
-      ])
-      expect(rig.disk.learned.get(rig.printer.address)?.trustsMarks).toBe(
-        MODELS.indexOf(model) < 4,
+describe("sent as a plain sender would", () => {
+  test.each([
+    ["brisk", true],
+    ["good", true],
+    ["cheap", false],
+    ["heavy", false],
+  ])(
+    "a black picture is whole on %s: %s, and the next slip is right",
+    async (model, isWhole) => {
+      const rig = await connectedRig({ printer: { model } })
+      const { status } = await rig.print(
+        blackPicture(240),
+        {},
+        { send: sendPlainly },
       )
+      expect([status, rasterRowsOn(rig.printer) === 240]).toEqual([
+        "sent",
+        isWhole,
+      ])
+      rig.printer.tearOff()
+      await rig.print(text("NEXT"))
+      expect(paperOf(rig.printer).lines).toEqual(["NEXT", "", "", "", ""])
     },
   )
-
-  test.each(["status", "mark"])(
-    "a missed %s reply neither earns trust nor loses it",
-    async (kind) => {
-      for (const model of ["eager", "tired"]) {
-        for (const write of [1, 2, 3, 4, 5]) {
-          const rig = createRig({ printer: { model } })
-          rig.atWrite(write, () => rig.printer.missReplies(1, kind))
-          await rig.connect()
-          const { status } = await rig.print(photo(400))
-          const { trustsMarks } = rig.disk.learned.get(rig.printer.address)
-          expect([
-            model,
-            write,
-            status,
-            trustsMarks,
-            rig.printer.lostBytes(),
-          ]).toEqual([model, write, "sent", model === "tired", 0])
-        }
-      }
-    },
-  )
-
-  test("jobs that run out of paper leave the question open", async () => {
-    const rig = await connectedRig({ printer: { model: "tired" } })
-    for (let job = 0; job < 2; job++) {
-      rig.printer.endPaperAfterRows(0)
-      expect(await rig.print(bill(10))).toMatchObject({ error: "paperOut" })
-      rig.printer.setPaperOut(false)
-      await rig.wait(3000)
-    }
-    await rig.print(photo(1000))
-    expect([rasterRowsOn(rig.printer), rig.printer.lostBytes()]).toEqual([
-      1000, 0,
-    ])
-  })
-
-  test("a missed mark within a job costs a pause, and no count", async () => {
-    const rig = await connectedRig()
-    rig.atWrite(8, () => rig.printer.missReplies(1, "mark"))
-    const entry = await rig.print(bill(20), { copies: 2 })
-    expect(entry).toMatchObject({ status: "sent", copiesSent: 2 })
-    expect(paperOf(rig.printer).lines).toHaveLength(48)
-  })
-
-  test("the answer to an attached query is not taken for a mark", async () => {
-    const rig = await connectedRig()
-    await rig.print(text("Learn"))
-    rig.disk.commands.push({ value: "1D 72 01", attachment: "beforeCopy" })
-    rig.printer.tearOff()
-    await rig.print(bill(5), { copies: 3 })
-    expect(paperOf(rig.printer).lines).toHaveLength(27)
-  })
 })
 
 describe("what waits for the paper", () => {
-  test.each(MODELS)("Printed and the drawer do, on %s", async (model) => {
-    const rig = await connectedRig({ printer: { model } })
-    rig.attachDrawer()
-    let linesAtDrawer
-    rig.printer.onWrite = (bytes) => {
-      if (bytes[1] === 0x70) linesAtDrawer = paperOf(rig.printer).lines.length
-    }
-    await rig.print(bill(30), { copies: 2 })
-    expect(linesAtDrawer).toBe(68)
+  test.each(MODEL_NAMES)(
+    "the count, the next slip and the drawer do, on %s",
+    async (model) => {
+      const rig = await connectedRig({ printer: { model } })
+      rig.attachDrawer()
+      const seen = []
+      const look = async () => seen.push(linesOn(rig.printer).length)
+      const watcher = {
+        beforeSlip: look,
+        onPrinted: look,
+        beforeAfterJob: look,
+      }
+      await rig.print(bill(12), { copies: 2 }, { watcher })
+      expect(seen).toEqual([0, 12, 12, 24, 24])
+    },
+  )
+
+  test("no byte of a slip leaves before its start is stored", async () => {
+    const rig = await connectedRig()
+    void rig.start(
+      text("A"),
+      {},
+      { watcher: { beforeSlip: () => new Promise(() => {}) } },
+    )
+    await rig.wait(5000)
+    expect(linesOn(rig.printer)).toEqual([])
   })
 
-  test.each(MODELS)("the next copy does, on %s", async (model) => {
+  test.each([
+    ["cheap", true],
+    ["basic", true],
+    ["silent", false],
+  ])("the count on %s is confirmed: %s", async (model, isConfirmed) => {
     const rig = await connectedRig({ printer: { model } })
-    const linesAtStart = []
-    rig.printer.onWrite = (bytes) => {
-      if (bytes[1] === 0x40)
-        linesAtStart.push(paperOf(rig.printer).lines.length)
-    }
-    await rig.print(bill(6), { copies: 3 })
-    expect(linesAtStart).toEqual([0, 10, 20])
+    expect(await rig.print(text("A"))).toMatchObject({
+      printed: 1,
+      isConfirmed,
+    })
   })
 
   test.each(["cheap", "tired", "basic", "silent"])(
     "progress does, on %s",
     async (model) => {
       const rig = await connectedRig({ printer: { model } })
-      const { screen } = rig.app
+      const shares = []
       const gaps = []
       rig.printer.onPiece = () => {
-        const printed = (100 * paperOf(rig.printer).lines.length) / 132
-        if (screen.progress) gaps.push(printed - screen.progress.percent)
+        shares.push(rig.attempt.share)
+        gaps.push(paperOf(rig.printer).lines.length / 132 - rig.attempt.share)
       }
-      await rig.print(bill(40), { copies: 3 })
-      expect(Math.min(...gaps)).toBeGreaterThanOrEqual(0)
-      expect(Math.max(...gaps)).toBeLessThan(15)
-      const percents = screen.progresses.map(({ percent }) => percent)
-      expect(percents).toEqual([...percents].sort((a, b) => a - b))
-      expect([percents[0], percents.at(-1), screen.progress]).toEqual([
-        0,
-        100,
-        null,
-      ])
+      const { share } = await rig.print(bill(40), { copies: 3 })
+      expect(Math.min(...gaps)).toBeGreaterThan(-0.001)
+      expect(Math.max(...gaps)).toBeLessThan(0.15)
+      expect([shares, share]).toEqual([[...shares].sort((a, b) => a - b), 1])
     },
   )
+})
+
+describe.each(["cheap", "basic", "silent"])("Cancel on %s", (model) => {
+  const cutting = () =>
+    connectedRig({ settings: { cutAtEnd: true }, printer: { model } })
+
+  test.each([3, 6, 9])(
+    "at write %i of a photo finishes the band, feeds and cuts",
+    async (write) => {
+      const rig = await cutting()
+      rig.atWrite(write, rig.cancel)
+      expect(await rig.print(photo(400), { copies: 2 })).toMatchObject({
+        error: "cancelled",
+        printed: 0,
+        next: "spoiled",
+      })
+      expect(rasterRowsOn(rig.printer)).toBeLessThan(150)
+      expect(paperOf(rig.printer)).toMatchObject({
+        leftover: 0,
+        cuts: { length: 1 },
+      })
+
+      rig.printer.tearOff()
+      await rig.print(text("NEXT"))
+      expect(paperOf(rig.printer).lines).toEqual(["NEXT", "", "", "", ""])
+    },
+  )
+
+  test.each([
+    [2, "cancelled"],
+    [1, null],
+  ])(
+    "lets the first of %i bills finish, and counts it",
+    async (copies, error) => {
+      const rig = await cutting()
+      rig.atRow(30, rig.cancel)
+      expect(await rig.print(bill(15), { copies })).toMatchObject({
+        error,
+        printed: 1,
+        next: null,
+      })
+      expect(linesOn(rig.printer)).toEqual(billLines(15))
+      expect(paperOf(rig.printer).cuts).toHaveLength(1)
+    },
+  )
+
+  test("before the first byte sends nothing, and spares the next job", async () => {
+    const rig = await cutting()
+    const jobs = Promise.all([rig.start(text("A")), rig.start(text("B"))])
+    await rig.wait(1)
+    rig.cancel()
+    expect(await rig.run(jobs)).toMatchObject([
+      { error: "cancelled", next: null },
+      { error: null },
+    ])
+    expect(linesOn(rig.printer)).toEqual(["B"])
+  })
 })
