@@ -3,12 +3,12 @@ import { isBlank } from "@/lib/text"
 export const CUT_LINE = "--cut--"
 
 /** Spaces, and the unseen characters that a paste brings. */
-const GAP = String.raw`(?:[^\S\r\n\u2028\u2029\ufeff]|\p{Cf})*`
+const GAP = String.raw`[ \t\xa0\xad\u061c\u2000-\u200f\u202a-\u202f\u205f-\u2069\u3000\ufeff]*`
 /** A keyboard with smart punctuation turns two hyphens into a dash. */
 const DASHES = `(?:-${GAP}-|[–—])`
 const CUT_LINES = new RegExp(
   `^${["", DASHES, "c", "u", "t", DASHES, ""].join(GAP)}$(?:\\r\\n|[^])?`,
-  "gimu",
+  "gim",
 )
 
 export type Range = { start: number; end: number }
