@@ -58,6 +58,8 @@ export function saleNote(
     total > 1 && left.length > 0 && sent + doubts.length > 0
   return [
     ...(isWorthCounting ? [t(`${unitOf(entry)}.sent`, { sent, total })] : []),
+    // A printer can keep part of a slip, and print it once it is put right.
+    ...(doubts.length > 0 ? [t("job.fixFirst")] : []),
     ...doubts.map(({ place, state }) =>
       t(`job.${state}`, { slip: slipName(entry, place) }),
     ),

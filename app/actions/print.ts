@@ -26,8 +26,6 @@ const { t } = translator
 
 const isDoubleTap = createDoubleTapCheck()
 
-export const DRAFT_JOB = "draft"
-
 function printAnew(content: Content): Promise<HistoryEntry> {
   const { earlier, standsIn } = nextPrintOf(content)
   if (standsIn) return printContent(content, earlier)

@@ -131,9 +131,8 @@ export function askAbout(
   entry: HistoryEntry,
   title: string,
   options: Option[],
-  advice: string[] = [],
 ): void {
-  const message = [nameOf(entry), ...advice, ...notesOf(entry)].join("\n")
+  const message = [nameOf(entry), ...notesOf(entry)].join("\n")
   ask({ title, key: entry.saleId, message, options })
 }
 
@@ -157,15 +156,10 @@ function announce(entry: HistoryEntry): void {
     entry.copiesSent > 0 || saleLog.saleOf(entry).doubts.length > 0
 
   if (isPrinterTrouble(error)) {
-    const options = [...saleOptions(entry), ...troubleOptions(entry, error)]
-    // A printer can keep part of a slip, and print it once it is put right.
-    const { doubts } = saleLog.saleOf(entry)
-    askAbout(
-      entry,
-      title,
-      options,
-      doubts.length > 0 ? [t("job.fixFirst")] : [],
-    )
+    askAbout(entry, title, [
+      ...saleOptions(entry),
+      ...troubleOptions(entry, error),
+    ])
   } else if (hasStarted || error === "interrupted") {
     askAbout(entry, title, saleOptions(entry))
   } else if (error === "cancelled") {

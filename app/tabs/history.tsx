@@ -17,7 +17,7 @@ import { ToastSlot } from "@/components/toast-slot"
 import { deviceMoment, writeMoment } from "@/lib/calendar/dates"
 import { byDay } from "@/lib/calendar/days"
 import { confirm } from "@/providers/sheet-host"
-import { reporting } from "@/providers/toast-host"
+import { dismissToast, reporting } from "@/providers/toast-host"
 import { useEntitlement } from "@/store/entitlement"
 import { history, setHistoryShown, useHasHiddenEntries } from "@/store/history"
 import { currentLanguage } from "@/store/language"
@@ -59,6 +59,8 @@ export default function HistoryScreen(): ReactElement {
         t("history.clearAll"),
       )
     ) {
+      // An Undo that is still in view would bring an entry back.
+      dismissToast()
       await reporting(clearHistory())
     }
   }

@@ -27,6 +27,8 @@ export type Roll = {
 export type Preview = Roll & {
   /** False while the paper below the glance is still being drawn. */
   isWhole: boolean
+  /** The row where the body starts. */
+  bodyTop: number
   /** The row to show from, where there is no room for the whole slip. */
   glanceTop: number
   mayNotScan: boolean
@@ -92,7 +94,7 @@ export async function makePreview(
       await yieldToScreen()
       roll.uriOf(strip)
     }
-    show({ ...roll, isWhole, glanceTop, mayNotScan: job.mayNotScan() })
+    show({ ...roll, isWhole, bodyTop, glanceTop, mayNotScan: job.mayNotScan() })
   }
 
   let rowsToGlance = glanceTop + GLANCE_ROWS

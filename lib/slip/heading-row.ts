@@ -9,26 +9,28 @@ function isMost(cells: string[], test: (cell: string) => boolean): boolean {
   return cells.length > 0 && strays <= STRAY_SHARE * cells.length
 }
 
-/** Its length and letter case, which the codes of one batch share. */
-function shapeOf(cell: string): string {
-  const isUpper = cell === cell.toUpperCase()
-  const isLower = cell === cell.toLowerCase()
-  return `${cell.length} ${isUpper ? "upper" : isLower ? "lower" : "mixed"}`
+function caseOf(cell: string): "upper" | "lower" | "mixed" {
+  if (cell === cell.toUpperCase()) return "upper"
+  return cell === cell.toLowerCase() ? "lower" : "mixed"
 }
 
 /** 1 if the first cell is unlike those below it, -1 if it is like them, or 0. */
 function voteOf(first: string, below: string[]): number {
-  if (below.includes(first)) return -1
   const hasDigits = isMost(below, (cell) => DIGIT.test(cell))
-  if (hasDigits && DIGIT.test(first)) return -1
-  if (below.length > 2) {
-    const shape = shapeOf(below[below.length >> 1])
-    const isCode = isMost(below, (cell) => shapeOf(cell) === shape)
-    // One code of a batch can lack a digit by chance.
-    const isNumeric = isMost(below, (cell) => !LETTER.test(cell))
-    if (isCode && !isNumeric) return shapeOf(first) === shape ? -1 : 1
-  }
-  return hasDigits ? 1 : 0
+  if (below.includes(first) || (hasDigits && DIGIT.test(first))) return -1
+
+  // Codes share a length and a letter case, and one can lack a digit by chance.
+  const sample = below[below.length >> 1]
+  const isLikeSample = (cell: string): boolean =>
+    cell.length === sample.length && caseOf(cell) === caseOf(sample)
+  const areCodes =
+    below.length > 2 &&
+    LETTER.test(below.join("")) &&
+    isMost(below, isLikeSample)
+  if (areCodes && isLikeSample(first)) return -1
+  const standsOut =
+    areCodes && caseOf(first) === "mixed" && caseOf(sample) === "upper"
+  return hasDigits || standsOut ? 1 : 0
 }
 
 /**

@@ -58,7 +58,7 @@ export type SaleSlip = Slip & {
 /** Why the content cannot be printed, if it cannot. */
 export function refusalOf(
   { kind, content, imagePath }: Content,
-  obeysCutLines = false,
+  obeysCutLines: boolean,
 ): FailureCode | null {
   if (kind === "image") return imagePath ? null : "empty"
   if (exceeds(content, LIMITS[kind])) return `${kind}TooLong`
