@@ -32,8 +32,6 @@ type ButtonProps = {
   spokenLabel?: string
   /** For a label of the user's own, which may be long. */
   mostLines?: number
-  /** How far large text may grow it, where it must share a row. */
-  mostScale?: number
   disabled?: boolean
   busy?: boolean
   className?: string
@@ -47,7 +45,6 @@ export function Button({
   detail,
   spokenLabel = detail ? `${label}, ${detail}` : label,
   mostLines,
-  mostScale,
   disabled,
   busy,
   className = "",
@@ -71,18 +68,12 @@ export function Button({
           variant={kind === "filled" ? "strong" : "control"}
           tone={tone}
           numberOfLines={mostLines}
-          maxFontSizeMultiplier={mostScale}
           className="text-center"
         >
           {label}
         </Label>
         {!!detail && (
-          <Label
-            variant="small"
-            tone={tone}
-            maxFontSizeMultiplier={mostScale}
-            className="text-center"
-          >
+          <Label variant="small" tone={tone} className="text-center">
             {detail}
           </Label>
         )}

@@ -1,5 +1,7 @@
-import type { ReactElement } from "react"
+import { type ReactElement, use } from "react"
 import { Text, type TextProps } from "react-native"
+
+import { MostScale } from "@/components/capped-text"
 
 const VARIANTS = {
   title: "font-bold text-2xl",
@@ -42,6 +44,7 @@ export function Label({
     <Text
       className={`${VARIANTS[variant]} ${TONES[tone]} ${className}`}
       style={variant === "mono" && LEFT_TO_RIGHT}
+      maxFontSizeMultiplier={use(MostScale)}
       {...text}
     />
   )

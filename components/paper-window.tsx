@@ -4,6 +4,7 @@ import { Pressable, ScrollView, View } from "react-native"
 
 import { PaperStrip } from "@/components/paper-strip"
 import { type Preview, STRIP_ROWS } from "@/lib/emulator/preview"
+import { LINE_ROWS } from "@/lib/geometry"
 
 const SPOKEN_LINES = 24
 
@@ -13,10 +14,16 @@ const MOST_WIDTH = 340
 const MARGINS = 48
 const PADDING = 8
 
+/** A heading scrolls out of sight as far as it must to leave the body this much. */
+const BODY_SHARE = 0.6
+const BODY_LINES = 5
+
 type Size = { width: number; height: number }
 
 type PaperWindowProps = {
   preview: Preview
+  /** What the slip is of. When it changes, the window returns to the body. */
+  subject?: string
   /** For a picture or a code, which is better seen whole than large. */
   shrinksToFit?: boolean
   onPress?(): void
@@ -40,8 +47,8 @@ function widthIn(
 export const PaperWindow = memo(function PaperWindow(
   props: PaperWindowProps,
 ): ReactElement {
-  const { preview, onPress } = props
-  const { paper, strips, glanceTop } = preview
+  const { preview, subject, onPress } = props
+  const { paper, strips, bodyTop } = preview
   const { t } = useTranslation()
   const scroll = useRef<ScrollView>(null)
   const [room, setRoom] = useState<Size | null>(null)
@@ -50,10 +57,25 @@ export const PaperWindow = memo(function PaperWindow(
   const scale = width / paper.widthDots
   const stripHeight = STRIP_ROWS * scale
 
-  useEffect(
-    () => scroll.current?.scrollTo({ y: glanceTop * scale, animated: false }),
-    [glanceTop, scale],
+  const height = room?.height ?? 0
+  const bodyHeight = Math.max(
+    height * BODY_SHARE,
+    BODY_LINES * LINE_ROWS * scale,
   )
+  const start = Math.max(0, bodyTop * scale - Math.max(0, height - bodyHeight))
+
+  // A toast that changes the room must not undo the user's own scrolling.
+  const scrolledIn = useRef<{ subject?: string } | null>(null)
+  useEffect(() => {
+    if (scrolledIn.current && scrolledIn.current.subject === subject) return
+    scrolledIn.current = null
+    scroll.current?.scrollTo({ y: start, animated: false })
+  }, [start, subject])
+
+  const noteScroll = (y: number): void => {
+    if (y > start + stripHeight / 4) scrolledIn.current = { subject }
+    setTopStrip(Math.floor(y / stripHeight))
+  }
 
   const first = Math.max(0, Math.min(topStrip, strips) - 1)
   const inView = room ? Math.ceil(room.height / stripHeight) + 2 : 0
@@ -71,9 +93,7 @@ export const PaperWindow = memo(function PaperWindow(
       nestedScrollEnabled
       keyboardShouldPersistTaps="handled"
       scrollEventThrottle={32}
-      onScroll={({ nativeEvent }) =>
-        setTopStrip(Math.floor(nativeEvent.contentOffset.y / stripHeight))
-      }
+      onScroll={({ nativeEvent }) => noteScroll(nativeEvent.contentOffset.y)}
       onLayout={({ nativeEvent: { layout } }) => {
         if (layout.width > MARGINS) setRoom(layout)
       }}

@@ -28,17 +28,12 @@ export function SlipStepper({
   const { t } = useTranslation()
   const back = useLocale().direction === "rtl" ? 1 : 0
   const count = (
-    <Label
-      variant="control"
-      aria-live="polite"
-      maxFontSizeMultiplier={1.2}
-      style={LEFT_TO_RIGHT}
-    >
+    <Label variant="control" aria-live="polite" style={LEFT_TO_RIGHT}>
       {`${slip + 1}/${slips}`}
     </Label>
   )
   return (
-    <View testID="slip-stepper" className="flex-row items-center">
+    <View className="flex-row items-center">
       <IconButton
         icon={ARROWS[back]}
         label={t("preview.previous")}

@@ -1,6 +1,7 @@
 import type { ReactElement, ReactNode } from "react"
 import { View } from "react-native"
 
+import { CappedText } from "@/components/capped-text"
 import { Icon, type IconName } from "@/components/icon"
 import { Label } from "@/components/label"
 import { type Hue, palette } from "@/lib/palette"
@@ -23,9 +24,9 @@ export function ToastCard({
   percent,
 }: ToastCardProps): ReactElement {
   return (
-    <View className="mx-2 mb-2 overflow-hidden rounded-xl border border-gray-200 bg-white shadow-sm">
+    <CappedText className="mx-2 mb-2 overflow-hidden rounded-xl border border-gray-200 bg-white shadow-sm">
       <View className="min-h-12 flex-row flex-wrap content-center items-center justify-end">
-        <View className="grow basis-40 flex-row items-center gap-2 px-3 py-1">
+        <View className="grow basis-36 flex-row items-center gap-2 px-3 py-1">
           <Icon name={icon} size={24} color={palette[hue][600]} />
           <Label
             variant="control"
@@ -52,6 +53,6 @@ export function ToastCard({
           />
         </View>
       )}
-    </View>
+    </CappedText>
   )
 }

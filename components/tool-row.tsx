@@ -6,9 +6,11 @@ import {
   useState,
 } from "react"
 import { useTranslation } from "react-i18next"
-import { useWindowDimensions, View } from "react-native"
+import { useWindowDimensions } from "react-native"
 
-/** No single row of controls is this tall, even at twice the text size. */
+import { CappedText } from "@/components/capped-text"
+
+/** No single row of controls is this tall at any text size. */
 const TWO_ROWS = 92
 
 const IsCrowded = createContext(false)
@@ -37,7 +39,7 @@ export function ToolRow({
   const [crowded, setCrowded] = useState<string[]>([])
   const isCrowded = crowded.includes(situation)
   return (
-    <View
+    <CappedText
       className={`flex-row flex-wrap content-center items-center ${className}`}
       onLayout={({ nativeEvent }) => {
         if (!isCrowded && nativeEvent.layout.height >= TWO_ROWS)
@@ -45,6 +47,6 @@ export function ToolRow({
       }}
     >
       <IsCrowded value={isCrowded}>{children}</IsCrowded>
-    </View>
+    </CappedText>
   )
 }

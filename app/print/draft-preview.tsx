@@ -22,6 +22,8 @@ const TYPING_PAUSE_MS = 150
 
 type DraftPreview = Partial<ReturnType<typeof usePreview>> & {
   plan: PrintPlan
+  /** The text or the picture's path. */
+  subject: string
   /** The piece of paper in view, from 0. */
   slip: number
   showSlip(slip: number): void
@@ -77,6 +79,7 @@ export function DraftPreviewProvider({
     return {
       ...drawn,
       plan,
+      subject: paused.imagePath ?? paused.content,
       slip,
       showSlip: (next: number) => setChosen({ of: paused, slip: next }),
       sum: bill?.sum?.written ?? null,

@@ -28,7 +28,7 @@ type DraftSlipProps = { kind: SlipKind }
 /** The draft on paper, or why there is none to show. */
 export function DraftSlip({ kind }: DraftSlipProps): ReactElement {
   const { t } = useTranslation()
-  const { preview, failure, plan } = useDraftPreview()
+  const { preview, failure, plan, subject } = useDraftPreview()
   const isEmpty = useDraft((draft) => isBlank(heldIn(draft, kind)))
   const isFailed = failure && !SHOWN_ELSEWHERE.includes(failure)
 
@@ -36,6 +36,7 @@ export function DraftSlip({ kind }: DraftSlipProps): ReactElement {
     return (
       <PaperWindow
         preview={preview}
+        subject={subject}
         shrinksToFit={kind !== "text"}
         onPress={kind === "text" ? openField : undefined}
       />

@@ -9,6 +9,7 @@ import { useDraftPreview } from "@/app/print/draft-preview"
 import { OptionsRow } from "@/app/print/options-row"
 import { PinnedCommands } from "@/app/print/pinned-commands"
 import { Button } from "@/components/button"
+import { CappedText } from "@/components/capped-text"
 import { Stepper } from "@/components/stepper"
 import { exceeds, LIMITS, MAX_COPIES } from "@/lib/limits"
 import type { SlipKind } from "@/lib/slip/slip"
@@ -44,7 +45,6 @@ function PrintButton({ kind, copies }: PrintButtonProps): ReactElement {
         t("history.number", { number: `\u202d${plan.numbers}\u202c` })
       }
       icon="print-outline"
-      mostScale={1.4}
       disabled={isRefused || plan.refusal === "tooManySlips" || cannotBeDrawn}
       busy={isLoading}
       onPress={printDraft}
@@ -64,11 +64,11 @@ export function PrintBar({ kind, isCompact }: PrintBarProps): ReactElement {
   const copies = useSettings((settings) => settings.copies)
   const isPaid = useEntitlement((entitlement) => entitlement.isPaid)
   return (
-    <View>
+    <CappedText>
       {!isCompact && <OptionsRow kind={kind} />}
       <View className="gap-1.5 px-2 pb-1.5 pt-1">
         {!isCompact && <PinnedCommands />}
-        <View testID="print-row" className="flex-row items-center gap-2">
+        <View className="flex-row items-center gap-2">
           <Stepper
             name={t("print.copies")}
             value={copies}
@@ -86,6 +86,6 @@ export function PrintBar({ kind, isCompact }: PrintBarProps): ReactElement {
           <AdBanner />
         </View>
       )}
-    </View>
+    </CappedText>
   )
 }

@@ -1,4 +1,4 @@
-import type { ReactElement } from "react"
+import type { ComponentProps, ReactElement } from "react"
 import { useTranslation } from "react-i18next"
 
 import { correctTotals, disputeNote } from "@/app/actions/add-up"
@@ -6,6 +6,7 @@ import { useCheckNotice } from "@/app/actions/check-printer"
 import { setSettings } from "@/app/actions/settings"
 import { useDraftPreview } from "@/app/print/draft-preview"
 import { useTooWideNotice } from "@/app/too-wide-codes"
+import { CappedText } from "@/components/capped-text"
 import { Notice } from "@/components/notice"
 import { shieldTaps } from "@/components/tap-shield"
 import { cutsIntoSlip } from "@/lib/settings"
@@ -17,8 +18,7 @@ const shielded = (answer: () => unknown) => (): void => {
   answer()
 }
 
-/** The one thing most worth knowing before the draft is printed. */
-export function PrintNotice(): ReactElement | null {
+function useMostPressing(): ComponentProps<typeof Notice> | null {
   const { t } = useTranslation()
   const { preview, suggestsStrict, dispute } = useDraftPreview()
   const tooWide = useTooWideNotice()
@@ -28,28 +28,34 @@ export function PrintNotice(): ReactElement | null {
     (settings) => settings.strictHintDismissed || settings.strictMode,
   )
   if (dispute)
-    return (
-      <Notice
-        text={disputeNote(dispute)}
-        action={{ label: t("print.correct"), onPress: shielded(correctTotals) }}
-      />
-    )
-  if (preview?.mayNotScan) return <Notice text={t("print.mayNotScan")} />
+    return {
+      text: disputeNote(dispute),
+      action: { label: t("print.correct"), onPress: shielded(correctTotals) },
+    }
+  if (preview?.mayNotScan) return { text: t("print.mayNotScan") }
   if (suggestsStrict && !isStrictSettled)
-    return (
-      <Notice
-        text={t("print.turnOnStrict")}
-        action={{
-          label: t("print.turnOn"),
-          onPress: shielded(() => setSettings({ strictMode: true })),
-        }}
-        dismiss={{
-          label: t("print.dismissHint"),
-          onPress: shielded(() => setSettings({ strictHintDismissed: true })),
-        }}
-      />
-    )
-  if (tooWide) return <Notice {...tooWide} />
-  if (bladeIsInside) return <Notice text={t("preview.bladeInside")} />
-  return check && <Notice {...check} />
+    return {
+      text: t("print.turnOnStrict"),
+      action: {
+        label: t("print.turnOn"),
+        onPress: shielded(() => setSettings({ strictMode: true })),
+      },
+      dismiss: {
+        label: t("print.dismissHint"),
+        onPress: shielded(() => setSettings({ strictHintDismissed: true })),
+      },
+    }
+  if (tooWide) return tooWide
+  return bladeIsInside ? { text: t("preview.bladeInside") } : check
+}
+
+/** The one thing most worth knowing before the draft is printed. */
+export function PrintNotice(): ReactElement | null {
+  const notice = useMostPressing()
+  if (!notice) return null
+  return (
+    <CappedText>
+      <Notice {...notice} />
+    </CappedText>
+  )
 }

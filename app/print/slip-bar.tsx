@@ -138,7 +138,7 @@ function TextTools({ showsField }: TextToolsProps): ReactElement {
       />
       <ToolButton
         icon={showsField ? "eye-outline" : "create-outline"}
-        label={t(showsField ? "preview.title" : "common.edit")}
+        label={t(showsField ? "print.showSlip" : "common.edit")}
         disabled={isEmpty}
         onPress={flip}
         className="min-w-14"
@@ -156,7 +156,7 @@ export function SlipBar({ kind, showsField }: SlipBarProps): ReactElement {
   return (
     <ToolRow
       contents={[kind, isWriting, !isWriting && plan.slips > 1].join()}
-      className="min-h-12 justify-end border-t border-gray-100"
+      className="min-h-12 justify-end border-t border-gray-100 pe-0.5"
     >
       <View className="min-h-12 min-w-20 grow flex-row">
         {isWriting ? <RunningSum /> : <SlipCaption />}

@@ -5,11 +5,13 @@ const DOUBLED_TEXT = `
   .text-base { font-size: 32px !important; line-height: 48px !important }
   .text-lg { font-size: 36px !important; line-height: 56px !important }
   .text-2xl { font-size: 33.6px !important; line-height: 45px !important }
+  [data-testid=capped-text] .text-xs { font-size: 16.8px !important; line-height: 22px !important }
+  [data-testid=capped-text] .text-sm { font-size: 19.6px !important; line-height: 28px !important }
+  [data-testid=capped-text] .text-base { font-size: 22.4px !important; line-height: 34px !important }
   [role=tab] .text-xs, [role=status] > .text-xs { font-size: 14.4px !important; line-height: 19px !important }
   [role=status] > .text-base { font-size: 19.2px !important; line-height: 29px !important }
-  [role=button] [aria-live].text-xs, [data-testid=print-row] .text-xs { font-size: 16.8px !important; line-height: 22px !important }
-  [data-testid=print-row] [role=button] .text-base { font-size: 22.4px !important; line-height: 34px !important }
-  [data-testid=slip-stepper] .text-sm { font-size: 16.8px !important; line-height: 24px !important }
+  [role=button] [aria-live].text-xs { font-size: 16.8px !important; line-height: 22px !important }
+  [data-testid=banner] .text-xs { font-size: 12px !important; line-height: 16px !important }
   [data-testid=stack-title].text-lg { font-size: 21.6px !important; line-height: 26px !important }
   [data-testid=size-letter].text-base { font-size: 16px !important; line-height: 24px !important }`
 
