@@ -53,13 +53,12 @@ export function DraftCard({
   return (
     <View className="grow overflow-hidden rounded-xl bg-white shadow-sm">
       <DraftTools kind={kind} />
-      {kind === "qr" ? (
+      {kind === "qr" && (
         <View className="px-1.5 pb-1.5">
           <DraftField kind="qr" />
         </View>
-      ) : (
-        <SlipBar kind={kind} showsField={showsField} />
       )}
+      <SlipBar kind={kind} showsField={showsField} />
       {kind === "text" ? (
         <TextStage showsField={showsField} hasRoomForBoth={hasRoomForBoth} />
       ) : (

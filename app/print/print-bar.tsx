@@ -11,10 +11,8 @@ import { PinnedCommands } from "@/app/print/pinned-commands"
 import { Button } from "@/components/button"
 import { CappedText } from "@/components/capped-text"
 import { Stepper } from "@/components/stepper"
-import { exceeds, LIMITS, MAX_COPIES } from "@/lib/limits"
+import { MAX_COPIES } from "@/lib/limits"
 import type { SlipKind } from "@/lib/slip/slip"
-import { isBlank } from "@/lib/text"
-import { heldIn, useDraft } from "@/store/draft"
 import { useEntitlement } from "@/store/entitlement"
 import { useIsImageLoading } from "@/store/picked-image"
 import { useSettings } from "@/store/settings"
@@ -24,11 +22,6 @@ type PrintButtonProps = { kind: SlipKind; copies: number }
 function PrintButton({ kind, copies }: PrintButtonProps): ReactElement {
   const { t } = useTranslation()
   const { plan, failure } = useDraftPreview()
-  // The plan waits for a pause in the typing, and the button must not.
-  const isRefused = useDraft((draft) => {
-    const held = heldIn(draft, kind)
-    return isBlank(held) || (kind !== "image" && exceeds(held, LIMITS[kind]))
-  })
   // Only drawing a picture shows whether it can print. The preview says why not.
   const cannotBeDrawn = kind === "image" && !!failure
   const isLoading = useIsImageLoading()
@@ -45,7 +38,7 @@ function PrintButton({ kind, copies }: PrintButtonProps): ReactElement {
         t("history.number", { number: `\u202d${plan.numbers}\u202c` })
       }
       icon="print-outline"
-      disabled={isRefused || plan.refusal === "tooManySlips" || cannotBeDrawn}
+      disabled={plan.refusal !== null || cannotBeDrawn}
       busy={isLoading}
       onPress={printDraft}
       className="flex-1"

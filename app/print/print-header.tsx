@@ -55,12 +55,20 @@ function Printer(): ReactElement {
   )
 }
 
-type PrintHeaderProps = { isTall: boolean }
+type PrintHeaderProps = {
+  isTall: boolean
+  /** The header gives its room to the field while the keyboard is up. */
+  isHidden: boolean
+}
 
 /** On a short phone the modes take the title's place, and leave a row to the slip. */
-export function PrintHeader({ isTall }: PrintHeaderProps): ReactElement {
+export function PrintHeader({
+  isTall,
+  isHidden,
+}: PrintHeaderProps): ReactElement {
   const { t } = useTranslation()
   const { top } = useSafeAreaInsets()
+  if (isHidden) return <View style={{ paddingTop: top }} />
   if (isTall)
     return (
       <>

@@ -150,9 +150,14 @@ function TextTools({ showsField }: TextToolsProps): ReactElement {
 type SlipBarProps = TextToolsProps & { kind: SlipKind }
 
 /** What is known of the slip, then the rarer tools. */
-export function SlipBar({ kind, showsField }: SlipBarProps): ReactElement {
+export function SlipBar({
+  kind,
+  showsField,
+}: SlipBarProps): ReactElement | null {
   const isWriting = kind === "text" && showsField
   const { plan } = useDraftPreview()
+  // A code needs the room more than its length, unless there are slips to step through.
+  if (kind === "qr" && !plan.numbers) return null
   return (
     <ToolRow
       contents={[kind, isWriting, !isWriting && plan.slips > 1].join()}

@@ -2,6 +2,7 @@ import { createRef, type RefObject } from "react"
 import { Keyboard, type TextInput } from "react-native"
 import { create } from "zustand"
 
+import { shieldTaps } from "@/components/tap-shield"
 import { caretAt, type Selection } from "@/lib/text"
 import { heldIn, useDraft } from "@/store/draft"
 
@@ -68,6 +69,8 @@ export function resetCaret(): void {
 }
 
 export function closeField(): void {
+  // The screen rearranges itself as the keyboard goes.
+  if (Keyboard.isVisible()) shieldTaps()
   Keyboard.dismiss()
   useTyping.setState({ ...AT_END, isOpen: false })
 }

@@ -27,7 +27,7 @@ export default function PrintScreen(): ReactElement {
       <FormScreen
         isDense
         scrollRef={scroll}
-        header={<PrintHeader isTall={isTall} />}
+        header={<PrintHeader isTall={isTall} isHidden={hasKeyboard} />}
         footer={<PrintBar kind={kind} isCompact={hasKeyboard} />}
       >
         <DraftCard kind={kind} hasRoomForBoth={isTall && !hasKeyboard} />

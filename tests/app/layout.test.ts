@@ -2,6 +2,7 @@ import { compileNativeStyles } from "@/tests/support/native-styles"
 import { load } from "@/tests/support/phone"
 import {
   control,
+  controls,
   emit,
   fire,
   INSETS,
@@ -105,7 +106,7 @@ test("a toast takes its room in the layout, and so rises with the keyboard", asy
   ).toEqual([])
 })
 
-test("the keyboard leaves the text room: the banner and the hint make way", async () => {
+test("the keyboard leaves the text room: the header, options, hint and banner make way", async () => {
   const hint = "Turn on Strict mode for this language"
   const banner = "Upgrade to remove ads"
   await launchStyled()
@@ -114,6 +115,7 @@ test("the keyboard leaves the text room: the banner and the hint make way", asyn
   expect([...texts(hint), ...texts(banner)]).toEqual([hint, banner])
   await openKeyboard(SCREEN.height)
   expect([...texts(hint), ...texts(banner)]).toEqual([])
+  expect(controls(/^(Disconnected|More options)$/)).toEqual([])
 })
 
 test("a sheet slides in by the Modal's own animation, and clears both system bars", async () => {
