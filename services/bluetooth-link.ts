@@ -134,16 +134,13 @@ export function createBluetoothLink(
         listener(Buffer.from(data, "base64")),
       ).remove,
     onDisconnect(address, listener) {
+      // The library's onDeviceDisconnected also fires for Low Energy links.
       const subscriptions = [
         DeviceEventEmitter.addListener(
           `DEVICE_DISCONNECTED@${address}`,
           listener,
         ),
         Bluetooth.onBluetoothDisabled(listener),
-        // This one fires for any device, headphones too.
-        Bluetooth.onDeviceDisconnected(
-          ({ device }) => device.address === address && listener(),
-        ),
       ]
       return () =>
         subscriptions.forEach((subscription) => subscription.remove())

@@ -31,7 +31,10 @@ export type Phone = {
   whenRunning(call: () => void): void
 }
 
-type Connection = Wire & { isListenedTo: boolean }
+type Connection = Wire & {
+  isListenedTo: boolean
+  writing: Promise<void> | null
+}
 type Options = { connectionType?: string; secure?: boolean }
 
 /** Fails the running test, however well the app catches errors. */
@@ -100,10 +103,10 @@ export function createNative(
     if (!isGone()) emitToApp(event, body)
   }
 
-  /** The broadcast that follows the end of any device's link. */
+  /** The broadcast that follows the end of any device's link, Low Energy ones too. */
   function aclDisconnected(device: { address: string }): void {
     if (phone.isPaused) return
-    forget(device.address, phone.isPatched)
+    if (!phone.isPatched) forget(device.address, false)
     emit("DEVICE_DISCONNECTED", { device })
   }
 
@@ -117,7 +120,11 @@ export function createNative(
     const inbox: number[] = []
     const connection: Connection = {
       isListenedTo: false,
+      writing: null,
       onData(bytes) {
+        // The reader needs the lock that a write holds.
+        if (connection.writing && !phone.isPatched)
+          return void connection.writing.then(() => connection.onData(bytes))
         if (inbox.push(...bytes) > INBOX_BYTES) return readerFails()
         // The default, delimited connection has nothing until a line is whole.
         if (!connection.isListenedTo || !isBinary) return
@@ -149,6 +156,13 @@ export function createNative(
     return mapOf(remote)
   }
 
+  /** Android knows that a device is dual-mode only once it has seen both sides. */
+  function sightingsOf(device: ReturnType<typeof mapOf>): object[] {
+    const first =
+      device.type === "DUAL" ? { ...device, type: "LOW_ENERGY" } : device
+    return [first, phone.isPatched ? device : first]
+  }
+
   function discover(resolve: (devices: object[]) => void): void {
     const isBlind = phone.apiLevel < 31 && !phone.granted.has(LOCATION)
     const found = [...remotes.values()]
@@ -156,7 +170,7 @@ export function createNative(
       .map(mapOf)
     const timers = [
       clock.after(FOUND_MS, () => {
-        for (const device of found.flatMap((one) => [one, one])) {
+        for (const device of found.flatMap(sightingsOf)) {
           need(CONNECT, "A discovered device's getName")
           emit("DEVICE_DISCOVERED", { device })
         }
@@ -232,10 +246,11 @@ export function createNative(
     },
     async writeToDevice(address: string, base64: string) {
       const bytes = Uint8Array.from(Buffer.from(base64, "base64"))
-      await remotes
-        .get(address)!
-        .write(held(address), bytes)
-        .catch(() => reject("WRITE_FAILED"))
+      const connection = held(address)
+      const write = remotes.get(address)!.write(connection, bytes)
+      const unlock = (): void => void (connection.writing = null)
+      connection.writing = write.then(unlock, unlock)
+      await write.catch(() => reject("WRITE_FAILED"))
       return true
     },
     pairDevice: () => ({ later: new Promise(() => {}) }),

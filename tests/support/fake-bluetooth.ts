@@ -40,7 +40,8 @@ export type FakeBluetooth = Pick<Freezer, "appClock" | "freeze"> & {
   refuseDiscovery(refuses: boolean): void
   /**
    * Android says that a link has ended: by default another device's, such as
-   * headphones. A printer's socket may still be open.
+   * headphones. With a printer's address it is its Low Energy link, and its
+   * socket stays open.
    */
   disconnectOther(address?: string): void
   /**

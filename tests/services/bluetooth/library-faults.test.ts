@@ -47,11 +47,46 @@ describe.each([
     expect(await connects()).toBe(isPatched)
   })
 
-  test(`takes one after a link-level disconnect that left the socket open: ${isPatched}`, async () => {
+  test(`takes one after a Low Energy disconnect: ${isPatched}`, async () => {
     const { bluetooth, printer, connects } = setUp()
     await connects()
     bluetooth.disconnectOther(printer.address)
     expect(await connects()).toBe(isPatched)
+  })
+
+  test(`keeps the socket through a Low Energy disconnect: ${isPatched}`, async () => {
+    const { bluetooth, printer, launch, connects, succeeds } = setUp()
+    await connects()
+    const onDrop = jest.fn()
+    launch().onDisconnect(printer.address, onDrop)
+    bluetooth.disconnectOther(printer.address)
+    const write = launch().write(printer.address, Uint8Array.of(0))
+    expect(await succeeds(write)).toBe(isPatched)
+    expect(onDrop).not.toHaveBeenCalled()
+  })
+
+  test(`passes replies on while a write is stalled: ${isPatched}`, async () => {
+    const { printer, launch, connects, wait } = setUp()
+    await connects()
+    const heard = []
+    launch().onData(printer.address, (bytes) => heard.push(...bytes))
+    printer.stall()
+    void launch().write(printer.address, Uint8Array.of(0))
+    printer.reply([0x32])
+    await wait(100)
+    expect(heard).toEqual(isPatched ? [0x32] : [])
+    printer.stall(false)
+    await wait(100)
+    expect(heard).toEqual([0x32])
+  })
+
+  test(`finds a dual-mode printer that is first seen as Low Energy: ${isPatched}`, async () => {
+    const { bluetooth, launch, succeeds } = setUp()
+    bluetooth.addPrinter({ name: "Dual", type: "DUAL", isPaired: false })
+    const names = []
+    const stop = new AbortController().signal
+    await succeeds(launch().scan(({ name }) => names.push(name), stop))
+    expect(names).toEqual(isPatched ? ["Dual"] : [])
   })
 
   test(`survives listening to a link that has just dropped: ${isPatched}`, async () => {
