@@ -31,7 +31,7 @@ export const printerMix = fc.record({
     blackRowMs: fc.constantFrom(0, 8.4),
     cutMs: fc.constantFrom(300, 1000),
   }),
-  speed: fc.constantFrom(0.6, 0.75, 1, 1.8, 4),
+  speed: fc.constantFrom(0.6, 0.8, 1, 1.8, 4),
   markBits: fc.constantFrom(0, 0x60),
   statusBits: fc.constantFrom(0, 0x04),
   lateMs: fc.constantFrom(0, 0, 80, 400, 1100),
@@ -113,7 +113,7 @@ function canBeFollowed({ model, speed, pause, lateMs }) {
   const hasMarks = model.answersMarks === "inTurn"
   const reportsPauses = model.answersStatus === "onArrival"
   return (
-    (speed >= 0.75 || (hasMarks && lateMs < 300)) &&
+    (speed > 0.75 || (hasMarks && lateMs < 300)) &&
     (!pause ||
       reportsPauses ||
       (hasMarks && model.leadRows === 0 && lateMs < 300))

@@ -18,7 +18,7 @@ const PROBE_MS = 3000
 /** Some printers set both of these bits in every mark, and none sets one. */
 const SPARE_BITS = 0x60
 
-export type Expected = Timed & { onMark(): void }
+type Expected = { piece: Timed; onMark(): void }
 
 /** Matches each mark to the piece that it was asked behind. */
 export type Marks = {
@@ -27,7 +27,7 @@ export type Marks = {
   areAnswered(): boolean
   areProven(): boolean
   /** Call it before the query is written. */
-  expect(piece: Expected): void
+  expect(piece: Timed, onMark: () => void): void
   /** When a mark last came, expected or not. */
   heardAt(): number
   /** Some printers go on answering with no paper, and say so in the mark. */
@@ -57,10 +57,10 @@ export function createMarks(
   function takeMark(): void {
     heardAt = clock.now()
     if (isProbing()) return void probe.marksLeft--
-    const piece = expected.shift()
-    if (!piece) return
-    doubted.push(piece)
-    if (proof.note(piece) || expected.length === 0)
+    const next = expected.shift()
+    if (!next) return
+    doubted.push(next)
+    if (proof.note(next.piece) || expected.length === 0)
       for (const { onMark } of doubted.splice(0)) onMark()
   }
 
@@ -86,7 +86,7 @@ export function createMarks(
     },
     areAnswered: () => learned.current().markByte !== null,
     areProven: () => learned.current().leadRows !== null,
-    expect: (piece) => void expected.push(piece),
+    expect: (piece, onMark) => void expected.push({ piece, onMark }),
     heardAt: () => heardAt,
     sayPaperOut: () => sayPaperOut && expected.length > 0,
     forget() {

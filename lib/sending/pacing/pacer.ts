@@ -20,10 +20,12 @@ const KEPT_PIECES = 64
 
 export const EMPTY_PIECE: Piece = { bytes: NO_BYTES, rows: 0, ms: 0 }
 
-/** Its times leave out those for which the printer reported a fault. */
+/** `dueAt` and `markedAt` are on a clock that stands while a fault is reported. */
 export type Sent = Piece & {
+  /** Its bytes, and those of the query for its mark. */
   size: number
   hasMark: boolean
+  writtenAt: number
   /** When it is printed, by the estimate. */
   dueAt: number
   markedAt?: number
@@ -85,31 +87,41 @@ export function createPacer(parts: PacerParts): Pacer {
     onSent?: (piece: Sent) => void,
   ): Promise<void> {
     const chunks: Uint8Array[] = []
-    const timings: { end: number; writtenAt: number }[] = []
-    const burst: Sent[] = []
-    let end = 0
-    for (const piece of pieces) {
+    let offset = 0
+    const burst = pieces.map((piece) => {
       const [size, hasMark] = [sizeOf(piece), getsMark(piece)]
       const ms = piece.ms + bytesMs(size - piece.bytes.length) / limits().speed
-      const record: Sent = { ...piece, ms, size, hasMark, dueAt: Infinity }
-      const onMark = (): void => void (record.markedAt = runningNow())
-      const timing = { ...record, end: (end += size), writtenAt: 0, onMark }
-      chunks.push(piece.bytes, hasMark ? MARK_QUERY : NO_BYTES)
-      if (hasMark) marks.expect(timing)
-      timings.push(timing)
-      burst.push(record)
-    }
-    let dueAt = Math.max(sent.at(-1)?.dueAt ?? -Infinity, runningNow())
-    sent.push(...burst)
-    let count = 0
-    await socket.write(joinBytes(chunks), (chunkEnd) => {
-      for (; timings[count]?.end <= chunkEnd; count++) {
-        timings[count].writtenAt = clock.now()
-        dueAt = Math.max(dueAt + burst[count].ms, runningNow())
-        burst[count].dueAt = dueAt
-        onSent?.(burst[count])
+      const record: Sent = {
+        ...piece,
+        ms,
+        size,
+        hasMark,
+        writtenAt: 0,
+        dueAt: Infinity,
       }
+      if (hasMark) marks.expect(record, () => (record.markedAt = runningNow()))
+      chunks.push(piece.bytes, hasMark ? MARK_QUERY : NO_BYTES)
+      return { record, start: offset, end: (offset += size) }
     })
+    let dueAt = sent.at(-1)?.dueAt ?? -Infinity
+    let [started, ended] = [0, 0]
+
+    // The printer can start on a piece at its first byte, and mark it after its last.
+    function onChunk(chunkEnd: number): void {
+      while (burst[started]?.start < chunkEnd) {
+        const { record } = burst[started++]
+        record.dueAt = dueAt = Math.max(dueAt, runningNow()) + record.ms
+      }
+      while (ended < started && burst[ended].end <= chunkEnd) {
+        const { record } = burst[ended++]
+        record.writtenAt = clock.now()
+        onSent?.(record)
+      }
+    }
+
+    sent.push(...burst.map(({ record }) => record))
+    await socket.write(joinBytes(chunks), onChunk)
+    onChunk(Infinity)
   }
 
   function waitForMark(piece: Sent): Promise<void> {
@@ -126,8 +138,11 @@ export function createPacer(parts: PacerParts): Pacer {
     const dueAt = (): number => time + status.stoppedMs()
     // For room, it is enough that the answer arrives by then.
     const askAt = (): number => dueAt() - (isForCount ? 0 : 2 * TRAVEL_MS)
+    // A count waits even for a first answer that may never come.
+    const isExpected = (): boolean =>
+      isForCount || status.last().heardAt > -Infinity
     const needsReport = (): boolean =>
-      mayAsk() && (status.answers() ?? isForCount)
+      mayAsk() && (status.answers() ?? isExpected())
     return waitOn(parts, {
       isDone: () =>
         clock.now() >= dueAt() && (!needsReport() || status.isClearAt(askAt())),

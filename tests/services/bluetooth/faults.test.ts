@@ -149,7 +149,7 @@ describe.each(ANSWERING)("on %s", (model) => {
     async (stopsForLowPaper) => {
       const rig = await rigWith({ stopsForLowPaper })
       rig.atRow(60, () => rig.printer.setPaperLow(true))
-      for (const _ of [1, 2])
+      for (let job = 0; job < 2; job++)
         expect(await rig.print(bill(10))).toMatchObject({
           status: "sent",
           pauses: [],

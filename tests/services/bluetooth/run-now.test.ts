@@ -59,13 +59,18 @@ test.each([
   },
 )
 
-test("paper that ends within a command is reported", async () => {
-  const rig = await connectedRig()
-  rig.printer.endPaperAfterRows(30)
-  await expect(rig.run(rig.command([0x0a, 0x0a, 0x0a]))).rejects.toMatchObject({
-    code: "paperOut",
-  })
-})
+test.each(["cheap", "basic"])(
+  "paper that ends within a command is reported (%s)",
+  async (model) => {
+    const rig = await connectedRig({ printer: { model } })
+    rig.printer.endPaperAfterRows(30)
+    await expect(
+      rig.run(rig.command([0x0a, 0x0a, 0x0a])),
+    ).rejects.toMatchObject({
+      code: "paperOut",
+    })
+  },
+)
 
 test("can be sent despite a fault that is false", async () => {
   const rig = await connectedRig()
