@@ -1,62 +1,84 @@
-import { type ReactElement, useMemo, useState } from "react"
+import { type ReactElement, useEffect, useMemo, useState } from "react"
 import { useTranslation } from "react-i18next"
 import { View } from "react-native"
-import { shallow } from "zustand/shallow"
 
 import { startTestPrint } from "@/app/actions/print"
 import { setSettings } from "@/app/actions/settings"
-import { ContentCard } from "@/app/default-text/content-card"
+import { CodeCard } from "@/app/default-text/code-card"
+import { LogoCard } from "@/app/default-text/logo-card"
 import { SamplePaper, SHOWN } from "@/app/default-text/sample-paper"
 import { SlipNumberCard } from "@/app/default-text/slip-number-card"
+import { TextCard } from "@/app/default-text/text-card"
 import { useDefaultTexts } from "@/app/default-text/use-default-texts"
 import { useLeaveGuard } from "@/app/hooks/use-leave-guard"
+import { ActionRow } from "@/components/action-row"
 import { Button } from "@/components/button"
-import { ChipGroup } from "@/components/chip-group"
-import { LookCard } from "@/components/look-card"
 import { Notice } from "@/components/notice"
 import { SectionCard } from "@/components/section-card"
 import { StackedScreen } from "@/components/stacked-screen"
 import { SwitchRow } from "@/components/switch-row"
-import type { DefaultTextKey } from "@/lib/default-text-settings"
+import { shieldTaps } from "@/components/tap-shield"
+import { TextField } from "@/components/text-field"
+import {
+  DEFAULT_TEXTS,
+  type DefaultTextKey,
+  endOf,
+  firstLooks,
+  isEmpty,
+  keyAt,
+  otherEnd,
+} from "@/lib/default-text-settings"
+import { LIMITS } from "@/lib/limits"
+import type { FieldName } from "@/lib/slip/default-text-fields"
+import { copyNamesOf } from "@/lib/slip/default-text-options"
 import type { Content } from "@/lib/slip/slip"
 import { markedAsTest, slipSource } from "@/lib/slip/slip-source"
-import { notify } from "@/providers/toast-host"
 import { useKeyboardHeight } from "@/providers/use-keyboard-height"
+import { currentLanguage } from "@/store/language"
 import { currentSetup, sampleSlip } from "@/store/new-slip"
 import { useSettings } from "@/store/settings"
 
-const ENDS = ["top", "bottom"] as const
+/** The default text whose tab is open. A new code brings its own tab forward. */
+function useOpenText(): [DefaultTextKey, (key: DefaultTextKey) => void] {
+  const [key, setKey] = useState<DefaultTextKey>("defaultText")
+  useEffect(
+    () =>
+      useSettings.subscribe((now, before) => {
+        const coded = DEFAULT_TEXTS.find(
+          (one) => now[`${one}Qr`] && now[`${one}Qr`] !== before[`${one}Qr`],
+        )
+        if (coded) setKey(coded)
+      }),
+    [],
+  )
+  return [key, setKey]
+}
 
 export default function DefaultTextScreen(): ReactElement {
   const { t } = useTranslation()
   const settings = useSettings()
-  const { texts, problem, change } = useDefaultTexts()
-  const [opened] = useState(texts)
-  const [showsSecond, setShowsSecond] = useState(
-    !!(texts.secondText || texts.secondTextQr || settings.secondTextPicture),
-  )
+  const { texts, problem, change, revert } = useDefaultTexts()
+  const [key, setKey] = useOpenText()
   const [typedNumber, setTypedNumber] = useState<string | null>(null)
   const isTyping = useKeyboardHeight() > 0
+  const end = endOf(key, settings)
 
+  useEffect(() => {
+    const looks = firstLooks(useSettings.getState())
+    if (looks) setSettings(looks)
+  }, [])
+
+  const uses = (field: FieldName): boolean =>
+    DEFAULT_TEXTS.some((one) =>
+      (texts[one] + settings[`${one}Qr`]).includes(`{${field}}`),
+    )
+  useLeaveGuard(problem !== null || (uses("no") && typedNumber !== null))
+
+  const content = t("defaultText.sampleBill")
   const sample = useMemo<Content>(
-    () => ({
-      kind: "text",
-      content: t("defaultText.sampleBody"),
-      imagePath: null,
-    }),
-    [t],
+    () => ({ kind: "text", content, imagePath: null }),
+    [content],
   )
-  const firstEnd = settings.defaultTextPosition
-  const secondEnd = firstEnd === "top" ? "bottom" : "top"
-  const usesNumber = Object.values(texts).some((text) => text.includes("{no}"))
-
-  useLeaveGuard(problem !== null || (usesNumber && typedNumber !== null))
-
-  const revert = (): void => {
-    change(opened)
-    notify("info", t("defaultText.reverted"), async () => change(texts))
-  }
-
   const printSample = (): Promise<void> =>
     startTestPrint(() => ({
       source: markedAsTest(
@@ -66,92 +88,86 @@ export default function DefaultTextScreen(): ReactElement {
       setup: currentSetup(),
     }))
 
-  const contentCard = (
-    key: DefaultTextKey,
-    end: "top" | "bottom",
-  ): ReactElement => (
-    <ContentCard textKey={key} end={end} texts={texts} onChange={change} />
-  )
-  const lookCard = (key: `${DefaultTextKey}Look`): ReactElement => (
-    <LookCard
-      look={settings[key]}
-      printAlign={settings.align}
-      onChange={(changed) =>
-        setSettings((current) => ({ [key]: { ...current[key], ...changed } }))
-      }
-    />
-  )
+  const changePosition = (): void => {
+    shieldTaps()
+    setSettings({ defaultTextPosition: otherEnd(settings.defaultTextPosition) })
+  }
 
-  const buttons = (
-    <>
-      {problem === "writeFailed" && (
-        <View className="w-full">
-          <Notice
-            text={t("failure.storage")}
-            action={{ label: t("common.retry"), onPress: () => change({}) }}
-          />
-        </View>
-      )}
-      <Button
-        kind="outline"
-        className="flex-1"
-        label={t("defaultText.revert")}
-        disabled={shallow(texts, opened)}
-        onPress={revert}
-      />
-      <Button
-        className="flex-1"
-        icon="print-outline"
-        label={t("defaultText.testPrint")}
-        disabled={problem !== null}
-        onPress={printSample}
-      />
-    </>
-  )
+  const buttons =
+    problem === "writeFailed" ? (
+      <View className="w-full">
+        <Notice
+          text={t("failure.storage")}
+          action={{ label: t("common.retry"), onPress: () => change({}) }}
+        />
+      </View>
+    ) : (
+      !isTyping && (
+        <Button
+          className="flex-1"
+          icon="print-outline"
+          label={t("defaultText.testPrint")}
+          disabled={problem !== null}
+          onPress={printSample}
+        />
+      )
+    )
+  const isAlone = isEmpty(keyAt(otherEnd(end), settings), settings)
+
   return (
     <StackedScreen
-      header={<SamplePaper sample={sample} isShort={isTyping} />}
-      buttons={(!isTyping || problem === "writeFailed") && buttons}
+      header={<SamplePaper sample={sample} end={end} isTyping={isTyping} />}
+      buttons={buttons}
     >
-      {contentCard("defaultText", firstEnd)}
-      {usesNumber && (
+      <TextCard
+        textKey={key}
+        value={texts[key]}
+        onChange={(text) => change({ [key]: text })}
+        onOpen={setKey}
+      />
+      <LogoCard textKey={key} />
+      <CodeCard textKey={key} />
+      {uses("no") && (
         <SlipNumberCard typed={typedNumber} onType={setTypedNumber} />
+      )}
+      {uses("copyname") && (
+        <SectionCard padded>
+          <TextField
+            label={t("defaultText.copyNames")}
+            hint={t("defaultText.copyNamesHint")}
+            value={copyNamesOf(texts, currentLanguage()).join("\n")}
+            onChange={(names) => change({ copyNames: names.split("\n") })}
+            limit={LIMITS.defaultText}
+            lines={2}
+          />
+        </SectionCard>
       )}
       <SectionCard>
         <SwitchRow
+          icon="receipt-outline"
           title={t("defaultText.enabled")}
           hint={t("defaultText.autosave")}
           value={settings.defaultTextEnabled}
           onChange={(defaultTextEnabled) => setSettings({ defaultTextEnabled })}
         />
-        <View className="border-t border-gray-100 p-3">
-          <ChipGroup
-            label={t("defaultText.position")}
-            chips={ENDS.map((value) => ({
-              value,
-              label: t(`defaultText.${value}`),
-            }))}
-            value={firstEnd}
-            onChange={(defaultTextPosition) =>
-              setSettings({ defaultTextPosition })
-            }
-          />
-        </View>
-      </SectionCard>
-      {lookCard("defaultTextLook")}
-      {showsSecond ? (
-        <>
-          {contentCard("secondText", secondEnd)}
-          {lookCard("secondTextLook")}
-        </>
-      ) : (
-        <Button
-          kind="soft"
-          icon="add-outline"
-          label={t(`defaultText.addSecond.${secondEnd}`)}
-          onPress={() => setShowsSecond(true)}
+        <ActionRow
+          icon="swap-vertical-outline"
+          title={t("defaultText.position")}
+          hint={t(
+            isAlone
+              ? `defaultText.moveTo.${otherEnd(end)}`
+              : "defaultText.swapEnds",
+          )}
+          onPress={changePosition}
         />
-      )}
+        {revert && (
+          <ActionRow
+            icon="arrow-undo-outline"
+            title={t("defaultText.revert")}
+            onPress={revert}
+          />
+        )}
+      </SectionCard>
     </StackedScreen>
   )
 }

@@ -1,10 +1,13 @@
+import { create } from "zustand"
+
+import { shieldTaps } from "@/components/tap-shield"
 import type { DefaultTextKey } from "@/lib/default-text-settings"
 import { ask } from "@/providers/sheet-host"
-import { notify } from "@/providers/toast-host"
-import type { ImageSource } from "@/services/image-import"
+import { notify, reporting } from "@/providers/toast-host"
+import { chooseImage, type ImageSource } from "@/services/image-import"
 import {
-  pickDefaultTextPicture,
   setDefaultTextPicture,
+  takeDefaultTextPicture,
 } from "@/store/default-text-picture"
 import { holdImage } from "@/store/image-sweep"
 import { translator } from "@/store/language"
@@ -12,54 +15,58 @@ import { useSettings } from "@/store/settings"
 
 const { t } = translator
 
-/** `change` resolves with whether it changed anything. */
+/** The default text whose picture is being read. */
+export const useLoadingPicture = create<DefaultTextKey | null>(() => null)
+
 async function withUndo(
   key: DefaultTextKey,
   message: string,
-  change: () => Promise<boolean>,
+  change: () => Promise<void>,
 ): Promise<void> {
   const before = useSettings.getState()[`${key}Picture`]
-  if (!before) return void (await change())
+  if (!before) return void (await reporting(change()))
   const release = holdImage(before)
-  let isChanged = false
-  try {
-    isChanged = await change()
-  } finally {
-    const undo = (): Promise<void> => setDefaultTextPicture(key, before)
-    if (isChanged) notify("info", message, undo, release)
-    else release()
-  }
+  const undo = (): Promise<void> => setDefaultTextPicture(key, before)
+  if (await reporting(change())) notify("info", message, undo, release)
+  else release()
 }
 
 export function removePicture(key: DefaultTextKey): Promise<void> {
+  shieldTaps()
   return withUndo(key, t("defaultText.pictureRemoved"), () =>
-    setDefaultTextPicture(key, null).then(() => true),
+    setDefaultTextPicture(key, null),
   )
 }
 
-/** Asks where the picture is to come from. `run` is given the work of taking it. */
-export function choosePicture(
+export async function takePicture(
   key: DefaultTextKey,
-  run: (work: () => Promise<void>) => unknown,
-): void {
-  const from = (source: ImageSource) => (): unknown =>
-    run(() =>
-      withUndo(key, t("defaultText.pictureReplaced"), () =>
-        pickDefaultTextPicture(key, source),
-      ),
-    )
+  uri: string,
+): Promise<void> {
+  useLoadingPicture.setState(key, true)
+  await withUndo(key, t("defaultText.pictureReplaced"), () =>
+    takeDefaultTextPicture(key, uri),
+  )
+  useLoadingPicture.setState(null, true)
+}
+
+/** Asks where the picture is to come from. */
+export function choosePicture(key: DefaultTextKey): void {
+  const pick = async (source: ImageSource): Promise<void> => {
+    const uri = await chooseImage(source, { key, use: "logo" })
+    if (uri) await takePicture(key, uri)
+  }
   ask({
     title: t("defaultText.picture"),
     options: [
       {
         title: t("print.gallery"),
         icon: "images-outline",
-        onPress: from("gallery"),
+        onPress: () => reporting(pick("gallery")),
       },
       {
         title: t("print.camera"),
         icon: "camera-outline",
-        onPress: from("camera"),
+        onPress: () => reporting(pick("camera")),
       },
     ],
   })

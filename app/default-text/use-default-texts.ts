@@ -1,46 +1,60 @@
 import { useState } from "react"
+import { shallow } from "zustand/shallow"
 
+import type { DefaultTextKey } from "@/lib/default-text-settings"
 import { exceeds, LIMITS } from "@/lib/limits"
 import { savingLatest } from "@/lib/queue"
-import { DEFAULT_TEXTS, type DefaultTextKey } from "@/lib/default-text-settings"
-import { type Settings } from "@/lib/settings"
+import type { Settings } from "@/lib/settings"
+import { notify } from "@/providers/toast-host"
+import { translator } from "@/store/language"
 import { changeSettings, useSettings } from "@/store/settings"
 
-export type Texts = Pick<Settings, DefaultTextKey | `${DefaultTextKey}Qr`>
+type Texts = Pick<Settings, DefaultTextKey | "copyNames">
 
 type DefaultTexts = {
   /** As typed, which is ahead of what is stored. */
   texts: Texts
   problem: "tooLong" | "writeFailed" | null
   change(change: Partial<Texts>): void
+  /** Goes back to the texts that the editor opened with. Null if they are unchanged. */
+  revert: (() => void) | null
 }
 
-function textsOf(settings: Settings): Texts {
-  const { defaultText, defaultTextQr, secondText, secondTextQr } = settings
-  return { defaultText, defaultTextQr, secondText, secondTextQr }
+function textsOf({ defaultText, secondText, copyNames }: Settings): Texts {
+  return { defaultText, secondText, copyNames }
 }
 
 /** Stores each keystroke at once, so nothing is lost if Android kills the app. */
 export function useDefaultTexts(): DefaultTexts {
-  const [texts, setTexts] = useState(() => textsOf(useSettings.getState()))
+  const [opened] = useState(() => textsOf(useSettings.getState()))
+  const [texts, setTexts] = useState(opened)
   const [hasFailed, setHasFailed] = useState(false)
   const [store] = useState(() => savingLatest<Texts>(changeSettings))
-  const isTooLong = DEFAULT_TEXTS.some(
-    (key) =>
-      exceeds(texts[key], LIMITS.defaultText) ||
-      exceeds(texts[`${key}Qr`], LIMITS.qr),
-  )
+  const isTooLong = [
+    texts.defaultText,
+    texts.secondText,
+    texts.copyNames?.join("\n") ?? "",
+  ].some((text) => exceeds(text, LIMITS.defaultText))
+
+  const change = (changed: Partial<Texts>): void => {
+    const next = { ...texts, ...changed }
+    setTexts(next)
+    // The settings refuse a text that is too long and keep the one before.
+    store(next).then(
+      () => setHasFailed(false),
+      () => setHasFailed(true),
+    )
+  }
+  const revert = (): void => {
+    change(opened)
+    notify("info", translator.t("defaultText.reverted"), async () =>
+      change(texts),
+    )
+  }
   return {
     texts,
     problem: hasFailed ? "writeFailed" : isTooLong ? "tooLong" : null,
-    change(change) {
-      const next = { ...texts, ...change }
-      setTexts(next)
-      // The settings refuse a text that is too long and keep the one before.
-      store(next).then(
-        () => setHasFailed(false),
-        () => setHasFailed(true),
-      )
-    },
+    change,
+    revert: shallow(texts, opened) ? null : revert,
   }
 }

@@ -92,9 +92,13 @@ export async function openApp(
     async pickLogo(buffer) {
       await app.control("tab", "Settings").click()
       await app.control("button", /^Default text/).click()
-      await page.getByRole("button", { name: "Logo or image" }).first().click()
+      await app.control("button", "Insert").click()
+      await app.control("button", "Logo or image").click()
       await pickFromGallery(buffer)
-      await app.control("button", "Replace image").waitFor()
+      await app
+        .control("button", "Replace image")
+        .and(page.locator(":enabled"))
+        .waitFor()
       await app.control("button", "Back").click()
       await app.control("tab", "Print").click()
     },

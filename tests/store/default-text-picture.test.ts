@@ -7,7 +7,8 @@ const settings = () => load("@/store/settings").useSettings.getState()
 
 async function pick(key, picture = halfBlack(96, 48)) {
   phone.images.next = picture
-  await pictures().pickDefaultTextPicture(key, "gallery")
+  const uri = await load("@/services/image-import").chooseImage("gallery")
+  await pictures().takeDefaultTextPicture(key, uri)
   return settings()[`${key}Picture`]
 }
 

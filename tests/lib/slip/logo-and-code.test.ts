@@ -4,7 +4,7 @@ import { layJob } from "@/lib/emulator/preview"
 import { bytesOf } from "@/lib/escpos/segment"
 import { sliceRows } from "@/lib/raster/bitmap"
 import { defaultSettings } from "@/lib/settings"
-import { usesField } from "@/lib/slip/default-text"
+import { usesField } from "@/lib/slip/default-text-fields"
 import { markedAsTest, slipSource } from "@/lib/slip/slip-source"
 import {
   compose,
