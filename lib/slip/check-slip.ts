@@ -7,7 +7,7 @@ import {
   tablesOf,
 } from "@/lib/escpos/code-pages"
 import { ESC, LF, spell } from "@/lib/escpos/control-codes"
-import { encodeEnding, type Setup } from "@/lib/escpos/encoder"
+import { encodeEnding, encodeReset, type Setup } from "@/lib/escpos/encoder"
 import { rasterHeader } from "@/lib/escpos/raster"
 import { type Segment, setupSegment } from "@/lib/escpos/segment"
 import { SIZE_BITS } from "@/lib/escpos/text-encoder"
@@ -113,8 +113,13 @@ export function darkPicture(widthDots: PaperWidth): Bitmap {
 }
 
 function jobOf(body: Segment[], setup: Setup): Job {
-  const ending = encodeEnding(setup)
-  const slip = [setupSegment(spell("ESC @")), ...body, ...ending]
+  const reset = encodeReset(setup)
+  // The slip tries other `ESC t` numbers, and Run now assumes the profile's.
+  const ending: Segment[] = [
+    ...encodeEnding(setup),
+    { ...reset, kind: "ending" },
+  ]
+  const slip = [reset, ...body, ...ending]
   return { slipCount: 1, slip: () => slip, ending, afterJob: [] }
 }
 

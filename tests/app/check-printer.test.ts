@@ -121,8 +121,8 @@ test("it is offered after a printer's first print alone, and holds up no print",
 
 test.each([
   ["silent", /^Nothing\. Look at the paper/],
-  ["basic", "No paper, and an open cover"],
-  ["cheap", /and when each slip is done$/],
+  ["basic", "When the paper runs out or the cover is open"],
+  ["cheap", /or a slip is done$/],
 ])("the card says what the %s model can report", async (model, words) => {
   bluetooth.addPrinter({ name: "Counter", model })
   await launch()

@@ -40,6 +40,11 @@ describe("the slip", () => {
     ])
   })
 
+  test("it leaves the printer on the profile's own number", () => {
+    const bytes = slipBytes({ codePage: 866 })
+    expect([...bytes.subarray(-3)]).toEqual([0x1b, 0x74, 17])
+  })
+
   test("Hebrew is sent in the order that it prints", () => {
     const lines = linesOf(slipBytes({ codePage: 862 }), { widthDots: 384 })
     expect(lines).toContain("1: םולש")
