@@ -2,10 +2,7 @@ import { columnBand } from "@/lib/escpos/columns"
 import { GS } from "@/lib/escpos/control-codes"
 import { defuse } from "@/lib/escpos/defuse"
 import type { Setup } from "@/lib/escpos/encoder"
-import {
-  RASTER_HEADER_BYTES,
-  rasterHeader,
-} from "@/lib/escpos/raster"
+import { RASTER_HEADER_BYTES, rasterHeader } from "@/lib/escpos/raster"
 import type { Segment } from "@/lib/escpos/segment"
 import {
   type Bitmap,
@@ -15,7 +12,6 @@ import {
 } from "@/lib/raster/bitmap"
 
 export const MAX_BAND_ROWS = 24
-export const BAND_HEADER_BYTES = RASTER_HEADER_BYTES
 
 /** Turns bitmaps that follow one another into the printer's picture command. */
 export type BandEncoder = {
@@ -27,7 +23,9 @@ export type BandEncoder = {
 
 /** The inked bytes of each row. */
 function rowWidths(bitmap: Bitmap): number[] {
-  return Array.from({ length: bitmap.rows }, (_, row) => inkedBytes(bitmap, row))
+  return Array.from({ length: bitmap.rows }, (_, row) =>
+    inkedBytes(bitmap, row),
+  )
 }
 
 /** A band leaves out its blank right-hand bytes, unless it is to be `fullWidth`. */
@@ -39,11 +37,16 @@ function bandWidth(band: Bitmap, fullWidth: boolean): number {
 function cutIntoBands(bitmap: Bitmap): Bitmap[] {
   const bands: Bitmap[] = []
   for (let top = 0; top < bitmap.rows; top += MAX_BAND_ROWS)
-    bands.push(sliceRows(bitmap, top, Math.min(bitmap.rows, top + MAX_BAND_ROWS)))
+    bands.push(
+      sliceRows(bitmap, top, Math.min(bitmap.rows, top + MAX_BAND_ROWS)),
+    )
   return bands
 }
 
-function rasterBand({ bits, bytesPerRow, rows }: Bitmap, width: number): Segment {
+function rasterBand(
+  { bits, bytesPerRow, rows }: Bitmap,
+  width: number,
+): Segment {
   const bytes = new Uint8Array(RASTER_HEADER_BYTES + rows * width)
   bytes.set(rasterHeader(width, rows))
   const pixels = bytes.subarray(RASTER_HEADER_BYTES)
@@ -85,7 +88,10 @@ function createRasterEncoder(fullWidth: boolean): BandEncoder {
 }
 
 /** `ESC *` prints 24 rows and no fewer, so a band runs on into the next bitmap. */
-function createColumnEncoder(fullWidth: boolean, lineRows: number): BandEncoder {
+function createColumnEncoder(
+  fullWidth: boolean,
+  lineRows: number,
+): BandEncoder {
   let held: Bitmap[] = []
   const encode = (band: Bitmap): Segment =>
     columnBand(band, bandWidth(band, fullWidth), lineRows)
@@ -130,7 +136,11 @@ export function splitBand(band: Segment, mostBytes: number): Segment[] {
     rows / Math.floor((mostBytes - RASTER_HEADER_BYTES) / width),
   )
   const topOf = (index: number): number => Math.floor((rows * index) / count)
-  const bitmap = { bytesPerRow: width, rows, bits: bytes.subarray(RASTER_HEADER_BYTES) }
+  const bitmap = {
+    bytesPerRow: width,
+    rows,
+    bits: bytes.subarray(RASTER_HEADER_BYTES),
+  }
   return Array.from({ length: count }, (_, index) =>
     rasterBand(sliceRows(bitmap, topOf(index), topOf(index + 1)), width),
   )

@@ -113,3 +113,20 @@ test("a preview that has gone stale stops at its next pause", async () => {
   )
   expect(yieldToScreen).toHaveBeenCalledTimes(1)
 })
+
+test("a drawn slip looks the same by either picture command", async () => {
+  const stripOf = async (pictureCommand) => {
+    const settings = { strictMode: true, feedLines: 0, pictureCommand }
+    const { paper, uriOf } = await preview(
+      compose("Rice 120\n".repeat(8), settings),
+    )
+    return { rows: paper.rows, uri: uriOf(0) }
+  }
+  const [raster, columns] = [await stripOf("raster"), await stripOf("columns")]
+  const [before, after] = [
+    await decoded(raster.uri),
+    await decoded(columns.uri),
+  ]
+  expect(columns.rows).toBe(raster.rows)
+  expect(after).toEqual(before)
+})
