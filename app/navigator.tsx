@@ -22,6 +22,7 @@ import CommandsScreen from "@/app/commands"
 import DefaultTextScreen from "@/app/default-text"
 import CheckPrinterScreen from "@/app/check-printer"
 import HistoryEntryScreen from "@/app/history/entry-screen"
+import DefaultTextCodeScreen from "@/app/default-text-code"
 import { backButton } from "@/app/frame/frame"
 import { navigation, type StackRoutes, type TabRoutes } from "@/app/routes"
 import { Icon, type IconName } from "@/components/icon"
@@ -200,6 +201,17 @@ export function Navigator(): ReactElement {
           name="HistoryEntry"
           component={HistoryEntryScreen}
           options={{ title: t("tabs.history") }}
+        />
+        <Stack.Screen
+          name="DefaultTextCode"
+          component={DefaultTextCodeScreen}
+          options={({ route }) => ({
+            title: t(
+              route.params.kind === "payment"
+                ? "defaultText.payment.title"
+                : "defaultText.addQr",
+            ),
+          })}
         />
       </Stack.Navigator>
     </NavigationContainer>
