@@ -74,7 +74,7 @@ describe("a link that drops during the second of three copies", () => {
     expect(linesOf(printer)).toEqual([...LINES, ...LINES])
     expect(historyRows()).toMatchObject([
       { status: "failed", error: "disconnected", copiesSent: 1 },
-      { status: "sent", copies: 2 },
+      { status: "sent", copiesSent: 2 },
     ])
   })
 
@@ -91,15 +91,17 @@ describe("a link that drops during the second of three copies", () => {
   })
 })
 
-test("a print during which the app is killed shows as failed", async () => {
+test("a print during which the app is killed is asked about, and shows as failed", async () => {
   const printer = await launchConnected()
   await type("Text to print", "Voucher")
   printer.stall()
   await tap("Print 1 copy")
   await launch(() => printer.drop())
+  expectText("The app was closed while printing")
+  await tap("Close")
   expect(control("Text to print").props.value).toBe("Voucher")
   await tap("History")
-  expectText("The app was closed while printing")
+  expect(controls(/Failed, The app was closed while printing$/)).toHaveLength(1)
 })
 
 test("text outside the code page is previewed and printed as a raster", async () => {

@@ -2,7 +2,7 @@ import { type Clock, sleep } from "@/lib/clock"
 import { createSimulatedClock } from "@/scripts/simulated-clock"
 import { installFakeBluetooth } from "@/tests/support/fake-bluetooth"
 import { killApp, load, phone, START } from "@/tests/support/phone"
-import { builder, text } from "@/tests/support/printer-rig-slips"
+import { text } from "@/tests/support/printer-rig-slips"
 import { storeValue } from "@/tests/support/stored-data"
 
 // The app's own actions, stores, storage and Bluetooth adapter on the fake phone,
@@ -13,6 +13,7 @@ const STEP_MS = 20
 const COMMIT_MS = 5
 
 let appClock: Clock
+let drawsWithSkia = false
 let sheets = []
 let toasts: string[] = []
 
@@ -26,9 +27,14 @@ jest.doMock("@/services/clock", () => ({ clock: appClock }))
 jest.doMock("@/app/routes", () => ({}))
 jest.doMock("@/app/print/show-draft", () => ({}))
 jest.doMock("@/components/tap-shield", () => ({}))
-jest.doMock("@/services/job-builder", () => ({
-  loadJobBuilder: async () => builder,
-}))
+jest.doMock("@/services/job-builder", () =>
+  drawsWithSkia
+    ? load("@/services/job-builder")
+    : {
+        loadJobBuilder: async () =>
+          load("@/tests/support/printer-rig-slips").builder,
+      },
+)
 
 /** Stops for good once another takes its place, as a killed app's timers do. */
 function startAppClock(clock: Clock): void {
@@ -63,7 +69,8 @@ const spoken = ({ title, hint }) => (hint ? `${title}, ${hint}` : title)
 
 /** A connected printer, with a drawer that opens after each job if asked for. */
 export async function openShop({
-  settings = {},
+  settings = undefined,
+  hasSkia = false,
   traits = {},
   hasDrawer = false,
 } = {}) {
@@ -74,7 +81,8 @@ export async function openShop({
   const bluetooth = installFakeBluetooth({ clock })
   bluetooth.setPermitted(true)
   const printer = bluetooth.addPrinter({ model: "cheap", ...traits })
-  storeValue("settings", settings)
+  drawsWithSkia = hasSkia
+  if (settings) storeValue("settings", settings)
 
   const wait = (ms: number) => run(sleep(clock, ms))
   const activity = () => load("@/store/activity").useActivity.getState()
@@ -206,6 +214,7 @@ export async function openShop({
       killApp()
       startAppClock(clock)
       rollBack()
+      jest.setSystemTime(START.getTime() + clock.now())
       bluetooth.restartApp()
       await launch()
     },

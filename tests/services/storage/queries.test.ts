@@ -92,7 +92,7 @@ describe("paging", () => {
   })
 
   test("an entry comes back as it was stored", async () => {
-    const entry = pastEntry("அரிசி ₹50 🙂", 0, { restTaken: true })
+    const entry = pastEntry("அரிசி ₹50 🙂", 0, { isConfirmed: true })
     await history().putEntry(entry)
     expect(await history().entriesPage("", undefined, 1)).toEqual([entry])
   })
@@ -112,6 +112,11 @@ describe("query plans", () => {
       "SEARCH savedTexts USING INDEX savedTextsByTime ((updatedAt,id)<(?,?))",
     )
     expect(lastPlan()).not.toContain("B-TREE")
+  })
+
+  test("a launch reads only the entries of unfinished sales", async () => {
+    await history().unfinishedAttempts()
+    expect(lastPlan()).toContain("SEARCH history USING INDEX historyBySale")
   })
 
   test("the purge scans no table", async () => {
