@@ -1,4 +1,4 @@
-import { LIMITS } from "@/lib/limits"
+import { LIMITS, MAX_SLIPS } from "@/lib/limits"
 import type { Settings } from "@/lib/settings"
 import type { Result } from "@/scripts/bench/result"
 import type { AppPage } from "@/scripts/browser/app-page"
@@ -40,6 +40,16 @@ async function timeFirstByte(
   })
 }
 
+/** Otherwise the next tap on the same draft would only offer the rest. */
+async function dropUnfinished(app: AppPage): Promise<void> {
+  await app.control("button", "Close").click()
+  await app.control("tab", "History").click()
+  await app.control("button", "Clear all").click()
+  await app.page.getByRole("dialog").waitFor()
+  await app.control("button", "Clear all").click()
+  await app.control("tab", "Print").click()
+}
+
 /** From a tap on Print until the printer gets something to print. Then cancels. */
 async function tapPrint(app: AppPage, pasted?: string): Promise<number> {
   await app.page.waitForTimeout(2 * SETTLE_MS)
@@ -50,6 +60,7 @@ async function tapPrint(app: AppPage, pasted?: string): Promise<number> {
     document.querySelector<HTMLElement>("[aria-label=Cancel]")?.click(),
   )
   await app.page.getByText(/^Printed|^Printing cancelled/).waitFor()
+  if (await app.page.getByRole("dialog").isVisible()) await dropUnfinished(app)
   return ms
 }
 
@@ -124,30 +135,65 @@ export async function copies(open: Open): Promise<Result[]> {
   return results
 }
 
-/** The code holds the slip's number, so each slip has a new one. */
+let vouchersMade = 0
+
+function freshVouchers(count: number): string {
+  const voucher = (): string => `Wi-Fi ${100000 + ++vouchersMade}`
+  return Array.from({ length: count }, voucher).join("\n--cut--\n")
+}
+
+export async function batch(open: Open): Promise<Result[]> {
+  const app = await connected(open, {
+    defaultText: "Corner Store\nVoucher {no}",
+  })
+  const trial = (count: number) => async (): Promise<number> => {
+    await app.control("textbox", "Text to print").fill(freshVouchers(count))
+    return tapPrint(app)
+  }
+  return [
+    await sideBySide({
+      name: "tap-batch",
+      input: "numbered vouchers",
+      trials: { "1 slip": trial(1), "200 slips": trial(MAX_SLIPS) },
+      rounds: 9,
+      limit: 1.2,
+    }),
+  ]
+}
+
+let billsMade = 0
+
+/** Ten lines whose total is right, and differs from every earlier one. */
+function freshTotalledBill(): string {
+  const prices = Array.from({ length: 9 }, (_, at) => 10 * ++billsMade + at)
+  const items = prices.map((price, at) => `${WORDS.Latin[at % 7]} ${price}.00`)
+  const total = prices.reduce((sum, price) => sum + price)
+  return [...items, `Total ${total}.00`].join("\n")
+}
+
+/** The code holds the bill's amount, so each slip has a new one. */
 export async function logo(open: Open): Promise<Result[]> {
   const heading = { defaultText: "Corner Store\nBill {no}" }
   const plain = await connected(open, heading)
   const rich = await connected(open, {
     ...heading,
-    secondTextQr:
-      "upi://pay?pa=cornerstore@example&pn=Corner%20Store&tn=Bill%20{no}",
+    secondTextQr: "upi://pay?pa=cornerstore@example&pn=Corner%20Store",
+    amountInPaymentCode: true,
   })
   await rich.pickLogo(photo(576, 300))
 
-  const bill = (): string => freshBill(WORDS.Latin, TEN_LINES)
   const taps: Record<string, (app: AppPage) => Promise<number>> = {
     "10 lines, previewed": async (app) => {
-      await app.control("textbox", "Text to print").fill(bill())
+      await app.control("textbox", "Text to print").fill(freshTotalledBill())
       return tapPrint(app)
     },
-    "10 lines, just pasted": (app) => tapPrint(app, bill()),
+    "10 lines, just pasted": (app) => tapPrint(app, freshTotalledBill()),
   }
   const results: Result[] = []
   for (const [input, tap] of Object.entries(taps)) {
     const trials = {
       without: () => tap(plain),
-      "with logo and QR code": () => tap(rich),
+      "with logo and payment code": () => tap(rich),
     }
     results.push(
       await sideBySide({
