@@ -81,15 +81,20 @@ export async function unfinishedAttempts(): Promise<StoredEntry[]> {
   return rows.map(entryOf).filter((entry) => !entry.isDamaged)
 }
 
-export async function entryWithHighestNumber(): Promise<
-  StoredEntry | undefined
-> {
+/** The entries whose first number is within `span` of the highest. */
+export async function entriesWithHighNumbers(
+  span: number,
+): Promise<StoredEntry[]> {
   const rows = await query<Row>(
-    `SELECT * FROM history
-     WHERE iif(json_valid(options), json_type(options, '$.number'), NULL) = 'integer'
-     ORDER BY options ->> 'number' DESC, copies DESC LIMIT 1`,
+    `WITH numbers AS (
+       SELECT id, options ->> 'number' AS number FROM history
+       WHERE iif(json_valid(options), json_type(options, '$.number'), NULL) = 'integer'
+     )
+     SELECT history.* FROM history JOIN numbers USING (id)
+     WHERE number >= (SELECT max(number) FROM numbers) - ?`,
+    span,
   )
-  return rows.map(entryOf)[0]
+  return rows.map(entryOf)
 }
 
 /** Resolves with what puts the entry back as it was stored, with its sale. */

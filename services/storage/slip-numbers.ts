@@ -1,13 +1,15 @@
+import { MAX_COPIES, MAX_SLIPS } from "@/lib/limits"
 import type { Counter } from "@/lib/slip/slip-number"
 import { numbersNeeded } from "@/lib/slip/slips"
-import { entryWithHighestNumber } from "@/services/storage/history"
+import { entriesWithHighNumbers } from "@/services/storage/history"
 
 /** The counter as it stood after the highest number in History, if there is one. */
 export async function counterPastHistory(): Promise<Counter | undefined> {
-  const entry = await entryWithHighestNumber()
-  if (!entry || entry.options.number === null) return undefined
-  return {
-    nextSlipNumber: entry.options.number + numbersNeeded(entry),
-    slipNumberDigits: entry.options.numberDigits,
-  }
+  const entries = await entriesWithHighNumbers(MAX_SLIPS * MAX_COPIES)
+  return entries
+    .map((entry) => ({
+      nextSlipNumber: (entry.options.number ?? 0) + numbersNeeded(entry),
+      slipNumberDigits: entry.options.numberDigits,
+    }))
+    .sort((a, b) => b.nextSlipNumber - a.nextSlipNumber)[0]
 }
