@@ -74,6 +74,7 @@ test.describe("taps 100 to 400 ms apart", () => {
     const { open, answer, twice } = hurried(shop)
     await shop.connect()
     await shop.tap("Settings", "tab")
+    await shop.tap("Advanced")
     const sheets = [
       [/^Paper width/, ["paperWidthDots"]],
       [/^Code page, /, ["codePage", "codeTable"]],
@@ -133,11 +134,12 @@ test.describe("taps 100 to 400 ms apart", () => {
 
     await shop.tap("Settings", "tab")
     await open("Clear all data")
+    await shop.tap("Yes, delete everything", "switch")
     await answer("Clear all data")
     await shop.sees("All data was cleared")
   })
 
-  test("open a History row's menu, and reprint, copy or delete once", async ({
+  test("open a History entry, and reprint, copy or delete once", async ({
     shop,
   }) => {
     const { open, answer, tap } = hurried(shop)
@@ -146,18 +148,18 @@ test.describe("taps 100 to 400 ms apart", () => {
     for (const bill of bills) await shop.printText(bill)
     await shop.tap("History", "tab")
     for (const bill of bills) {
-      await open(new RegExp(`^${bill}, `))
-      await answer("Close")
+      await tap(new RegExp(`^${bill}, `))
+      await tap("Back")
     }
-    await open(/^Bill 1, /)
+    await tap(/^Bill 1, /)
     await answer(/^Reprint/)
     await expect(rows(shop, /^Bill 1, .*Sent$/)).toHaveCount(2)
-    await open(/^Bill 2, /)
+    await tap(/^Bill 2, /)
     await answer("Delete")
     await expect(rows(shop, /^Bill \d, /)).toHaveCount(4)
     await tap("Undo")
     await expect(rows(shop, /^Bill \d, /)).toHaveCount(5)
-    await open(/^Bill 3, /)
+    await tap(/^Bill 3, /)
     await answer("Copy to Print")
     await expect(shop.control(TEXT, "textbox")).toHaveValue("Bill 3")
     expect(await shop.printedLines()).toEqual([...bills, "Bill 1"])
@@ -251,7 +253,7 @@ test.describe("taps 100 to 400 ms apart", () => {
     await togglePaper()
     await shop.tap("History", "tab")
     await expect(rows(shop, /^Voucher, /)).toHaveCount(2)
-    await open(/^Voucher, .*Failed/)
+    await tap(/^Voucher, .*Failed/)
     await answer(/^Reprint/)
     await expect(rows(shop, /^Voucher, .*Sent$/)).toHaveCount(2)
     await shop.tap("Print", "tab")
@@ -280,7 +282,7 @@ test.describe("taps 100 to 400 ms apart", () => {
     await togglePaper()
     await shop.tap("History", "tab")
     await expect(rows(shop, /^Token, /)).toHaveCount(3)
-    await open(/^Token, /)
+    await tap(/^Token, /)
     await answer("Print the remaining 1 copy")
     await shop.sees("Printed 1 copy")
     await expect(rows(shop, /^Token, /)).toHaveCount(4)

@@ -55,8 +55,8 @@ export async function tour(shop, language, visit) {
   await shop.tap(t("tabs.history"), "tab")
   await stop("history")
   await shop.tap(/^Rice ₹450, .* · /)
-  await stop("history sheet")
-  await close()
+  await stop("history entry")
+  await back()
 
   await shop.tap(t("tabs.print"), "tab")
   await shop.tap(t("kind.image"), "radio")
