@@ -9,6 +9,9 @@ import { palette } from "@/lib/palette"
 /** The printed width over that of each blank margin. */
 const WIDTH_IN_MARGINS = 29
 
+/** Blank paper above the first line, in dp. */
+export const TOP_MARGIN = 8
+
 type PaperStripProps = {
   roll: Roll
   strip: number
@@ -26,6 +29,7 @@ export function PaperStrip({
   const { paper } = roll
   const scale = printedWidth / paper.widthDots
   const rows = stripRows(paper, strip)
+  const top = strip === 0 ? TOP_MARGIN : 0
   const cuts = paper.cuts
     .map((row) => Math.max(0, row) - strip * STRIP_ROWS)
     .filter((row) => row >= 0 && row < rows)
@@ -34,6 +38,7 @@ export function PaperStrip({
       className="self-center bg-white"
       style={{
         zIndex: cuts.length,
+        paddingTop: top,
         paddingHorizontal: printedWidth / WIDTH_IN_MARGINS,
       }}
     >
@@ -50,7 +55,7 @@ export function PaperStrip({
           role="img"
           aria-label={t("preview.cut")}
           className="absolute inset-x-0 h-4 flex-row items-center"
-          style={{ top: row * scale - 8 }}
+          style={{ top: top + row * scale - 8 }}
         >
           <View className="h-px flex-1 bg-red-500" />
           <Icon name="cut-outline" size={16} color={palette.red[600]} />

@@ -2,7 +2,7 @@ import { memo, type ReactElement, useEffect, useRef, useState } from "react"
 import { useTranslation } from "react-i18next"
 import { Pressable, ScrollView, View } from "react-native"
 
-import { PaperStrip } from "@/components/paper-strip"
+import { PaperStrip, TOP_MARGIN } from "@/components/paper-strip"
 import { type Preview, STRIP_ROWS } from "@/lib/emulator/preview"
 import { LINE_ROWS } from "@/lib/geometry"
 
@@ -106,22 +106,21 @@ export const PaperWindow = memo(function PaperWindow(
         onPress={onPress}
         className="grow items-center py-2"
       >
-        <View className="bg-white pt-2 shadow-sm">
-          <View
-            style={{
-              height: paper.rows * scale,
-              paddingTop: first * stripHeight,
-            }}
-          >
-            {shown.map((strip) => (
-              <PaperStrip
-                key={strip}
-                roll={preview}
-                strip={strip}
-                printedWidth={width}
-              />
-            ))}
-          </View>
+        <View
+          className="bg-white shadow-sm"
+          style={{
+            height: TOP_MARGIN + paper.rows * scale,
+            paddingTop: first > 0 ? TOP_MARGIN + first * stripHeight : 0,
+          }}
+        >
+          {shown.map((strip) => (
+            <PaperStrip
+              key={strip}
+              roll={preview}
+              strip={strip}
+              printedWidth={width}
+            />
+          ))}
         </View>
       </Pressable>
     </ScrollView>

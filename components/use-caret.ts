@@ -1,6 +1,6 @@
 import { useState } from "react"
 
-import { caretAt, insertAt, type Selection } from "@/lib/text"
+import { caretAt, endOfChange, insertAt, type Selection } from "@/lib/text"
 
 type Caret = {
   /** The text that the selection lies in. */
@@ -43,7 +43,9 @@ export function useCaret(
     field: {
       value,
       onChange(text) {
-        setCaret((last) => ({ ...last, text, isPlaced: false }))
+        // A browser reports no caret after a paste from its menu.
+        const selection = caretAt(endOfChange(value, text))
+        setCaret({ text, selection, isPlaced: false })
         onChange(text)
       },
       selection: caret.isPlaced ? caret.selection : undefined,

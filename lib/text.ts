@@ -37,6 +37,14 @@ export function caretAt(at: number): Selection {
   return { start: at, end: at }
 }
 
+/** Where an edit that turned `before` into `after` ends, in `after`. */
+export function endOfChange(before: string, after: string): number {
+  const most = Math.min(before.length, after.length)
+  let same = 0
+  while (same < most && before.at(-1 - same) === after.at(-1 - same)) same++
+  return after.length - same
+}
+
 /** Puts `piece` in place of the selection, or at the end if there is none. */
 export function insertAt(
   text: string,

@@ -8,7 +8,7 @@ import {
 import { createDoubleTapCheck } from "@/lib/double-tap"
 import { firstWords } from "@/lib/markup/first-words"
 import type { Content, SlipKind } from "@/lib/slip/slip"
-import { appendLines, isBlank, isFlood } from "@/lib/text"
+import { appendLines, endOfChange, isBlank, isFlood } from "@/lib/text"
 import { ask } from "@/providers/sheet-host"
 import { notify, offer, reporting } from "@/providers/toast-host"
 import { clock } from "@/services/clock"
@@ -101,7 +101,7 @@ export function switchMode(kind: SlipKind): void {
 export function typeIntoDraft(kind: TypedKind, text: string): void {
   const { start, end } = currentSelection()
   const change = { [kind]: text }
-  noteTyping()
+  noteTyping(endOfChange(useDraft.getState()[kind], text))
   void reporting(
     start === end
       ? changeDraft(change)

@@ -11,7 +11,7 @@ import type { SlipKind } from "@/lib/slip/slip"
 import { isBlank } from "@/lib/text"
 import { useDraft } from "@/store/draft"
 
-const SLIP = "justify-center bg-gray-200"
+const SLIP = "justify-center border-t border-gray-200 bg-gray-200"
 
 type TextStageProps = { showsField: boolean; hasRoomForBoth: boolean }
 
@@ -21,7 +21,7 @@ function TextStage({
   hasRoomForBoth,
 }: TextStageProps): ReactElement {
   return (
-    <View className="min-h-28 grow">
+    <View className="min-h-20 grow">
       <View className="absolute inset-0">
         <View
           className={`px-1.5 pb-1.5 ${showsField ? "flex-1 opacity-100" : "absolute inset-0 opacity-0"}`}
@@ -62,7 +62,7 @@ export function DraftCard({
       {kind === "text" ? (
         <TextStage showsField={showsField} hasRoomForBoth={hasRoomForBoth} />
       ) : (
-        <View className={`min-h-28 grow ${SLIP}`}>
+        <View className={`min-h-20 grow ${SLIP}`}>
           <DraftSlip kind={kind} />
         </View>
       )}

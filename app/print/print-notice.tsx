@@ -12,13 +12,22 @@ import { shieldTaps } from "@/components/tap-shield"
 import { cutsIntoSlip } from "@/lib/settings"
 import { useSettings } from "@/store/settings"
 
-/** Each answer takes the notice away, and puts something else under the finger. */
-const shielded = (answer: () => unknown) => (): void => {
-  shieldTaps()
-  answer()
+type NoticeProps = ComponentProps<typeof Notice>
+
+/** An answer takes the notice away, and puts something else under the finger. */
+function shielded(answer: NoticeProps["action"]): NoticeProps["action"] {
+  return (
+    answer && {
+      label: answer.label,
+      onPress() {
+        shieldTaps()
+        answer.onPress()
+      },
+    }
+  )
 }
 
-function useMostPressing(): ComponentProps<typeof Notice> | null {
+function useMostPressing(): NoticeProps | null {
   const { t } = useTranslation()
   const { preview, suggestsStrict, dispute } = useDraftPreview()
   const tooWide = useTooWideNotice()
@@ -30,23 +39,25 @@ function useMostPressing(): ComponentProps<typeof Notice> | null {
   if (dispute)
     return {
       text: disputeNote(dispute),
-      action: { label: t("print.correct"), onPress: shielded(correctTotals) },
+      action: { label: t("print.correct"), onPress: correctTotals },
     }
   if (preview?.mayNotScan) return { text: t("print.mayNotScan") }
+  // It lasts for one print, and matters most to a shop whose drawn lines fail.
+  if (check) return check
   if (suggestsStrict && !isStrictSettled)
     return {
       text: t("print.turnOnStrict"),
       action: {
         label: t("print.turnOn"),
-        onPress: shielded(() => setSettings({ strictMode: true })),
+        onPress: () => setSettings({ strictMode: true }),
       },
       dismiss: {
         label: t("print.dismissHint"),
-        onPress: shielded(() => setSettings({ strictHintDismissed: true })),
+        onPress: () => setSettings({ strictHintDismissed: true }),
       },
     }
   if (tooWide) return tooWide
-  return bladeIsInside ? { text: t("preview.bladeInside") } : check
+  return bladeIsInside ? { text: t("preview.bladeInside") } : null
 }
 
 /** The one thing most worth knowing before the draft is printed. */
@@ -55,7 +66,11 @@ export function PrintNotice(): ReactElement | null {
   if (!notice) return null
   return (
     <CappedText>
-      <Notice {...notice} />
+      <Notice
+        text={notice.text}
+        action={shielded(notice.action)}
+        dismiss={shielded(notice.dismiss)}
+      />
     </CappedText>
   )
 }

@@ -44,8 +44,15 @@ export function noteCaret(selection: Selection): void {
   useTyping.setState({ selection, isPlaced: false })
 }
 
-export function noteTyping(): void {
-  useTyping.setState({ isOpen: true, hasTyped: true, isPlaced: false })
+/** The caret is a guess, for a browser that reports none after a paste from its menu. */
+export function noteTyping(caret: number): void {
+  const selection = caretAt(caret)
+  useTyping.setState({
+    isOpen: true,
+    hasTyped: true,
+    selection,
+    isPlaced: false,
+  })
 }
 
 export function noteFocus(): void {

@@ -10,21 +10,31 @@ import {
 
 const KEYS = "Green tea 2 x 45.00 "
 
-/** All the page's work for one key. */
+/** A line that is cut short would stop the text from being read as a bill. */
+function wholeLines(bill: string): string {
+  return bill.slice(0, bill.lastIndexOf("\n") + 1)
+}
+
+/** All the page's work for one key, with its share of the sum and slip that follow. */
 export async function typing(open: Open): Promise<Result[]> {
   const app = await open()
   const field = app.control("textbox", "Text to print")
   const results: Result[] = []
   for (const [input, words] of Object.entries(WORDS)) {
     const trial = (length: number) => async (): Promise<number> => {
-      await field.fill(freshBill(words, length - KEYS.length))
+      await field.fill(wholeLines(freshBill(words, length - KEYS.length)))
       await app.page.waitForTimeout(4 * SETTLE_MS)
       const before = await app.metric("TaskDuration")
       await app.page.keyboard.type(KEYS, { delay: 40 })
+      await app.control("status", /^Sum /).waitFor()
+      await app.page.waitForTimeout(SETTLE_MS)
       const seconds = (await app.metric("TaskDuration")) - before
       return (1000 * seconds) / KEYS.length
     }
-    const trials = { "50 characters": trial(50), "5,000": trial(LIMITS.text) }
+    const trials = {
+      "50 characters": trial(33 + KEYS.length),
+      "5,000 characters": trial(LIMITS.text),
+    }
     results.push(
       await sideBySide({
         name: "keystroke",
@@ -38,20 +48,26 @@ export async function typing(open: Open): Promise<Result[]> {
   return results
 }
 
-/** From a paste until the paper in view is shown. */
+/** From a tap on Paste until the paper in view is shown. */
 export async function preview(open: Open): Promise<Result[]> {
   const app = await open()
   const field = app.control("textbox", "Text to print")
+  await app.page
+    .context()
+    .grantPermissions(["clipboard-read", "clipboard-write"])
   const results: Result[] = []
   for (const { input, words, settings } of BILLS) {
     await app.launch(settings)
     const trial = (length: number) => async (): Promise<number> => {
       await field.fill("")
+      await app.page.evaluate(
+        (bill) => navigator.clipboard.writeText(bill),
+        wholeLines(freshBill(words, length)),
+      )
       await app.page.waitForTimeout(SETTLE_MS)
       return timeUntil(
-        field,
+        app.control("button", "Paste"),
         "[aria-label^='The slip as'] img",
-        freshBill(words, length),
       )
     }
     const trials = {

@@ -305,7 +305,8 @@ test.describe("taps 100 to 400 ms apart", () => {
         .poll(() => storedSettings(shop))
         .toMatchObject({ nextSlipNumber: number })
     }
-    await open("Logo or image")
+    await open("Insert")
+    await open(/^Logo or image/)
     await answer("Gallery")
     await expect.poll(() => choosers).toBe(1)
   })
