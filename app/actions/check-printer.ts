@@ -39,7 +39,7 @@ export function useCheckNotice(): {
   if (!offered || offered !== current) return null
   return {
     text: t("check.offer"),
-    action: { label: t("check.title"), onPress: openCheck },
+    action: { label: t("check.offerAction"), onPress: openCheck },
     dismiss: { label: t("common.close"), onPress: withdrawOffer },
   }
 }

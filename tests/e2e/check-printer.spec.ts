@@ -17,13 +17,14 @@ const picturesOn = (paper) =>
 test("a printer that knows only ESC * prints pictures and drawn lines after the check", async ({
   shop,
 }) => {
-  await shop.fill("Text to print", "Rice ₹450")
+  await shop.tap("QR", "radio")
+  await shop.fill("QR content", "https://example.com")
   await answer(shop, "Print 1 copy", /^Virtual ESC \* printer/)
   await shop.sees("Did that print come out right?")
 
   await answer(
     shop,
-    "Check the printer",
+    "Check",
     "Print the slip",
     "Small and large letters",
     "32",
@@ -37,10 +38,9 @@ test("a printer that knows only ESC * prints pictures and drawn lines after the 
   await shop.launch()
   await shop.sees("Connected: Virtual ESC * printer")
 
-  await shop.printText("Dal ₹120")
-  await shop.tap("QR", "radio")
-  await shop.fill("QR content", "https://example.com")
   await shop.print()
+  await shop.tap("Text", "radio")
+  await shop.printText("Dal ₹120")
   await shop.seesNo("Did that print come out right?")
   const sent = await shop.received()
   const commands = decode(sent).map(({ id }) => id)
@@ -81,7 +81,8 @@ test("a pasted bill takes two taps, also after the printer was off", async ({
 }) => {
   await page.context().grantPermissions(["clipboard-read", "clipboard-write"])
   await page.evaluate(() => navigator.clipboard.writeText("Tea 20"))
-  await shop.connect()
+  await answer(shop, "Disconnected", /^Virtual 58 mm/)
+  await shop.sees("Connected: Virtual 58 mm")
   await shop.atPrinter(async () => {
     await shop.tap("Power off", "switch")
     await shop.tap("Power off", "switch")
