@@ -13,7 +13,7 @@ import { SearchField } from "@/components/search-field"
 import { TabHeader } from "@/components/tab-header"
 import { ToastSlot } from "@/components/toast-slot"
 import { LIMITS } from "@/lib/limits"
-import { firstLine } from "@/lib/text"
+import { firstWords } from "@/lib/markup/first-words"
 import { reporting } from "@/providers/toast-host"
 import { type SavedText, savedTitles } from "@/services/storage/saved-texts"
 import {
@@ -43,7 +43,7 @@ const SavedCard = memo(function SavedCard({
   text: SavedText
 }): ReactElement {
   const { t } = useTranslation()
-  const snippet = firstLine(text.body)
+  const snippet = firstWords(text.body)
   return (
     <ListCard
       label={`${text.title}, ${snippet}`}
