@@ -13,6 +13,7 @@ import type { Pace } from "@/lib/settings"
 import { allSlips, type Job } from "@/lib/slip/job"
 import { createJobBuilder } from "@/lib/slip/job-builder"
 import { slipSource } from "@/lib/slip/slip-source"
+import { billJson } from "@/scripts/bill-json"
 import { languageOfJob, readJob, readJson } from "@/scripts/job-file"
 import { loadNodeRasterizer } from "@/scripts/node-rasterizer"
 import { paperPng } from "@/scripts/paper-png"
@@ -21,6 +22,7 @@ import { sendToSerialPort } from "@/scripts/serial-job"
 import { traceJob } from "@/scripts/trace"
 
 const USAGE = `Usage: npm run -s slip -- JOB.json [--png FILE] [--trace | --to PORT]
+       npm run -s slip -- --bill JOB.json...
        npm run -s slip -- --command 'VALUE'
        npm run -s slip -- --review 'VALUE'`
 
@@ -72,10 +74,17 @@ async function traceLines(job: Job, pace: Pace): Promise<string> {
     .join("")
 }
 
+async function billLines(files: string[]): Promise<string> {
+  let lines = ""
+  for (const file of files) lines += await billJson(fromCaller(file))
+  return lines
+}
+
 async function main(): Promise<Uint8Array | string> {
   const { values, positionals } = parseArgs({
     allowPositionals: true,
     options: {
+      bill: { type: "boolean", default: false },
       command: { type: "string" },
       review: { type: "string" },
       png: { type: "string" },
@@ -85,6 +94,7 @@ async function main(): Promise<Uint8Array | string> {
   })
   if (values.command !== undefined) return commandBytes(values.command)
   if (values.review !== undefined) return reviewJson(values.review)
+  if (values.bill && positionals.length > 0) return billLines(positionals)
   const { png, to, trace } = values
   if (positionals.length !== 1 || to === "" || (to && trace))
     throw new Error(USAGE)

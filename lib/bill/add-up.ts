@@ -6,7 +6,11 @@ import type { Entry } from "@/lib/bill/entries"
 import { readLines } from "@/lib/bill/fields"
 import { type BillModel, readModel } from "@/lib/bill/model"
 import { writeAmount } from "@/lib/bill/notation"
-import { type AddUpRefusal, findObstacle } from "@/lib/bill/obstacles"
+import {
+  type AddUpRefusal,
+  findObstacle,
+  type Obstacle,
+} from "@/lib/bill/obstacles"
 import { BALANCES, SUMMED, TOTALS } from "@/lib/bill/roles"
 import { paidOf } from "@/lib/bill/totals"
 import { type BillLanguage, VOCABULARY } from "@/lib/bill/vocabulary"
@@ -49,10 +53,15 @@ function languageOf({ entries }: BillModel, app: Language): BillLanguage {
 }
 
 type Edits = {
+  total: Big
   /** The lines whose amount is missing or wrong. */
   amounts: [Entry, Big][]
   /** Each new line, with the line that it follows. */
   added: { after: Entry; name: "total" | "change" | "due"; value: Big }[]
+}
+
+function isEmpty({ amounts, added }: Edits): boolean {
+  return amounts.length + added.length === 0
 }
 
 function editsOf(model: BillModel): Edits {
@@ -67,7 +76,7 @@ function editsOf(model: BillModel): Edits {
     added.push({ after: last, name: "total", value: total })
 
   const paid = paidOf(model, total)
-  if (!paid) return { amounts, added }
+  if (!paid) return { total, amounts, added }
   const left = total.minus(paid)
   const name = left.gt(0) ? "due" : "change"
   const balances = entries.filter(({ role }) => BALANCES.includes(role))
@@ -84,27 +93,19 @@ function editsOf(model: BillModel): Edits {
     )!
     added.push({ after, name, value: left.abs() })
   }
-  return { amounts, added }
+  return { total, amounts, added }
 }
 
-/**
- * Writes the missing and wrong amounts, the total and the change into one
- * slip's text. `language` names a new line where the bill does not tell.
- */
-export function addUp(text: string, language: Language): AddedUp {
-  const model = readModel(readLines(text))
+function edited(
+  text: string,
+  model: BillModel,
+  { amounts, added }: Edits,
+  language: Language,
+): string {
   const { lines, notation, entries } = model
-  const obstacle = findObstacle(model)
-  if (obstacle) {
-    const { reason, at } = obstacle
-    const line = at === null ? null : lines[at].text.trim().replace(/\s+/g, " ")
-    return { ok: false, reason, line }
-  }
-
   const sources = sourceLines(text)
   const typed = sources.map(({ start, end }) => text.slice(start, end))
   const rewritten = [...typed]
-  const { amounts, added } = editsOf(model)
   for (const [entry, value] of amounts) {
     const { at, amount, product } = entry
     // A discount or change that was typed with no minus stays so.
@@ -147,5 +148,31 @@ export function addUp(text: string, language: Language): AddedUp {
   const pieces = sources.map(
     ({ end }, at) => rewritten[at] + text.slice(end, sources[at + 1]?.start),
   )
-  return { ok: true, text: pieces.join("") }
+  return pieces.join("")
+}
+
+function refusal({ lines }: BillModel, { reason, at }: Obstacle): AddedUp {
+  const line = at === null ? null : lines[at].text.trim().replace(/\s+/g, " ")
+  return { ok: false, reason, line }
+}
+
+/**
+ * Writes the missing and wrong amounts, the total and the change into one
+ * slip's text. `language` names a new line where the bill does not tell.
+ */
+export function addUp(text: string, language: Language): AddedUp {
+  const model = readModel(readLines(text))
+  const obstacle = findObstacle(model)
+  if (obstacle) return refusal(model, obstacle)
+  const edits = editsOf(model)
+  if (isEmpty(edits)) return { ok: true, text }
+
+  // The new amounts can change how a doubtful line reads. Then it was too odd.
+  const result = edited(text, model, edits, language)
+  const again = readModel(readLines(result))
+  const left = findObstacle(again) ? null : editsOf(again)
+  if (left && isEmpty(left) && left.total.eq(edits.total))
+    return { ok: true, text: result }
+  const { at } = edits.amounts[0]?.[0] ?? edits.added[0].after
+  return refusal(model, { reason: "unclearLine", at })
 }

@@ -32,6 +32,16 @@ export function isRoundedFrom(total: Big, sum: Big): boolean {
   return isWhole || (off.abs().lte(step.div(2)) && off.abs().lte(sum.div(100)))
 }
 
+/** A difference of just one item's amount is a line that was added later. */
+export function isTotalOf(total: Big, sum: Big, lines: Worked[]): boolean {
+  if (!isRoundedFrom(total, sum)) return false
+  const off = sum.minus(total)
+  return (
+    off.times(50).lte(sum.abs()) ||
+    !lines.some(({ entry, value }) => entry.role === "item" && value.eq(off))
+  )
+}
+
 /** A rounding that is typed with no sign goes whichever way is rounder. */
 function roundingOf(typed: Big, sum: Big): Big {
   const digits = (value: Big): number => value.times(2).c.length
@@ -47,17 +57,19 @@ export function typedEffect({ role, typed }: Entry, sum: Big): Big {
   return role === "rounding" ? roundingOf(typed, sum) : typed
 }
 
-/** Whether a tax's amount is the part of `gross` that its rate would be. */
+/**
+ * Whether a tax's amount is the part of `gross` that its rate would be.
+ * `rates` is its rate and that of any tax beside it.
+ */
 export function isTaxWithin(
-  { role, typed, percent }: Entry,
+  { typed, percent, step }: Entry,
   gross: Big,
+  rates: Big,
 ): boolean {
-  if (role !== "tax" || !typed || !percent || typed.eq(0)) return false
-  const within = gross.times(percent).div(percent.plus(100))
-  const onTop = gross.times(percent).div(100)
-  const missBy = (value: Big): Big => value.minus(typed).abs()
-  const unit = typed.round().eq(typed) ? 1 : "0.02"
-  return missBy(within).lt(unit) && missBy(onTop).gte(unit)
+  if (!typed || !percent || typed.eq(0)) return false
+  const isShare = (whole: Big): boolean =>
+    gross.times(percent).div(whole).minus(typed).abs().lt(Math.max(step, 0.02))
+  return isShare(rates.plus(100)) && !isShare(new Big(100))
 }
 
 /** What a line should say. A discount's value is negative. */
@@ -79,66 +91,81 @@ export type WorkOptions = {
   /** Whether this line's typed amount stands, even if it is wrong. */
   keeps(entry: Entry): boolean
   /** `2 Tea 15` is 30. */
-  isPerUnit?: boolean
+  isPerUnit: boolean
+}
+
+/** The running figures on the way down a bill. */
+type Sums = {
+  all: Big
+  items: Big
+  /** `all` at the last total, if only items have come since. */
+  atSection: Big | null
+  /** What taxes that follow one another share. */
+  taxBase: Big
+  lastValue: Big
+}
+
+/** The values that would be right for a line, the likeliest first. */
+function rightValues(
+  { role, product, percent }: Entry,
+  sums: Sums,
+  isLast: boolean,
+): Big[] {
+  const { all, items, atSection, taxBase, lastValue } = sums
+  if (TOTALS.includes(role)) {
+    const section =
+      atSection && !atSection.eq(all) ? [all.minus(atSection)] : []
+    if (isLast) return [all]
+    return role === "total" ? [...section, all] : [...section, all, items]
+  }
+  const sign = role === "discount" ? -1 : 1
+  if (product) return [product.value.times(sign)]
+  if (!percent || role === "item" || role === "rounding") return []
+  const bases = [role === "tax" ? taxBase : all, items, lastValue]
+  return bases.map((base) => base.times(percent).times(sign).times("0.01"))
 }
 
 /** Works down the lines as a till would. */
 export function workOut(
-  entries: Entry[],
+  all: Entry[],
   notation: Notation,
   { keeps, isPerUnit }: WorkOptions,
 ): Working {
-  const lastTotal = entries.findLast(({ role }) => TOTALS.includes(role))
+  const entries = all.filter(
+    ({ role }) => SUMMED.includes(role) || TOTALS.includes(role),
+  )
   const lines: Worked[] = []
-  let sum = ZERO
-  let sectionStart = ZERO
-  let hasSectionItems = false
-  let taxBase = ZERO
-  let goods = ZERO
-
-  /** The right values for the line, the likeliest first. */
-  function valuesOf(entry: Entry): Big[] {
-    const { role, product, percent } = entry
-    const above = lines[lines.length - 1]
-    if (TOTALS.includes(role)) {
-      const section = sum.minus(sectionStart)
-      const isSection = entry !== lastTotal && hasSectionItems
-      return isSection ? [section, sum] : [sum, section, goods]
-    }
-    if (product)
-      return [role === "discount" ? product.value.neg() : product.value]
-    if (!percent || role === "item" || role === "rounding") return []
-    if (above?.entry.role !== "tax") taxBase = sum
-    const rate = percent.div(role === "discount" ? -100 : 100)
-    const bases = [role === "tax" ? taxBase : sum, goods, above?.value ?? ZERO]
-    return bases.map((base) => base.times(rate))
+  const sums: Sums = {
+    all: ZERO,
+    items: ZERO,
+    atSection: null,
+    taxBase: ZERO,
+    lastValue: ZERO,
   }
-
   for (const entry of entries) {
     const { role, typed, count } = entry
     const isTotal = TOTALS.includes(role)
-    if (!isTotal && !SUMMED.includes(role)) continue
-    const values = valuesOf(entry)
-    const given = isTotal ? typed : typed && typedEffect(entry, sum)
-    const unit = given?.round().eq(given) ? "1" : `1e-${notation.decimals}`
-    const isRight = (value: Big): boolean =>
-      isTotal
-        ? isRoundedFrom(given!, value)
-        : value.minus(given!).abs().lt(unit)
+    const above = sums.all
+    const values = rightValues(entry, sums, lines.length === entries.length - 1)
+    const given = isTotal ? typed : typed && typedEffect(entry, above)
+    const isRight = (value: Big): boolean => {
+      if (isTotal) return lines.length === 0 || isTotalOf(given!, value, lines)
+      return value.minus(given!).abs().lt(entry.step)
+    }
     const stands =
       given !== null &&
       (values.length === 0 || keeps(entry) || values.some(isRight))
     let value = stands ? given : rounded(values[0] ?? ZERO, notation)
     if (isPerUnit && role === "item") value = value.times(count)
-    lines.push({ entry, value, isChanged: !stands, above: sum })
 
-    if (isTotal) {
-      // What follows a rounded total builds on it. A first total has no items.
-      if (lines.length === 1 || isRoundedFrom(value, sum)) sum = value
-      sectionStart = sum
-    } else sum = sum.plus(value)
-    if (role === "item") goods = goods.plus(value)
-    hasSectionItems = role === "item" || (hasSectionItems && !isTotal)
+    // What follows a rounded total builds on it.
+    if (!isTotal) sums.all = above.plus(value)
+    else if (stands && isRight(above)) sums.all = value
+    if (role === "item") sums.items = sums.items.plus(value)
+    else sums.atSection = isTotal ? sums.all : null
+    if (role !== "tax") sums.taxBase = sums.all
+    sums.lastValue = value
+    lines.push({ entry, value, isChanged: !stands, above })
   }
-  return { lines, sum }
+  return { lines, sum: sums.all }
 }

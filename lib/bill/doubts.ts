@@ -2,6 +2,7 @@
 
 import type { Entry } from "@/lib/bill/entries"
 import { endsInCode, type Figures } from "@/lib/bill/figures"
+import { isSentence } from "@/lib/bill/roles"
 import { has, wordsOf } from "@/lib/bill/words"
 import { withLatinDigits } from "@/lib/digits"
 import { DIGIT, isBare } from "@/lib/markup/amounts"
@@ -18,7 +19,8 @@ const HOURS = /(?:^|\s)(?:[01]?\d|2[0-4])(?:[.:][0-5]\d(?: ?[-–—])?| [-–�
 const DATE_OR_TIME = /\d:\d\d|\d[-/.]\d\d?[-/.]\d|\d\/\d\d|\d ?[ap]m\b/i
 /** A long number that does not end as prices do. */
 const POSTCODE = /^\d{3,}(?!00|50|99)\d\d$/
-const LONG_CODE = /\d{7}|\d{3}-\d{3}|[*•xX]{3} ?\d|@\w+\.|www\.|https?:/
+const LONG_CODE =
+  /\d{7}|[A-Z]\d{4}[A-Z]|\d{3}-\d{3}|[*•xX]{3} ?\d|@\w+\.|www\.|https?:/
 
 const SIGNED = /[#№]\s*$/
 
@@ -30,12 +32,14 @@ export function isNumberExplained(
   if (!figures) {
     if (!DIGIT.test(text)) return true
     const latin = withLatinDigits(text.trim())
+    const words = wordsOf(latin)
     return (
       DATE_OR_TIME.test(latin) ||
       LONG_CODE.test(latin) ||
       endsInCode(latin) ||
       /^\(.*\)$|#\d+$/.test(latin) ||
-      has(wordsOf(latin).slice(0, 1), "numbered", "time", "street")
+      has(words.slice(0, 1), "numbered", "numberSign", "time") ||
+      has(words, "street")
     )
   }
   const { amount, labelEnd } = figures
@@ -56,16 +60,11 @@ export function isNumberExplained(
   )
 }
 
-const MOST_WORDS_IN_A_NAME = 8
-
 /** What the line alone says. Its neighbours may add to that. */
 export function doubtOf(entry: Entry, text: string): Doubt | null {
   const { role, amount, words, label, product } = entry
   if (role !== "item" || !amount || product) return null
-  const isSentence =
-    has(words.slice(-1), "connective") ||
-    (words.length > MOST_WORDS_IN_A_NAME && /[.!?] /.test(label))
-  if (isSentence) return "unclear"
+  if (isSentence(words) || has(words.slice(-1), "connective")) return "unclear"
 
   const number = withLatinDigits(amount.number)
   const before = withLatinDigits(text.slice(0, amount.start))

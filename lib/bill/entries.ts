@@ -25,6 +25,8 @@ export type Entry = Naming & {
   amount: Amount | null
   /** What `amount` is worth. */
   typed: Big | null
+  /** The smallest step that `amount` shows: 1, or 0.01 with two decimals. */
+  step: number
   /** Quantity times price, not yet rounded. */
   product: { value: Big; unitPrice: Big; price: Amount } | null
   percent: Big | null
@@ -38,6 +40,8 @@ export type Entries = {
   notation: Notation
   /** The lines whose digits are no amount, date, time, code or label. */
   unread: number[]
+  /** The line that heads a table of taxes, or Infinity. */
+  taxTable: number
 }
 
 const PERCENT = /(\d+(?:[.,٫]\d+)?) ?[%٪％]/
@@ -125,6 +129,10 @@ function readEntry(
     label,
     amount,
     typed: amount && valueOf(amount, notation),
+    step:
+      notation.point && amount?.number.includes(notation.point)
+        ? 10 ** -notation.decimals
+        : 1,
     product: price && {
       value: quantityOf(quantity!.number, notation).times(
         valueOf(price, notation),
@@ -144,6 +152,8 @@ function readEntry(
     /%\W*off\W*$|\s-[\d.,]+ ?%$/i.test(latin)
   )
     entry.role = "discount"
+  if (entry.role === "tax" && has(wordsOf(text), "included"))
+    entry.role = "aside"
   if (figures) return { ...entry, doubt: doubtOf(entry, text) }
 
   // With no amount, it is a line for Add up to fill in.
@@ -158,12 +168,15 @@ export function readEntries(
   groupsBySpace: boolean,
 ): Entries {
   let hasRates = false
-  const all = lines.map(({ text }) => {
+  let taxTable = Infinity
+  const all = lines.map(({ text }, at) => {
     const figures = readFigures(text, groupsBySpace)
     if (figures) return hasRates ? withColumns(text, figures) : figures
     const columns = columnsIn(text).map(({ kind }) => kind)
     if (columns.length > 0)
       hasRates = /^quantity,price,(amount|total)$/.test(columns.join())
+    if (columns.includes("tax") && has(wordsOf(text).slice(0, 1), "tax"))
+      taxTable = at
     return null
   })
   const isMoney = (figures: Figures | null, at: number): figures is Figures =>
@@ -186,10 +199,10 @@ export function readEntries(
       if (strike !== "whole" && !isNumberExplained(typed.text, null))
         unread.push(at)
     } else if (strike === "whole") {
-      entries.push({ ...entry, role: "aside", otherRole: null })
+      entries.push({ ...entry, role: "struck", otherRole: null })
     } else {
       entries.push(strike === "part" ? { ...entry, doubt: "unclear" } : entry)
     }
   })
-  return { entries, notation, unread }
+  return { entries, notation, unread, taxTable }
 }

@@ -1,11 +1,12 @@
+import { loneAmountBefore } from "@/lib/bill/figures"
 import {
   amountBefore,
   isAmount,
   isBare,
-  isCurrency,
   isQuantity,
 } from "@/lib/markup/amounts"
 import { cleanForLayout, isSimple } from "@/lib/markup/clean-text"
+import { currencyCode } from "@/lib/markup/currencies"
 import { type Line, sliceLine, textOf } from "@/lib/markup/line"
 import { type LineSize, readMarkers } from "@/lib/markup/markers"
 import { sourceLines } from "@/lib/markup/spreadsheet"
@@ -41,13 +42,14 @@ const RULE = new RegExp(`^(?:[${RULE_CHARACTERS}] ?){3,}$`)
 /** Stands in a column for a figure that the row lacks. */
 const NO_FIGURE = /^[-–—]{1,3}$/
 
+/** After an amount, SR is more often a rate of tax than riyals. */
+const TAX_CODE = /^[A-Z]{2}$/
+
 /** No receipt has room for more columns. */
 const MOST_FIELDS = 16
 
 /** Fewer dots before a word are a pause in a sentence. */
 const SHORTEST_LEADER_TO_WORDS = 6
-/** Fewer before a bare number may mask a card's digits or span a range. */
-const SHORTEST_LEADER_TO_NUMBER = 5
 const LONGEST_WORDS_AFTER_LEADER = 16
 
 /** The dashes of `|------|` lead to nothing. */
@@ -78,14 +80,11 @@ function withoutLeaders(text: string): { spaced: string; leader: string } {
     NOT_A_BORDER.test(after) &&
     after.length <= LONGEST_WORDS_AFTER_LEADER
   const leadsToAmount =
-    isAmount(after) &&
-    (last[0].length >= SHORTEST_LEADER_TO_NUMBER || !/^\d+$/.test(after))
-  const isColumn = /^(?:\t|\s\s)[-–—]{2,3}(?:\t|\s\s)/.test(
-    text
-      .slice(text.slice(0, last.index).trimEnd().length)
-      .replace(/^\s+(?=\s\s|\t)/, ""),
-  )
-  if (isColumn || (!leadsToAmount && !leadsToWords)) return none
+    isAmount(after) && loneAmountBefore(text, text.length, true) !== null
+  const standsForFigure =
+    NO_FIGURE.test(last[0]) &&
+    /(?:\t| {2})$/.test(text.slice(Math.max(0, last.index - 2), last.index))
+  if (standsForFigure || (!leadsToAmount && !leadsToWords)) return none
 
   const space = (unit: string): string => (/\s/.test(unit) ? " " : "")
   const character = last[0][0] === "…" ? "." : last[0][0]
@@ -121,12 +120,16 @@ function joinSigns(fields: Field[]): Field[] {
     const belongs =
       last?.tabsBefore === field.tabsBefore &&
       (field.text === ":" ||
-        (at > 1 && field.isFigure && !last.isFigure && isCurrency(last.text)) ||
+        (at > 1 &&
+          field.isFigure &&
+          !last.isFigure &&
+          currencyCode(last.text)) ||
         (at > 1 &&
           last.isFigure &&
           !fields[at + 1] &&
           !field.isFigure &&
-          isCurrency(field.text)))
+          currencyCode(field.text) &&
+          !TAX_CODE.test(field.text)))
     if (!belongs) joined.push(field)
     else {
       const text = `${last.text} ${field.text}`

@@ -21,7 +21,7 @@ const PER_UNIT = /(?: ?\/ ?[^\s\d/=-]{1,6}| each)$/i
 /** A tax code, a note in brackets, or a last column of words. */
 const AFTER_AMOUNT = [
   /(?<=[.,]\d\d) *[(*[]?[A-Z]{1,3}\d?[*)\]]?$| ?[*※]$/,
-  / +\([^()\d]*\)$/,
+  / +(?:\([^()\d]*\)|only|incl[a-z.]*)$/i,
   /(?:\t| {2})[^\d\t]+$/,
 ]
 
@@ -70,7 +70,9 @@ export function loneAmountBefore(
   if (!amount) return null
   const before = text.slice(Math.max(0, amount.start - 6), amount.start)
   const stands = amount.prefix !== "" || BOUNDARY.test(before)
-  return stands && !NOT_ALONE.test(before) ? amount : null
+  const isCardEnding =
+    /\s\.{2,4}$/.test(before) && /^\d{4}$/.test(text.slice(amount.start, end))
+  return stands && !NOT_ALONE.test(before) && !isCardEnding ? amount : null
 }
 
 /** The first side of a product whose second side is `second`. */
@@ -135,7 +137,7 @@ function figuresBefore(
   const before = endBefore(text, amount.start)
   const factors = productBefore(text, before, groupsBySpace)
   // `Tea x 2` has a count and no price.
-  const isCount = /(?:^|\s)[x×*х] ?$/i.test(
+  const isCount = /(?:^|[\s\d])[x×*х] ?$/i.test(
     text.slice(0, amount.start).slice(-3),
   )
   return isCount ? null : figures(amount, factors)

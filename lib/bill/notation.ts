@@ -2,13 +2,15 @@ import { Big } from "big.js"
 
 import { withLatinDigits } from "@/lib/digits"
 import { type Amount, MULTIPLES, ZEROS } from "@/lib/markup/amounts"
-import { currencyCode, hasThreeDecimals } from "@/lib/markup/currencies"
+import { currencyCode, takesDecimalDot } from "@/lib/markup/currencies"
 
 /** How one bill writes all of its numbers. */
 export type Notation = {
   /** Null if the bill has no decimals. */
   point: string | null
   decimals: number
+  /** The point of the likes of `7,5rb`. */
+  shortPoint: string
   /** What parts thousands, or "". */
   group: string
   /** In India, 1,00,000. */
@@ -69,17 +71,20 @@ export function notationOf(amounts: Amount[], prices: Amount[]): Notation {
   const all = [...amounts, ...prices]
   const isPlain = ({ suffix }: Amount): boolean => multipleOf(suffix) === 1
   const currencies = all.map(currencyOf)
-  const pointsIn = (some: Amount[]): string[] =>
-    some.map(({ number }) => partsOf(number, null)[1]).filter(Boolean)
+  const pointIn = (some: Amount[]): string | undefined =>
+    commonest(
+      some.map(({ number }) => partsOf(number, null)[1]).filter(Boolean),
+    )
   const point =
-    commonest(pointsIn(all.filter(isPlain))) ??
-    (currencies.some((code) => code && hasThreeDecimals(code)) ? "." : null)
+    pointIn(all.filter(isPlain)) ??
+    (currencies.some((code) => code && takesDecimalDot(code)) ? "." : null)
 
-  const partsIn = (some: Amount[]): string[][] =>
-    some.filter(isPlain).map(({ number }) => partsOf(number, point))
-  const decimalsIn = (some: Amount[]): number =>
-    Math.max(0, ...partsIn(some).map(([, , rest]) => rest.length))
-  const wholes = partsIn(all).map(([whole]) => whole)
+  const [ofAmounts, ofPrices] = [amounts, prices].map((some) =>
+    some.filter(isPlain).map(({ number }) => partsOf(number, point)),
+  )
+  const decimalsIn = (parts: string[][]): number =>
+    parts.reduce((most, [, , rest]) => Math.max(most, rest.length), 0)
+  const wholes = [...ofAmounts, ...ofPrices].map(([whole]) => whole)
   const group =
     commonest(wholes.flatMap((whole) => /\D/.exec(whole) ?? [])) ?? ""
   const affixes = commonest(
@@ -90,7 +95,8 @@ export function notationOf(amounts: Amount[], prices: Amount[]): Notation {
     ZEROS.findLast((zero) => zero <= number.charCodeAt(0))!
   return {
     point,
-    decimals: decimalsIn(amounts) || decimalsIn(prices),
+    shortPoint: point ?? pointIn(all) ?? (/k/i.test(suffix) ? "." : ","),
+    decimals: decimalsIn(ofAmounts) || decimalsIn(ofPrices),
     group,
     groupsLakhs:
       wholes.some((whole) => /,\d\d,/.test(whole)) ||
@@ -129,8 +135,9 @@ export function writeAmount(
   notation: Notation,
   like: Pick<Amount, "prefix" | "suffix"> = notation,
 ): string {
-  const { decimals, group, groupsLakhs, zero } = notation
+  const { decimals, groupsLakhs, zero, shortPoint } = notation
   let { suffix } = like
+  let { group } = notation
   let number = value.abs().toFixed(decimals)
   let point = notation.point ?? (group === "." ? "," : ".")
   if (multipleOf(suffix) > 1) {
@@ -138,7 +145,8 @@ export function writeAmount(
     const short = value.abs().div(multipleOf(suffix))
     if (short.round(2).eq(short)) number = short.toFixed()
     else suffix = suffix.replace(MULTIPLE, "")
-    if (!/k/i.test(suffix)) point = notation.point ?? ","
+    point = shortPoint
+    group = point === "," ? "." : ","
   }
   const [whole, rest] = number.split(".")
   const groups = groupsLakhs ? /\B(?=(?:\d\d)*\d{3}$)/g : /\B(?=(?:\d{3})+$)/g

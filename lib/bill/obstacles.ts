@@ -5,7 +5,8 @@ import type { Entry } from "@/lib/bill/entries"
 import { isNameless, isSure, looksLikePrices } from "@/lib/bill/lists"
 import type { BillModel } from "@/lib/bill/model"
 import { currencyOf } from "@/lib/bill/notation"
-import { SUMMED } from "@/lib/bill/roles"
+import { SUMMED, TOTALS } from "@/lib/bill/roles"
+import { withLatinDigits } from "@/lib/digits"
 
 export type AddUpRefusal =
   | "noPrices"
@@ -21,11 +22,17 @@ const MOST_WORDS_IN_A_NAME = 5
 
 /** The ISO code or sign of each line that has one. */
 export function currenciesOf({ entries }: BillModel): [Entry, string][] {
-  return entries.flatMap((entry): [Entry, string][] => {
+  const all = entries.flatMap((entry): [Entry, string][] => {
     const amount = entry.amount ?? entry.product?.price
-    const code = amount && entry.role !== "aside" && currencyOf(amount)
+    const code =
+      amount && !["aside", "struck"].includes(entry.role) && currencyOf(amount)
     return code ? [[entry, code]] : []
   })
+  // Beside another currency, the SR of `7.90 SR` is a tax code.
+  const sure = all.filter(
+    ([{ amount }]) => !/^\s*[A-Z]{2}$/.test(amount?.suffix ?? ""),
+  )
+  return sure.length > 0 ? sure : all
 }
 
 /** Items with no total, product or tax among them must look like a price list. */
@@ -34,25 +41,17 @@ function isBill({ entries, lines }: BillModel): boolean {
     ({ role, doubt }) => role === "item" && doubt !== "unclear",
   )
   const isTill = ({ role, product, typed, percent }: Entry): boolean =>
-    product !== null ||
+    (role === "item" && product !== null) ||
     role === "total" ||
-    (role !== "item" && role !== "aside" && (typed ?? percent) !== null)
+    (!["item", "aside", "struck"].includes(role) && (typed ?? percent) !== null)
   if (items.length === 0)
-    return entries.some(({ role, typed }) => role === "total" && typed)
+    return TOTALS.includes(entries[0]?.role) && entries[0].typed !== null
   if (entries.some(isTill)) return true
   const named = items.filter(
     ({ words }) => words.length <= MOST_WORDS_IN_A_NAME,
   )
   if (2 * named.length < items.length) return false
-  if (items.length > 1)
-    return (
-      items.every(isSure) ||
-      looksLikePrices(
-        items
-          .filter((item) => !isSure(item))
-          .concat(items.filter(isSure).slice(0, 1)),
-      )
-    )
+  if (items.length > 1) return items.every(isSure) || looksLikePrices(items)
   return (
     isSure(items[0]) ||
     lines.filter(({ fields }) => fields.length > 0).length === 1
@@ -100,21 +99,27 @@ function unreadLines({ entries, unread, lines }: BillModel): number[] {
   const last = summed[summed.length - 1].at
   const total = entries.findLast(({ role }) => role === "total")?.at ?? last
   const nameless = new Set(entries.filter(isNameless).map(({ at }) => at))
-  const endsInNumber = (at: number): boolean =>
-    /(?:^|\s)\S{0,3}\d\S*(?: \S{1,3})?$/.test(lines[at].text.slice(-20))
+  const mayBeItem = (at: number): boolean =>
+    /(?:^|\s)(?:[\d.,]+\s|\S{0,3}\d\S*$)/.test(
+      withLatinDigits(lines[at].text.slice(-40)),
+    )
   return unread.filter((at) => {
     if (nameless.has(at + 1)) return false
     if (at > first && at < Math.max(last, total)) return true
-    return (at === first - 1 || at === last + 1) && endsInNumber(at)
+    return (at === first - 1 || at === last + 1) && mayBeItem(at)
   })
 }
 
 export function findObstacle(model: BillModel): Obstacle | null {
-  const { entries, agrees, totalLine } = model
+  const { entries, agrees, totalLine, asTyped } = model
   const currencies = currenciesOf(model)
   const foreign = currencies.find(([, code]) => code !== currencies[0][1])
   if (foreign) return { reason: "mixedCurrencies", at: foreign[0].at }
-  if (!isBill(model)) return { reason: "noPrices", at: null }
+  const unread = unreadLines(model)
+  if (!isBill(model))
+    return unread.length > 0
+      ? { reason: "unclearLine", at: unread[0] }
+      : { reason: "noPrices", at: null }
 
   const items = entries.filter(({ role }) => role === "item")
   const total = entries.findLast(
@@ -128,11 +133,13 @@ export function findObstacle(model: BillModel): Obstacle | null {
     ...entries.filter(
       (entry) => entry.doubt === "unclear" || isOddProduct(entry),
     ),
+    ...(asTyped.sum.lt(0)
+      ? asTyped.lines
+          .filter(({ value }) => value.lt(0))
+          .map(({ entry }) => entry)
+      : []),
     ...(total ? [] : [unnamedTotal(items) ?? []].flat()),
   ]
-  const at = Math.min(
-    ...unclear.map((entry) => entry.at),
-    ...unreadLines(model),
-  )
+  const at = Math.min(...unclear.map((entry) => entry.at), ...unread)
   return at === Infinity ? null : { reason: "unclearLine", at }
 }

@@ -1,12 +1,14 @@
 import type { Big } from "big.js"
 import QuickLRU from "quick-lru"
 
+import { addUp } from "@/lib/bill/add-up"
 import { corrected } from "@/lib/bill/correction"
 import { readLines } from "@/lib/bill/fields"
-import { readModel } from "@/lib/bill/model"
+import { type BillModel, readModel } from "@/lib/bill/model"
 import { writeAmount } from "@/lib/bill/notation"
 import { currenciesOf, findObstacle } from "@/lib/bill/obstacles"
 import { dueOf, isDisputed, totalOf } from "@/lib/bill/totals"
+import { currencyCode } from "@/lib/markup/currencies"
 
 export type Money = {
   value: Big
@@ -30,6 +32,17 @@ export type Bill = {
   currency: string | null
 }
 
+/** That of its amounts, or else one that it names, as in `Total (AED)`. */
+function currencyOfBill(model: BillModel): string | null {
+  const [first] = currenciesOf(model)
+  if (first) return first[1]
+  if (/rb|ribu|jt|juta/i.test(model.notation.suffix)) return "IDR"
+  const named = model.lines
+    .flatMap(({ text }) => text.split(/[\s():,]+/))
+    .find((word) => !/^[a-zа-я]{1,2}$/i.test(word) && currencyCode(word))
+  return named ? currencyCode(named) : null
+}
+
 function billOf(text: string): Bill {
   const model = readModel(readLines(text))
   const { notation, totalLine } = model
@@ -47,14 +60,17 @@ function billOf(text: string): Bill {
     }
   const obstacle = findObstacle(model)
   const sum = obstacle ? null : corrected(model).total
-  const isWrong = sum !== null && isDisputed(model, sum)
-  const total = isWrong ? totalLine!.typed : totalOf(model, obstacle)
+  const differs = sum !== null && isDisputed(model, sum)
+  // A dispute comes with an offer to correct it, so Add up must be able to.
+  const isWrong = differs && addUp(text, "en").ok
+  let total = isWrong ? totalLine!.typed : null
+  if (!differs) total = totalOf(model, obstacle)
   return {
     total: money(total),
     due: money(total && !isWrong ? dueOf(model, total) : null),
     dispute: isWrong ? { total: money(total)!, sum: money(sum)! } : null,
     sum: money(sum),
-    currency: currenciesOf(model)[0]?.[1] ?? null,
+    currency: currencyOfBill(model),
   }
 }
 

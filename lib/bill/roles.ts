@@ -16,6 +16,7 @@ export type Role =
   | "balance"
   /** An amount that adds nothing, like an included tax or what was saved. */
   | "aside"
+  | "struck"
 
 export const ADJUSTMENTS: Role[] = ["discount", "tax", "charge", "rounding"]
 export const SUMMED: Role[] = ["item", ...ADJUSTMENTS]
@@ -52,7 +53,9 @@ function namedRole(words: Word[], hasRate: boolean): Role {
 
   if (
     joint >= 0 &&
-    (isSum ? roles[0] !== "tax" : has(head, "amount", "filler"))
+    (isSum
+      ? roles[0] !== "tax"
+      : rolesIn(head).length === 0 && has(head, "amount", "filler"))
   )
     return has(words, "before") || roles[0] === "subtotal"
       ? "subtotal"
@@ -67,6 +70,11 @@ function namedRole(words: Word[], hasRate: boolean): Role {
   return roles.includes("subtotal") ? "subtotal" : "total"
 }
 
+export function isSentence(words: Word[]): boolean {
+  const connectives = words.filter(({ kind }) => kind === "connective")
+  return connectives.length > 2 || (connectives.length > 0 && words.length > 8)
+}
+
 export type Naming = {
   role: Role
   /** The role that it takes if the arithmetic or its place bears that out. */
@@ -78,6 +86,7 @@ export type Naming = {
  * change". So a role is sure only where no unknown word stands beside it.
  */
 export function nameRole(words: Word[], hasRate: boolean): Naming {
+  if (isSentence(words)) return { role: "item", otherRole: null }
   const role = namedRole(words, hasRate)
   if (role === "item") {
     const isSum = has(words, "amount", "included", "filler")

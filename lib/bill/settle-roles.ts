@@ -4,11 +4,18 @@ import {
   isNear,
   isRoundedFrom,
   isTaxWithin,
+  sumOf,
   typedEffect,
   ZERO,
 } from "@/lib/bill/arithmetic"
 import type { Entry } from "@/lib/bill/entries"
-import { BALANCES, type Role, SUMMED, TOTALS } from "@/lib/bill/roles"
+import {
+  ADJUSTMENTS,
+  BALANCES,
+  type Role,
+  SUMMED,
+  TOTALS,
+} from "@/lib/bill/roles"
 import { has } from "@/lib/bill/words"
 
 /** `TOTAL:` on one line and its amount alone on the next are one entry. */
@@ -31,6 +38,8 @@ function joinLoneAmounts(entries: Entry[]): Entry[] {
 type Above = {
   /** The last total, and whatever was added since. */
   sum: Big
+  /** The sum before the taxes that have just come. */
+  untaxed: Big
   total: Big | null
   paid: Big | null
   last: Entry | null
@@ -48,63 +57,109 @@ function roleAboveTotal(entry: Entry, above: Above, isLast: boolean): Role {
   const { role, otherRole, typed, words } = entry
   const { sum, total, paid, last } = above
   if (role === "due" || role === "balance") {
-    if (paid) return role
-    if (role === "due" && isLast)
-      return last && TOTALS.includes(last.role) ? role : "total"
-    return total && isLast ? role : "item"
+    if (paid || (!typed && role === "balance")) return role
+    if (role === "due" && isLast) {
+      const isSum = typed && (!last || isRoundedFrom(typed, sum))
+      return isSum && !(last && TOTALS.includes(last.role)) ? "total" : role
+    }
+    return (total && isLast) || !typed ? role : "item"
   }
-  if (role === "total" && paid && typed?.eq(sum.minus(paid))) return "due"
-  if (isTaxWithin(entry, sum)) return "aside"
+  if (role === "total" && paid?.gt(0) && typed?.eq(sum.minus(paid)))
+    return "due"
+  // "Total incluslve of tax" or "After rounding" is known by its amount.
+  const mayBeTotal =
+    role === "rounding" || (role === "tax" && has(words, "total"))
+  if (mayBeTotal && typed?.eq(sum) && !sum.eq(0)) return "total"
   if (!typed || (role !== "item" && !otherRole)) return role
+  const isSetOff = last !== null && last.at < entry.at - 1
+  if (isSetOff && entry.label.trim() === "" && !entry.product && typed.eq(sum))
+    return "total"
 
-  const isSum = last !== null && !sum.eq(0) && isRoundedFrom(typed, sum)
   if (otherRole && TOTALS.includes(otherRole)) {
     if (otherRole === "total" && has(words.slice(0, 1), "total") && isLast)
       return "total"
-    if (otherRole === "total" ? isSum : typed.eq(sum)) return otherRole
+    if (otherRole === "total" ? isRoundedFrom(typed, sum) : typed.eq(sum))
+      return otherRole
   }
   if (role !== "item") return role
   if (otherRole === "discount" && typed.lt(0)) return otherRole
   if (!total) return role
-  if (otherRole && !TOTALS.includes(otherRole)) return otherRole
+  if (
+    otherRole &&
+    (isLast ? !TOTALS.includes(otherRole) : ADJUSTMENTS.includes(otherRole))
+  )
+    return otherRole
   // Under a total, a line that repeats the sum is another total or a payment.
   if (!isNear(typed.abs(), sum)) return role
   if (!last || TOTALS.includes(last.role)) return isLast ? "aside" : role
   return last.role === "item" ? role : "total"
 }
 
-/** Gives each line the role that its place and the arithmetic show it to have. */
-export function settleRoles(read: Entry[]): Entry[] {
+/** The rates of a tax and of the taxes directly beside it. */
+function ratesAround(entries: Entry[], index: number): Big {
+  const near = entries.slice(Math.max(0, index - 1), index + 2)
+  return sumOf(
+    near.flatMap(({ role, percent }) => (role === "tax" && percent) || []),
+  )
+}
+
+function goPast(entry: Entry, above: Above): void {
+  const { role, typed, product, percent } = entry
+  if (TOTALS.includes(role)) {
+    above.sum = above.total = typed ?? above.sum
+  } else if (role === "paid") {
+    above.paid = typed ? typed.abs().plus(above.paid ?? 0) : above.paid
+  } else if (SUMMED.includes(role)) {
+    const share =
+      percent &&
+      above.untaxed.times(percent).div(role === "discount" ? -100 : 100)
+    const value = typed
+      ? typedEffect(entry, above.sum)
+      : (product?.value ?? share)
+    above.sum = above.sum.plus(value ?? 0)
+  }
+  if (role !== "tax") above.untaxed = above.sum
+  above.last = entry
+}
+
+/**
+ * Gives each line the role that its place and the arithmetic show it to have.
+ * `taxTable` is the line where a table of taxes starts, which ends a bill too.
+ */
+export function settleRoles(read: Entry[], taxTable: number): Entry[] {
   const entries = joinLoneAmounts(read)
-  const firstTotal = entries.findIndex(({ role }) => TOTALS.includes(role))
-  const payment = entries.findIndex(
-    ({ role, typed }, index) =>
-      index > firstTotal && firstTotal >= 0 && typed && role === "paid",
+  const isPayment = ({ role, typed }: Entry): boolean =>
+    typed !== null && (role === "paid" || role === "change")
+  const firstTotal =
+    entries.find(({ role }) => TOTALS.includes(role))?.at ?? Infinity
+  const payment = entries.find(
+    (entry) => entry.at > firstTotal && isPayment(entry),
   )
-  const lastTotal = entries.findLastIndex(
-    ({ role }, index) => role === "total" && (payment < 0 || index < payment),
+  const end = Math.min(
+    payment?.at ?? Infinity,
+    taxTable > firstTotal ? taxTable : Infinity,
   )
-  const above: Above = { sum: ZERO, total: null, paid: null, last: null }
-  let isPaidUp = false
-  return entries.map((unsettled, index) => {
-    const role = isPaidUp
-      ? roleAfterPayment(unsettled, above)
-      : roleAboveTotal(unsettled, above, index > lastTotal)
-    const entry = { ...unsettled, role }
-    const { typed, product, doubt } = entry
-    if (role === "aside" || doubt === "skipped") return entry
-    if (typed && TOTALS.includes(role)) above.sum = above.total = typed
-    else if (typed && role === "paid")
-      above.paid = typed.abs().plus(above.paid ?? 0)
-    else if (SUMMED.includes(role))
-      above.sum = above.sum.plus(
-        typed ? typedEffect(entry, above.sum) : (product?.value ?? 0),
-      )
-    isPaidUp ||=
-      ((firstTotal >= 0 && index > firstTotal) || above.total !== null) &&
-      typed !== null &&
-      ["paid", "change"].includes(role)
-    above.last = entry
-    return entry
+  const lastTotal =
+    entries.findLast(({ role, at }) => role === "total" && at < end)?.at ?? -1
+
+  const above: Above = {
+    sum: ZERO,
+    untaxed: ZERO,
+    total: null,
+    paid: null,
+    last: null,
+  }
+  return entries.map((entry, index) => {
+    const isIncluded =
+      entry.role === "tax" &&
+      isTaxWithin(entry, above.untaxed, ratesAround(entries, index))
+    let role: Role = "aside"
+    if (entry.role === "struck") return entry
+    if (entry.at > end) role = roleAfterPayment(entry, above)
+    else if (!isIncluded)
+      role = roleAboveTotal(entry, above, entry.at > lastTotal)
+    const settled = { ...entry, role }
+    if (role !== "aside") goPast(settled, above)
+    return settled
   })
 }

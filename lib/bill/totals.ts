@@ -5,13 +5,17 @@ import {
   isRoundedFrom,
   sumOf,
   typedEffect,
+  type Worked,
   ZERO,
 } from "@/lib/bill/arithmetic"
 import type { Entry } from "@/lib/bill/entries"
+import { isNameless } from "@/lib/bill/lists"
 import { type BillModel, sumAbove } from "@/lib/bill/model"
 import type { Obstacle } from "@/lib/bill/obstacles"
 import { ADJUSTMENTS, BALANCES, type Role, TOTALS } from "@/lib/bill/roles"
 import { has } from "@/lib/bill/words"
+
+const MOST_PAYMENTS = 5
 
 function typedIn({ entries }: BillModel, ...roles: Role[]): Big[] {
   return entries.flatMap(({ role, typed }) =>
@@ -30,7 +34,7 @@ export function paidOf(model: BillModel, total: Big): Big | null {
 
 /** The totals that the payments and what is left of them would bear out. */
 function settledAmounts(model: BillModel): Big[] {
-  const payments = typedIn(model, "paid")
+  const payments = typedIn(model, "paid").slice(0, MOST_PAYMENTS)
   const left = [
     ...typedIn(model, "change", "balance").map((one) => one.neg()),
     ...typedIn(model, "due", "balance"),
@@ -50,47 +54,77 @@ function adjustmentsBelow({ entries, totalLine }: BillModel): Entry[] {
   )
 }
 
+/** A receipt that goes on after its payments, as with a table of taxes. */
+function isFromTill({ entries, taxTable }: BillModel): boolean {
+  const payment = entries.findIndex(({ role }) => role === "paid")
+  const isTaxOrTotal = ({ role, percent, words }: Entry): boolean =>
+    role === "aside" && (percent !== null || has(words, "tax", "total"))
+  return taxTable < Infinity || entries.slice(payment).some(isTaxOrTotal)
+}
+
+/** Far more than its rate gives, so that it is the amount taxed or some other. */
+function isFarOverRate({
+  entry: { role, percent },
+  value,
+  above,
+}: Worked): boolean {
+  return (
+    role === "tax" && percent !== null && value.gt(above.times(percent).div(30))
+  )
+}
+
+/** Whether the total is right in a way that the lines do not spell out. */
+function isExcused(model: BillModel, totalLine: Entry): boolean {
+  const { entries, asTyped } = model
+  const total = totalLine.typed!
+  const sum = sumAbove(asTyped, totalLine)!
+  const taxes = entries.filter(
+    ({ role, typed, words, percent }) =>
+      typed && (has(words, "tax") || (role === "aside" && percent)),
+  )
+  const taxOf = (isCounted: (tax: Entry) => boolean): Big =>
+    sumOf(taxes.filter(isCounted).map(({ typed }) => typed!))
+  const withIncluded = sum.plus(taxOf(({ role }) => role === "aside"))
+  const sums = [
+    sum.minus(taxOf(({ role, percent }) => role === "tax" && !percent)),
+    withIncluded,
+    // The amount is given once whole, and once as its net and its tax.
+    ...(taxes.length > 0 ? [withIncluded.div(2)] : []),
+  ]
+  const isSettled = settledAmounts(model).some((one) => isNear(one, total))
+  return (
+    sums.some((one) => isNear(total, one)) || (isSettled && isFromTill(model))
+  )
+}
+
+/** Whether it totals only the items since another total, as a second bill would. */
+function isLastOfSeveral({ asTyped }: BillModel, totalLine: Entry): boolean {
+  const totals = asTyped.lines.filter(({ entry }) => entry.role === "total")
+  const [earlier, last] = totals.slice(-2)
+  return (
+    last?.entry === totalLine && last.above.minus(earlier.above).eq(last.value)
+  )
+}
+
 /** `sum` is what the corrected lines come to. */
 export function isDisputed(model: BillModel, sum: Big): boolean {
-  const { totalLine, agrees, asTyped, entries } = model
-  if (
-    totalLine?.role !== "total" ||
-    agrees ||
-    adjustmentsBelow(model).length > 0
-  )
+  const { totalLine, agrees, entries } = model
+  if (totalLine?.role !== "total" || agrees || sum.eq(totalLine.typed!))
     return false
-  const total = totalLine.typed!
-  const above = asTyped.lines.filter(({ entry }) => entry.at < totalLine.at)
-  if (
-    !above.some(({ entry }) => entry.role === "item") ||
-    isRoundedFrom(total, sum)
-  )
-    return false
-
-  // It may be right in a way that its lines do not spell out.
-  const typedSum = sumAbove(asTyped, totalLine)!
-  const taxes = above.filter(
-    ({ entry }) => entry.role === "tax" && !entry.percent,
-  )
-  const excuses = [
-    typedSum.minus(sumOf(taxes.map(({ value }) => value))),
-    ...entries
-      .filter(
-        ({ role, typed, words }) =>
-          role === "aside" && typed && has(words, "tax"),
-      )
-      .map(({ typed }) => typedSum.plus(typed!)),
-  ]
-  return (
-    !above.some(
-      ({ entry }) =>
-        entry.role === "item" &&
-        entry.otherRole &&
-        !TOTALS.includes(entry.otherRole) &&
-        entry.otherRole !== "paid" &&
-        entry.otherRole !== "change",
-    ) && !excuses.some((excuse) => isRoundedFrom(total, excuse))
-  )
+  const items = entries.filter(({ role }) => role === "item")
+  // Figures with no name or product may be anything, unless all lines are so.
+  const lone = items.filter((item) => !item.product && isNameless(item))
+  const isUnderstood =
+    items.length > 0 &&
+    totalLine.label.trim() !== "" &&
+    !isLastOfSeveral(model, totalLine) &&
+    (lone.length === 0 || items.every(({ label }) => label.trim() === "")) &&
+    !items.some(
+      ({ otherRole }) => otherRole && ADJUSTMENTS.includes(otherRole),
+    ) &&
+    !model.asTyped.lines.some(isFarOverRate) &&
+    adjustmentsBelow(model).length === 0
+  return isUnderstood && !isExcused(model, totalLine)
 }
 
 /** The total of a bill that is not disputed, or null in doubt. */
@@ -104,9 +138,7 @@ export function totalOf(
     settled.some((one) => isNear(one, value))
   const hasBalance = typedIn(model, ...BALANCES).length > 0
   if (!totalLine)
-    return !obstacle && hasBalance && isSettled(asTyped.sum)
-      ? asTyped.sum
-      : null
+    return !obstacle && isSettled(asTyped.sum) ? asTyped.sum : null
 
   const typed = totalLine.typed!
   const below = adjustmentsBelow(model)
@@ -115,10 +147,13 @@ export function totalOf(
   )
   if (below.length > 0 && isSettled(adjusted)) return adjusted
   if (isSettled(typed) && !typed.eq(0)) return typed
-  if (below.some(({ role }) => role !== "rounding")) return null
+  const isRounding = ({ role, typed: by }: Entry): boolean =>
+    role === "rounding" && by !== null && by.abs().times(10).lt(typed)
+  if (!below.every(isRounding)) return null
   if (totalLine.role !== "total" || obstacle?.reason === "mixedCurrencies")
     return null
   if (agrees) return adjusted
+  if (isLastOfSeveral(model, totalLine)) return null
 
   const totals = entries.filter(
     (entry) => entry.typed && TOTALS.includes(entry.role),

@@ -56,7 +56,8 @@ export const VOCABULARY = {
     change: "Change",
     due: "Due, pending, remaining, outstanding",
     balance: "balance, bal",
-    aside: "items, item, count, points, point, saving, savings, saved, weight",
+    aside:
+      "items, item, count, points, point, saving, savings, saved, weight, hours",
     included: "incl, inc, included, includes, including, inclusive",
     after: "after, with, rounded",
     before: "before, excl, excluding, excluded, exclusive, without",
@@ -126,7 +127,7 @@ export const VOCABULARY = {
     charge: "taxa, serviço, gorjeta, entrega, frete, acréscimo",
     rounding: "arredondamento",
     paid: "pago, recebido, sinal, adiantamento",
-    method: "dinheiro, cartão, crédito, débito, pix, pagamento",
+    method: "dinheiro, cartão, crédito, débito, pix, pagamento, entrada",
     change: "Troco",
     due: "Falta, falta pagar, restante, resta",
     balance: "saldo",

@@ -3,7 +3,7 @@ import {
   VOCABULARY,
   type WordKind,
 } from "@/lib/bill/vocabulary"
-import { isCurrency } from "@/lib/markup/amounts"
+import { currencyCode } from "@/lib/markup/currencies"
 
 /** A word or a phrase of a label. `kind` is null if the vocabulary lacks it. */
 export type Word = { kind: WordKind | null; languages: BillLanguage[] }
@@ -63,7 +63,7 @@ export function wordsOf(label: string): Word[] {
     const phrase = (): string => all.slice(at, at + length).join(" ")
     while (length > 1 && !KNOWN.has(phrase())) length--
     const word = KNOWN.get(phrase())
-    if (word || !isCurrency(all[at])) words.push(word ?? UNKNOWN)
+    if (word || !currencyCode(all[at])) words.push(word ?? UNKNOWN)
   }
   return words
 }

@@ -3,7 +3,7 @@ import type { Charset } from "@/lib/escpos/code-pages"
 import { ESC, GS, LF } from "@/lib/escpos/control-codes"
 import { type Segment, setupSegment } from "@/lib/escpos/segment"
 import { ALIGNMENTS, type FontSize, SCALES } from "@/lib/geometry"
-import { BOLD, UNDERLINED } from "@/lib/layout/line"
+import { BOLD, UNDERLINED } from "@/lib/markup/line"
 import type { TextStyle } from "@/lib/layout/parts"
 import type { Placed } from "@/lib/layout/place"
 

@@ -1,8 +1,8 @@
 import { eastAsianWidth } from "get-east-asian-width"
 import { splitGraphemes } from "unicode-segmenter/grapheme"
 
-import { isSimple } from "@/lib/layout/clean-text"
-import { type Line, textOf } from "@/lib/layout/line"
+import { isSimple } from "@/lib/markup/clean-text"
+import { type Line, textOf } from "@/lib/markup/line"
 import { canCutBetween } from "@/lib/layout/lines/breaks"
 import type { Measure } from "@/lib/raster/line-drawer"
 

@@ -1,5 +1,5 @@
-import type { Alignment, FontSize } from "@/lib/geometry"
-import { joinLines, type Line, textOf } from "@/lib/layout/line"
+import { type Alignment, type FontSize, SCALES } from "@/lib/geometry"
+import { joinLines, type Line, textOf } from "@/lib/markup/line"
 
 export type TextStyle = { size: FontSize; align: Alignment; bold: boolean }
 
@@ -14,6 +14,9 @@ export type TextPart = {
   style: TextStyle
   tidy: boolean
 }
+
+/** One line, drawn as large as fits. */
+export type HugePart = { kind: "huge"; line: Line; style: TextStyle }
 
 /** One line across the paper. */
 export type RulePart = {
@@ -35,6 +38,12 @@ export type Row = {
   leader: string
 }
 
+/**
+ * A column's place, in whole characters from where reading starts. Columns that
+ * cannot share a line are on different tiers.
+ */
+export type ColumnBox = { x: number; width: number; tier: number }
+
 export type TablePart = {
   kind: "table"
   /** For each column, whether its fields end on one edge, as numbers do. */
@@ -42,6 +51,8 @@ export type TablePart = {
   /** The column of names, which takes the room that the others leave. */
   nameColumn: number
   direction: Direction
+  /** Where the typist put the columns. Left out, the table spans the paper. */
+  boxes?: ColumnBox[]
   /** The rows, and whatever stands between them. */
   rows: (Row | TextualPart)[]
   style: TextStyle
@@ -56,12 +67,57 @@ export type SpacedPart = {
 }
 
 /** The parts of a document that are set in characters. */
-export type TextualPart = TextPart | RulePart | TablePart | SpacedPart
+export type TextualPart =
+  TextPart | HugePart | RulePart | TablePart | SpacedPart
+
+export function textPart(
+  lines: Line[],
+  style: TextStyle,
+  tidy = true,
+): TextPart {
+  return { kind: "text", lines, style, tidy }
+}
+
+/** `typed` where `width` columns fit, and otherwise `tidied`. */
+export function spaced(
+  width: number,
+  { size }: TextStyle,
+  typed: () => TextualPart[],
+  tidied: () => TextualPart[],
+): TextualPart[] {
+  if (width === Infinity) return tidied()
+  return [
+    {
+      kind: "spaced",
+      width: width * SCALES[size].x,
+      typed: typed(),
+      forNarrowerPaper: tidied,
+    },
+  ]
+}
+
+/** Neighbouring lines of one style become one part, and so share segments. */
+export function joinText(parts: TextualPart[]): TextualPart[] {
+  const joined: TextualPart[] = []
+  for (const part of parts) {
+    const last = joined[joined.length - 1]
+    if (
+      part.kind === "text" &&
+      last?.kind === "text" &&
+      last.style === part.style
+    )
+      last.lines.push(...part.lines)
+    else joined.push(part)
+  }
+  return joined
+}
 
 function allText(part: TextualPart | Row): string {
   switch (part.kind) {
     case "text":
       return joinLines(part.lines)
+    case "huge":
+      return textOf(part.line)
     case "rule":
       return part.character + textOf(part.label?.line ?? "")
     case "row":

@@ -1,11 +1,13 @@
 import { allCells, gridWidth, widthOf } from "@/lib/layout/cells"
-import { type Line, styled } from "@/lib/layout/line"
+import { type Line, styled } from "@/lib/markup/line"
+import { placeHuge } from "@/lib/layout/lines/place-huge"
 import { placeText } from "@/lib/layout/lines/place-text"
 import { createSetter, type Placed } from "@/lib/layout/lines/setter"
 import { columnsOf, type Page } from "@/lib/layout/page"
 import {
   PLAIN,
   type RulePart,
+  textPart,
   type TextPart,
   type TextualPart,
 } from "@/lib/layout/parts"
@@ -29,12 +31,8 @@ function ruleText(rule: RulePart, page: Page): TextPart {
   const unitWidth = (gridWidth(character) || 1) / character.length
   const across = (width: number): string =>
     "".padEnd(Math.max(1, Math.floor(width / unitWidth)), character)
-  const text = (line: Line, align = style.align): TextPart => ({
-    kind: "text",
-    lines: [line],
-    style: { ...style, align },
-    tidy: true,
-  })
+  const text = (line: Line, align = style.align): TextPart =>
+    textPart([line], { ...style, align })
   if (!label) return text(across(columns), "left")
 
   const room = columns - widthOf(allCells(cellsOf(label.line, columns)))
@@ -52,6 +50,8 @@ export function placePart(part: TextualPart, page: Page): Iterable<Placed> {
   switch (part.kind) {
     case "text":
       return placeText(part, page)
+    case "huge":
+      return placeHuge(part, page)
     case "rule":
       return placeText(ruleText(part, page), page)
     case "table":

@@ -1,11 +1,19 @@
-import { cleanForLayout, HIDDEN, isSimple } from "@/lib/layout/clean-text"
-import { toLine } from "@/lib/layout/line"
-import type { TextStyle, TextualPart } from "@/lib/layout/parts"
-import { spaced } from "@/lib/layout/reading/between-rows"
-import { readFields } from "@/lib/layout/reading/fields"
-import { readMarkers } from "@/lib/layout/reading/markers"
-import { endsInPrice, splitPriceLists } from "@/lib/layout/reading/price-lists"
-import { readBill } from "@/lib/layout/reading/read-bill"
+import { readFields, readLines } from "@/lib/bill/fields"
+import {
+  joinText,
+  spaced,
+  textPart,
+  type TextStyle,
+  type TextualPart,
+} from "@/lib/layout/parts"
+import { arrange } from "@/lib/layout/reading/arrange"
+import { readAsTyped } from "@/lib/layout/reading/as-typed"
+import {
+  endsInLooseNumber,
+  splitPriceLists,
+} from "@/lib/layout/reading/price-lists"
+import { cleanForLayout, isSimple } from "@/lib/markup/clean-text"
+import { toLine } from "@/lib/markup/line"
 
 export type ReadingOptions = {
   /** Off, the text stays as typed. */
@@ -21,14 +29,27 @@ export const AS_TYPED: ReadingOptions = { tidy: false, findsPriceLists: false }
  * so they are read only if the paper is narrower.
  */
 function paddedWidth(text: string, lines: string[]): number {
-  if (!isSimple(text) || /[\t*_~^]| \n/.test(text)) return 0
+  if (/[\t*_~^|]| $/m.test(text)) return 0
   const width = lines.find((line) => line.trim().includes("   "))?.length ?? 0
   const isSettled = (line: string): boolean => {
     if (line.length >= width) return line.length === width
-    const typed = readFields(line, false)
-    return !typed.isRule && typed.fields.length < 2 && !endsInPrice(typed)
+    const typed = readFields(line)
+    return !typed.isRule && typed.fields.length < 2 && !endsInLooseNumber(typed)
   }
   return lines.every(isSettled) ? width : 0
+}
+
+function tidied(
+  text: string,
+  style: TextStyle,
+  findsPriceLists: boolean,
+): TextualPart[] {
+  const lines = readLines(text)
+  for (const line of lines) {
+    if (line.size === "large" && style.size === "L") line.size = "normal"
+  }
+  if (findsPriceLists) splitPriceLists(lines)
+  return arrange(lines, style)
 }
 
 /** A last line feed ends a line and does not start one. */
@@ -37,20 +58,17 @@ export function readText(
   style: TextStyle,
   { tidy, findsPriceLists }: ReadingOptions,
 ): TextualPart[] {
-  const text = cleanForLayout(pasted)
-  const split = text.replace(/\n$/, "").split("\n")
-  const lines = HIDDEN.test(text) ? split.map(toLine) : split
-  const asTyped = (): TextualPart[] => [{ kind: "text", lines, style, tidy }]
-  if (!tidy) return asTyped()
+  const text = cleanForLayout(pasted).replace(/\n$/, "")
+  const lines = text.split("\n")
+  const isOnGrid = isSimple(text)
+  const asTyped = (): TextualPart[] => [textPart(lines, style, tidy)]
+  if (!tidy)
+    return isOnGrid
+      ? asTyped()
+      : joinText(readAsTyped(lines.map(toLine), style))
 
-  function tidied(): TextualPart[] {
-    const typed = lines.map((one) => {
-      const { line, isLarge } = readMarkers(one)
-      return readFields(line, isLarge && style.size !== "L")
-    })
-    if (findsPriceLists) splitPriceLists(typed)
-    return readBill(typed, style)
-  }
-  const width = paddedWidth(text, split)
-  return width > 0 ? spaced(width, style, asTyped, tidied) : tidied()
+  const width = (isOnGrid && paddedWidth(text, lines)) || Infinity
+  return spaced(width, style, asTyped, () =>
+    tidied(text, style, findsPriceLists),
+  )
 }

@@ -1,5 +1,5 @@
 import { type Cell, gridCells, isGap } from "@/lib/layout/cells"
-import { BOLD, STRUCK, UNDERLINED } from "@/lib/layout/line"
+import { BOLD, STRUCK, UNDERLINED } from "@/lib/markup/line"
 import type { Run, Stroke } from "@/lib/raster/text-rasterizer"
 
 // Latin, Greek and Cyrillic, which a monospace font has at one width.

@@ -1,7 +1,7 @@
 // Sums of money, as shops around the world write them.
 
 import { withLatinDigits } from "@/lib/digits"
-import { CURRENCY } from "@/lib/markup/currencies"
+import { currencyCode } from "@/lib/markup/currencies"
 
 /** An amount in a line, from `start` up to `end`. */
 export type Amount = {
@@ -39,16 +39,15 @@ const MULTIPLE = `(?:${Object.keys(MULTIPLES).join("|")})\\.?`
 const numberGroupedBy = (spaces: string): string =>
   `(?:${D}{1,3}(?:,${D}{2})*(?:[.,'’٬，${spaces}]${D}{3})+|${D}+)(?:[.,٫．]${D}{1,3})?`
 const NUMBER = numberGroupedBy("\\xa0 ")
-const SUFFIX = `(?:${SPACE}?${MULTIPLE})?(?:${SPACE}*${CURRENCY})?(?:[/,.]-|/=)?`
+const SUFFIX = `(${SPACE}?${MULTIPLE}(?![a-zа-я]))?(${SPACE}*[^\\s${DIGITS.join("")}/,)=-]{1,8}?)??([/,.]-|/=)?`
 
 const ending = (number: string): RegExp =>
-  new RegExp(`(?:^|[^${DIGITS.join("")}])(${number})(${SUFFIX})(-?\\)?)$`, "i")
+  new RegExp(`(?:^|[^${DIGITS.join("")}])(${number})${SUFFIX}(-?\\)?)$`, "i")
 const ENDING = {
   spaced: ending(NUMBER),
   unspaced: ending(numberGroupedBy("\\xa0")),
 }
-const PREFIX = new RegExp(`(?:^|[^a-zа-я])(${CURRENCY}${SPACE}*)$`, "i")
-const SYMBOL = /[$£¥₠-⃀฿৳￥]\s*$/
+const LAST_WORD = /[^\s\d.(:=\-][^\s\d(:=\-]*\s*$/
 const SIGN = new RegExp(`(?:^|[\\s.:=(])(${MINUS}|\\+)$`)
 const ANY_MINUS = new RegExp(`^${MINUS}$`)
 
@@ -63,13 +62,15 @@ const DIGITS_ALONE = new RegExp(`^${D}+$`)
 const CODE = /^0\d+$|^0\d\d|^0\d[^.,]|^\d{10}/
 
 const LONGEST_AMOUNT = 28
-const LONGEST_PREFIX = 9
+const LONGEST_PREFIX = 12
 
 /** The currency that ends at `end`, or "". */
 function prefixBefore(text: string, end: number): string {
   const before = text.slice(Math.max(0, end - LONGEST_PREFIX), end)
-  const prefix = (PREFIX.exec(before)?.[1] ?? SYMBOL.exec(before)?.[0]) || ""
-  return prefix.length < LONGEST_PREFIX ? prefix : ""
+  const word = LAST_WORD.exec(before.replace(/.*\.\./, ""))?.[0] ?? ""
+  if (currencyCode(word.trimEnd())) return word
+  // A symbol needs no space before it.
+  return /[$£¥₠-⃀฿৳￥]\s*$/.exec(word)?.[0] ?? ""
 }
 
 /**
@@ -84,8 +85,12 @@ export function amountBefore(
   const tail = text.slice(Math.max(0, end - LONGEST_AMOUNT), end)
   const found = ENDING[groupsBySpace ? "spaced" : "unspaced"].exec(tail)
   if (!found) return null
-  const [, number, suffix, closing] = found
+  const [, number, multiple = "", unit = "", dash = "", closing] = found
+  const suffix = multiple + unit + dash
+  if (unit && !currencyCode(unit.trim())) return null
   if (CODE.test(withLatinDigits(number))) return null
+
+  if (closing === "-" && DIGITS_ALONE.test(number)) return null
 
   let start = end - number.length - suffix.length - closing.length
   const innerMinus = Number(ANY_MINUS.test(text.charAt(start - 1)))
@@ -103,11 +108,10 @@ export function amountBefore(
 
 export function isAmount(text: string): boolean {
   if (USUAL_AMOUNT.test(text)) return true
-  return DIGIT.test(text) && amountBefore(text, text.length, true)?.start === 0
-}
-
-export function isCurrency(text: string): boolean {
-  return text !== "" && prefixBefore(text, text.length) === text
+  return (
+    !/^[a-z]{4}/i.test(text) &&
+    amountBefore(text, text.length, true)?.start === 0
+  )
 }
 
 /** Like `2 kg`, `x3` or `18%`. */

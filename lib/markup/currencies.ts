@@ -43,18 +43,17 @@ for (const code of [...Object.keys(SIGNS), ...OTHER_CODES.split(" ")]) {
     CODES.set(sign.toLowerCase(), code)
 }
 
-/** A pattern for any currency's sign, word or code, in any letter case. */
-export const CURRENCY = `(?:${[...CODES.keys()]
-  .sort((one, other) => other.length - one.length)
-  .map((sign) => sign.replace(/[$.]/g, "\\$&"))
-  .join("|")}|[¢₠-⃀៛])\\.?`
+const OTHER_SYMBOL = /^[¢₠-⃀៛]$/
 
-/** The ISO code of what `CURRENCY` matched, or else the sign itself. */
-export function currencyCode(sign: string): string {
-  const bare = sign.replace(/\.$/, "")
-  return CODES.get(bare.toLowerCase()) ?? bare
+/** The ISO code of a sign, word or code, or an unknown symbol itself. Else null. */
+export function currencyCode(sign: string): string | null {
+  const bare = sign.endsWith(".") ? sign.slice(0, -1) : sign
+  return (
+    CODES.get(bare.toLowerCase()) ?? (OTHER_SYMBOL.test(bare) ? bare : null)
+  )
 }
 
-export function hasThreeDecimals(code: string): boolean {
-  return ["KWD", "BHD", "OMR", "JOD", "TND"].includes(code)
+/** With these, `1.250` is never a thousand and more. */
+export function takesDecimalDot(code: string): boolean {
+  return /KWD|BHD|OMR|JOD|TND|AED|SAR|QAR|INR|BDT|MYR|GBP/.test(code)
 }

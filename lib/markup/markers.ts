@@ -31,9 +31,9 @@ export const ESCAPE = "\u2060"
 
 const MARKER = /[*_~^]/
 const RUNS = /\*+|_+|~+/g
-const BEFORE_WORD = /(?:^|[\s([{"'“‘«¿¡:「（、。：]|\.\.|--|…)[*_~^]*$/
+const BEFORE_WORD = /(?:^|[\s([{"'“‘«¿¡:「（、。：]|\.\.|--|…)[*_~]*$/
 const AFTER_WORD =
-  /^[*_~^]*(?:$|[\s)\]}"'”’»!?:;…」）、。：！？،؟।]|[.,](?![a-z\d])|\.\.|--)/i
+  /^[*_~]*(?:$|[\s)\]}"'”’»!?:;…」）、。：！？،؟।]|[.,](?![a-z\d])|\.\.|--)/i
 const WHOLE_LINE = /^(\s*[*_~]*)(\^\^?)([^\s^](?:.*[^\s^])?)\2[*_~]*\s*$/
 
 /** More than the markers that can stand together at a word's edge. */
@@ -48,8 +48,8 @@ export function escapeMarkers(text: string): string {
 
 /** A password, a handle or a code to dial needs every one of its characters. */
 function mayBeCode(between: string): boolean {
-  const word = between.replace(/^[*_~^]{1,4}|[*_~^]{1,4}$/g, "")
-  if (/\s/.test(word) || isAmount(word)) return false
+  const word = between.replace(/^[*_~(]{1,5}|[*_~)]{1,5}$/g, "")
+  if (/\s|\.\.|--|…/.test(word) || isAmount(word)) return false
   const isMixed = /[a-zа-я]/i.test(word) && /\d/.test(word)
   return isMixed || /@|#$|[^.][.*_~^]+[^.]/.test(word)
 }
@@ -91,7 +91,14 @@ export function findPairs(line: string): MarkerPair[] {
   const isEscaped = (at: number): boolean =>
     line[at - 1] === ESCAPE && MARKER.test(line[at])
   const visible = seen.map((at) => (isEscaped(at) ? "¤" : line[at])).join("")
-  return [...sizePairs(visible), ...emphasisPairs(visible)].map((pair) => ({
+  const sizes = sizePairs(visible)
+  // Emphasis may stand on either side of a size's markers, as of brackets.
+  const units = visible.split("")
+  for (const { marker, open, close } of sizes) {
+    units.fill("(", open, open + marker.length)
+    units.fill(")", close, close + marker.length)
+  }
+  return [...sizes, ...emphasisPairs(units.join(""))].map((pair) => ({
     marker: pair.marker,
     open: seen[pair.open],
     close: seen[pair.close],

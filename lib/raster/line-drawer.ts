@@ -1,6 +1,6 @@
 import QuickLRU from "quick-lru"
 
-import { CELL_HEIGHT, CELL_WIDTH, LINE_ROWS } from "@/lib/geometry"
+import { CELL_HEIGHT, CELL_WIDTH, DOTS_PER_MM, LINE_ROWS } from "@/lib/geometry"
 import {
   type Bitmap,
   blankBitmap,
@@ -23,6 +23,9 @@ const OVERHANG_ROWS = 12
 
 /** Keeps a tail or a vowel sign from touching the next line. */
 const CLEARANCE_ROWS = 2
+
+const HUGE_ROWS = 30 * DOTS_PER_MM
+const HUGE_MARGIN_ROWS = 12
 
 const STAYS_IN_CELL = /^[ -~]*$/
 const REMEMBERED = 1000
@@ -65,31 +68,72 @@ function toDots(pixels: Pixels, { finish, runs }: DrawnLine): Bitmap {
   return bitmap
 }
 
+/** The line's dots, with `overhang` rows to spare above and below `rows`. */
+function paint(
+  line: DrawnLine,
+  rows: number,
+  overhang: number,
+  rasterizer: TextRasterizer,
+): Bitmap {
+  const below = (row: number): number =>
+    overhang + Math.round(row * line.scale.y)
+  const pixels = rasterizer.drawLine(
+    line,
+    rows + 2 * overhang,
+    below(BASELINE_ROW),
+  )
+  const bitmap = toDots(pixels, line)
+  for (const stroke of line.strokes ?? []) {
+    const [row, thickness] = STROKES[stroke.kind]
+    const weight = line.isHuge ? Math.round(line.scale.y) : 1
+    fill(bitmap, stroke, [below(row) - thickness * weight, below(row)])
+  }
+  return bitmap
+}
+
+/** The first row with ink, and the row after the last. */
+function inkedRows(bitmap: Bitmap): [number, number] {
+  let [top, end] = [0, bitmap.rows]
+  while (top < end && inkedBytes(bitmap, top) === 0) top++
+  while (end > top && inkedBytes(bitmap, end - 1) === 0) end--
+  return [top, end]
+}
+
 /** As tall as the printer's own line, and taller only where ink needs it. */
 function drawLine(line: DrawnLine, rasterizer: TextRasterizer): Bitmap {
-  const { runs, strokes = [], lineRows = LINE_ROWS } = line
-  const scaled = (rows: number): number => Math.round(rows * line.scale.y)
-  const rows = Math.max(lineRows, scaled(CELL_HEIGHT))
+  const { runs, strokes = [], lineRows = LINE_ROWS, scale } = line
+  const rows = Math.max(lineRows, Math.round(CELL_HEIGHT * scale.y))
   if (runs.length + strokes.length === 0)
     return blankBitmap(line.widthDots, rows)
 
   const isTame = runs.every((run) => STAYS_IN_CELL.test(run.text))
-  const overhang = Math.ceil((isTame ? 1 : OVERHANG_ROWS) * line.scale.y)
-  const baseline = overhang + scaled(BASELINE_ROW)
-  const pixels = rasterizer.drawLine(line, rows + 2 * overhang, baseline)
-  const bitmap = toDots(pixels, line)
-  for (const stroke of strokes) {
-    const [row, thickness] = STROKES[stroke.kind]
-    const bottom = overhang + scaled(row)
-    fill(bitmap, stroke, [bottom - thickness, bottom])
-  }
-
-  let top = 0
-  while (top < overhang && inkedBytes(bitmap, top) === 0) top++
-  let inkEnd = bitmap.rows
-  while (inkEnd > top && inkedBytes(bitmap, inkEnd - 1) === 0) inkEnd--
+  const overhang = Math.ceil((isTame ? 1 : OVERHANG_ROWS) * scale.y)
+  const bitmap = paint(line, rows, overhang, rasterizer)
+  const [inkTop, inkEnd] = inkedRows(bitmap)
+  const top = Math.min(inkTop, overhang)
   const bottom = Math.max(top + rows, inkEnd + (isTame ? 0 : CLEARANCE_ROWS))
   return sliceRows(bitmap, top, Math.min(bitmap.rows, bottom))
+}
+
+/** Scripts differ in height, so a low trial shows how tall it may be drawn. */
+function drawHuge(line: DrawnLine, rasterizer: TextRasterizer): Bitmap {
+  const atHeight = (y: number): Bitmap =>
+    paint(
+      { ...line, scale: { ...line.scale, y } },
+      Math.round(CELL_HEIGHT * y),
+      Math.ceil(OVERHANG_ROWS * y),
+      rasterizer,
+    )
+  const [trialTop, trialEnd] = inkedRows(atHeight(2))
+  const bitmap = atHeight(
+    Math.min(line.scale.y, (2 * HUGE_ROWS) / (trialEnd - trialTop)),
+  )
+  const [top, end] = inkedRows(bitmap)
+  return sliceRows(
+    bitmap,
+    Math.max(0, top - HUGE_MARGIN_ROWS),
+    Math.min(bitmap.rows, end + HUGE_MARGIN_ROWS),
+  )
 }
 
 function remembering<Input, Output>(
@@ -112,7 +156,7 @@ export function createLineDrawer(rasterizer: TextRasterizer): LineDrawer {
       (word: string) => rasterizer.measure(word) / CELL_WIDTH,
     ),
     draw: remembering(JSON.stringify, (line: DrawnLine) =>
-      drawLine(line, rasterizer),
+      (line.isHuge ? drawHuge : drawLine)(line, rasterizer),
     ),
   }
 }

@@ -31,6 +31,8 @@ export type DrawnLine = {
   finish: Finish
   /** Kanji take their Japanese forms, and not their Chinese ones. */
   isJapanese?: boolean
+  /** Drawn at most 30 mm tall, and with only a small margin around its ink. */
+  isHuge?: boolean
 }
 
 export type TextRasterizer = {

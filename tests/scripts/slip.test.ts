@@ -133,3 +133,21 @@ test.concurrent.each([
   expect([code, out.length]).toEqual([1, 0])
   expect(err).toMatch(message)
 })
+
+test.concurrent("--bill prints a line of JSON for each job", async () => {
+  const jobs = [
+    "Rice 120.00\nDal 145.00\nTotal 265.00",
+    "Rice 120\nOil 160\nTotal 120",
+    "Flat 3\nSector 12",
+    "Tea 2 x 15\n--cut--\nBun 20\nTotal 20",
+  ].map((content) => save({ content }))
+  const { code, out } = await slip(`--bill ${jobs.join(" ")}`)
+  expect(code).toBe(0)
+  expect(String(out).split("\n")).toEqual([
+    '{"total": "265.00", "due": "265.00", "disputed": false, "addedUp": "Rice 120.00\\nDal 145.00\\nTotal 265.00"}',
+    '{"total": "120", "due": null, "disputed": true, "addedUp": "Rice 120\\nOil 160\\nTotal 280"}',
+    '{"total": null, "due": null, "disputed": false, "addedUp": "Flat 3\\nSector 12"}',
+    '{"total": null, "due": null, "disputed": false, "addedUp": "Tea 2 x 15 30\\nTotal 30\\n--cut--\\nBun 20\\nTotal 20"}',
+    "",
+  ])
+})

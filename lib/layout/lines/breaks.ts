@@ -1,6 +1,6 @@
 import { LineBreaker } from "linebreak"
 
-import { amountAround } from "@/lib/layout/amounts"
+import { amountAround } from "@/lib/markup/amounts"
 
 /** A stretch of text that has reached the margin. */
 export type Overflow = {
@@ -38,7 +38,9 @@ function isAllowed(overflow: Overflow, at: number): boolean {
   const { text, start, longestAmount, isBoundary } = overflow
   if (isBoundary && !isBoundary(at)) return false
   const amount = longestAmount > 0 && amountAround(text, at)
-  return !amount || amount[0] < start || amount[1] - amount[0] > longestAmount
+  return (
+    !amount || amount.start < start || amount.end - amount.start > longestAmount
+  )
 }
 
 function lastBreakFrom(overflow: Overflow, from: number, last: number): number {

@@ -1,10 +1,8 @@
-import type { Cell } from "@/lib/layout/cells"
 import {
   createSetter,
   type Placed,
   visualLines,
 } from "@/lib/layout/lines/setter"
-import { typedColumns } from "@/lib/layout/lines/typed-columns"
 import { directionOf } from "@/lib/layout/lines/visual-order"
 import { wrapText } from "@/lib/layout/lines/wrap"
 import type { Page } from "@/lib/layout/page"
@@ -22,19 +20,15 @@ export function* placeText(part: TextPart, page: Page): Generator<Placed> {
   const setter = createSetter(part.style, page)
   const { lines, tidy } = part
   const { columns, isPlain, cellsOf, place } = setter
-  const padded = tidy ? null : typedColumns(lines, setter)
   let plain: string[] = []
-  for (const [index, line] of lines.entries()) {
+  for (const line of lines) {
     if (isPlain(line)) {
       plain.push(line)
       continue
     }
     if (plain.length > 0) yield wrapPlain(plain, part, columns)
     plain = []
-    const typed = padded?.(index)
-    const cellAt = typed
-      ? (at: number): Cell => typed[at]
-      : cellsOf(line, columns)
+    const cellAt = cellsOf(line, columns)
     for (const { cells } of visualLines(
       cellAt,
       columns,

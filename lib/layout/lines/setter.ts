@@ -8,7 +8,7 @@ import {
   RIGHT_TO_LEFT,
   widthOf,
 } from "@/lib/layout/cells"
-import { type Line, STRUCK, textOf, UNDERLINED } from "@/lib/layout/line"
+import { type Line, STRUCK, textOf, UNDERLINED } from "@/lib/markup/line"
 import { inVisualOrder, openControls } from "@/lib/layout/lines/visual-order"
 import {
   TOLERANCE,
@@ -44,9 +44,13 @@ export type Setter = {
   place(visual: Cell[]): Placed
 }
 
-function drawn(cells: Cell[], style: TextStyle, page: Page): DrawnLine {
+export function drawn(
+  cells: Cell[],
+  style: TextStyle,
+  page: Page,
+  size = SCALES[style.size],
+): DrawnLine {
   const { cell, widthDots, strict } = page
-  const size = SCALES[style.size]
   const columnDots = cell.width * size.x
   const width = Math.ceil((widthOf(cells) - TOLERANCE) * columnDots)
   const left = alignedLeft(style.align, width, widthDots)

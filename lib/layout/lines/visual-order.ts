@@ -1,7 +1,7 @@
 import bidiFactory from "bidi-js"
 
 import { type Cell, isGap, RIGHT_TO_LEFT } from "@/lib/layout/cells"
-import { type Line, textOf } from "@/lib/layout/line"
+import { type Line, textOf } from "@/lib/markup/line"
 import type { Direction } from "@/lib/layout/parts"
 
 const bidi = bidiFactory()

@@ -1,11 +1,13 @@
-import { type Alignment, SCALES } from "@/lib/geometry"
+import type { Alignment } from "@/lib/geometry"
 import { gridWidth, TAB_COLUMNS } from "@/lib/layout/cells"
-import { type Line, sliceLine } from "@/lib/layout/line"
-import type {
-  RulePart,
-  TextPart,
-  TextStyle,
-  TextualPart,
+import { type Line, sliceLine } from "@/lib/markup/line"
+import {
+  joinText,
+  type RulePart,
+  spaced,
+  textPart,
+  type TextStyle,
+  type TextualPart,
 } from "@/lib/layout/parts"
 import { toGrid } from "@/lib/layout/reading/columns"
 import {
@@ -13,7 +15,7 @@ import {
   hasFigures,
   lastOf,
   type TypedLine,
-} from "@/lib/layout/reading/fields"
+} from "@/lib/bill/fields"
 import { tablePart } from "@/lib/layout/reading/table-part"
 
 /** What the lines around a bill's rows are read against. */
@@ -43,28 +45,6 @@ export function typedWidth(text: string): number {
     width += gridWidth(cell) || cell.length
   })
   return width
-}
-
-function textPart(lines: Line[], style: TextStyle): TextPart {
-  return { kind: "text", lines, style, tidy: true }
-}
-
-/** `typed` where `width` columns fit, and otherwise `tidied`. */
-export function spaced(
-  width: number,
-  { size }: TextStyle,
-  typed: () => TextualPart[],
-  tidied: () => TextualPart[],
-): TextualPart[] {
-  if (width === Infinity) return tidied()
-  return [
-    {
-      kind: "spaced",
-      width: width * SCALES[size].x,
-      typed: typed(),
-      forNarrowerPaper: tidied,
-    },
-  ]
 }
 
 function orTidied(
@@ -180,7 +160,7 @@ function countRowsOfWords(lines: TypedLine[], at: number): number {
   const isRow = (line: TypedLine | undefined): line is TypedLine =>
     line !== undefined &&
     line.fields.length > 1 &&
-    !line.isLarge &&
+    line.size === "normal" &&
     (first.tabs > 0 ? line.tabs > 0 : !line.tabs && startsOf(line) === starts)
   // Two spaces after a full stop can fall under one another by chance.
   const next = lines[at + 1]
@@ -203,23 +183,30 @@ function readRowsOfWords(rows: TypedLine[], style: TextStyle): TextualPart[] {
   )
 }
 
-/** Null if the line is only words, to be printed as typed. */
-function readOne(typed: TypedLine, sheet: Sheet): TextualPart[] | null {
-  const { line, fields, isLarge } = typed
+function readOne(typed: TypedLine, sheet: Sheet): TextualPart[] {
+  const { line, fields, size } = typed
+  const isLarge = size === "large"
   const style: TextStyle = isLarge ? { ...sheet.style, size: "L" } : sheet.style
-  if (isLarge && hasFigures(typed)) return [wordsTable([typed], style)]
   const align = alignmentOf(typed, sheet.width)
+  const words = (): Line => sliceLine(line, fields[0].start, lastOf(typed).end)
+  if (size === "huge")
+    return [
+      {
+        kind: "huge",
+        line: words(),
+        style: { ...style, align: align ?? style.align },
+      },
+    ]
+  if (isLarge && hasFigures(typed)) return [wordsTable([typed], style)]
   if (align) {
-    const words = sliceLine(line, fields[0].start, lastOf(typed).end)
     const least = isLarge ? Infinity : Math.max(sheet.width, sheet.tableWidth)
     return orTidied([typed], least, style, () =>
-      textPart([words], { ...style, align }),
+      textPart([words()], { ...style, align }),
     )
   }
   return (
     readLabelledRule(typed, style) ??
-    readTwoSided(typed, sheet, style) ??
-    (isLarge ? [textPart([line], style)] : null)
+    readTwoSided(typed, sheet, style) ?? [textPart([line], style)]
   )
 }
 
@@ -229,22 +216,16 @@ export function readBetweenRows(
   sheet: Sheet,
 ): TextualPart[] {
   const parts: TextualPart[] = []
-  let words: TextPart | null = null
   for (let at = 0; at < lines.length; at++) {
     const typed = lines[at]
     const rows = typed.fields.length > 1 ? countRowsOfWords(lines, at) : 0
-    let special: TextualPart[] | null = null
     if (rows > 0) {
-      special = readRowsOfWords(lines.slice(at, at + rows), sheet.style)
+      parts.push(...readRowsOfWords(lines.slice(at, at + rows), sheet.style))
       at += rows - 1
-    } else if (typed.isRule) special = readRule(typed, lines[at - 1], sheet)
-    else if (typed.fields.length > 0) special = readOne(typed, sheet)
-
-    if (special) {
-      parts.push(...special)
-      words = null
-    } else if (words) words.lines.push(typed.line)
-    else parts.push((words = textPart([typed.line], sheet.style)))
+    } else if (typed.isRule)
+      parts.push(...readRule(typed, lines[at - 1], sheet))
+    else if (typed.fields.length > 0) parts.push(...readOne(typed, sheet))
+    else parts.push(textPart([typed.line], sheet.style))
   }
-  return parts
+  return joinText(parts)
 }

@@ -5,7 +5,7 @@ import {
   gapBefore,
   hasFigures,
   type TypedLine,
-} from "@/lib/layout/reading/fields"
+} from "@/lib/bill/fields"
 
 /** For each row, its field in each column. */
 export type Grid = (Field | null)[][]
@@ -100,20 +100,24 @@ function columnsByPlace(
   return isInOrder ? columns : null
 }
 
-/** Words fill the columns from the first, and figures from the last. */
+/** Words fill the columns from the first, and figures from the last of theirs. */
 function columnsByKind(
   fields: Field[],
   isNumbered: boolean,
   width: number,
+  lastFigureColumn: number,
 ): number[] {
   const firstFigure = fields.findIndex(
     ({ isFigure }, at) =>
       isFigure && (at > 0 || !isNumbered || fields.length === 1),
   )
   const fromLast = firstFigure < 0 ? 1 : firstFigure
-  return fields.map((_, at) =>
-    at < fromLast ? at : at + width - fields.length,
-  )
+  const spare = width - fields.length
+  const toFigures =
+    lastFigureColumn - fields.findLastIndex(({ isFigure }) => isFigure)
+  const shift =
+    firstFigure < 0 || toFigures < 0 ? spare : Math.min(spare, toFigures)
+  return fields.map((_, at) => (at < fromLast ? at : at + shift))
 }
 
 /** A spreadsheet's rows have a tab for each cell, the empty ones too. */
@@ -144,6 +148,12 @@ export function toGrid(rows: TypedLine[]): Grid {
     tabs === 0 &&
     extents.every(({ start }, at) => at === 0 || start >= extents[at - 1].end)
   const isNumbered = full[full.length - 1][0].isFigure
+  const lastFigureColumn =
+    width -
+    count +
+    Math.max(
+      ...full.map((fields) => fields.findLastIndex(({ isFigure }) => isFigure)),
+    )
   const edges = extents.slice(1).map(({ end }) => end)
 
   return rows.map((row, index) => {
@@ -157,7 +167,7 @@ export function toGrid(rows: TypedLine[]): Grid {
       columns = columnsByPlace(split, isNumbered, extents)
       if (columns) fields = split
     }
-    columns ??= columnsByKind(fields, isNumbered, width)
+    columns ??= columnsByKind(fields, isNumbered, width, lastFigureColumn)
     const placed = new Array<Field | null>(width).fill(null)
     columns.forEach((column, at) => (placed[column] = fields[at]))
     return placed
@@ -180,7 +190,7 @@ export function linesUp(rows: TypedLine[], grid: Grid): boolean {
       if (!field) return
       const before = row.text.slice(0, field.start)
       const start = gridWidth(before)
-      const end = start + gridWidth(field.text)
+      const end = start + gridWidth(row.text.slice(field.start, field.end))
       const gap = before.length - before.replace(/[\s.-]+$/, "").length
       if (hasFigures(row) || field.isFigure) body.push({ start, end, gap })
       else headings.push({ start, end })

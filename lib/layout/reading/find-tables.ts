@@ -1,10 +1,10 @@
-import { isAmount } from "@/lib/layout/amounts"
+import { isAmount } from "@/lib/markup/amounts"
 import {
   gapBefore,
   hasFigures,
   lastOf,
   type TypedLine,
-} from "@/lib/layout/reading/fields"
+} from "@/lib/bill/fields"
 
 /** The lines from `start` up to `end`, and which of them share its columns. */
 export type FoundTable = { start: number; end: number; rows: TypedLine[] }
@@ -108,7 +108,7 @@ function tableFrom(
     .slice(start, end)
     .filter(
       (line) =>
-        !line.isLarge &&
+        line.size === "normal" &&
         !isSummary(line) &&
         (hasFigures(line) ||
           headings.has(line) ||
@@ -135,7 +135,7 @@ export function findTables(lines: TypedLine[]): FoundTable[] {
   const tables: FoundTable[] = []
   for (let at = 0, floor = 0; at < lines.length; at++) {
     const line = lines[at]
-    if (!hasFigures(line) || line.isLarge || isSummary(line)) continue
+    if (!hasFigures(line) || line.size !== "normal" || isSummary(line)) continue
     const formEnd = endOfForm(lines, at, floor)
     if (formEnd === 0) tables.push(tableFrom(lines, at, floor))
     floor = formEnd || tables[tables.length - 1].end

@@ -1,214 +1,146 @@
-import { withLatinDigits } from "@/lib/digits"
+import { isNear, sumOf } from "@/lib/bill/arithmetic"
+import { isNumberExplained } from "@/lib/bill/doubts"
+import { columnsIn, type Entry } from "@/lib/bill/entries"
 import {
-  isAmount,
-  isBare,
-  lastAmountStart,
-  valueOf,
-} from "@/lib/layout/amounts"
-import {
+  type Field,
   fieldOf,
-  gapBefore,
-  lastOf,
+  hasFigures,
   type TypedLine,
-} from "@/lib/layout/reading/fields"
+} from "@/lib/bill/fields"
+import { endBefore, numbersBefore, readFigures } from "@/lib/bill/figures"
+import { isSure, looksLikePrices } from "@/lib/bill/lists"
+import { type BillModel, readModel } from "@/lib/bill/model"
 import { MOST_LINES_OF_WORDS } from "@/lib/layout/reading/find-tables"
-import {
-  BEFORE_DAY_OR_YEAR,
-  BEFORE_NUMBER,
-  BEFORE_TIME,
-  TOTAL,
-} from "@/lib/layout/reading/shop-words"
+import { type Amount, DIGIT, isBare } from "@/lib/markup/amounts"
 
-/** A line that ends in what may be a price. */
-type Priced = {
-  typed: TypedLine
-  /** Null if a gap already parts the amount. */
-  start: number | null
-  /** The other reading of `2 120,00`, which may be a quantity and a price. */
-  otherStart: number | null
-  /** It has a currency, decimals or a gap. */
-  isSure: boolean
-  /** Like `Table 4` or a postcode, and a price only if it is in a sum. */
-  isLabel: boolean
-  /** What stands between it and the priced line above. */
-  follows: "directly" | "afterSpace" | "afterWords"
-}
+type Price = { at: number; amount: Amount }
 
-const LONGEST_NAME = 80
 const LEAST_BARE_PRICES = 4
 
-const WORDING = /[^\s\d.,:+()/-]/
-const TIME = /^(?:1?\d|2[0-4])[.,][0-5]\d$/
-const DAY_OR_YEAR = /^(?:[12]?\d|3[01]|(?:19|20)\d\d)$/
-const DIGIT_GROUPS = /(?:^|[\s:])[+(]?\d+\)?(?:[\s-]\d+)+$/
-/** A long number that does not end as prices do. */
-const POSTCODE = /^\d{3,}(?!99)\d[1-9]$/
-/** Where thousands are parted by a space, decimals follow a comma. */
-const SPACES_THOUSANDS = /[а-яё€₽₴₸]|,\d\d|F$/i
+/** A few words, and one space before the amount. */
+const PLAIN_NAME = /^[^\t]{0,30}[^\s\d.,:=@\-–—] $/
 
-/** A phone, card or token number, and not a quantity with its price. */
-function endsInCode(text: string): boolean {
-  const code = DIGIT_GROUPS.exec(withLatinDigits(text.slice(-30)))?.[0]
-  if (!code) return false
-  if (/^[\s:]?[+(0]/.test(code)) return true
-  const groups = code.match(/\d+/g)!
-  const [count, rate, sum] = groups.slice(-3).map(Number)
-  if (count * rate === sum || /^\d\d?(?: \d{3})+$/.test(groups.join(" ")))
-    return false
-  const long = groups.filter((group) => group.length > 2)
-  const isRound = groups.length === 2 && groups[1].endsWith("00")
-  return groups.length > 3 || (long.length > 1 && !isRound)
+/** Its last number may be a price that no gap parts from its name. */
+export function endsInLooseNumber(line: TypedLine): boolean {
+  return !hasFigures(line) && DIGIT.test(line.text.slice(-12))
 }
 
-function readPrice(
-  typed: TypedLine,
-  follows: Priced["follows"],
-): Priced | null {
-  const { text, fields } = typed
-  const last = lastOf(typed)
-  const priced = { typed, follows, start: null, otherStart: null }
-  if (fields.length > 1 && last.isFigure)
-    return { ...priced, isSure: true, isLabel: false }
+/** The priced lines, in runs that no more than a short note interrupts. */
+function runsOf<Some extends Price>(
+  prices: Some[],
+  lines: TypedLine[],
+): Some[][] {
+  const runs: Some[][] = []
+  prices.forEach((price, index) => {
+    const between = lines.slice(prices[index - 1]?.at + 1, price.at)
+    const words = between.filter(({ fields }) => fields.length > 0)
+    if (index === 0 || words.length > MOST_LINES_OF_WORDS) runs.push([])
+    runs[runs.length - 1].push(price)
+  })
+  return runs
+}
 
+/**
+ * Where every number is a price by its own currency or decimals, the lists need
+ * no arithmetic. Null if any number is less plain.
+ */
+function plainLists(lines: TypedLine[]): Price[][] | null {
+  const prices: Price[] = []
+  for (const [at, line] of lines.entries()) {
+    const { text } = line
+    if (!DIGIT.test(text)) continue
+    const figures = readFigures(text, false)
+    const amount = figures?.amount
+    if (
+      !amount ||
+      isBare(amount) ||
+      !PLAIN_NAME.test(text.slice(0, amount.start))
+    )
+      return null
+    if (!isNumberExplained(text, figures)) prices.push({ at, amount })
+  }
+  return runsOf(prices, lines).filter((run) => run.length > 1)
+}
+
+function isPriceList(
+  run: Entry[],
+  { lines, totalLine, agrees }: BillModel,
+): boolean {
+  const sure = run.filter(
+    (entry) => isSure(entry) || hasFigures(lines[entry.at]),
+  )
+  if (sure.length > 1 || (agrees && run.includes(totalLine!))) return true
+  const values = run.map(({ typed }) => typed!)
+  const isTotalled = values.length > 2 && isNear(values.pop()!, sumOf(values))
+  return isTotalled || (run.length >= LEAST_BARE_PRICES && looksLikePrices(run))
+}
+
+function listsOfBill(lines: TypedLine[]): Price[][] {
+  const model = readModel(lines)
+  const priced = model.entries.filter(
+    (entry): entry is Entry & Price =>
+      entry.amount !== null && (model.agrees || entry.doubt !== "unclear"),
+  )
+  return runsOf(priced, lines)
+    .filter((run) => isPriceList(run, model))
+    .map((run) => {
+      const parted = run.filter(({ at }) => hasFigures(lines[at]))
+      if (model.agrees || 2 * parted.length <= run.length) return run
+      // Among rows that gaps part, a name may end in a number: `Cream-88`.
+      return run.filter(
+        ({ at, amount, doubt }) =>
+          !doubt && /\s/.test(lines[at].text[amount.start - 1]),
+      )
+    })
+}
+
+/** A name, and up to `count` numbers that end with its amount. */
+function rowFields(
+  { text, fields }: TypedLine,
+  amount: Amount,
+  count: number,
+): Field[] {
+  const numbers = [amount, ...numbersBefore(text, amount, count - 1)].reverse()
+  const name = {
+    start: fields[0].start,
+    end: endBefore(text, numbers[0].start),
+  }
   // Two spaces inside a name are a slip of the thumb. More are meant.
-  if (fields.some((_, at) => at > 0 && gapBefore(typed, at) !== 2)) return null
-  const whole = text.slice(0, last.end)
-  let start = lastAmountStart(whole)
-  if (start < 0 || typed.tabs > 0) return null
-  const name = whole.slice(fields[0].start, start)
-  if (name.length > LONGEST_NAME || !WORDING.test(name)) return null
+  const isPadded = fields.length > 1 && /\S(?:\t| {3})\s*[^\s:]/.test(text)
+  if (name.end <= name.start || amount.end < text.length || isPadded)
+    return fields
+  return [name, ...numbers].map(({ start, end }) => fieldOf(text, start, end))
+}
 
-  let otherStart: number | null = null
-  const quantity = /^\d{1,3} (?=[1-9]\d\d)/.exec(whole.slice(start))
-  if (quantity) {
-    otherStart = start + quantity[0].length
-    if (!SPACES_THOUSANDS.test(whole) && !TOTAL.test(name))
-      [start, otherStart] = [otherStart, start]
+/** Parts a heading such as `Item Qty Rate Amt`, and counts its columns of numbers. */
+function splitHeading(heading: TypedLine): number {
+  const { text, fields } = heading
+  const count = columnsIn(text).length
+  const words = [...text.matchAll(/\S+/g)].map(({ index, 0: word }) =>
+    fieldOf(text, index, index + word.length),
+  )
+  if (count > 0 && fields.length === 1 && words.length > count) {
+    const columns = words.splice(-count)
+    heading.fields = [
+      fieldOf(text, words[0].start, words[words.length - 1].end),
+      ...columns,
+    ]
   }
-  const amount = whole.slice(start)
-  if (TIME.test(amount) && BEFORE_TIME.test(name)) return null
-  if (DAY_OR_YEAR.test(amount) && BEFORE_DAY_OR_YEAR.test(name)) return null
-  const isSure = !isBare(amount.replace(/ /g, ""))
-  if (!isSure && endsInCode(whole)) return null
-  const isLabel = !isSure && (POSTCODE.test(amount) || BEFORE_NUMBER.test(name))
-  return { ...priced, start, otherStart, isSure, isLabel }
+  return count
 }
 
-/** Whether other lines could make it a row of a price list. */
-export function endsInPrice(typed: TypedLine): boolean {
-  return (
-    typed.fields.length > 0 && readPrice(typed, "directly")?.isLabel === false
-  )
-}
-
-function valueIn({ typed, start }: Priced): number {
-  const last = lastOf(typed)
-  const amount = typed.text.slice(start ?? last.start, last.end)
-  return isAmount(amount) ? valueOf(amount) : 0
-}
-
-/** The first line of a sum and the line that totals it. */
-function findSum(run: Priced[]): [number, number] | null {
-  const firstPrice = run.findIndex(({ isLabel }) => !isLabel)
-  const startsAt = new Map<number, number>()
-  let above = 0
-  for (let at = 0; at < run.length; at++) {
-    const value = valueIn(run[at])
-    const from = startsAt.get(above - value)
-    if (from !== undefined && value > 0) {
-      if (TOTAL.test(run[at].typed.text)) return [from, at]
-      const isWhole = from <= firstPrice || at === run.length - 1
-      if (at - from > 1 && isWhole && !run[at].isLabel) return [from, at]
-    }
-    startsAt.set(above, at)
-    above += value
-  }
-  return null
-}
-
-/** Reads `2 120,00` the other way where only that makes the sum come out. */
-function settleSum(run: Priced[]): [number, number] | null {
-  const sum = findSum(run)
-  if (sum || run.every(({ otherStart }) => otherStart === null)) return sum
-  const other = run.map((priced) =>
-    TOTAL.test(priced.typed.text)
-      ? priced
-      : { ...priced, start: priced.otherStart ?? priced.start },
-  )
-  const otherSum = findSum(other)
-  if (otherSum) other.forEach(({ start }, at) => (run[at].start = start))
-  return otherSum
-}
-
-/** Like `Step 1`, `Step 2`, `Step 3`. */
-function countsUp(run: Priced[]): boolean {
-  const first = valueIn(run[0])
-  const nameOf = ({ typed }: Priced): string => typed.text.replace(/\d/g, "")
-  return run.every(
-    (priced, at) =>
-      !priced.isSure &&
-      nameOf(priced) === nameOf(run[0]) &&
-      valueIn(priced) === first + 100 * at,
-  )
-}
-
-function pricesIn(run: Priced[]): Priced[] {
-  if (run.length < 2 || run.every(({ start }) => start === null)) return []
-  if (run.every(({ isSure, start }) => isSure || start === null)) {
-    const isOneRun = run.slice(1).some((one) => one.follows !== "afterWords")
-    if (run.some(({ otherStart }) => otherStart !== null)) settleSum(run)
-    return isOneRun || run.length > 2 ? run : []
-  }
-  if (countsUp(run)) return []
-
-  const hasNeighbour = (at: number): boolean =>
-    (at > 0 && run[at].follows !== "afterWords") ||
-    (at + 1 < run.length && run[at + 1].follows !== "afterWords")
-  const likely = run.filter(({ isLabel }, at) => !isLabel && hasNeighbour(at))
-  const sum = settleSum(run)
-  const sure = likely.filter(({ isSure }) => isSure)
-  if (!sum && sure.length < 2 && likely.length < LEAST_BARE_PRICES) return []
-
-  const [from, to] = sum ?? [0, -1]
-  const isNamedTotal = sum && TOTAL.test(run[to].typed.text)
-  // What stands above a sum, or alone above a list, is the bill's heading.
-  const isHeading = (at: number): boolean =>
-    (at < from && Boolean(isNamedTotal) && to - from > 1) ||
-    (at === 0 && run[1].follows !== "directly")
-  return run.filter(
-    ({ isSure, isLabel }, at) =>
-      isSure || (at >= from && at <= to) || (!isLabel && !isHeading(at)),
-  )
-}
-
-/** Parts the last amount from its name, in runs that are plainly price lists. */
+/** Parts names from their amounts, in the runs that are plainly price lists. */
 export function splitPriceLists(lines: TypedLine[]): void {
-  let run: Priced[] = []
-  let follows: Priced["follows"] = "directly"
-  let linesOfWords = 0
-  const endRun = (): void => {
-    for (const { typed, start } of pricesIn(run)) {
-      if (start === null) continue
-      const { text, fields } = typed
-      const nameEnd = text.slice(0, start).trimEnd().length
-      typed.fields = [
-        fieldOf(text, fields[0].start, nameEnd),
-        fieldOf(text, start, lastOf(typed).end),
-      ]
+  if (!lines.some(endsInLooseNumber)) return
+  for (const list of plainLists(lines) ?? listsOfBill(lines)) {
+    const first = list[0]?.at ?? 0
+    const above = lines
+      .slice(Math.max(0, first - 3), first)
+      .findLast(({ fields }) => fields.length > 0)
+    const count = above ? splitHeading(above) : 0
+    for (const { at, amount } of list) {
+      if (!hasFigures(lines[at]))
+        lines[at].fields = rowFields(lines[at], amount, count)
     }
-    run = []
   }
-  for (let index = 0; index < lines.length; index++) {
-    const typed = lines[index]
-    if (typed.fields.length === 0) {
-      if (follows === "directly") follows = "afterSpace"
-      continue
-    }
-    const priced = readPrice(typed, follows)
-    if (priced) run.push(priced)
-    follows = priced ? "directly" : "afterWords"
-    linesOfWords = priced ? 0 : linesOfWords + 1
-    if (linesOfWords > MOST_LINES_OF_WORDS && run.length > 0) endRun()
-  }
-  endRun()
 }

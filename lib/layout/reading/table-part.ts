@@ -1,14 +1,14 @@
-import { type Line, sliceLine } from "@/lib/layout/line"
+import { type Line, sliceLine, styled, withoutUnits } from "@/lib/markup/line"
 import { leadingDirection } from "@/lib/layout/lines/visual-order"
 import type { Direction, Row, TablePart, TextStyle } from "@/lib/layout/parts"
 import type { Grid } from "@/lib/layout/reading/columns"
-import { hasFigures, type TypedLine } from "@/lib/layout/reading/fields"
+import { type Field, hasFigures, type TypedLine } from "@/lib/bill/fields"
 
 /** More than this is padding that was meant for other paper. */
 const DEEPEST_INDENT = 4
 
 /** That of most rows, or of the first if they are even. */
-function directionOf(rows: TypedLine[]): Direction {
+export function directionOfRows(rows: TypedLine[]): Direction {
   let first: Direction | null = null
   let balance = 0
   for (const { line, text } of rows) {
@@ -46,9 +46,22 @@ function columnKinds(
   const lastNumbers = endsOnEdge.lastIndexOf(true)
   const before = lengths.slice(0, Math.max(0, lastNumbers))
   const among = before.some((length) => length >= 0) ? before : lengths
-  const nameColumn = among.indexOf(Math.max(...among))
+  const hasLabels =
+    lastNumbers > 0 && body.some(([first]) => first?.isFigure === false)
+  const nameColumn =
+    hasLabels && among !== before ? 0 : among.indexOf(Math.max(...among))
   endsOnEdge[nameColumn] = false
   return { endsOnEdge, nameColumn }
+}
+
+/** A field that was joined across padding keeps one space of it. */
+function lineOf({ text, start, end }: Field, line: Line): Line {
+  if (typeof line === "string") return text
+  const whole = sliceLine(line, start, end)
+  if (text.length === end - start) return whole
+  const isPadding = (at: number): boolean =>
+    /^\s\s/.test(line.text.slice(start + at, start + at + 2))
+  return withoutUnits(styled(whole), isPadding)
 }
 
 export function tablePart(
@@ -60,12 +73,7 @@ export function tablePart(
   const margin = Math.min(...typed.map(({ fields }) => fields[0].start))
   const rows = typed.map(({ line, leader, tabs }, index): Row => {
     const cells = grid[index]
-    const fields = cells.map((field): Line => {
-      if (!field) return ""
-      return typeof line === "string"
-        ? field.text
-        : sliceLine(line, field.start, field.end)
-    })
+    const fields = cells.map((field) => (field ? lineOf(field, line) : ""))
     const indent = (cells[0]?.start ?? margin) - margin
     const isIndented = indent <= DEEPEST_INDENT && kinds.nameColumn === 0
     const isTabbedIn = tabs > 0 && Boolean(cells[0]?.tabsBefore)
@@ -76,5 +84,11 @@ export function tablePart(
       indent: isIndented && !isTabbedIn ? indent : 0,
     }
   })
-  return { kind: "table", ...kinds, direction: directionOf(typed), rows, style }
+  return {
+    kind: "table",
+    ...kinds,
+    direction: directionOfRows(typed),
+    rows,
+    style,
+  }
 }

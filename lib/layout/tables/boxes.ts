@@ -4,16 +4,10 @@ import {
   MOST_UNITS_A_COLUMN,
   widthOf,
 } from "@/lib/layout/cells"
-import { type Line, textOf } from "@/lib/layout/line"
+import { type Line, textOf } from "@/lib/markup/line"
 import type { Setter } from "@/lib/layout/lines/setter"
 import { TOLERANCE } from "@/lib/layout/lines/wrap"
-import type { Row, TablePart } from "@/lib/layout/parts"
-
-/**
- * A column's place, in whole characters from where reading starts. Columns that
- * cannot share a line are on different tiers.
- */
-export type ColumnBox = { x: number; width: number; tier: number }
+import type { ColumnBox, Row, TablePart } from "@/lib/layout/parts"
 
 /** Names wrap badly in less than this. */
 export const NARROWEST_NAMES = 10
@@ -43,22 +37,14 @@ function widest(fields: Line[], { columns, cellsOf }: Setter): number {
 function wantedWidths(
   { rows, endsOnEdge, nameColumn }: TablePart,
   setter: Setter,
-  isPlain: boolean,
 ): number[] {
   const all = rows.filter((row): row is Row => row.kind === "row")
   return endsOnEdge.map((_, column) => {
-    const fields: Line[] = []
-    let longest = 1
-    for (let index = 0; index < all.length; index++) {
-      const row = all[index].fields
-      if (row[column + 1] === "" && (column === 0 || column === nameColumn))
-        continue
-      fields.push(row[column])
-      longest = Math.max(longest, textOf(row[column]).length)
-    }
-    return isPlain
-      ? Math.min(longest, setter.columns)
-      : Math.max(1, widest(fields, setter))
+    const mayRunOn = column === 0 || column === nameColumn
+    const fields = all
+      .filter((row) => !mayRunOn || row.fields[column + 1] !== "")
+      .map((row) => row.fields[column])
+    return Math.max(1, widest(fields, setter))
   })
 }
 
@@ -76,15 +62,10 @@ function narrowWords(widths: number[], table: TablePart, room: number): void {
   }
 }
 
-/** `isPlain` says that every character takes one column. */
-export function planBoxes(
-  table: TablePart,
-  setter: Setter,
-  isPlain: boolean,
-): ColumnBox[] {
+export function planBoxes(table: TablePart, setter: Setter): ColumnBox[] {
   const { endsOnEdge, nameColumn } = table
   const { columns } = setter
-  const widths = wantedWidths(table, setter, isPlain)
+  const widths = wantedWidths(table, setter)
   const gaps = widths.length - 1
   const spare = columns - sum(widths)
   const gap = Math.max(1, Math.min(WIDEST_GAP, Math.floor(spare / gaps)))

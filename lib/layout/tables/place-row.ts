@@ -1,10 +1,10 @@
 import { type Cell, widthOf } from "@/lib/layout/cells"
-import type { Line } from "@/lib/layout/line"
+import type { Line } from "@/lib/markup/line"
 import { type Setter, visualLines } from "@/lib/layout/lines/setter"
 import { directionOf } from "@/lib/layout/lines/visual-order"
 import { TOLERANCE, wrapText } from "@/lib/layout/lines/wrap"
-import type { Row, TablePart } from "@/lib/layout/parts"
-import { type ColumnBox, NARROWEST_NAMES } from "@/lib/layout/tables/boxes"
+import type { ColumnBox, Row, TablePart } from "@/lib/layout/parts"
+import { NARROWEST_NAMES } from "@/lib/layout/tables/boxes"
 
 /** One line of a field: plain text, or cells in visual order. */
 export type FieldLine = string | Cell[]
@@ -21,22 +21,21 @@ export type TableLayout = {
   table: TablePart
   boxes: ColumnBox[]
   setter: Setter
-  /** Known of every field, which saves asking of each. */
-  isPlain: boolean
+  /** The columns that the table spans. */
+  width: number
 }
 
 type Wrapped = { fieldLines: FieldLine[]; isCut: boolean }
 
-/** A drawn number a little wider than its column is narrowed, not wrapped. */
-const MOST_SQUEEZED = 0.8
+const MOST_SQUEEZED = 0.7
 
 function widthOfFieldLine(fieldLine: FieldLine): number {
   return typeof fieldLine === "string" ? fieldLine.length : widthOf(fieldLine)
 }
 
 function wrap(field: Line, room: number, layout: TableLayout): Wrapped {
-  const { setter, table, isPlain } = layout
-  if (typeof field === "string" && (isPlain || setter.isPlain(field))) {
+  const { setter, table } = layout
+  if (setter.isPlain(field)) {
     const { lines, isCut } = wrapText(field, room, true)
     return { fieldLines: lines, isCut }
   }
@@ -50,11 +49,8 @@ function wrap(field: Line, room: number, layout: TableLayout): Wrapped {
   }
 }
 
-function wrapNumber(
-  field: Line,
-  room: number,
-  layout: TableLayout,
-): FieldLine[] {
+/** A drawn field that is a little wider than its room is narrowed, not wrapped. */
+function squeeze(field: Line, room: number, layout: TableLayout): FieldLine[] {
   const { fieldLines } = wrap(field, room, layout)
   if (fieldLines.length === 1) return fieldLines
   const [whole, more] = wrap(field, room / MOST_SQUEEZED, layout).fieldLines
@@ -100,12 +96,15 @@ export function placeRow(row: Row, layout: TableLayout): Slot[][] {
     let fieldLines: FieldLine[] | null
     let isAlone = false
     if (isNumber) {
-      fieldLines = wrapNumber(field, box.width, layout)
+      fieldLines = squeeze(field, box.width, layout)
     } else {
       const bound =
-        boxes[next]?.tier === tier ? boxes[next].x - 1 : setter.columns
+        boxes[next]?.tier === tier ? boxes[next].x - 1 : layout.width
       if (lines.length === 0 && x + row.indent < bound) x += row.indent
-      fieldLines = wrapWords(field, bound - x, layout)
+      fieldLines =
+        table.boxes && bound > x
+          ? squeeze(field, bound - x, layout)
+          : wrapWords(field, bound - x, layout)
       if (!fieldLines) {
         if (
           setter.columns - x < NARROWEST_NAMES ||

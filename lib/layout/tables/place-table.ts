@@ -1,5 +1,4 @@
 import { type Cell, gridCells } from "@/lib/layout/cells"
-import { joinLines } from "@/lib/layout/line"
 import { createSetter, type Placed } from "@/lib/layout/lines/setter"
 import { TOLERANCE } from "@/lib/layout/lines/wrap"
 import type { Page } from "@/lib/layout/page"
@@ -74,17 +73,16 @@ export function* placeTable(
   placePart: (part: TextualPart, page: Page) => Iterable<Placed>,
 ): Generator<Placed> {
   const { rows, direction } = table
-  const style: TextStyle = { ...table.style, align: "left" }
+  // A table with typed columns is aligned as a whole, like the rows around it.
+  const style: TextStyle = table.boxes
+    ? table.style
+    : { ...table.style, align: "left" }
   const setter = createSetter(style, page)
-  const isPlain = setter.isPlain(
-    rows
-      .map((row) =>
-        row.kind === "row" ? joinLines(row.fields) + row.leader : "",
-      )
-      .join(""),
-  )
-  const boxes = planBoxes(table, setter, isPlain)
-  const layout: TableLayout = { table, boxes, setter, isPlain }
+  const boxes = table.boxes ?? planBoxes(table, setter)
+  const last = boxes[boxes.length - 1]
+  const width = table.boxes ? last.x + last.width : setter.columns
+  const layout: TableLayout = { table, boxes, setter, width }
+  const rightEdge: Slot = { x: width, width: 0, fieldLine: "", leader: "" }
 
   let plain: string[] = []
   function* flush(): Generator<Placed> {
@@ -98,9 +96,10 @@ export function* placeTable(
       continue
     }
     for (const line of placeRow(row, layout)) {
-      const slots = direction === "rtl" ? mirrored(line, setter.columns) : line
+      const slots = direction === "rtl" ? mirrored(line, width) : line
+      if (style.align !== "left") slots.push(rightEdge)
       const text = joinPlain(slots)
-      if (text !== null && (isPlain || setter.isPlain(text))) plain.push(text)
+      if (text !== null && setter.isPlain(text)) plain.push(text)
       else {
         yield* flush()
         yield setter.place(joinCells(slots))

@@ -13,7 +13,7 @@ test.each(SLIPS)("slip %# reprints dot for dot", async (slip) => {
     feedLines: 4,
   })
   const text = elementsOf(paper, "text").map(({ text, x, y }) => [text, x, y])
-  const drawn = { ...paper, marks: elementsOf(paper, "raster") }
+  const drawn = { ...paper, elements: elementsOf(paper, "raster") }
   const { bits } = paintPaper(drawn, 0, paper.rows, null)
   const hash = createHash("sha1").update(JSON.stringify(text)).update(bits)
   expect(hash.digest("hex")).toBe(slip.sha1)

@@ -26,7 +26,7 @@ describe("a copy", () => {
     ["L", "right", "\x1ba\x02\x1d!\x11"],
   ])("size %s, %s, feeds at size S", async (fontSize, align, style) => {
     expect(await sent("Hi", { fontSize, align, feedLines: 3 })).toBe(
-      `${START}${style}Hi\n${END}\n\n\n`,
+      `${START}${style}Hi\n${align === "left" ? "" : "\x1ba\x00"}${END}\n\n\n`,
     )
   })
 
@@ -122,13 +122,8 @@ describe("pasted text", () => {
     ).toEqual(["Tea     2.00", "12345678        9"])
   })
 
-  test("spacing and blank lines stay as typed", async () => {
-    expect(await printed("\n  A   B \n\nC\n")).toEqual([
-      "",
-      "  A   B ",
-      "",
-      "C",
-    ])
+  test("spacing and blank lines stay as typed, less the spaces that end a line", async () => {
+    expect(await printed("\n  A   B \n\nC\n")).toEqual(["", "  A   B", "", "C"])
   })
 })
 

@@ -1,12 +1,18 @@
-import type { Row, TextStyle, TextualPart } from "@/lib/layout/parts"
+import {
+  joinText,
+  type Row,
+  spaced,
+  textPart,
+  type TextStyle,
+  type TextualPart,
+} from "@/lib/layout/parts"
 import {
   readBetweenRows,
   type Sheet,
-  spaced,
   typedWidth,
 } from "@/lib/layout/reading/between-rows"
 import { type Grid, linesUp, toGrid } from "@/lib/layout/reading/columns"
-import { lastOf, type TypedLine } from "@/lib/layout/reading/fields"
+import { lastOf, type TypedLine } from "@/lib/bill/fields"
 import { findTables, type FoundTable } from "@/lib/layout/reading/find-tables"
 import { tablePart } from "@/lib/layout/reading/table-part"
 
@@ -62,22 +68,6 @@ function interleave<Part>(
   return parts
 }
 
-/** Neighbouring lines of one style are placed and encoded faster together. */
-function joinText(parts: TextualPart[]): TextualPart[] {
-  const joined: TextualPart[] = []
-  for (const part of parts) {
-    const last = joined[joined.length - 1]
-    if (
-      part.kind === "text" &&
-      last?.kind === "text" &&
-      last.style === part.style
-    )
-      last.lines.push(...part.lines)
-    else joined.push(part)
-  }
-  return joined
-}
-
 function readTable(
   lines: TypedLine[],
   table: Table,
@@ -86,16 +76,8 @@ function readTable(
   const { style } = sheet
   const typed = (): TextualPart[] =>
     joinText(
-      interleave(
-        lines,
-        table,
-        { ...sheet, tableWidth: 0 },
-        (index): TextualPart => ({
-          kind: "text",
-          lines: [table.rows[index].line],
-          style,
-          tidy: true,
-        }),
+      interleave(lines, table, { ...sheet, tableWidth: 0 }, (index) =>
+        textPart([table.rows[index].line], style),
       ),
     )
   const tidied = (): TextualPart[] => {
@@ -108,7 +90,7 @@ function readTable(
 }
 
 /** Finds the tables, rules and centred lines, and leaves the rest as typed. */
-export function readBill(lines: TypedLine[], style: TextStyle): TextualPart[] {
+export function arrange(lines: TypedLine[], style: TextStyle): TextualPart[] {
   const tables = findTables(lines).map(measured)
   const [main] = [...tables].sort((a, b) => b.rows.length - a.rows.length)
   const tableWidth = main?.width ?? 0
