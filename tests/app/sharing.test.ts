@@ -1,5 +1,4 @@
-import { PNG } from "pngjs"
-
+import { halfBlack } from "@/tests/support/fake-images"
 import { phone } from "@/tests/support/phone"
 import {
   control,
@@ -105,10 +104,9 @@ test("styled text, any text type and text files are taken", async () => {
 
 test("a picture's caption is offered as text", async () => {
   await launch()
-  const picture = new PNG({ width: 8, height: 8 })
-  picture.data.fill(200)
   await share({
-    ...file("image/png", PNG.sync.write(picture)),
+    type: "image/png",
+    stream: phone.images.shared(halfBlack(384, 10)),
     text: "Paid by Ravi",
   })
   await wait()

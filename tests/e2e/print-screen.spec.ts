@@ -39,7 +39,9 @@ test("one screen holds the slip at a readable size, the options in one row, and 
   await expect(shop.preview().locator("img").first()).toBeAttached()
   const strip = await shop.preview().locator("img").first().boundingBox()
   expect(strip.width).toBeGreaterThanOrEqual(288)
-  expect((await slipWindow(shop).boundingBox()).height).toBeGreaterThan(240)
+  const lineHeight = (30 * strip.width) / 384
+  const { height } = await slipWindow(shop).boundingBox()
+  expect(height / lineHeight).toBeGreaterThan(10)
 
   const options = [
     shop.control("Font size: Small"),
@@ -63,8 +65,9 @@ test("the hint, toasts and progress move no control, and cover neither slip nor 
   await shop.connect()
   const before = await placesOf(shop, FIXED)
   const expectClear = async (content, below) => {
+    const { y: top } = await below.boundingBox()
     const { y, height } = await content.boundingBox()
-    expect(y + height).toBeLessThanOrEqual((await below.boundingBox()).y)
+    expect(y + height).toBeLessThanOrEqual(top)
     expect(await placesOf(shop, FIXED)).toEqual(before)
   }
   await shop.fill(TEXT, `Rice ₹450\n${LONG_BILL.repeat(3)}`)
