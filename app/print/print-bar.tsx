@@ -13,6 +13,7 @@ import { CappedText } from "@/components/capped-text"
 import { Stepper } from "@/components/stepper"
 import { MAX_COPIES } from "@/lib/limits"
 import type { SlipKind } from "@/lib/slip/slip"
+import { hasJobs, useActivity } from "@/store/activity"
 import { useEntitlement } from "@/store/entitlement"
 import { useIsImageLoading } from "@/store/picked-image"
 import { useSettings } from "@/store/settings"
@@ -25,6 +26,12 @@ function PrintButton({ kind, copies }: PrintButtonProps): ReactElement {
   // Only drawing a picture shows whether it can print. The preview says why not.
   const cannotBeDrawn = kind === "image" && !!failure
   const isLoading = useIsImageLoading()
+  // During a print, these numbers must not be read as those on the paper.
+  const isPrinting = useActivity(hasJobs)
+  const numbers =
+    plan.numbers &&
+    // The direction marks keep a range in order on a right-to-left phone.
+    t("history.number", { number: `\u202d${plan.numbers}\u202c` })
   return (
     <Button
       label={
@@ -33,9 +40,7 @@ function PrintButton({ kind, copies }: PrintButtonProps): ReactElement {
           : t("print.button", { count: copies })
       }
       detail={
-        plan.numbers &&
-        // The direction marks keep a range in order on a right-to-left phone.
-        t("history.number", { number: `\u202d${plan.numbers}\u202c` })
+        numbers && isPrinting ? t("print.nextNumbers", { numbers }) : numbers
       }
       icon="print-outline"
       disabled={plan.refusal !== null || cannotBeDrawn}

@@ -1,8 +1,9 @@
-import { phone } from "@/tests/support/phone"
+import { load, phone } from "@/tests/support/phone"
 import {
   control,
   controls,
   expectText,
+  happen,
   launch,
   launchConnected,
   linesOf,
@@ -67,6 +68,24 @@ test("a disputed total shows both figures, and Print asks once", async () => {
   expect(wordsOn(printer).join("/")).toBe(
     "Tea 15/Bun 20/Rice 120.00/Oil 160.00/Total 280.00",
   )
+})
+
+test("the button names the numbers that a print would take", async () => {
+  const label = () => controls(/^Print \d/)[0].replace(/\p{Cf}/gu, "")
+  await launchConnected()
+  await happen(() =>
+    load("@/store/settings").changeSettings({
+      defaultText: "Bill {no}",
+      nextSlipNumber: 41,
+      numberEachCopy: true,
+    }),
+  )
+  await type(TEXT, "Token\n".repeat(40))
+  expect(label()).toBe("Print 1 copy")
+  await tap("Increase: Copies")
+  expect(label()).toBe("Print 2 copies, No. 41–42")
+  await tap(/^Print 2/)
+  expect(label()).toBe("Print 2 copies, Next: No. 43–44")
 })
 
 test("Split shows the count and the first slip, and the preview steps through the slips", async () => {
