@@ -1,6 +1,7 @@
 /// <reference types="w3c-web-serial" />
 import { failingAs, Failure } from "@/lib/failure"
 import type { Device, PrinterLink } from "@/lib/sending/printer-link"
+import { createLinkListeners } from "@/services/link-listeners"
 
 const SERIAL_PORT_PROFILE = "00001101-0000-1000-8000-00805f9b34fb"
 
@@ -37,8 +38,8 @@ export function createSerialLink(serial: Serial): SerialLink {
   const ports: SerialPort[] = []
   const sockets = new Map<string, Socket>()
   const attempts = new Map<string, Promise<void>>()
-  const replies = new EventTarget()
-  const drops = new EventTarget()
+  const { emitData, emitDisconnect, onData, onDisconnect } =
+    createLinkListeners()
   let closing: Promise<unknown> = Promise.resolve()
 
   /** A port has no name or address, so it is known by its place in the list. */
@@ -79,7 +80,7 @@ export function createSerialLink(serial: Serial): SerialLink {
     }
     if (!isOpen()) return
     void disconnect(address)
-    drops.dispatchEvent(new Event(address))
+    emitDisconnect(address)
   }
 
   async function readAll(
@@ -89,7 +90,7 @@ export function createSerialLink(serial: Serial): SerialLink {
     for (;;) {
       const { value, done } = await reader.read()
       if (done) return
-      replies.dispatchEvent(new CustomEvent(address, { detail: value }))
+      emitData(address, value)
     }
   }
 
@@ -131,15 +132,7 @@ export function createSerialLink(serial: Serial): SerialLink {
       if (!socket) throw new Failure("disconnected")
       await failingAs("disconnected", () => socket.writer.write(bytes))
     },
-    onData(address, listener) {
-      const hear = (event: Event): void =>
-        listener((event as CustomEvent<Uint8Array>).detail)
-      replies.addEventListener(address, hear)
-      return () => replies.removeEventListener(address, hear)
-    },
-    onDisconnect(address, listener) {
-      drops.addEventListener(address, listener)
-      return () => drops.removeEventListener(address, listener)
-    },
+    onData,
+    onDisconnect,
   }
 }

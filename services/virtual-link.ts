@@ -7,6 +7,7 @@ import {
 import { Failure } from "@/lib/failure"
 import type { Device, PrinterLink } from "@/lib/sending/printer-link"
 import { clock } from "@/services/clock"
+import { createLinkListeners } from "@/services/link-listeners"
 
 const CONNECT_MS = 300
 const SCAN_MS = 1500
@@ -34,8 +35,7 @@ export const virtualPrinters: Record<string, VirtualPrinter> = {
 }
 
 const sockets = new Set<string>()
-const drops = new EventTarget()
-const replies = new EventTarget()
+const { emitData, emitDisconnect, onData, onDisconnect } = createLinkListeners()
 
 function close(address: string): boolean {
   virtualPrinters[address].close()
@@ -43,7 +43,7 @@ function close(address: string): boolean {
 }
 
 export function dropVirtualLink(address: string): void {
-  if (close(address)) drops.dispatchEvent(new Event(address))
+  if (close(address)) emitDisconnect(address)
 }
 
 // A browser has no permission to ask for, no radio and no system settings.
@@ -61,9 +61,7 @@ export const virtualLink: PrinterLink = {
     if (virtualPrinters[address].faults().isOff)
       throw new Failure("connectFailed")
     sockets.add(address)
-    virtualPrinters[address].open((detail) =>
-      replies.dispatchEvent(new CustomEvent(address, { detail })),
-    )
+    virtualPrinters[address].open((bytes) => emitData(address, bytes))
   },
   isConnected: async (address) => sockets.has(address),
   disconnect: async (address) => void close(address),
@@ -74,14 +72,6 @@ export const virtualLink: PrinterLink = {
     if (startsSlip && printer.receivedCount() > ROLL_BYTES) printer.tearOff()
     await printer.write(bytes)
   },
-  onData(address, listener) {
-    const hear = (event: Event): void =>
-      listener((event as CustomEvent<Uint8Array>).detail)
-    replies.addEventListener(address, hear)
-    return () => replies.removeEventListener(address, hear)
-  },
-  onDisconnect(address, listener) {
-    drops.addEventListener(address, listener)
-    return () => drops.removeEventListener(address, listener)
-  },
+  onData,
+  onDisconnect,
 }
