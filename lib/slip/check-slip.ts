@@ -12,6 +12,7 @@ import { rasterHeader } from "@/lib/escpos/raster"
 import { type Segment, setupSegment } from "@/lib/escpos/segment"
 import { SIZE_BITS } from "@/lib/escpos/text-encoder"
 import {
+  BLADE_LINES,
   CELL_HEIGHT,
   LINE_ROWS,
   PAPER_WIDTHS,
@@ -114,9 +115,11 @@ export function darkPicture(widthDots: PaperWidth): Bitmap {
 
 function jobOf(body: Segment[], setup: Setup): Job {
   const reset = encodeReset(setup)
+  // A shorter feed would leave the last part inside the printer.
+  const feedLines = Math.max(setup.feedLines, BLADE_LINES)
   // The slip tries other `ESC t` numbers, and Run now assumes the profile's.
   const ending: Segment[] = [
-    ...encodeEnding(setup),
+    ...encodeEnding({ ...setup, feedLines }),
     { ...reset, kind: "ending" },
   ]
   const slip = [reset, ...body, ...ending]

@@ -45,6 +45,10 @@ describe("the slip", () => {
     expect([...bytes.subarray(-3)]).toEqual([0x1b, 0x74, 17])
   })
 
+  test("it is fed clear of the printer, whatever the shop's feed", () => {
+    expect(slipBytes({ feedLines: 0 })).toEqual(slipBytes({ feedLines: 4 }))
+  })
+
   test("Hebrew is sent in the order that it prints", () => {
     const lines = linesOf(slipBytes({ codePage: 862 }), { widthDots: 384 })
     expect(lines).toContain("1: םולש")
