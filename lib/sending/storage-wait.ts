@@ -7,16 +7,18 @@ const REQUIRED_WAIT_MS = 5000
 /** Waits a little for a write, and resolves with whether it has landed. */
 export type Recorder = (write: Promise<void>) => Promise<boolean>
 
-/** For writes that printing goes on without, whatever comes of them. */
+/**
+ * For writes that printing goes on without, whatever comes of them. One that is
+ * only slow is no fault to tell the user of.
+ */
 export function createRecorder(clock: Clock, onFault: () => void): Recorder {
-  return (write) =>
-    within(clock, RECORD_WAIT_MS, "storage", write).then(
+  return (write) => {
+    requireStored(clock, write).catch(onFault)
+    return within(clock, RECORD_WAIT_MS, "storage", write).then(
       () => true,
-      () => {
-        onFault()
-        return false
-      },
+      () => false,
     )
+  }
 }
 
 /** For what a slip depends on: its printer's profile, and its number. */
