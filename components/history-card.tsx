@@ -71,17 +71,13 @@ export function HistoryCard({
             {!!total && <Label variant="strong">{total}</Label>}
           </View>
         )}
+        {!!note && <Label tone="soft">{detail}</Label>}
         <View className="flex-row flex-wrap items-center justify-between gap-1">
-          <Label tone="soft" className="shrink">
-            {detail}
+          <Label tone={isFailed ? "danger" : "soft"} className="grow basis-32">
+            {note ?? detail}
           </Label>
           <Badge hue={RESULT_HUES[result]} label={badge} />
         </View>
-        {!!note && (
-          <Label variant="small" tone={isFailed ? "danger" : "soft"}>
-            {note}
-          </Label>
-        )}
       </View>
     </ListCard>
   )

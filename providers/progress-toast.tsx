@@ -39,7 +39,13 @@ function WaitingButton({ waiting }: WaitingButtonProps): ReactElement {
       })),
     })
   return (
-    <Button kind="plain" icon="time-outline" label={title} onPress={showAll} />
+    <Button
+      kind="plain"
+      icon="time-outline"
+      label={String(waiting.length)}
+      spokenLabel={title}
+      onPress={showAll}
+    />
   )
 }
 
@@ -69,19 +75,22 @@ type ProgressCardProps = { progress: Progress; waiting: HistoryEntry[] }
 function ProgressCard({ progress, waiting }: ProgressCardProps): ReactElement {
   const { t } = useTranslation()
   const { pause, percent, waitsForTap } = progress
+  const lines = [useProgressText(progress)]
+  if (waiting.length > 0)
+    lines.push(t("job.waiting", { number: waiting.length }))
   return (
     <ToastCard
       icon={pause ? "pause-circle-outline" : "print-outline"}
       hue={pause ? "amber" : "indigo"}
-      text={useProgressText(progress)}
+      text={lines.join("\n")}
       percent={percent}
     >
+      {waiting.length > 0 && <WaitingButton waiting={waiting} />}
       <Button
         kind="plain"
         label={t("common.cancel")}
         onPress={shielded(progressTracker.cancel)}
       />
-      {waiting.length > 0 && <WaitingButton waiting={waiting} />}
       {waitsForTap && (
         <Button
           label={t("job.next")}
@@ -94,12 +103,17 @@ function ProgressCard({ progress, waiting }: ProgressCardProps): ReactElement {
 }
 
 export function ProgressToast(): ReactElement | null {
+  const { t } = useTranslation()
   const progress = useActivity((state) => state.progress)
   const waiting = useActivity((state) => state.waiting)
   if (progress) return <ProgressCard progress={progress} waiting={waiting} />
   if (waiting.length === 0) return null
   return (
-    <ToastCard icon="print-outline" hue="amber" text={nameOf(waiting[0])}>
+    <ToastCard
+      icon="print-outline"
+      hue="amber"
+      text={t("job.waiting", { number: waiting.length })}
+    >
       <WaitingButton waiting={waiting} />
     </ToastCard>
   )

@@ -32,6 +32,7 @@ function FoldedPaper({ preview }: { preview: Preview }): ReactElement {
         style={isUnfolded ? undefined : { height: FOLDED_HEIGHT }}
       >
         <View
+          className="self-center bg-white pt-2"
           onLayout={({ nativeEvent }) => setHeight(nativeEvent.layout.height)}
         >
           {Array.from({ length: strips }, (_, strip) => (
