@@ -86,7 +86,8 @@ describe("deleting an entry", () => {
     phone.images.next = halfBlack(40, 10)
     const printer = await launchConnected()
     await tap("Image", "Gallery", "Print 1 copy", "Remove image")
-    await wait(9000)
+    // Until then, the draft's Undo keeps the picture.
+    await launch()
     const [before, paper] = [historyRows(), paperOf(printer)]
     printer.tearOff()
     await tap("History", /^Image,/, "Delete")

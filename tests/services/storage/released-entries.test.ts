@@ -42,6 +42,15 @@ const feedIn = (bytes: Uint8Array) =>
   Buffer.from(bytes).toString("latin1").split("\x1d!\0").at(-1).match(/^\n*/)[0]
     .length
 
+/** The job after a stop began by feeding out the stopped slip. */
+const withoutFeedOut = (bytes: Uint8Array) =>
+  Buffer.from(
+    Buffer.from(bytes)
+      .toString("latin1")
+      .replace(/^\x1b@\x1d!\0\n*/, ""),
+    "latin1",
+  )
+
 const inkOf = (hex: string) =>
   BigInt(`0x${hex}`).toString(2).replaceAll("0", "").length
 
@@ -78,7 +87,10 @@ test.each([
       printer.tearOff()
       expect(await shop.run(printAgain(entry))).toMatchObject({ error: null })
       const now = await paperFrom(printer.printed(), paperWidthDots)
-      const then = await paperFrom(shop.printed(entry.id), paperWidthDots)
+      const then = await paperFrom(
+        withoutFeedOut(shop.printed(entry.id)),
+        paperWidthDots,
+      )
       expect([entry.content, now.dots.map(inkOf), now.cuts]).toEqual([
         entry.content,
         then.dots.map(inkOf),
