@@ -1,4 +1,4 @@
-import type { FailureCode } from "@/lib/failure"
+import { codeOf, type FailureCode } from "@/lib/failure"
 import {
   type HistoryEntry,
   withCount,
@@ -23,6 +23,18 @@ export type Attempt = {
   end(error: FailureCode | null, hasAfterJob: boolean): Promise<HistoryEntry>
 }
 
+/** Null if `work` succeeds. */
+export async function failureOf(
+  work: () => Promise<void>,
+): Promise<FailureCode | null> {
+  try {
+    await work()
+    return null
+  } catch (error) {
+    return codeOf(error)
+  }
+}
+
 export function createAttempt(entry: HistoryEntry, log: SaleLog): Attempt {
   const sale = (): Sale => ({ ...log.saleOf(entry), isUnderWay: true })
   let hasSentAfterJob = false
@@ -31,10 +43,9 @@ export function createAttempt(entry: HistoryEntry, log: SaleLog): Attempt {
     // The doubt is stored first, so that a killed app leaves a true record.
     beforeSlip(index) {
       const doubt = { place: entry.places[index], state: "unsure" } as const
-      const started = withDoubt(sale(), doubt)
       return index === 0
-        ? log.save(entry, withLeft(started, entry.places))
-        : log.amend(started)
+        ? log.save(entry, withDoubt(withLeft(sale(), entry.places), doubt))
+        : log.amend(withDoubt(sale(), doubt))
     },
     onPrinted(count, isConfirmed) {
       const places = entry.places.slice(entry.copiesSent, count)

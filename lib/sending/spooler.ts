@@ -1,7 +1,7 @@
 import { type Clock, yieldingEvery } from "@/lib/clock"
 import type { Setup } from "@/lib/escpos/encoder"
-import { codeOf, Failure, type FailureCode } from "@/lib/failure"
-import { type Attempt, createAttempt } from "@/lib/sending/attempt"
+import { Failure } from "@/lib/failure"
+import { type Attempt, createAttempt, failureOf } from "@/lib/sending/attempt"
 import type { ConnectedPrinter } from "@/lib/sending/connected-printer"
 import {
   type HistoryEntry,
@@ -94,7 +94,9 @@ export function createSpooler(ports: SpoolerPorts): Spooler {
   function saleAtTap(entry: HistoryEntry): Sale {
     const { id, saleId, places } = entry
     const sale = id === saleId ? newSale(id, places) : log.saleOf(entry)
-    return { ...withoutDoubts(sale, places), isUnderWay: true }
+    // To ask for the rest is an answer. To ask for more is none until it starts.
+    const isRest = places.every((place) => sale.left.includes(place))
+    return { ...withoutDoubts(sale, isRest ? places : []), isUnderWay: true }
   }
 
   /** Rejects if it has no number that is safe to print. */
@@ -179,15 +181,16 @@ export function createSpooler(ports: SpoolerPorts): Spooler {
     const note = (afterJob: Sale["afterJob"]): Promise<void> =>
       log.amend({ ...log.saleOf(entry), afterJob })
     return queue.enqueue(async (printer) => {
-      const error = await failureOf(async () => {
-        if (log.saleOf(entry).afterJob === "done") return
-        const { afterJob } = ports.setup().attached
-        const job = { slipCount: 0, slip: () => [], ending: [], afterJob }
-        await sendSlips(job, printer(), {
-          beforeAfterJob: () => note("unsure"),
-        })
-        await note("done")
-      })
+      const { afterJob } = ports.setup().attached
+      const job = { slipCount: 0, slip: () => [], ending: [], afterJob }
+      const beforeAfterJob = (): Promise<void> => note("unsure")
+      const error = await tracker.track(null, (tracked) =>
+        failureOf(async () => {
+          if (log.saleOf(entry).afterJob === "done") return
+          await sendSlips(job, printer(), { ...tracked, beforeAfterJob })
+          await note("done")
+        }),
+      )
       return { ...log.latest(entry), error }
     }, options)
   }
@@ -236,16 +239,5 @@ export function createSpooler(ports: SpoolerPorts): Spooler {
     },
     printTest: (compose, options) =>
       queue.enqueue((printer) => sendTest(compose, printer), options),
-  }
-}
-
-async function failureOf(
-  work: () => Promise<void>,
-): Promise<FailureCode | null> {
-  try {
-    await work()
-    return null
-  } catch (error) {
-    return codeOf(error)
   }
 }

@@ -69,7 +69,7 @@ describe("a link that drops during the second of three copies", () => {
   test("offers the rest, which prints once a printer is back", async () => {
     expectText("Printer disconnected")
     expectText(/Copies sent: 1 of 3\./)
-    await tap("Print the remaining 2 copies", /^Counter,/)
+    await tap("Print the remaining 2 copies")
     await wait(6000)
     expect(linesOf(printer)).toEqual([...LINES, ...LINES])
     expect(historyRows()).toMatchObject([

@@ -48,7 +48,6 @@ export function atRest(sale: Sale, hasAfterJob: boolean): Sale {
   }
 }
 
-/** To ask for a slip again is to say that the one in doubt was thrown away. */
 export function withoutDoubts(sale: Sale, places: number[]): Sale {
   const doubts = sale.doubts.filter(({ place }) => !places.includes(place))
   return { ...sale, doubts }
@@ -62,10 +61,10 @@ export function withDoubt(sale: Sale, doubt: Doubt): Sale {
   }
 }
 
-/** A reprint asks for slips that were on paper already. */
+/** All of these are to be printed, also any that were on paper or in doubt. */
 export function withLeft(sale: Sale, places: number[]): Sale {
   const left = [...new Set([...sale.left, ...places])].sort((a, b) => a - b)
-  return { ...sale, left }
+  return { ...withoutDoubts(sale, places), left }
 }
 
 export function withPrinted(sale: Sale, places: number[]): Sale {

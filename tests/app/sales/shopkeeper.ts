@@ -195,9 +195,9 @@ async function serve(
       printer.onWrite = (bytes) =>
         void (hasStarted ||= /No\d/.test(String.fromCharCode(...bytes)))
       await attempt(tap, next)
-      hasStarted ||= (await shop.open(-1)).notes.some((note) =>
-        /incomplete/.test(note),
-      )
+      // A stop can come between the app's note of a slip and its first byte.
+      const doubts = (await shop.open(-1)).notes.join()
+      hasStarted ||= /incomplete/.test(doubts) && doubts !== opened.notes.join()
       if (hasStarted) places.forEach((place, at) => (wanted[place] = more[at]))
     }
 

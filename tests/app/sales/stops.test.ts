@@ -96,11 +96,12 @@ test("after Reprint of the whole sale, no entry offers a rest, also after a rest
   })
 })
 
-test("a Reprint that never starts leaves the rest as it was", async () => {
+test("a Reprint that never starts leaves the rest and the slip in doubt as they were", async () => {
   const shop = await stoppedInFourthOfTen()
   shop.printer.setPaperOut(true)
   await shop.choose("Reprint")
   expect(shop.sheet().offers).toContain("Print the remaining 7 copies")
+  expect(shop.sheet().lines.at(-1)).toMatch(/^Copy 4 of 10/)
 })
 
 test("a second stop names the slip by its place in the sale, in every entry", async () => {
