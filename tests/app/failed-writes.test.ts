@@ -54,7 +54,7 @@ test("a saved text stays in its editor, and then in its list", async () => {
 
 test("a command stays in its editor", async () => {
   await launch()
-  await tap(/^Commands,/, "Add command")
+  await tap("More options", /^Commands,/, "Add command")
   await type("Name", "Reset")
   await type("Bytes", "1B 40")
   phone.faults.add("database.write")

@@ -107,6 +107,7 @@ test("a print during which the app is killed is asked about, and shows as failed
 test("text outside the code page is previewed and printed as a raster", async () => {
   const printer = await launchConnected()
   await type("Text to print", "Rice\nஅரிசி")
+  await tap("Preview")
   expectText("Turn on Strict mode for this language")
   await fire(control(/^The slip as it will print/), "layout", {
     nativeEvent: { layout: { width: 176, height: 144 } },

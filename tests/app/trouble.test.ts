@@ -65,7 +65,13 @@ test("40 vouchers go from the clipboard to paper in 4 taps, and each once though
 test("a print and a command can be sent past a fault that the printer does not have", async () => {
   const printer = await withBill()
   printer.statusBits = 0x20
-  await happen(() => load("@/app/actions/run-command").runNow("1B 70 00 19 FA"))
+  await happen(() =>
+    load("@/app/actions/run-command").runNow({
+      name: "Drawer",
+      value: "1B 70 00 19 FA",
+      printerAddress: null,
+    }),
+  )
   await wait()
   expectText("The printer is out of paper")
   expect([texts(/^Sent/), paperOf(printer).effects]).toEqual([[], []])
@@ -98,7 +104,7 @@ test("a paused job says why, and a job that waits behind it has its own Cancel",
   await type("Text to print", "Next")
   await tap("Print 2 copies")
   await wait(2000)
-  expectText(/too hot.* Waiting for it to go on\.$/)
+  expectText(/too hot.* Waiting for it to go on\.\sPrints waiting: 1$/)
   expect(controls("Cancel")).toHaveLength(1)
 
   await tap("Prints waiting: 1", "Cancel: Next, 2 copies")
