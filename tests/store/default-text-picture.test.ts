@@ -7,7 +7,10 @@ const settings = () => load("@/store/settings").useSettings.getState()
 
 async function pick(key, picture = halfBlack(96, 48)) {
   phone.images.next = picture
-  const uri = await load("@/services/image-import").chooseImage("gallery")
+  const uri = await load("@/services/image-import").chooseImage("gallery", {
+    key,
+    use: "logo",
+  })
   await pictures().takeDefaultTextPicture(key, uri)
   return settings()[`${key}Picture`]
 }
