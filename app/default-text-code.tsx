@@ -25,6 +25,8 @@ import { useCaret } from "@/components/use-caret"
 import { keyAt } from "@/lib/default-text-settings"
 import { exceeds, LIMITS } from "@/lib/limits"
 import { firstWords } from "@/lib/markup/first-words"
+import { readPaymentCode } from "@/lib/payment/amount-in-code"
+import type { CodeKind } from "@/lib/payment/shop-codes"
 import {
   isUpiId,
   readTypedCode,
@@ -96,6 +98,9 @@ export default function DefaultTextCodeScreen({
         ? readTypedCode(text, shopName())
         : { ok: true, code: text }
 
+  const kindOf = (code: string): CodeKind =>
+    readPaymentCode(code) ? "payment" : kind
+
   const decode = async (picture: string | null): Promise<void> => {
     if (!picture) return
     const found = await readQrCode(picture)
@@ -120,7 +125,8 @@ export default function DefaultTextCodeScreen({
   }
 
   const save = async (code: string): Promise<void> => {
-    if (await run(() => setCode(textKey, code, kind))) leave()
+    const keep = (): Promise<void> => setCode(textKey, code, kindOf(code))
+    if (code === stored || (await run(keep))) leave()
   }
   const use = (): unknown => {
     if (!result?.ok) return setHasTried(true)
@@ -196,7 +202,9 @@ export default function DefaultTextCodeScreen({
           autoCapitalize="none"
           autoCorrect={false}
         />
-        {kind === "payment" && result?.ok && <Payee code={result.code} />}
+        {result?.ok && kindOf(result.code) === "payment" && (
+          <Payee code={result.code} />
+        )}
         <View className="flex-row flex-wrap gap-2">
           <Button
             kind="outline"

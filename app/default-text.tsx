@@ -13,6 +13,7 @@ import { useDefaultTexts } from "@/app/default-text/use-default-texts"
 import { useLeaveGuard } from "@/app/hooks/use-leave-guard"
 import { ActionRow } from "@/components/action-row"
 import { Button } from "@/components/button"
+import { Label } from "@/components/label"
 import { Notice } from "@/components/notice"
 import { SectionCard } from "@/components/section-card"
 import { StackedScreen } from "@/components/stacked-screen"
@@ -112,7 +113,10 @@ export default function DefaultTextScreen(): ReactElement {
         />
       )
     )
-  const isAlone = isEmpty(keyAt(otherEnd(end), settings), settings)
+  const isTextAlone = DEFAULT_TEXTS.every(
+    (one) => !settings[`${one}Picture`] && !settings[`${one}Qr`],
+  )
+  const isOtherEndEmpty = isEmpty(keyAt(otherEnd(end), settings), settings)
 
   return (
     <StackedScreen
@@ -125,6 +129,11 @@ export default function DefaultTextScreen(): ReactElement {
         onChange={(text) => change({ [key]: text })}
         onOpen={setKey}
       />
+      {isTextAlone && (
+        <Label tone="soft" className="px-2 text-center">
+          {t("defaultText.insertHint")}
+        </Label>
+      )}
       <LogoCard textKey={key} />
       <CodeCard textKey={key} />
       {uses("no") && (
@@ -154,7 +163,7 @@ export default function DefaultTextScreen(): ReactElement {
           icon="swap-vertical-outline"
           title={t("defaultText.position")}
           hint={t(
-            isAlone
+            isOtherEndEmpty
               ? `defaultText.moveTo.${otherEnd(end)}`
               : "defaultText.swapEnds",
           )}

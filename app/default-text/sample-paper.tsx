@@ -5,6 +5,7 @@ import { type FlatList, useWindowDimensions, View } from "react-native"
 import { usePreview } from "@/app/preview/use-preview"
 import { Notice } from "@/components/notice"
 import { PaperList } from "@/components/paper-list"
+import { TOP_MARGIN } from "@/components/paper-strip"
 import { Spinner } from "@/components/spinner"
 import type { End } from "@/lib/default-text-settings"
 import type { Paper } from "@/lib/emulator/paper"
@@ -57,7 +58,7 @@ export function SamplePaper({
 
   const offsetIn = (paper: Paper): number => {
     const dp = (row: number): number =>
-      PADDING + (row * printedWidth) / paper.widthDots
+      PADDING + TOP_MARGIN + (row * printedWidth) / paper.widthDots
     const foot = dp(paper.rows - feedLines * LINE_ROWS) + PADDING / 2 - height
     if (!change) return end === "top" ? 0 : foot
     // As near to this end as leaves the change in view.

@@ -110,7 +110,7 @@ function TabContent({
             : "defaultText.secondPlaceholder",
         )}
         limit={LIMITS.defaultText}
-        lines={3}
+        lines={Math.min(Math.max(value.split("\n").length, 3), 6)}
       />
       <LookRow textKey={textKey} />
     </View>

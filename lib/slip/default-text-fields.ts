@@ -22,7 +22,7 @@ type Due = Amount & { written: string }
 
 const FIELD = new RegExp(`\\{(${FIELDS.join("|")})\\}`, "g")
 const LINE = /[^\n\r\v\f\x85\u2028\u2029]*(?:\r\n|[^])?/g
-const EMPHASISED_COPY_NAME = /[*_~^]+\{copyname\}[*_~^]+/g
+const EMPHASISED_COPY_NAME = /(^|\s)[*_~^]+\{copyname\}[*_~^]+(?!\S)/g
 const LINK = /^\s*[a-z][a-z\d+.-]*:\/\//i
 
 export function usesField(
@@ -43,7 +43,8 @@ export function dueOn({ kind, content }: SaleSlip): Due | null {
     : null
 }
 
-const hasNamedFields = ({ options }: SaleSlip): boolean =>
+/** An older slip prints `{amount}` and `{copyname}` as typed. */
+const knowsNewFields = ({ options }: SaleSlip): boolean =>
   options.copyNames !== null
 
 const copyNameOf = ({ options, copy }: SaleSlip): string =>
@@ -65,8 +66,8 @@ function fill(
     no: () => slip.number,
     date: () => (whole.includes("{time}") ? dateAlone : date),
     time: () => time,
-    amount: () => hasNamedFields(slip) && amount(),
-    copyname: () => hasNamedFields(slip) && escape(copyNameOf(slip)),
+    amount: () => knowsNewFields(slip) && amount(),
+    copyname: () => knowsNewFields(slip) && escape(copyNameOf(slip)),
     copy: () => slip.copy,
     copies: () => slip.copies,
   }
@@ -79,13 +80,13 @@ function fill(
 /** Fills `part` of the text `whole`. With nothing due, `{amount}` takes its line away. */
 export function fillText(part: string, whole: string, slip: SaleSlip): string {
   let kept = part
-  if (hasNamedFields(slip)) {
+  if (knowsNewFields(slip)) {
     if (part.includes("{amount}") && !dueOn(slip))
       kept = kept.replace(LINE, (line) =>
         line.includes("{amount}") ? "" : line,
       )
     // Markers with nothing between them would print.
-    if (!copyNameOf(slip)) kept = kept.replace(EMPHASISED_COPY_NAME, "")
+    if (!copyNameOf(slip)) kept = kept.replace(EMPHASISED_COPY_NAME, "$1")
   }
   const amount = (): string => escapeMarkers(dueOn(slip)!.written)
   return fill(kept, whole, slip, amount, escapeMarkers)

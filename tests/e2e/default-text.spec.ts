@@ -47,8 +47,11 @@ async function pickLogo(shop, buffer) {
   await expect(shop.control("Remove image")).toBeEnabled()
 }
 
-function codeOn({ rows, marks }) {
-  const paper = { rows, marks: marks.filter(({ kind }) => kind === "raster") }
+function codeOn({ rows, elements }) {
+  const paper = {
+    rows,
+    elements: elements.filter(({ kind }) => kind === "raster"),
+  }
   const pixels = new Uint32Array(384 * paper.rows).map((_, at) =>
     isInked(paper, at % 384, Math.floor(at / 384)) ? 0xff000000 : 0xffffffff,
   )
