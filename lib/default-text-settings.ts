@@ -7,7 +7,7 @@ import {
   type FontSize,
 } from "@/lib/geometry"
 import { exceeds, LIMITS, MAX_NUMBER_DIGITS } from "@/lib/limits"
-import { firstLine, isBlank } from "@/lib/text"
+import { isBlank } from "@/lib/text"
 import { between } from "@/lib/valid-fields"
 
 export const ENDS = ["top", "bottom"] as const
@@ -140,20 +140,4 @@ export function firstLooks(
   )
   const centred: Look = { ...PLAIN_LOOK, align: "center", divider: true }
   return isNew ? { defaultTextLook: centred, secondTextLook: centred } : null
-}
-
-/** A one-line summary for a settings row. Empty if there is no default text. */
-export function defaultTextSummary(
-  settings: DefaultTextSettings,
-  t: (key: "kind.image" | "kind.qr") => string,
-): string {
-  const holds = (part: "Picture" | "Qr"): boolean =>
-    DEFAULT_TEXTS.some((key) => !isBlank(settings[`${key}${part}`] ?? ""))
-  return [
-    firstLine(settings.defaultText) || firstLine(settings.secondText),
-    holds("Picture") && t("kind.image"),
-    holds("Qr") && t("kind.qr"),
-  ]
-    .filter(Boolean)
-    .join(" · ")
 }

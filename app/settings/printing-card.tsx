@@ -16,7 +16,7 @@ import { SectionCard } from "@/components/section-card"
 import { Stepper } from "@/components/stepper"
 import { SwitchRow } from "@/components/switch-row"
 import { MAX_FEED_LINES } from "@/lib/limits"
-import { defaultTextSummary } from "@/lib/default-text-settings"
+import { defaultTextSummary } from "@/lib/slip/default-text-summary"
 import { cutsIntoSlip } from "@/lib/settings"
 import { useSettings } from "@/store/settings"
 
