@@ -1,5 +1,4 @@
 import type { Clock } from "@/lib/clock"
-import { codeOf, Failure } from "@/lib/failure"
 import { type Clearing, createClearing } from "@/lib/sending/clearing"
 import type { LearnedStore } from "@/lib/sending/learned"
 import { createMarks } from "@/lib/sending/pacing/marks"
@@ -9,13 +8,14 @@ import {
   type PacerParts,
 } from "@/lib/sending/pacing/pacer"
 import { PACE_LIMITS } from "@/lib/sending/pacing/paces"
-import { createSocket, type Port } from "@/lib/sending/pacing/socket"
-import { createStatusCheck } from "@/lib/sending/pacing/status-check"
 import {
+  createSocket,
   type Observer,
   type PauseReason,
-  requireNoFault,
-} from "@/lib/sending/pacing/waiting"
+  type Port,
+} from "@/lib/sending/pacing/socket"
+import { createStatusCheck } from "@/lib/sending/pacing/status-check"
+import { requireNoFault } from "@/lib/sending/pacing/waiting"
 import type { Pace } from "@/lib/settings"
 
 /** A printer that has been left alone this long may be asleep. */
@@ -52,19 +52,9 @@ export function connectPrinter(
   { clock, learned, pace, lastOpenAt, onPaperLevel }: PrinterContext,
 ): ConnectedPrinter {
   let observer: Observer = {}
-  let isBlocked = false
   let isProbed = false
 
-  // Only closing the socket ends a write that the printer holds up.
-  function closeIfCancelled(): void {
-    if (isBlocked && observer.cancel?.aborted) port.close()
-  }
-
-  const socket = createSocket(port, clock, (isNow) => {
-    if (isNow !== isBlocked) observer.onPause?.(isNow ? "stalled" : null)
-    isBlocked = isNow
-    closeIfCancelled()
-  })
+  const socket = createSocket(port, clock, () => observer)
   const status = createStatusCheck(socket, learned, clock, onPaperLevel)
   const marks = createMarks(socket, status, learned, clock)
   const parts: PacerParts = {
@@ -126,15 +116,9 @@ export function connectPrinter(
         if (reason !== shown) next.onPause?.((shown = reason))
       }
       observer = { ...next, onPause }
-      next.cancel?.addEventListener("abort", closeIfCancelled)
       try {
         return await work()
-      } catch (error) {
-        const isCancelled =
-          next.cancel?.aborted && codeOf(error) === "disconnected"
-        throw isCancelled ? new Failure("cancelled", error) : error
       } finally {
-        next.cancel?.removeEventListener("abort", closeIfCancelled)
         onPause(null)
         observer = outer
       }

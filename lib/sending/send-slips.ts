@@ -5,7 +5,7 @@ import { RESET } from "@/lib/sending/clearing"
 import type { ConnectedPrinter } from "@/lib/sending/connected-printer"
 import type { Sent } from "@/lib/sending/pacing/pacer"
 import { type Piece, piecesOf } from "@/lib/sending/pacing/pieces"
-import type { PauseReason } from "@/lib/sending/pacing/waiting"
+import type { PauseReason } from "@/lib/sending/pacing/socket"
 import type { Job } from "@/lib/slip/job"
 
 export type { PauseReason }

@@ -15,9 +15,6 @@ const PROBE = joinBytes([
 ])
 const PROBE_MS = 3000
 
-/** Some printers set both of these bits in every mark, and none sets one. */
-const SPARE_BITS = 0x60
-
 type Expected = { piece: Timed; onMark(): void }
 
 /** Matches each mark to the piece that it was asked behind. */
@@ -30,8 +27,6 @@ export type Marks = {
   expect(piece: Timed, onMark: () => void): void
   /** When a mark last came, expected or not. */
   heardAt(): number
-  /** Some printers go on answering with no paper, and say so in the mark. */
-  sayPaperOut(): boolean
   /** Gives up on those that have not come. */
   forget(): void
 }
@@ -42,14 +37,13 @@ export function createMarks(
   learned: LearnedStore,
   clock: Clock,
 ): Marks {
-  const proof = createProof(status, learned, clock)
+  const isCredible = createProof(status, learned, clock)
   let expected: Expected[] = []
   /** Their marks have come suspiciously fast. The next mark decides. */
   let doubted: Expected[] = []
   let probe = { marksLeft: 0, endsAt: -Infinity }
   let heardAt = -Infinity
   let lastByte: number | null = null
-  let sayPaperOut = false
 
   const isProbing = (): boolean =>
     probe.marksLeft > 0 && clock.now() < probe.endsAt
@@ -60,19 +54,17 @@ export function createMarks(
     const next = expected.shift()
     if (!next) return
     doubted.push(next)
-    if (proof.note(next.piece) || expected.length === 0)
+    if (isCredible(next.piece) || expected.length === 0)
       for (const { onMark } of doubted.splice(0)) onMark()
   }
 
   // Stray bytes look like marks, so a new value counts only if it comes twice.
   socket.onReply(({ kind, bytes: [byte] }) => {
-    if (kind !== "mark" || (byte & SPARE_BITS) % SPARE_BITS !== 0) return
+    if (kind !== "mark" || byte & SENSOR_BITS.paperOut) return
     const isAsked = expected.length > 0 || isProbing()
     const isRepeated = isAsked && byte === lastByte
-    const paperOutBits = byte & SENSOR_BITS.paperOut
     lastByte = isAsked ? byte : null
-    sayPaperOut = isRepeated && paperOutBits === SENSOR_BITS.paperOut
-    if (isRepeated && !paperOutBits && byte !== learned.current().markByte) {
+    if (isRepeated && byte !== learned.current().markByte) {
       void learned.change({ markByte: byte })
       takeMark()
     }
@@ -88,11 +80,9 @@ export function createMarks(
     areProven: () => learned.current().leadRows !== null,
     expect: (piece, onMark) => void expected.push({ piece, onMark }),
     heardAt: () => heardAt,
-    sayPaperOut: () => sayPaperOut && expected.length > 0,
     forget() {
       expected = []
       doubted = []
-      sayPaperOut = false
     },
   }
 }

@@ -3,6 +3,7 @@ import { MARK_QUERY } from "@/lib/escpos/status"
 import { bytesMs, type PaceLimits } from "@/lib/sending/pacing/paces"
 import type { Piece } from "@/lib/sending/pacing/pieces"
 import { MOST_LEAD_ROWS } from "@/lib/sending/pacing/proof"
+import { CHUNK_BYTES } from "@/lib/sending/pacing/socket"
 import { LATEST_ANSWER_MS } from "@/lib/sending/pacing/status-check"
 import { waitOn, type WaitingParts } from "@/lib/sending/pacing/waiting"
 
@@ -31,6 +32,8 @@ export type Sent = Piece & {
   markedAt?: number
 }
 
+type OnSent = (piece: Sent) => void
+
 export type PacerParts = WaitingParts & { limits(): PaceLimits }
 
 /** Keeps the bytes that the printer may still hold under the window. */
@@ -38,7 +41,7 @@ export type Pacer = {
   /** Resolves with true once all is written, or false if `stops` refuses a piece. */
   send(
     pieces: Iterable<Piece>,
-    onSent?: (piece: Sent) => void,
+    onSent?: OnSent,
     stops?: (next: Piece) => boolean,
   ): Promise<boolean>
   /** Writes at once, whatever the printer holds. */
@@ -53,6 +56,9 @@ export type Pacer = {
   /** After a failure: gives up on what was sent. */
   forget(): void
 }
+
+const withMarkQuery = ({ bytes, hasMark }: Sent): Uint8Array[] =>
+  hasMark ? [bytes, MARK_QUERY] : [bytes]
 
 const sum = <T>(all: T[], valueOf: (one: T) => number): number =>
   all.reduce((total, one) => total + valueOf(one), 0)
@@ -82,46 +88,45 @@ export function createPacer(parts: PacerParts): Pacer {
       )
   }
 
-  async function write(
-    pieces: Piece[],
-    onSent?: (piece: Sent) => void,
-  ): Promise<void> {
-    const chunks: Uint8Array[] = []
-    let offset = 0
-    const burst = pieces.map((piece) => {
-      const [size, hasMark] = [sizeOf(piece), getsMark(piece)]
-      const ms = piece.ms + bytesMs(size - piece.bytes.length) / limits().speed
-      const record: Sent = {
-        ...piece,
-        ms,
-        size,
-        hasMark,
-        writtenAt: 0,
-        dueAt: Infinity,
-      }
-      if (hasMark) marks.expect(record, () => (record.markedAt = runningNow()))
-      chunks.push(piece.bytes, hasMark ? MARK_QUERY : NO_BYTES)
-      return { record, start: offset, end: (offset += size) }
-    })
-    let dueAt = sent.at(-1)?.dueAt ?? -Infinity
-    let [started, ended] = [0, 0]
+  /** The first of `pieces` that fit in `bytes`, and at least one. */
+  function firstOf(pieces: Piece[], bytes: number): Piece[] {
+    const count = pieces.findIndex(
+      (piece) => (bytes -= sizeOf(piece)) < 0 || piece.hasQuery,
+    )
+    return pieces.slice(0, count < 0 ? undefined : Math.max(1, count))
+  }
 
-    // The printer can start on a piece at its first byte, and mark it after its last.
-    function onChunk(chunkEnd: number): void {
-      while (burst[started]?.start < chunkEnd) {
-        const { record } = burst[started++]
-        record.dueAt = dueAt = Math.max(dueAt, runningNow()) + record.ms
-      }
-      while (ended < started && burst[ended].end <= chunkEnd) {
-        const { record } = burst[ended++]
-        record.writtenAt = clock.now()
-        onSent?.(record)
+  function record(piece: Piece): Sent {
+    const [size, hasMark] = [sizeOf(piece), getsMark(piece)]
+    const ms = piece.ms + bytesMs(size - piece.bytes.length) / limits().speed
+    const writtenAt = clock.now()
+    const one: Sent = {
+      ...piece,
+      ms,
+      size,
+      hasMark,
+      writtenAt,
+      dueAt: Infinity,
+    }
+    if (hasMark) marks.expect(one, () => (one.markedAt = runningNow()))
+    sent.push(one)
+    return one
+  }
+
+  /** Small pieces share a write, and a large one takes several. */
+  async function write(pieces: Piece[], onSent?: OnSent): Promise<void> {
+    while (pieces.length > 0) {
+      let dueAt = sent.at(-1)?.dueAt ?? -Infinity
+      const group = firstOf(pieces, CHUNK_BYTES).map(record)
+      pieces = pieces.slice(group.length)
+      group.forEach((piece) => onSent?.(piece))
+      const times = await socket.write(joinBytes(group.flatMap(withMarkQuery)))
+      dueAt = Math.max(dueAt, (times[0] ?? clock.now()) - status.stoppedMs())
+      for (const piece of group) {
+        piece.dueAt = dueAt += piece.ms
+        piece.writtenAt = socket.lastWriteAt()
       }
     }
-
-    sent.push(...burst.map(({ record }) => record))
-    await socket.write(joinBytes(chunks), onChunk)
-    onChunk(Infinity)
   }
 
   function waitForMark(piece: Sent): Promise<void> {
@@ -135,21 +140,18 @@ export function createPacer(parts: PacerParts): Pacer {
 
   /** Until `time` has come, and a printer that answers is then without a fault. */
   function waitForTime(time: number, isForCount: boolean): Promise<void> {
-    const dueAt = (): number => time + status.stoppedMs()
-    // For room, it is enough that the answer arrives by then.
-    const askAt = (): number => dueAt() - (isForCount ? 0 : 2 * TRAVEL_MS)
+    const askAt = (): number => time + status.stoppedMs()
     // A count waits even for a first answer that may never come.
-    const isExpected = (): boolean =>
-      isForCount || status.last().heardAt > -Infinity
     const needsReport = (): boolean =>
-      mayAsk() && (status.answers() ?? isExpected())
+      mayAsk() &&
+      (status.answers() ?? (isForCount || status.last().heardAt > 0))
     return waitOn(parts, {
       isDone: () =>
-        clock.now() >= dueAt() && (!needsReport() || status.isClearAt(askAt())),
+        needsReport() ? status.isClearAt(askAt()) : clock.now() >= askAt(),
       mayAsk: mayAsk(),
       askAt,
-      dueAt,
-      busyUntil: () => (unfinished().at(-1)?.dueAt ?? 0) + status.stoppedMs(),
+      busyUntil: () =>
+        Math.max(time, unfinished().at(-1)?.dueAt ?? 0) + status.stoppedMs(),
     })
   }
 
@@ -158,7 +160,11 @@ export function createPacer(parts: PacerParts): Pacer {
     if (count <= released) return
     const piece = sent[count - 1]
     await waitForMark(piece)
-    if (!isProvenBy(piece)) await waitForTime(piece.dueAt, false)
+    if (!isProvenBy(piece)) {
+      // For room, it is enough that the report has arrived by then.
+      await waitForTime(piece.dueAt - 2 * TRAVEL_MS, false)
+      await socket.pause(piece.dueAt - runningNow())
+    }
     released = count
   }
 
@@ -181,14 +187,6 @@ export function createPacer(parts: PacerParts): Pacer {
     released = sent.length
   }
 
-  /** The first of `pieces` that fit in `bytes`, and at least one. */
-  function burstOf(pieces: Piece[], bytes: number): Piece[] {
-    const count = pieces.findIndex(
-      (piece) => (bytes -= sizeOf(piece)) < 0 || piece.hasQuery,
-    )
-    return pieces.slice(0, count < 0 ? undefined : Math.max(1, count))
-  }
-
   const send: Pacer["send"] = async (pieces, onSent, stops) => {
     const source = pieces[Symbol.iterator]()
     const waiting: Piece[] = []
@@ -204,7 +202,7 @@ export function createPacer(parts: PacerParts): Pacer {
 
       // Proven marks keep the printer busy. By time, each refill may find it stopped.
       const isTopUp = marks.areProven() && released < sent.length
-      const burst = burstOf(waiting, windowBytes / (isTopUp ? 3 : 1))
+      const burst = firstOf(waiting, windowBytes / (isTopUp ? 3 : 1))
       const [{ hasQuery }] = burst
       await (hasQuery ? release(sent.length) : makeRoom(sum(burst, sizeOf)))
       if (mayAsk() && stops?.(burst[0])) return false

@@ -29,96 +29,84 @@ const BAND_BYTES = 1000
 
 export type Timed = { rows: number; size: number; writtenAt: number }
 
-/** A mark, and the rows and bytes before it since the printer was idle. */
-type Point = { at: number; writtenAt: number; row: number; byte: number }
+/** The time between two marks, which only the paper can account for. */
+type Gap = { rowMs: number; isText: boolean; rowsBefore: number }
 
-type Gap = { fromRow: number; rowMs: number; isText: boolean }
+const NOTHING = { rows: 0, size: 0 }
 
-/** Decides from the marks' timing whether they wait for the paper. */
-export type Proof = {
-  /** Takes a mark. False if it came too fast, and one more such ends the proof. */
-  note(piece: Timed): boolean
-}
+const plus = (a: typeof NOTHING, b: typeof NOTHING): typeof NOTHING => ({
+  rows: a.rows + b.rows,
+  size: a.size + b.size,
+})
 
+/**
+ * Decides from the marks' timing whether they wait for the paper. The function
+ * takes each mark. It gives false if one more as fast would end the proof.
+ */
 export function createProof(
   status: StatusCheck,
   learned: LearnedStore,
   clock: Clock,
-): Proof {
+): (piece: Timed) => boolean {
   let roundTripMs = Infinity
-  let last: Point = { at: -Infinity, writtenAt: -Infinity, row: 0, byte: 0 }
-  let base = last
+  let rowsSinceIdle = 0
+  /** The mark from which the next gap is measured, and what has passed since. */
+  let from = { at: -Infinity, writtenAt: -Infinity }
+  let step = NOTHING
   let gaps: Gap[] = []
   /** What the latest marks that did not wait for the paper stood behind. */
-  let prompt = { rows: 0, size: 0 }
+  let prompt = NOTHING
   let isDoubted = false
 
-  /** Null unless the time between two marks can only be the paper's. */
-  function gapBetween(from: Point, to: Point): Gap | null {
-    const ms = to.at - Math.max(from.at, to.writtenAt + roundTripMs)
-    const rowMs = ms / (to.row - from.row)
-    const isText = ms > 2 * bytesMs(to.byte - from.byte)
+  function noteGap(writtenAt: number): void {
+    const ms = clock.now() - Math.max(from.at, writtenAt + roundTripMs)
+    const rowMs = ms / step.rows
+    const isText = ms > 2 * bytesMs(step.size)
     // A slow link spreads a picture's marks too, until all its bytes are there.
     const { askedAt, heardAt } = status.last()
-    const hasArrived = askedAt >= to.writtenAt && heardAt < from.at
+    const hasArrived = askedAt >= writtenAt && heardAt < from.at
     const isPaper = rowMs >= FASTEST_ROW_MS && (isText || hasArrived)
-    return isPaper ? { fromRow: from.row, rowMs, isText } : null
-  }
+    const count = isText ? TEXT_GAPS : PICTURE_GAPS
+    const gap = { rowMs, isText, rowsBefore: rowsSinceIdle - step.rows }
+    const alike = gaps.filter((one) => one.isText === isText)
+    gaps = isPaper ? [...alike, gap].slice(-count) : []
 
-  function prove(count: number, leadRows: (gaps: Gap[]) => number): void {
-    const recent = gaps.slice(-count)
-    const speeds = recent.map(({ rowMs }) => rowMs)
+    const speeds = gaps.map((one) => one.rowMs)
     const isEven = Math.max(...speeds) <= MOST_SPREAD * Math.min(...speeds)
-    if (recent.length < count || !isEven) return
+    if (gaps.length < count || !isEven) return
+    // Text holds the parser up, so it is within a line of how far it had come.
+    const lead = isText ? gaps[0].rowsBefore + LINE_ROWS : Infinity
     const known = learned.current().leadRows ?? MOST_LEAD_ROWS
-    void learned.change({ leadRows: Math.min(known, leadRows(recent)) })
-  }
-
-  function noteGap(point: Point): void {
-    const rows = point.row - base.row
-    const isTogether = point.writtenAt - base.writtenAt < TOGETHER_MS
-    if (isTogether && rows > 0 && rows < STEP_ROWS) return
-    if (isTogether && rows > 0) {
-      const gap = gapBetween(base, point)
-      gaps = gap ? [...gaps.slice(-TEXT_GAPS), gap] : []
-      if (gaps.slice(-PICTURE_GAPS).every(({ isText }) => !isText))
-        prove(PICTURE_GAPS, () => MOST_LEAD_ROWS)
-      // The parser is held up, so it is within a line of how far it had come.
-      if (gaps.slice(-TEXT_GAPS).every(({ isText }) => isText))
-        prove(TEXT_GAPS, ([first]) => first.fromRow + LINE_ROWS)
-    }
-    base = point
+    void learned.change({ leadRows: Math.min(known, lead) })
   }
 
   /** Whether the marks up to this one have come faster than any paper moves. */
-  function outrunsPaper(piece: Timed, waitedMs: number): boolean {
+  function outrunsPaper(piece: Timed): boolean {
     const lead = learned.current().leadRows ?? Infinity
-    const rows = prompt.rows + piece.rows
-    const size = prompt.size + piece.size
-    const paperMs = Math.max(STEP_ROWS, rows - lead) * FASTEST_ROW_MS
-    const isPrompt = waitedMs < (2 / 3) * paperMs
-    prompt = isPrompt ? { rows, size } : { rows: 0, size: 0 }
+    const waitedMs = clock.now() - piece.writtenAt - roundTripMs
+    prompt = plus(prompt, piece)
+    const paperMs = Math.max(STEP_ROWS, prompt.rows - lead) * FASTEST_ROW_MS
+    if (waitedMs >= (2 / 3) * paperMs) prompt = NOTHING
     return prompt.rows >= lead + STEP_ROWS || prompt.size >= BAND_BYTES
   }
 
-  return {
-    note(piece) {
-      const { rows, size, writtenAt } = piece
-      const at = clock.now()
-      if (writtenAt - last.at > IDLE_MS) {
-        last = { ...last, row: 0 }
-        gaps = []
-        prompt = { rows: 0, size: 0 }
-      }
-      last = { at, writtenAt, row: last.row + rows, byte: last.byte + size }
-      if (roundTripMs < Infinity && rows > 0) {
-        const wasDoubted = isDoubted
-        isDoubted = outrunsPaper(piece, at - writtenAt - roundTripMs)
-        if (wasDoubted && isDoubted) void learned.change({ leadRows: null })
-      }
-      roundTripMs = Math.min(roundTripMs, at - writtenAt)
-      noteGap(last)
-      return !isDoubted || learned.current().leadRows === null
-    },
+  return (piece) => {
+    const { rows, writtenAt } = piece
+    if (writtenAt - from.at > IDLE_MS)
+      [rowsSinceIdle, gaps, prompt] = [0, [], NOTHING]
+    rowsSinceIdle += rows
+    if (roundTripMs < Infinity && rows > 0) {
+      const wasDoubted = isDoubted
+      isDoubted = outrunsPaper(piece)
+      if (wasDoubted && isDoubted) void learned.change({ leadRows: null })
+    }
+    roundTripMs = Math.min(roundTripMs, clock.now() - writtenAt)
+
+    step = plus(step, piece)
+    const isGap = step.rows > 0 && writtenAt - from.writtenAt < TOGETHER_MS
+    if (isGap && step.rows >= STEP_ROWS) noteGap(writtenAt)
+    if (!isGap || step.rows >= STEP_ROWS)
+      [from, step] = [{ at: clock.now(), writtenAt }, NOTHING]
+    return !isDoubted || learned.current().leadRows === null
   }
 }

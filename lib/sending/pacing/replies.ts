@@ -1,5 +1,4 @@
 import type { Clock } from "@/lib/clock"
-import { FIRST_TEXT_BYTE } from "@/lib/escpos/control-codes"
 import {
   AUTOMATIC_STATUS_BYTES,
   isSensorByte,
@@ -8,9 +7,6 @@ import {
   XOFF,
   XON,
 } from "@/lib/escpos/status"
-
-/** Starts the text with which a printer answers `GS I`. */
-const TEXT_HEADER = 0x5f
 
 const LETTER = /[a-z]/i
 
@@ -43,7 +39,6 @@ export function createReplyReader(
   onReply: (reply: Reply) => void,
 ): ReplyReader {
   let automatic: number[] = []
-  let isInText = false
   let letters: number[] = []
   let cancelGap = (): void => {}
   let diversion: { to(bytes: number[]): void; wantsAutomatic: boolean } | null =
@@ -62,10 +57,6 @@ export function createReplyReader(
   function readByte(byte: number): void {
     if (byte === XON) return onReply({ kind: "xon", bytes: [byte] })
     if (byte === XOFF) return onReply({ kind: "xoff", bytes: [byte] })
-    if (isInText) {
-      isInText = byte >= FIRST_TEXT_BYTE
-      if (isInText || byte === 0) return emit("other", [byte])
-    }
     if (automatic.length > 0 && isSensorByte(byte)) {
       if (automatic.push(byte) === AUTOMATIC_STATUS_BYTES)
         emit("automatic", automatic.splice(0))
@@ -74,7 +65,6 @@ export function createReplyReader(
     if (isStatusByte(byte)) return emit("status", [byte])
     dropAutomatic()
     if (startsAutomaticStatus(byte)) return void (automatic = [byte])
-    isInText = byte === TEXT_HEADER
     emit(isSensorByte(byte) ? "mark" : "other", [byte])
   }
 
@@ -90,7 +80,7 @@ export function createReplyReader(
   return {
     read(bytes) {
       for (const byte of bytes) {
-        if (!isInText && LETTER.test(String.fromCharCode(byte))) {
+        if (LETTER.test(String.fromCharCode(byte))) {
           letters.push(byte)
         } else {
           endLetters()

@@ -1,4 +1,4 @@
-import { type Clock, within } from "@/lib/clock"
+import { type Clock, sleep, within } from "@/lib/clock"
 import { STATUS_QUERIES } from "@/lib/escpos/status"
 import { codeOf, Failure } from "@/lib/failure"
 import {
@@ -33,28 +33,37 @@ export type Port = {
   close(): void
 }
 
+/** Why a job is waiting for its printer. */
+export type PauseReason = "tooHot" | "printerError" | "stalled"
+
+/** Whoever waits for the job under way. */
+export type Observer = {
+  cancel?: AbortSignal
+  onPause?(reason: PauseReason | null): void
+  /** Is called at each reply, and twice a second. */
+  onTick?(): void
+}
+
 /** A port whose replies are read, and whose waits reject once it is lost. */
 export type Socket = Pick<ReplyReader, "divert"> &
   Pick<Port, "lost" | "close"> & {
-    /** Writes in chunks. `onChunk` is told where each ends, as it leaves. */
-    write(bytes: Uint8Array, onChunk?: (end: number) => void): Promise<void>
+    /** Writes in chunks, and resolves with when each left. */
+    write(bytes: Uint8Array): Promise<number[]>
     lastWriteAt(): number
-    /** Returns the function that stops listening. */
-    onReply(listener: (reply: Reply) => void): () => void
+    onReply(listener: (reply: Reply) => void): void
     /** Whether `isDone` came to hold in time. It is tested as replies come. */
     until(isDone: () => boolean, ms: number): Promise<boolean>
     pause(ms: number): Promise<unknown>
   }
 
-/** `onBlocked` hears when the printer holds up a write, and when that ends. */
 export function createSocket(
   port: Port,
   clock: Clock,
-  onBlocked: (isBlocked: boolean) => void,
+  observer: () => Observer,
 ): Socket {
   const { lost } = port
-  const listeners = new Set<(reply: Reply) => void>()
-  const waits = new Set<() => void>()
+  const listeners: ((reply: Reply) => void)[] = []
+  let news = new AbortController()
   let isHeldByXoff = false
   let lastWriteAt = -Infinity
   let pauseEndsAt = -Infinity
@@ -63,54 +72,39 @@ export function createSocket(
     if (reply.kind === "xon" || reply.kind === "xoff")
       isHeldByXoff = reply.kind === "xoff"
     listeners.forEach((listener) => listener(reply))
-    wake()
+    news.abort()
   })
-  const wake = (): void => waits.forEach((test) => test())
-  const stopReading = port.onData((bytes) => {
-    reader.read(bytes)
-    wake()
-  })
-  lost.addEventListener("abort", () => {
-    stopReading()
-    wake()
-  })
+  lost.addEventListener("abort", port.onData(reader.read))
+  lost.addEventListener("abort", () => news.abort())
 
-  function until(isDone: () => boolean, ms: number): Promise<boolean> {
-    return new Promise((resolve, reject) => {
-      let cancelTimer = (): void => {}
-      const test = (isTimeUp = false): void => {
-        const isMet = isDone()
-        if (!isMet && !lost.aborted && !isTimeUp) return
-        waits.delete(test)
-        cancelTimer()
-        if (isMet || !lost.aborted) resolve(isMet)
-        else reject(new Failure("disconnected"))
-      }
-      waits.add(test)
-      test(ms <= 0)
-      if (waits.has(test))
-        cancelTimer = clock.after(Math.ceil(ms), () => test(true))
-    })
+  async function until(isDone: () => boolean, ms: number): Promise<boolean> {
+    const endAt = clock.now() + ms
+    while (!isDone()) {
+      if (lost.aborted) throw new Failure("disconnected")
+      if (clock.now() >= endAt) return false
+      if (news.signal.aborted) news = new AbortController()
+      await sleep(clock, Math.ceil(endAt - clock.now()), news.signal)
+    }
+    return true
   }
 
   const pause = (ms: number): Promise<unknown> => until(() => false, ms)
 
-  async function writeChunk(chunk: Uint8Array): Promise<void> {
-    if (lost.aborted) throw new Failure("disconnected")
-    const cancelTimer = clock.after(STALL_MS, () => onBlocked(true))
+  /** A printer with flow control holds the write up for as long as it pauses. */
+  async function awaitWrite(write: Promise<void>): Promise<void> {
+    const { cancel, onPause } = observer()
     try {
-      await until(() => !isHeldByXoff, XOFF_MS)
-      isHeldByXoff = false
-      await within(clock, PATIENCE_MS, "stalled", port.write(chunk), lost)
+      await within(clock, STALL_MS, "stalled", write, lost).catch((error) => {
+        if (lost.aborted || codeOf(error) !== "stalled") throw error
+        onPause?.("stalled")
+        return within(clock, PATIENCE_MS - STALL_MS, "stalled", write, cancel)
+      })
     } catch (error) {
       const isStalled = !lost.aborted && codeOf(error) === "stalled"
       if (!lost.aborted) port.close()
-      throw new Failure(isStalled ? "stalled" : "disconnected", error)
-    } finally {
-      cancelTimer()
-      onBlocked(false)
+      if (!isStalled) throw new Failure("disconnected", error)
+      throw cancel?.aborted ? new Failure("cancelled") : error
     }
-    lastWriteAt = clock.now()
   }
 
   return {
@@ -118,23 +112,27 @@ export function createSocket(
     until,
     pause,
     close: port.close,
-    divert: reader.divert,
+    divert: (onAnswer, wantsAutomatic) =>
+      reader.divert((bytes) => {
+        onAnswer(bytes)
+        news.abort()
+      }, wantsAutomatic),
     lastWriteAt: () => lastWriteAt,
-    onReply(listener) {
-      listeners.add(listener)
-      return () => void listeners.delete(listener)
-    },
-    async write(bytes, onChunk) {
+    onReply: (listener) => void listeners.push(listener),
+    async write(bytes) {
       // A question is no chunk of a job, and needs no pause.
-      if (bytes === STATUS_QUERIES) return writeChunk(bytes)
+      const pauseMs = bytes === STATUS_QUERIES ? 0 : CHUNK_PAUSE_MS
+      const times: number[] = []
       for (let at = 0; at < bytes.length; at += CHUNK_BYTES) {
-        await pause(pauseEndsAt - clock.now())
-        const chunk = bytes.subarray(at, at + CHUNK_BYTES)
-        onChunk?.(at + chunk.length)
-        await writeChunk(chunk)
+        await pause(pauseMs && pauseEndsAt - clock.now())
+        await until(() => !isHeldByXoff, XOFF_MS)
+        isHeldByXoff = false
+        times.push((lastWriteAt = clock.now()))
         if (lastWriteAt - pauseEndsAt > CATCH_UP_MS) pauseEndsAt = lastWriteAt
-        pauseEndsAt += CHUNK_PAUSE_MS
+        pauseEndsAt += pauseMs
+        await awaitWrite(port.write(bytes.subarray(at, at + CHUNK_BYTES)))
       }
+      return times
     },
   }
 }

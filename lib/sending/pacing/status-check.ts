@@ -2,6 +2,7 @@ import type { Clock } from "@/lib/clock"
 import {
   type Fault,
   faultsInStatus,
+  PAPER_BITS,
   saysPaperLow,
   STATUS_QUERIES,
   STATUS_QUERY_NUMBERS,
@@ -97,12 +98,8 @@ export function createStatusCheck(
   socket.onReply(({ kind, bytes }) => {
     if (kind !== "status" || questions.length === 0) return
     // The feed button is held, or the byte is stray. Neither starts a report.
-    if (
-      answers.length === 0 &&
-      bytes[0] & STOP_BITS.feedButton &&
-      !saysPaperLow(bytes[0])
-    )
-      return
+    const isFeed = (bytes[0] & PAPER_BITS.low) === STOP_BITS.feedButton
+    if (isFeed && answers.length === 0) return
     cancelGap()
     const expected = replyCount() || STATUS_QUERY_NUMBERS.length
     if (answers.push(bytes[0]) === expected) readReport()

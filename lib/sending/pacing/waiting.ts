@@ -3,7 +3,12 @@ import type { Fault } from "@/lib/escpos/status"
 import { Failure } from "@/lib/failure"
 import type { LearnedStore } from "@/lib/sending/learned"
 import type { Marks } from "@/lib/sending/pacing/marks"
-import { PATIENCE_MS, type Socket, STALL_MS } from "@/lib/sending/pacing/socket"
+import {
+  type Observer,
+  PATIENCE_MS,
+  type Socket,
+  STALL_MS,
+} from "@/lib/sending/pacing/socket"
 import {
   LATEST_ANSWER_MS,
   type StatusCheck,
@@ -13,17 +18,6 @@ const POLL_MS = 500
 
 /** Questions pile up in a printer that has stopped, so it is asked less often. */
 const STALLED_POLL_MS = 1500
-
-/** Why a job is waiting for its printer. */
-export type PauseReason = "tooHot" | "printerError" | "stalled"
-
-/** Whoever waits for the job under way. */
-export type Observer = {
-  cancel?: AbortSignal
-  onPause?(reason: PauseReason | null): void
-  /** Is called at each reply, and twice a second. */
-  onTick?(): void
-}
 
 export type WaitingParts = {
   socket: Socket
@@ -40,11 +34,9 @@ export type Wait = {
   mayAsk: boolean
   /** A report is needed that was asked for at this time or later. */
   askAt?(): number
-  /** The wait cannot end before this time. */
-  dueAt?(): number
   /** Until then silence is no stall: some printers answer only behind their work. */
   busyUntil?(): number
-  /** Takes a turn with each question to a printer that has stalled with no fault. */
+  /** Goes before each question to a printer that has stalled with no fault. */
   onStall?(): Promise<unknown>
 }
 
@@ -53,7 +45,6 @@ const endsJob = (fault?: Fault): fault is "paperOut" | "coverOpen" =>
 
 /** A report that a mark has come after is out of date. */
 function faultOf({ status, marks }: WaitingParts): Fault | undefined {
-  if (!status.answers() && marks.sayPaperOut()) return "paperOut"
   return status.last().heardAt >= marks.heardAt() ? status.fault() : undefined
 }
 
@@ -72,7 +63,7 @@ function giveUp({ status, socket, learned }: WaitingParts): Failure {
  */
 export async function waitOn(parts: WaitingParts, wait: Wait): Promise<void> {
   const { socket, status, marks, learned, clock } = parts
-  const { isDone, askAt = () => Infinity, dueAt = () => -Infinity } = wait
+  const { isDone, askAt = () => Infinity, busyUntil = () => -Infinity } = wait
   const { cancel, onPause, onTick } = parts.observer()
   let polledAt = clock.now()
   let stuckMs = 0
@@ -111,14 +102,12 @@ export async function waitOn(parts: WaitingParts, wait: Wait): Promise<void> {
       if (isWanted || status.needsRepeating()) await status.ask()
     }
 
-    const nextAt = [askAt(), dueAt(), start + POLL_MS].filter(
-      (at) => at > start,
-    )
+    const askInMs = askAt() > start ? askAt() - clock.now() : Infinity
     await socket.until(
       () => marks.heardAt() > heardAt || status.last() !== report || isDone(),
-      Math.min(...nextAt) - clock.now(),
+      Math.min(askInMs, POLL_MS),
     )
-    const isBusy = !fault && start < Math.max(dueAt(), wait.busyUntil?.() ?? 0)
+    const isBusy = !faultOf(parts) && (fault || start < busyUntil())
     const isMoving = isBusy || marks.heardAt() > heardAt
     // Time for which Android froze the app does not count.
     const waitedMs = Math.min(clock.now() - start, 2 * POLL_MS)
