@@ -108,15 +108,17 @@ async function plainSenderIsWhole(mix, bytes) {
   return printer.lostBytes() === 0
 }
 
-/** Whether anything tells the sender how slow the printer is, and when it stops. */
-function canBeFollowed({ model, speed, pause, lateMs }) {
-  const hasMarks = model.answersMarks === "inTurn"
-  const reportsPauses = model.answersStatus === "onArrival"
+/**
+ * Whether anything tells the sender how slow the printer is, and when it stops.
+ * Its very first answers do so only if they come before the window is refilled.
+ */
+function canBeFollowed({ model, speed, pause, lateMs }, isFirstJob) {
+  const isHeard = !isFirstJob || lateMs < 300
+  const hasMarks = isHeard && model.answersMarks === "inTurn"
+  const reportsPauses = isHeard && model.answersStatus === "onArrival"
   return (
-    (speed > 0.75 || (hasMarks && lateMs < 300)) &&
-    (!pause ||
-      reportsPauses ||
-      (hasMarks && model.leadRows === 0 && lateMs < 300))
+    (speed > 0.75 || hasMarks) &&
+    (!pause || reportsPauses || (hasMarks && model.leadRows === 0))
   )
 }
 
@@ -124,7 +126,7 @@ export async function expectAsGoodAsPlain(mix) {
   const rig = rigFor(mix)
   const { printer } = rig
   await rig.connect()
-  for (const { content, settings } of mix.jobs) {
+  for (const [turn, { content, settings }] of mix.jobs.entries()) {
     const bytes = await rig.bytesOf(content, settings)
     const slipRows = layPaper(bytes, { widthDots: 384 }).rows / settings.copies
     const early = []
@@ -138,7 +140,7 @@ export async function expectAsGoodAsPlain(mix) {
     await rig.wait(26000)
     await rig.run(printer.idle())
 
-    const isFollowed = canBeFollowed(mix)
+    const isFollowed = canBeFollowed(mix, turn === 0)
     if (isFollowed) expect(early).toEqual([])
     if (!isFollowed && printer.lostBytes() > 0)
       return expect(await plainSenderIsWhole(mix, bytes)).toBe(false)

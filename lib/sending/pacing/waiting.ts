@@ -102,10 +102,14 @@ export async function waitOn(parts: WaitingParts, wait: Wait): Promise<void> {
       if (isWanted || status.needsRepeating()) await status.ask()
     }
 
-    const askInMs = askAt() > start ? askAt() - clock.now() : Infinity
+    const wakeAt = Math.min(
+      askAt() > start ? askAt() : Infinity,
+      Math.max(polledAt, heardAt) + pollMs,
+      start + POLL_MS,
+    )
     await socket.until(
       () => marks.heardAt() > heardAt || status.last() !== report || isDone(),
-      Math.min(askInMs, POLL_MS),
+      wakeAt - clock.now(),
     )
     const isBusy = !faultOf(parts) && (fault || start < busyUntil())
     const isMoving = isBusy || marks.heardAt() > heardAt
