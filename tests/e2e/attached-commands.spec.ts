@@ -1,9 +1,4 @@
-import {
-  openCommands,
-  returnToPrint,
-  saveAndReturn,
-  startCommand,
-} from "./command-steps"
+import { saveAndReturn, startCommand } from "./command-steps"
 import { expect, test } from "./shop"
 
 const DARKER = "12234f"
@@ -34,14 +29,14 @@ test("a maker's command goes to its own virtual printer only, after a restart to
   expect(wide.toString("hex")).not.toContain(DARKER)
   expect(wide.toString()).toContain("Hi\n")
 
-  await openCommands(shop)
+  await shop.option(/^Commands/)
   await expect(shop.control("For other printers", "group")).toContainText(
     "Only Virtual 58 mm",
   )
   await shop.tap("Run now: Darker")
   await shop.sees("“Darker” is for another printer")
   await shop.tap("Cancel")
-  await returnToPrint(shop)
+  await shop.tap("Back")
   expect(await shop.received()).toHaveLength(0)
 
   await shop.connect(58)
@@ -69,7 +64,7 @@ test("what would print after a cut is pointed out, and can be moved before it", 
   await shop.tap("Move down: Cut")
   await shop.seesNo(notice)
 
-  await returnToPrint(shop)
+  await shop.tap("Back")
   await shop.printText("Tea")
   const { elements, cuts } = await shop.paper()
   expect(elements.map(({ text }) => text)).toEqual(["Tea", "Bye"])
@@ -82,7 +77,7 @@ test("after a slip with a margin, a pinned barcode prints as in the editor", asy
   await shop.connect()
   await attach(shop, "Margin", "1D 4C 80 00", /^Before each copy/)
   await saveAndReturn(shop)
-  await openCommands(shop)
+  await shop.option(/^Commands/)
   await shop.tap("Start from a preset")
   await shop.tap(/^Barcode \(EAN-13\)/)
   await shop.fill("Barcode content", "400638133393")

@@ -1,6 +1,6 @@
 import { execFileSync } from "node:child_process"
 
-import { openCommands, saveAndReturn, startCommand } from "./command-steps"
+import { saveAndReturn, startCommand } from "./command-steps"
 import { expect, test } from "./shop"
 
 const DRAWER = "1b700019fa"
@@ -95,15 +95,15 @@ test("attached commands go with each print, and Reprint leaves the drawer shut",
   await startCommand(shop, "Wide lines", "1B 33 50")
   await shop.tap("Attach it")
   await saveAndReturn(shop)
-  await openCommands(shop)
+  await shop.option(/^Commands/)
   await shop.tap("Start from a preset")
   await shop.tap(/^Open cash drawer/)
   await shop.tap(/^Once after the job/, "radio")
   await shop.tap("Show as a button on Print", "switch")
   await saveAndReturn(shop)
 
-  await shop.fill("Text to print", "Bill")
-  await shop.sees("50 mm")
+  await shop.write("Bill")
+  await shop.sees(/^25 mm/)
   await shop.print()
   const printed = (await shop.received()).toString("hex")
   expect(printed.match(/1b401b74001b3350/g)).toHaveLength(2)
@@ -140,7 +140,7 @@ test("a command is duplicated, deleted and brought back", async ({ shop }) => {
 
 test("a name follows the meaning until it is typed", async ({ shop }) => {
   const name = shop.control("Name", "textbox")
-  await openCommands(shop)
+  await shop.option(/^Commands/)
   await shop.tap("Add command")
   await shop.fill("Bytes", "1B 40")
   await expect(name).toHaveValue("Initialise")
@@ -212,7 +212,8 @@ test("a setting that slips override points to its option, and is not offered for
 })
 
 test.describe("on a sharp screen", () => {
-  test.use({ deviceScaleFactor: 3 })
+  // Tall enough for the virtual printer to show a whole QR code.
+  test.use({ deviceScaleFactor: 3, viewport: { width: 390, height: 844 } })
 
   async function scan(locator) {
     const path = test.info().outputPath("paper.png")
@@ -244,7 +245,7 @@ test.describe("on a sharp screen", () => {
       shop,
     }) => {
       await shop.connect()
-      await openCommands(shop)
+      await shop.option(/^Commands/)
       await shop.tap("Start from a preset")
       await shop.text(preset).click()
       await shop.tap("Save")
@@ -275,7 +276,7 @@ test("a barcode that narrower paper cannot hold is named in Settings and on Prin
 }) => {
   const warning = /^The code in “Barcode \(Code 128\)” is too wide/
   await shop.launchWith({ paperWidthDots: 576 })
-  await openCommands(shop)
+  await shop.option(/^Commands/)
   await shop.tap("Start from a preset")
   await shop.tap(/^Barcode \(Code 128\)/)
   await shop.fill("Barcode content", "ORDER-FOR-TABLE-NINE")
