@@ -14,7 +14,7 @@ export function TreatmentChips(): ReactElement | null {
   const treatment = useDraft((draft) => draft.treatment)
   if (!hasImage) return null
   return (
-    <View className="p-2">
+    <View className="p-1">
       <ChipGroup
         label={t("treatment.label")}
         showsLabel={false}
