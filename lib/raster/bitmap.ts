@@ -49,10 +49,11 @@ export function fillRow(
   isInk: boolean,
 ): void {
   const end = Math.min(right, 8 * bytesPerRow)
-  for (let x = Math.max(0, left); x < end; x++) {
+  for (let x = Math.max(0, left); x < end; x = (x | 7) + 1) {
     const at = row * bytesPerRow + (x >> 3)
-    if (isInk) bits[at] |= 0x80 >> (x & 7)
-    else bits[at] &= ~(0x80 >> (x & 7))
+    const after = end > (x | 7) ? 0 : 0xff >> (end & 7)
+    const dots = (0xff >> (x & 7)) & ~after
+    bits[at] = isInk ? bits[at] | dots : bits[at] & ~dots
   }
 }
 

@@ -13,6 +13,7 @@ const READ_ROWS = 256
 const CLEAR = 16
 /** A level from this one up hardly shows on paper. */
 const PALE = 216
+const WHITE = 245
 
 /** A picture on white paper, at any width. A white logo shows too. */
 export type PictureReader = {
@@ -26,6 +27,11 @@ function hasTransparentBackground(picture: OpenPicture): boolean {
   const size = { width: 384, height: 8 }
   const opacity = picture.levels(size, { left: 0, top: 0, ...size }, "opacity")
   return opacity.filter((level) => level < CLEAR).length > opacity.length / 10
+}
+
+/** Scaling mixes the hidden black of transparent pixels into an edge, by up to this. */
+function fringeOf(opacity: number): number {
+  return (opacity * (255 - opacity)) / 255
 }
 
 /**
@@ -43,9 +49,8 @@ async function inkPaleShapes(
     isSeen[at] = 1
     return true
   }
-  // Scaling mixes the hidden black of transparent pixels into an edge.
   const isPale = (at: number): boolean =>
-    levels[at] + (opacity[at] * (255 - opacity[at])) / 255 >= PALE
+    levels[at] + fringeOf(opacity[at]) >= PALE
   for (let start = 0; start < levels.length; start++) {
     if (opacity[start] < CLEAR || !enter(start)) continue
     const shape = floodFill([start], width, levels.length, enter)
@@ -98,7 +103,10 @@ export function readerOf(
     if (!isTransparent)
       return { width, height, data: await read("colour", width) }
     const { levels } = await greys(width)
-    const pixels = Int32Array.from(levels, (level) => level * 0x010101)
+    const opacity = await read("opacity", width)
+    const pixels = Int32Array.from(levels, (level, at) =>
+      level + fringeOf(opacity[at]) >= WHITE ? 0xffffff : level * 0x010101,
+    )
     return { width, height, data: new Uint8Array(pixels.buffer) }
   }
 

@@ -3,9 +3,10 @@ import { Failure } from "@/lib/failure"
 import { PAPER_WIDTHS } from "@/lib/geometry"
 import { MAX_IMAGE_ROWS } from "@/lib/limits"
 import { type Bitmap, blankBitmap, type Greys } from "@/lib/raster/bitmap"
-import { decodeQrCodes } from "@/lib/raster/decode-qr"
 import { dither, freshErrors } from "@/lib/raster/dither"
+import { cellsOf, STUDIED_WIDTH } from "@/lib/raster/document/cells"
 import { drawDocument } from "@/lib/raster/document/draw-document"
+import { findQrCodes } from "@/lib/raster/document/find-qr-codes"
 import {
   type PictureRasterizer,
   scaledRows,
@@ -95,9 +96,13 @@ export async function qrTextIn(
   const picture = rasterizer.openPicture(file, PAPER_WIDTHS[0])
   try {
     const reader = readerOf(picture, yieldToScreen)
+    const cells = await cellsOf(
+      await reader.colours(STUDIED_WIDTH),
+      yieldToScreen,
+    )
     // The first is quick, the second finds a small code, and the third a blurred one.
     for (const width of [576, 1152, 384]) {
-      const [code] = decodeQrCodes(await reader.greys(width))
+      const [code] = await findQrCodes(reader, cells, width, yieldToScreen)
       if (code) return code.text
     }
     return null

@@ -121,6 +121,11 @@ export async function findBackgrounds(
   }
   await yieldToScreen?.()
   spreadColours(cells, backgrounds)
+  // Where a round logo touches the picture's edge, a sliver of the page shows beside it.
+  const page = surfaces.find(({ onEdge }) => onEdge === mostEdge)
+  for (const at of page ? edgeCells(cells.rows) : [])
+    if (backgrounds.borderColours[at] === NONE)
+      backgrounds.borderColours[at] = cells.colours[page!.cells[0]]
   await yieldToScreen?.()
   leaveOutSurroundings(cells, backgrounds)
   return backgrounds

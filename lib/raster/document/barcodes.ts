@@ -61,6 +61,12 @@ function fineBarsAt(ink: Bitmap, row: number): Box | null {
   return { left, top, width: right - left, height: bottom - top }
 }
 
+export function hasFineBarcode(ink: Bitmap): boolean {
+  for (let row = 0; row < ink.rows; row += SHORTEST_BARS)
+    if (fineBarsAt(ink, row)) return true
+  return false
+}
+
 /** One row of the bars, centred and `stretch` times as wide, from the picture itself. */
 function drawBars(
   picture: OpenPicture,

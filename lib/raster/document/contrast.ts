@@ -11,7 +11,7 @@ import type { Size } from "@/lib/raster/picture-rasterizer"
 import { inStrips } from "@/lib/raster/strips"
 
 /** Anything closer than this to its background is grain or a tint. */
-export const FAINTEST = 28
+export const FAINTEST = 32
 
 /** How far colours are from their background. */
 export type Contrast = Size & {

@@ -1,13 +1,15 @@
 import type { YieldToScreen } from "@/lib/clock"
+import { WIDEST_PAPER } from "@/lib/geometry"
 import type { Bitmap } from "@/lib/raster/bitmap"
 import { findBackgrounds } from "@/lib/raster/document/backgrounds"
-import { widenBarcodes } from "@/lib/raster/document/barcodes"
+import { hasFineBarcode, widenBarcodes } from "@/lib/raster/document/barcodes"
 import { dropBlankRows, onOwnLine } from "@/lib/raster/document/blank-rows"
 import { cellsOf, STUDIED_WIDTH } from "@/lib/raster/document/cells"
 import { measureContrast } from "@/lib/raster/document/contrast"
+import { findQrCodes } from "@/lib/raster/document/find-qr-codes"
 import { drawInk } from "@/lib/raster/document/ink"
 import { isDocument } from "@/lib/raster/document/is-document"
-import { findQrCodes, redrawQrCode } from "@/lib/raster/document/qr-codes"
+import { redrawQrCode } from "@/lib/raster/document/redraw-qr-code"
 import type { PictureReader } from "@/lib/raster/picture-reader"
 
 /**
@@ -22,21 +24,25 @@ export async function drawDocument(
 ): Promise<Bitmap | null> {
   const studied = await reader.colours(STUDIED_WIDTH)
   const cells = await cellsOf(studied, yieldToScreen)
-  const codes = await findQrCodes(reader, cells, widthDots, yieldToScreen)
+  // Pictures are stored at this width. At 384, 1 photographed code in 15 is missed.
+  const codes = await findQrCodes(reader, cells, WIDEST_PAPER, yieldToScreen)
   const backgrounds = await findBackgrounds(cells, yieldToScreen)
-  let contrast = await measureContrast(studied, backgrounds, yieldToScreen)
-  if (
+  const contrast = await measureContrast(studied, backgrounds, yieldToScreen)
+  let ink = await drawInk(contrast, yieldToScreen)
+  const isPhoto =
     mayBePhoto &&
     codes.length === 0 &&
-    !isDocument(cells, backgrounds, contrast)
-  )
-    return null
+    !isDocument(cells, backgrounds, contrast) &&
+    !hasFineBarcode(ink)
+  if (isPhoto) return null
 
   if (widthDots !== STUDIED_WIDTH) {
     const pixels = await reader.colours(widthDots)
-    contrast = await measureContrast(pixels, backgrounds, yieldToScreen)
+    ink = await drawInk(
+      await measureContrast(pixels, backgrounds, yieldToScreen),
+      yieldToScreen,
+    )
   }
-  const ink = await drawInk(contrast, yieldToScreen)
   const ownLines = [
     ...widenBarcodes(ink, reader.picture),
     ...codes.flatMap((code) => redrawQrCode(ink, code) ?? []),

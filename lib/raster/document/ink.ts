@@ -6,6 +6,7 @@ import {
   eachCell,
   FAINTEST,
 } from "@/lib/raster/document/contrast"
+import { isOnRuling, isRuled } from "@/lib/raster/document/ruling"
 
 /** Ink begins this far along from the least contrast around a pixel to the most. */
 const INK_SHARE = 0.42
@@ -20,6 +21,7 @@ export async function drawInk(
   const { width, height, ofPixel, least, most } = contrast
   const bitmap = blankBitmap(width, height)
   const { bits } = bitmap
+  const hasRuling = isRuled(contrast)
 
   function draw(
     cell: number,
@@ -48,8 +50,10 @@ export async function drawInk(
           ofPixel[at + 1] +
           ofPixel[at - width] +
           ofPixel[at + width]
-        if (own + (own - around / 4 || 0) >= threshold)
-          bits[at >> 3] |= 0x80 >> (at & 7)
+        // At the picture's edge a neighbour is missing, and the sum is NaN.
+        if (own + (own - around / 4 || 0) < threshold) continue
+        if (hasRuling && isOnRuling(contrast, at)) continue
+        bits[at >> 3] |= 0x80 >> (at & 7)
       }
     }
   }

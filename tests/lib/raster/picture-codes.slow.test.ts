@@ -1,7 +1,6 @@
 import JsBarcode from "jsbarcode"
 import jsQR from "jsqr"
 
-import { sliceRows } from "@/lib/raster/bitmap"
 import { defaultSettings } from "@/lib/settings"
 import {
   codesOn,
@@ -51,6 +50,18 @@ describe("a QR code in a picture scans", () => {
   ])("%s", async (_, background, paint) => {
     const dots = await dotsOf(await sketched(background, 1300, paint))
     expect([scan(dots), ...codesOn(dots)]).toEqual([PAYMENT, PAYMENT])
+  })
+
+  test("beside another of a different size", async () => {
+    const file = await sketched("#121212", 900, (sketch) => {
+      sketch.fill([40, 100, 1072, 700], "#ffffff", 30)
+      sketch.qr(PAYMENT, 100, 170, 560)
+      sketch.qr("https://example.com/menu", 790, 330, 220)
+    })
+    expect(codesOn(await dotsOf(file)).sort()).toEqual([
+      "https://example.com/menu",
+      PAYMENT,
+    ])
   })
 
   test("enlarged, it covers none of the words beside it", async () => {
@@ -111,8 +122,13 @@ describe("a barcode in a picture", () => {
       })
       const paper = await dotsOf(file)
       expect(codesOn(paper)).toEqual([content])
-      const aboveBars = sliceRows(paper, 0, inkOf(paper).bottom - 64)
-      expect(wordsOn(aboveBars)).toEqual(["VOUCHER", "Gate"])
+      // The word beside the bars stays whole, on the line above them.
+      const alone = await sketched(background, 800, (sketch) =>
+        sketch.write("Gate", 850, 420, { size: 70, colour }),
+      )
+      const beside = { left: 280, top: 48, bottom: inkOf(paper).bottom - 64 }
+      const { bitmap } = await draw(alone, "document")
+      expect(inkOf(paper, beside).dots).toBe(inkOf(bitmap).dots)
     })
   })
 
