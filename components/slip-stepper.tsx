@@ -27,9 +27,10 @@ export function SlipStepper({
 }: SlipStepperProps): ReactElement {
   const { t } = useTranslation()
   const back = useLocale().direction === "rtl" ? 1 : 0
+  const place = `${slip + 1}/${slips}`
   const count = (
     <Label variant="control" aria-live="polite" style={LEFT_TO_RIGHT}>
-      {`${slip + 1}/${slips}`}
+      {place}
     </Label>
   )
   return (
@@ -41,7 +42,7 @@ export function SlipStepper({
       />
       {onShowWhole ? (
         <Touchable
-          aria-label={t("preview.showAll")}
+          aria-label={`${t("preview.showAll")}, ${place}`}
           onPress={() => onShowWhole()}
           className="min-w-14 items-center justify-center"
         >

@@ -13,19 +13,6 @@ export function isBlank(text: string): boolean {
   return !VISIBLE.test(text)
 }
 
-const SNIPPET_LENGTH = 60
-
-/** The first line that has text, to stand for the whole in a list. */
-export function firstLine(text: string): string {
-  const line = text
-    .trimStart()
-    .split(/[\r\n]/, 1)[0]
-    .replace(/\s+/g, " ")
-    .trim()
-  if (!exceeds(line, SNIPPET_LENGTH)) return line
-  return `${dropLoneSurrogates(line.slice(0, SNIPPET_LENGTH - 1))}…`
-}
-
 /** Whether a required field may be saved. */
 export function isFilledWithin(text: string, limit: number): boolean {
   return !exceeds(text, limit) && !isBlank(text)

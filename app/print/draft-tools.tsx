@@ -83,7 +83,7 @@ function ImageTools(): ReactElement {
       <UndoButton kind="image" />
       <ToolButton
         icon="trash-outline"
-        label={t("print.clear")}
+        label={t("print.remove")}
         spokenLabel={t("print.removeImage")}
         disabled={isBusy || !hasImage}
         onPress={() => run(() => removeDraftImage(replaceImage))}

@@ -7,7 +7,7 @@ import { closeField } from "@/app/print/typing"
 import { useOptionsInEffect } from "@/app/print/use-options-in-effect"
 import { navigation } from "@/app/routes"
 import { AlignIcon } from "@/components/align-chips"
-import { Label } from "@/components/label"
+import { SizeTool } from "@/components/size-tool"
 import { ToolButton } from "@/components/tool-button"
 import { ToolRow } from "@/components/tool-row"
 import { defaultTextSummary } from "@/lib/slip/default-text-summary"
@@ -36,20 +36,8 @@ export function OptionsRow({ kind }: OptionsRowProps): ReactElement {
   const { fontSize, align } = settings
   return (
     <ToolRow className="px-2 pt-1">
-      <ToolButton
-        className="grow"
-        icon={() => (
-          <Label
-            testID="size-letter"
-            variant="strong"
-            tone="gray"
-            allowFontScaling={false}
-          >
-            {fontSize}
-          </Label>
-        )}
-        label={t("print.option.size")}
-        spokenLabel={`${t("size.label")}: ${t(`size.${fontSize}`)}`}
+      <SizeTool
+        size={fontSize}
         disabled={kind !== "text"}
         onPress={() =>
           change((now) => ({ fontSize: following(FONT_SIZES, now.fontSize) }))
@@ -59,7 +47,7 @@ export function OptionsRow({ kind }: OptionsRowProps): ReactElement {
         className="grow"
         icon={(colour) => <AlignIcon align={align} color={colour} />}
         label={t("print.option.align")}
-        spokenLabel={`${t("align.label")}: ${t(`align.${align}`)}`}
+        spokenLabel={`${t("print.option.align")}: ${t(`align.${align}`)}`}
         disabled={!inEffect.align}
         onPress={() =>
           change((now) => ({ align: following(ALIGNMENTS, now.align) }))

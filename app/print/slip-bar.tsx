@@ -49,15 +49,16 @@ function SlipCaption(): ReactElement | null {
     )
   if (!preview) return null
   const value = Math.round(preview.paper.rows / DOTS_PER_MM)
+  const length = preview.isWhole ? t("common.millimetres", { value }) : "…"
   return (
     <Touchable
-      aria-label={t("preview.showAll")}
+      aria-label={`${t("preview.showAll")}, ${length}`}
       onPress={showWhole}
       className="flex-row items-center gap-1.5 px-3"
     >
       <Icon name="expand-outline" size={16} color={palette.gray[600]} />
       <Label variant="small" tone="gray">
-        {preview.isWhole ? t("common.millimetres", { value }) : "…"}
+        {length}
       </Label>
     </Touchable>
   )

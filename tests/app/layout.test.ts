@@ -162,7 +162,7 @@ test("classes reach the content of scroll views and lists", async () => {
   const { StyleSheet } = load("react-native")
   await launchStyled()
   await type("Text to print", "Line\n".repeat(40))
-  await tap("Preview", "Saved", "Print", "Show the whole slip")
+  await tap("Preview", "Saved", "Print", /^Show the whole slip/)
   const contents = views("RCTScrollView").map(({ props }) =>
     StyleSheet.flatten(props.contentContainerStyle),
   )

@@ -56,7 +56,7 @@ test.describe("acceptance checks", () => {
     await shop.tap("History", "tab")
     const entries = shop.page.getByRole("button", { name: /^Hello/ })
     await expect(entries).toHaveCount(1)
-    await expect(entries).toHaveAccessibleName(/3 copies, Sent$/)
+    await expect(entries).toHaveAccessibleName(/3 copies, .*Sent$/)
   })
 
   test("5. Copies limit", async ({ shop }) => {
@@ -161,8 +161,9 @@ test.describe("acceptance checks", () => {
     await shop.connect()
     for (const days of [3, 1]) {
       await page.clock.setFixedTime(now - days * DAY_MS)
-      await shop.printText(`${days} days ago`)
+      // Setting the clock restarts the page's timers, which the sender goes by.
       await shop.launch()
+      await shop.printText(`${days} days ago`)
     }
     await page.clock.setFixedTime(now)
     await shop.tap("History", "tab")

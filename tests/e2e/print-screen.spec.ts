@@ -44,8 +44,8 @@ test("one screen holds the slip at a readable size, the options in one row, and 
   expect(height / lineHeight).toBeGreaterThan(10)
 
   const options = [
-    shop.control("Font size: Small"),
-    shop.control("Alignment: Left"),
+    shop.control("S Size"),
+    shop.control("Align: Left"),
     shop.control("Date and time", "switch"),
     shop.control("Edit the default text"),
     shop.control("Strict mode", "switch"),
@@ -102,8 +102,8 @@ test("a toast leaves a list's last row in reach", async ({ shop, page }) => {
 test("options that cannot change the slip are dimmed", async ({ shop }) => {
   const enabled = async () => {
     const states = await Promise.all([
-      shop.control(/^Font size/).isEnabled(),
-      shop.control(/^Alignment/).isEnabled(),
+      shop.control("S Size").isEnabled(),
+      shop.control(/^Align/).isEnabled(),
       shop.control("Strict mode", "switch").isEnabled(),
     ])
     return ["size", "align", "strict"].filter((_, at) => states[at])

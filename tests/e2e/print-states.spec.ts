@@ -47,7 +47,7 @@ async function everyState(shop, language, visit) {
     buffer: gradient(384, 300),
   }
   await (await chooser).setFiles(file)
-  await shop.control(t("preview.showAll")).waitFor()
+  await shop.control(new RegExp(`^${t("preview.showAll")}`)).waitFor()
   await visit("image")
 
   await shop.tap(t("kind.text"), "radio")

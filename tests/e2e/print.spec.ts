@@ -82,8 +82,8 @@ test("the preview shows the wraps, the length and the blade that then print", as
     defaultText: "Corner Store",
   })
   await shop.connect()
-  await shop.tap("Font size: Small")
-  await shop.tap("Font size: Medium")
+  await shop.tap("S Size")
+  await shop.tap("M Size")
   await shop.write("1234 5678 9012 3456 7890")
   await expect(shop.preview()).toHaveAccessibleName(
     /Corner Store 1234 5678 9012 3456 7890$/,
@@ -104,7 +104,7 @@ test("the preview shows the wraps, the length and the blade that then print", as
 
 test("a long slip opens in full", async ({ shop, page }) => {
   await shop.write("line\n".repeat(100))
-  await shop.tap("Show the whole slip")
+  await shop.tap(/^Show the whole slip/)
   await expect(
     page
       .getByRole("group", { name: "The slip as it will print" })
@@ -174,7 +174,7 @@ test("a ring on a transparent picture prints on white, and reprints after a rest
   await expect(shop.control(/^Image, /).locator("img")).toBeAttached()
   await shop.tap(/^Image, /)
   await shop.tap(/^Reprint/)
-  await shop.sees("Printed 1 copy")
+  await shop.sees("Printed 1 copy: Image")
   await shop.tap("Print", "tab")
   expect((await shop.paper()).elements).toEqual(paper.elements)
 })
@@ -204,9 +204,7 @@ test("each printer keeps its own paper and cut", async ({ shop }) => {
   }
 })
 
-test("the chosen ESC t number is used", async ({
-  shop,
-}) => {
+test("the chosen ESC t number is used", async ({ shop }) => {
   await shop.connect()
   await shop.tap("Settings", "tab")
   await shop.tap("Code page, 437")

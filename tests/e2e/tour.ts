@@ -69,10 +69,10 @@ export async function tour(shop, language, visit) {
     mimeType: "image/png",
     buffer: gradient(384, 900),
   })
-  await shop.control(t("preview.showAll")).waitFor()
+  await shop.control(startsWith(t("preview.showAll"))).waitFor()
   await shop.control(t("kind.image"), "radio").scrollIntoViewIfNeeded()
   await stop("image")
-  await shop.tap(t("preview.showAll"))
+  await shop.tap(startsWith(t("preview.showAll")))
   await shop.control(t("preview.paper"), "group").waitFor()
   await stop("whole slip")
   await back()
