@@ -82,7 +82,7 @@ test("1,000 mixed prints leave Skia objects, listeners, timers and files level",
     expect(phone.database.rows("SELECT id FROM history")).toHaveLength(
       PRINTS_A_ROUND,
     )
-    await load("@/store/history").clearHistory()
+    await load("@/store/sales").clearHistory()
     printer.tearOff()
     levels.push({
       skiaObjects: phone.skia.liveObjects(),
