@@ -52,7 +52,6 @@ function WaitingButton({ waiting }: WaitingButtonProps): ReactElement {
 function useProgressText({
   entry,
   index,
-  percent,
   waitsForTap,
   pause,
 }: Progress): string {
@@ -67,7 +66,7 @@ function useProgressText({
   const values = { place: (entry?.places[index] ?? 0) + 1, total }
   if (pause) return t("job.paused", { reason: t(`failure.${pause}`) })
   if (waitsForTap) return t(`${unit}.tear`, values)
-  return `${t(`${unit}.printing`, values)} · ${t("job.percent", { percent })}`
+  return t(`${unit}.printing`, values)
 }
 
 type ProgressCardProps = { progress: Progress; waiting: HistoryEntry[] }
@@ -75,14 +74,15 @@ type ProgressCardProps = { progress: Progress; waiting: HistoryEntry[] }
 function ProgressCard({ progress, waiting }: ProgressCardProps): ReactElement {
   const { t } = useTranslation()
   const { pause, percent, waitsForTap } = progress
-  const lines = [useProgressText(progress)]
+  let text = useProgressText(progress)
   if (waiting.length > 0)
-    lines.push(t("job.waiting", { number: waiting.length }))
+    text += `\n${t("job.waiting", { number: waiting.length })}`
+  else if (!pause && !waitsForTap) text += ` · ${t("job.percent", { percent })}`
   return (
     <ToastCard
       icon={pause ? "pause-circle-outline" : "print-outline"}
       hue={pause ? "amber" : "indigo"}
-      text={lines.join("\n")}
+      text={text}
       percent={percent}
     >
       {waiting.length > 0 && <WaitingButton waiting={waiting} />}

@@ -15,7 +15,7 @@ import { saleLog, useSales } from "@/store/sales"
 import { useSettings } from "@/store/settings"
 
 type NextPrint = {
-  /** With the numbers that it would get. */
+  /** With the numbers that it would get: the next, or its unfinished sale's. */
   order: Slip
   /** The last attempt at this content, if its sale stopped with slips left. */
   earlier?: HistoryEntry
@@ -26,14 +26,18 @@ type NextPrint = {
 export function nextPrintOf(content: Content): NextPrint {
   const order = sampleSlip(content)
   const earlier = unfinishedAttemptAt(content, saleLog.state())
+  if (!earlier) return { order, standsIn: false }
   const { nextSlipNumber } = useSettings.getState()
-  if (
-    !earlier ||
-    !canStandIn(order, earlier, saleLog.saleOf(earlier), nextSlipNumber)
-  )
-    return { order, earlier, standsIn: false }
-  const number = earlier.options.number ?? nextSlipNumber
-  return { order: withNumber(order, number), earlier, standsIn: true }
+  return {
+    order: withNumber(order, earlier.options.number ?? nextSlipNumber),
+    earlier,
+    standsIn: canStandIn(
+      order,
+      earlier,
+      saleLog.saleOf(earlier),
+      nextSlipNumber,
+    ),
+  }
 }
 
 /** What a tap on Print would do. */

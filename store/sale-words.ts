@@ -23,6 +23,12 @@ export function nameOf(entry: HistoryEntry): string {
   return words || t(`kind.${kind}`)
 }
 
+/** The override keeps a range in order on a right-to-left phone. */
+export function numberLabel(numbers: string): string {
+  const number = numbers.includes("–") ? `\u202d${numbers}\u202c` : numbers
+  return t("history.number", { number })
+}
+
 /** Like `Slip 17 of 40`. */
 export function placeName(order: Slip, place: number): string {
   const total = allPlaces(order).length
@@ -34,11 +40,12 @@ export function placeName(order: Slip, place: number): string {
 /** What tells the slip from the others on the counter, as it is printed. */
 export function labelsOf(order: Slip, place: number): string[] {
   const { number } = slipsOf(order)[place]
-  const words = isBatch(order) && ownWordsOf(order, place)
-  return [
-    number && t("history.number", { number }),
+  const words = isBatch(order) ? ownWordsOf(order, place) : ""
+  const labels = [
+    number && numberLabel(number),
     words && t("job.quoted", { words }),
-  ].filter((label) => typeof label === "string" && label !== "") as string[]
+  ]
+  return labels.filter(Boolean)
 }
 
 function slipName(order: Slip, place: number): string {

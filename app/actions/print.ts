@@ -5,19 +5,20 @@ import {
   startAttempt,
   wholeOptions,
 } from "@/app/actions/sale-options"
-import { countOf, nameOf } from "@/store/sale-words"
+import { countOf, nameOf, numberLabel } from "@/store/sale-words"
 import { sendOfferingAnyway } from "@/app/actions/send-anyway"
 import { createDoubleTapCheck } from "@/lib/double-tap"
 import { hasSameContent } from "@/lib/sending/history/earlier-sale"
 import type { HistoryEntry } from "@/lib/sending/history/history-entry"
 import type { ComposeTest } from "@/lib/sending/spooler"
+import { usesField } from "@/lib/slip/default-text-fields"
 import type { Content } from "@/lib/slip/slip"
-import { allPlaces } from "@/lib/slip/slips"
+import { numbersOf, slipsOf } from "@/lib/slip/slips"
 import { ask, type Option } from "@/providers/sheet-host"
 import { clock } from "@/services/clock"
 import { entriesUnderWay, useActivity } from "@/store/activity"
 import { translator } from "@/store/language"
-import { newSlip } from "@/store/new-slip"
+import { sampleSlip } from "@/store/new-slip"
 import { nextPrintOf } from "@/store/print-plan"
 import { printContent, printTest } from "@/store/printing"
 import { saleLog } from "@/store/sales"
@@ -35,10 +36,16 @@ function printAnew(content: Content): Promise<HistoryEntry> {
 }
 
 function anewOption(content: Content, earlier: HistoryEntry): Option {
-  const order = newSlip(content)
+  const order = sampleSlip(content)
+  const numbers = usesField(order.options, "no") && numbersOf(slipsOf(order))
   return {
     title: t("job.anew"),
-    hint: countOf(order, allPlaces(order).length),
+    hint: [
+      countOf(order, slipsOf(order).length),
+      numbers && numberLabel(numbers),
+    ]
+      .filter(Boolean)
+      .join(" · "),
     icon: "print-outline",
     onPress: () =>
       startAttempt(`after ${earlier.id}`, () => printAnew(content)),

@@ -6,7 +6,7 @@ import type { Sale } from "@/lib/sending/history/sale"
 import type { Settings } from "@/lib/settings"
 import { numbersOf, slipsOf } from "@/lib/slip/slips"
 import { translator } from "@/store/language"
-import { countOf, nameOf } from "@/store/sale-words"
+import { countOf, nameOf, numberLabel } from "@/store/sale-words"
 
 const { t } = translator
 
@@ -26,8 +26,7 @@ export function factsOf(
     new Set(slips.map(({ content }) => content)).size === 1
   const moment = deviceMoment(new Date(entry.createdAt))
   const details = [
-    // The override keeps a range in order on a right-to-left phone.
-    numbers && t("history.number", { number: `\u202d${numbers}\u202c` }),
+    numbers && numberLabel(numbers),
     writeMoment(moment, timePatternOf(dateFormat), language),
     countOf(entry, entry.places.length),
   ]

@@ -26,6 +26,15 @@ export function slipRanges(text: string): Range[] {
   return ranges.filter(({ start, end }) => !isBlank(text.slice(start, end)))
 }
 
-export function slipTexts(text: string): string[] {
-  return slipRanges(text).map(({ start, end }) => text.slice(start, end))
+/** A tap on Print, a keystroke and a list each ask about one text many times. */
+let last = { text: "", slips: [] as string[] }
+
+export function slipTexts(text: string): readonly string[] {
+  if (text !== last.text) {
+    const slips = slipRanges(text).map(({ start, end }) =>
+      text.slice(start, end),
+    )
+    last = { text, slips }
+  }
+  return last.slips
 }

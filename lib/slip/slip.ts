@@ -3,7 +3,7 @@ import type { Alignment, FontSize } from "@/lib/geometry"
 import { exceeds, LIMITS, MAX_SLIPS } from "@/lib/limits"
 import type { Language } from "@/lib/locales/languages"
 import type { Treatment } from "@/lib/raster/picture"
-import { slipRanges } from "@/lib/slip/cut-lines"
+import { slipTexts } from "@/lib/slip/cut-lines"
 import type { DefaultTextOptions } from "@/lib/slip/default-text-options"
 import { isBlank } from "@/lib/text"
 
@@ -63,7 +63,7 @@ export function refusalOf(
   if (kind === "image") return imagePath ? null : "empty"
   if (exceeds(content, LIMITS[kind])) return `${kind}TooLong`
   if (kind === "qr" || !obeysCutLines) return isBlank(content) ? "empty" : null
-  const { length } = slipRanges(content)
+  const { length } = slipTexts(content)
   if (length === 0) return "empty"
   return length > MAX_SLIPS ? "tooManySlips" : null
 }

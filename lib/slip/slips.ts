@@ -4,7 +4,11 @@ import type { SaleSlip, Slip } from "@/lib/slip/slip"
 import { writeNumber } from "@/lib/slip/slip-number"
 
 /** The content of each slip, before copies are made. More than one is a batch. */
-export function slipBodies({ kind, content, options }: Slip): string[] {
+export function slipBodies({
+  kind,
+  content,
+  options,
+}: Slip): readonly string[] {
   return kind === "text" && options.obeysCutLines
     ? slipTexts(content)
     : [content]

@@ -51,7 +51,7 @@ test("a restart in the middle of a job is asked about, and leaves a failed entry
   await shop.launch()
   await shop.sees("The app was closed while printing")
   await shop.tap("Close")
-  await expect(shop.preview()).toHaveAccessibleName(/No 2 copy 1\/5/)
+  await expect(shop.preview()).toHaveAccessibleName(/No 1 copy 1\/5/)
   await shop.tap("History", "tab")
   await shop.tap(/5 copies, Failed, The app was closed while printing/)
   await expect(shop.control("Print the remaining 4 copies")).toBeVisible()

@@ -184,7 +184,7 @@ describe("Print on a draft whose sale is unfinished", () => {
     await shop.print("Token")
     expect(shop.sheet().offers).toEqual([
       "Print the remaining 1 copy",
-      "Print as new, 1 copy",
+      "Print as new, 1 copy · No. 3",
     ])
   })
 })
