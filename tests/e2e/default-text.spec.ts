@@ -1,6 +1,7 @@
 import jsQR from "jsqr"
 import { toBuffer } from "qrcode"
 
+import { createTranslator } from "@/lib/locales/translator"
 import { PIX, pixFor, UPI } from "@/tests/support/payment-codes"
 
 import { isInked, png } from "./pictures"
@@ -385,10 +386,11 @@ test("the paper and the text stay in sight together in Tamil", async ({
   shop,
 }) => {
   await shop.launchWith({ language: "ta", secondText: "நன்றி" })
-  await shop.tap("அமைப்புகள்", "tab")
-  await shop.tap(/^நிலையான உரை/)
+  const t = createTranslator().getFixedT("ta")
+  await shop.tap(t("tabs.settings"), "tab")
+  await shop.tap(new RegExp(`^${t("defaultText.title")}`))
   const paper = shop.page.getByRole("group").filter({ visible: true }).last()
-  for (const tab of ["மேலே", "கீழே"]) {
+  for (const tab of [t("defaultText.top"), t("defaultText.bottom")]) {
     await shop.tap(tab, "tab")
     const field = shop.page
       .getByRole("textbox")
