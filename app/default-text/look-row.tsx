@@ -5,7 +5,7 @@ import { View } from "react-native"
 import { setSettings } from "@/app/actions/settings"
 import { AlignIcon } from "@/components/align-chips"
 import { BoldIcon } from "@/components/bold-icon"
-import { Label } from "@/components/label"
+import { SizeTool } from "@/components/size-tool"
 import { ToolButton } from "@/components/tool-button"
 import { ToolRow } from "@/components/tool-row"
 import type { DefaultTextKey, Look } from "@/lib/default-text-settings"
@@ -72,29 +72,14 @@ export function LookRow({
 
   return (
     <ToolRow>
-      <ToolButton
-        className="grow"
-        icon={() => (
-          <Label
-            testID="size-letter"
-            variant="strong"
-            tone="gray"
-            allowFontScaling={false}
-          >
-            {look.size}
-          </Label>
-        )}
-        label={t("print.option.size")}
-        spokenLabel={`${t("size.label")}: ${t(`size.${look.size}`)}`}
-        onPress={stepSize}
-      />
+      <SizeTool size={look.size} onPress={stepSize} />
       <ToolButton
         className="grow"
         icon={(color) => (
           <AlignIcon align={look.align ?? printAlign} color={color} />
         )}
         label={t("print.option.align")}
-        spokenLabel={`${t("align.label")}: ${alignName(look.align)}`}
+        spokenLabel={`${t("print.option.align")}: ${alignName(look.align)}`}
         onPress={chooseAlign}
       />
       {toggle("bold", (color) => (

@@ -50,8 +50,8 @@ export function SlipNumberCard({
   return (
     <SectionCard>
       <View className="gap-1 p-3">
-        <View className="flex-row items-end gap-2">
-          <View className="flex-1">
+        <View className="flex-row flex-wrap items-end gap-2">
+          <View className="grow-[9] basis-40">
             <TextField
               label={t("defaultText.nextNumber")}
               value={typed ?? stored}
@@ -61,7 +61,7 @@ export function SlipNumberCard({
             />
           </View>
           <Button
-            className="max-w-36"
+            className="grow"
             label={t("defaultText.setNumber")}
             disabled={!counter || isBusy}
             onPress={() => run(setCounter)}

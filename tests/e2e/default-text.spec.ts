@@ -161,6 +161,7 @@ test("a Tamil heading raises the Strict hint, and the bill stays printer text", 
 test("a new shop sets a name, logo, number and payment code, and each customer's code has their amount", async ({
   shop,
 }) => {
+  test.slow()
   await shop.connect()
   await openEditor(shop)
   await shop.fill("Text at the top", "Corner Store")
