@@ -13,6 +13,7 @@ import { resetSettings } from "@/store/settings"
 export async function eraseAllData(): Promise<void> {
   await printerQueue.release()
   await emptyDatabase()
+  printerQueue.forgetPrinters()
   await forgetSales()
   await Promise.all([
     forgetSocketKinds(),

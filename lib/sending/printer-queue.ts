@@ -57,6 +57,8 @@ export type PrinterQueue = {
   /** Switches printers once the queue is empty, and back if that fails. */
   pick(device: Device): Promise<"connected" | "failed" | "replaced">
   release(): Promise<void>
+  /** For Clear all data: drops what was learned about every printer. */
+  forgetPrinters(): void
   /** For launch and each return to the foreground: one silent attempt. */
   wake(lastPrinter: Device | null): Promise<void>
   enqueue<T>(task: Task<T>, options?: SendOptions): Promise<T>
@@ -161,6 +163,7 @@ export function createPrinterQueue(ports: PrinterQueuePorts): PrinterQueue {
 
   return {
     pick,
+    forgetPrinters: () => learnedByAddress.clear(),
     isReady: async () => (await connection.settled()).status === "connected",
     printerName() {
       const state = connection.state()
