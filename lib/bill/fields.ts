@@ -5,7 +5,7 @@ import {
   isBare,
   isQuantity,
 } from "@/lib/markup/amounts"
-import { cleanForLayout, isSimple } from "@/lib/markup/clean-text"
+import { cleanForLayout } from "@/lib/markup/clean-text"
 import { currencyCode } from "@/lib/markup/currencies"
 import { type Line, sliceLine, textOf } from "@/lib/markup/line"
 import { type LineSize, readMarkers } from "@/lib/markup/markers"
@@ -187,10 +187,11 @@ export function readFields(padded: Line, size: LineSize = "normal"): TypedLine {
 }
 
 /** One for each of the text's `sourceLines`. */
-export function readLines(text: string): TypedLine[] {
-  const clean = isSimple(text) ? String : cleanForLayout
+export function readLines(text: string, isClean = false): TypedLine[] {
   return sourceLines(text).map((source) => {
-    const { line, size } = readMarkers(clean(source.text))
+    const { line, size } = readMarkers(
+      isClean ? source.text : cleanForLayout(source.text),
+    )
     return readFields(line, size)
   })
 }

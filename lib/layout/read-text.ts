@@ -29,9 +29,10 @@ export const AS_TYPED: ReadingOptions = { tidy: false, findsPriceLists: false }
  * so they are read only if the paper is narrower.
  */
 function paddedWidth(text: string, lines: string[]): number {
-  if (/[\t*_~^|]| $/m.test(text)) return 0
   const width = lines.find((line) => line.trim().includes("   "))?.length ?? 0
+  if (width === 0 || /[\t*_~^|]/.test(text) || !isSimple(text)) return 0
   const isSettled = (line: string): boolean => {
+    if (line.endsWith(" ")) return false
     if (line.length >= width) return line.length === width
     const typed = readFields(line)
     return !typed.isRule && typed.fields.length < 2 && !endsInLooseNumber(typed)
@@ -44,7 +45,7 @@ function tidied(
   style: TextStyle,
   findsPriceLists: boolean,
 ): TextualPart[] {
-  const lines = readLines(text)
+  const lines = readLines(text, true)
   for (const line of lines) {
     if (line.size === "large" && style.size === "L") line.size = "normal"
   }
@@ -58,16 +59,16 @@ export function readText(
   style: TextStyle,
   { tidy, findsPriceLists }: ReadingOptions,
 ): TextualPart[] {
-  const text = cleanForLayout(pasted).replace(/\n$/, "")
+  const clean = cleanForLayout(pasted)
+  const text = clean.endsWith("\n") ? clean.slice(0, -1) : clean
   const lines = text.split("\n")
-  const isOnGrid = isSimple(text)
   const asTyped = (): TextualPart[] => [textPart(lines, style, tidy)]
   if (!tidy)
-    return isOnGrid
+    return isSimple(text)
       ? asTyped()
       : joinText(readAsTyped(lines.map(toLine), style))
 
-  const width = (isOnGrid && paddedWidth(text, lines)) || Infinity
+  const width = paddedWidth(text, lines) || Infinity
   return spaced(width, style, asTyped, () =>
     tidied(text, style, findsPriceLists),
   )

@@ -39,6 +39,7 @@ const MULTIPLE = `(?:${Object.keys(MULTIPLES).join("|")})\\.?`
 const numberGroupedBy = (spaces: string): string =>
   `(?:${D}{1,3}(?:,${D}{2})*(?:[.,'’٬，${spaces}]${D}{3})+|${D}+)(?:[.,٫．]${D}{1,3})?`
 const NUMBER = numberGroupedBy("\\xa0 ")
+/** A multiple, a word that may be a currency, and the likes of `/-`. */
 const SUFFIX = `(${SPACE}?${MULTIPLE}(?![a-zа-я]))?(${SPACE}*[^\\s${DIGITS.join("")}/,)=-]{1,8}?)??([/,.]-|/=)?`
 
 const ending = (number: string): RegExp =>
@@ -47,7 +48,7 @@ const ENDING = {
   spaced: ending(NUMBER),
   unspaced: ending(numberGroupedBy("\\xa0")),
 }
-const LAST_WORD = /[^\s\d.(:=\-][^\s\d(:=\-]*\s*$/
+const UP_TO_LAST_WORD = /^.*(?:[\s\d(:=-]|\.\.)/
 const SIGN = new RegExp(`(?:^|[\\s.:=(])(${MINUS}|\\+)$`)
 const ANY_MINUS = new RegExp(`^${MINUS}$`)
 
@@ -67,10 +68,13 @@ const LONGEST_PREFIX = 12
 /** The currency that ends at `end`, or "". */
 function prefixBefore(text: string, end: number): string {
   const before = text.slice(Math.max(0, end - LONGEST_PREFIX), end)
-  const word = LAST_WORD.exec(before.replace(/.*\.\./, ""))?.[0] ?? ""
-  if (currencyCode(word.trimEnd())) return word
+  const trimmed = before.trimEnd()
+  const word = trimmed.replace(UP_TO_LAST_WORD, "")
   // A symbol needs no space before it.
-  return /[$£¥₠-⃀฿৳￥]\s*$/.exec(word)?.[0] ?? ""
+  const symbol = /[$£¥₠-⃀฿৳￥]/.test(word.slice(-1)) ? word.slice(-1) : ""
+  const sign = currencyCode(word) ? word : symbol
+  const spaces = before.slice(trimmed.length)
+  return sign && !spaces.includes("\t") ? sign + spaces : ""
 }
 
 /**
@@ -89,7 +93,6 @@ export function amountBefore(
   const suffix = multiple + unit + dash
   if (unit && !currencyCode(unit.trim())) return null
   if (CODE.test(withLatinDigits(number))) return null
-
   if (closing === "-" && DIGITS_ALONE.test(number)) return null
 
   let start = end - number.length - suffix.length - closing.length

@@ -11,7 +11,9 @@ import type { TextPart } from "@/lib/layout/parts"
 function wrapPlain(lines: string[], part: TextPart, columns: number): Placed {
   return {
     kind: "text",
-    lines: lines.flatMap((line) => wrapText(line, columns, part.tidy).lines),
+    lines: lines.flatMap((line) =>
+      line.length <= columns ? line : wrapText(line, columns, part.tidy).lines,
+    ),
     style: part.style,
   }
 }

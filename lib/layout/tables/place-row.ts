@@ -36,6 +36,7 @@ function widthOfFieldLine(fieldLine: FieldLine): number {
 function wrap(field: Line, room: number, layout: TableLayout): Wrapped {
   const { setter, table } = layout
   if (setter.isPlain(field)) {
+    if (field.length <= room) return { fieldLines: [field], isCut: false }
     const { lines, isCut } = wrapText(field, room, true)
     return { fieldLines: lines, isCut }
   }
