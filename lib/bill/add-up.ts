@@ -1,18 +1,14 @@
 import type { Big } from "big.js"
 
-import { ZERO } from "@/lib/bill/arithmetic"
-import { corrected } from "@/lib/bill/correction"
+import { type Working, ZERO } from "@/lib/bill/arithmetic"
 import type { Entry } from "@/lib/bill/entries"
 import { readLines } from "@/lib/bill/fields"
 import { type BillModel, readModel } from "@/lib/bill/model"
 import { writeAmount } from "@/lib/bill/notation"
-import {
-  type AddUpRefusal,
-  findObstacle,
-  type Obstacle,
-} from "@/lib/bill/obstacles"
-import { BALANCES, SUMMED, TOTALS } from "@/lib/bill/roles"
+import type { AddUpRefusal, Obstacle } from "@/lib/bill/obstacles"
+import { ADJUSTMENTS, BALANCES, SUMMED, TOTALS } from "@/lib/bill/roles"
 import { paidOf } from "@/lib/bill/totals"
+import { judge } from "@/lib/bill/verdict"
 import { type BillLanguage, VOCABULARY } from "@/lib/bill/vocabulary"
 import {
   newLine,
@@ -64,14 +60,16 @@ function isEmpty({ amounts, added }: Edits): boolean {
   return amounts.length + added.length === 0
 }
 
-function editsOf(model: BillModel): Edits {
+function editsOf(model: BillModel, { lines, sum: total }: Working): Edits {
   const { entries } = model
-  const { lines, total } = corrected(model)
   const amounts = lines
     .filter(({ isChanged }) => isChanged)
     .map(({ entry, value }): [Entry, Big] => [entry, value])
   const added: Edits["added"] = []
-  const last = lines[lines.length - 1].entry
+  const { entry: last } =
+    lines.findLast(
+      ({ entry, value }) => !ADJUSTMENTS.includes(entry.role) || !value.eq(0),
+    ) ?? lines[0]
   if (last.role !== "total")
     added.push({ after: last, name: "total", value: total })
 
@@ -162,15 +160,17 @@ function refusal({ lines }: BillModel, { reason, at }: Obstacle): AddedUp {
  */
 export function addUp(text: string, language: Language): AddedUp {
   const model = readModel(readLines(text))
-  const obstacle = findObstacle(model)
-  if (obstacle) return refusal(model, obstacle)
-  const edits = editsOf(model)
+  const verdict = judge(model)
+  if (verdict.kind === "refused") return refusal(model, verdict.obstacle)
+  if (verdict.kind === "finished") return { ok: true, text }
+  const edits = editsOf(model, verdict.working)
   if (isEmpty(edits)) return { ok: true, text }
 
   // The new amounts can change how a doubtful line reads. Then it was too odd.
   const result = edited(text, model, edits, language)
   const again = readModel(readLines(result))
-  const left = findObstacle(again) ? null : editsOf(again)
+  const second = judge(again)
+  const left = second.kind === "worked" ? editsOf(again, second.working) : null
   if (left && isEmpty(left) && left.total.eq(edits.total))
     return { ok: true, text: result }
   const { at } = edits.amounts[0]?.[0] ?? edits.added[0].after

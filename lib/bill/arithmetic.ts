@@ -32,13 +32,15 @@ export function isRoundedFrom(total: Big, sum: Big): boolean {
   return isWhole || (off.abs().lte(step.div(2)) && off.abs().lte(sum.div(100)))
 }
 
-/** A difference of just one item's amount is a line that was added later. */
+/** A difference of just one line's amount is a line that was added later. */
 export function isTotalOf(total: Big, sum: Big, lines: Worked[]): boolean {
   if (!isRoundedFrom(total, sum)) return false
   const off = sum.minus(total)
   return (
     off.times(50).lte(sum.abs()) ||
-    !lines.some(({ entry, value }) => entry.role === "item" && value.eq(off))
+    !lines.some(
+      ({ entry, value }) => SUMMED.includes(entry.role) && value.eq(off),
+    )
   )
 }
 

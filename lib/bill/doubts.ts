@@ -22,6 +22,7 @@ const POSTCODE = /^\d{3,}(?!00|50|99)\d\d$/
 const LONG_CODE =
   /\d{7}|[A-Z]\d{4}[A-Z]|\d{3}-\d{3}|[*•xX]{3} ?\d|@\w+\.|www\.|https?:/
 
+const HAS_PRICE = /\s\d+[.,]\d\d(?:\s(?![ap]m)|$)/i
 const SIGNED = /[#№]\s*$/
 
 /** Whether its digits are surely no price: a date, a time or a numbered thing. */
@@ -34,8 +35,8 @@ export function isNumberExplained(
     const latin = withLatinDigits(text.trim())
     const words = wordsOf(latin)
     return (
-      DATE_OR_TIME.test(latin) ||
-      LONG_CODE.test(latin) ||
+      ((DATE_OR_TIME.test(latin) || LONG_CODE.test(latin)) &&
+        !HAS_PRICE.test(latin)) ||
       endsInCode(latin) ||
       /^\(.*\)$|#\d+$/.test(latin) ||
       has(words.slice(0, 1), "numbered", "numberSign", "time") ||

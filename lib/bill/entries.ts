@@ -152,7 +152,11 @@ function readEntry(
     /%\W*off\W*$|\s-[\d.,]+ ?%$/i.test(latin)
   )
     entry.role = "discount"
-  if (entry.role === "tax" && has(wordsOf(text), "included"))
+  if (
+    (entry.role === "tax" || (entry.role === "item" && rate && !price)) &&
+    has(wordsOf(text), "included") &&
+    entry.otherRole !== "total"
+  )
     entry.role = "aside"
   if (figures) return { ...entry, doubt: doubtOf(entry, text) }
 

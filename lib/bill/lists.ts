@@ -3,7 +3,7 @@
 import type { Doubt } from "@/lib/bill/doubts"
 import type { Entries, Entry } from "@/lib/bill/entries"
 import { hasFigures, type TypedLine } from "@/lib/bill/fields"
-import { TOTALS } from "@/lib/bill/roles"
+import { SUMMED, TOTALS } from "@/lib/bill/roles"
 import { has } from "@/lib/bill/words"
 import { isBare } from "@/lib/markup/amounts"
 
@@ -53,13 +53,17 @@ function namesOfRows(
 const DASH = /^ ?[-–—] ?$/
 
 /**
- * "Card" with items under it is an item too, and an amount that stands under a
+ * "Card" with items under it may be an item too. An amount that stands under a
  * greeting below the total is none.
  */
 function withRolesByPlace(lines: TypedLine[], entries: Entry[]): Entry[] {
   const totals = entries.filter(({ role }) => TOTALS.includes(role))
   const lastItem = entries.findLast(
-    ({ role, at }) => role === "item" && at < (totals[0]?.at ?? Infinity),
+    ({ role, at, doubt }) =>
+      role === "item" &&
+      !doubt &&
+      lines[at].size === "normal" &&
+      at < (totals[0]?.at ?? Infinity),
   )
   const last = totals.findLast(({ role }) => role === "total")
   const priced = new Set(entries.map(({ at }) => at))
@@ -75,7 +79,7 @@ function withRolesByPlace(lines: TypedLine[], entries: Entry[]): Entry[] {
       !has(words, "paid") &&
       at < (lastItem?.at ?? 0)
     )
-      return { ...entry, role: "item" }
+      return { ...entry, doubt: "unclear" }
     const isFoot =
       foot >= 0 &&
       at > foot &&
@@ -100,6 +104,7 @@ export function inContext(lines: TypedLine[], alone: Entries): Entries {
   const countsInThousands =
     decimals === 0 && (group === "." || /rb|ribu|k$/i.test(suffix))
   const [first, second, third] = items
+  const hasNames = items.some(({ label }) => label.trim() !== "")
   const priced = new Set(read.entries.map(({ at }) => at))
   const isWords = (at: number): boolean =>
     !priced.has(at) && lines[at]?.fields.length === 1
@@ -109,10 +114,11 @@ export function inContext(lines: TypedLine[], alone: Entries): Entries {
     const { doubt, at, typed } = entry
     if (DASH.test(gapOf(entry)) && hasDashes)
       return doubt === "unclear" ? null : doubt
-    if (names.has(at) && !isNameless(entry) && !hasFigures(lines[at]))
-      return doubt ?? "counted"
     if (doubt === "unclear" || doubt === "skipped" || isSure(entry))
       return doubt
+    // A large number is an order's or a token's.
+    if (lines[at].size !== "normal") return "skipped"
+    if (hasNames && entry.label.trim() === "") return "unclear"
     // Alone, `AB-120` is a code.
     if (gapOf(entry) === "-") return "unclear"
     if (countsInThousands && typed?.lt(100))
@@ -130,11 +136,16 @@ export function inContext(lines: TypedLine[], alone: Entries): Entries {
 
   const entries = read.entries.map((entry) => {
     const { role, typed } = entry
+    const isName =
+      names.has(entry.at) &&
+      !isNameless(entry) &&
+      (!hasFigures(lines[entry.at]) || !isSure(entry))
+    const doubt = role === "item" ? doubtOf(entry) : entry.doubt
     const isPositive = isMinusADash && (role === "item" || role === "total")
     return {
       ...entry,
       typed: typed && isPositive ? typed.abs() : typed,
-      doubt: role === "item" ? doubtOf(entry) : entry.doubt,
+      doubt: doubt ?? (isName && SUMMED.includes(role) ? "counted" : null),
     }
   })
   return { ...read, entries }

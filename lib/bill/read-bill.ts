@@ -2,12 +2,12 @@ import type { Big } from "big.js"
 import QuickLRU from "quick-lru"
 
 import { addUp } from "@/lib/bill/add-up"
-import { corrected } from "@/lib/bill/correction"
 import { readLines } from "@/lib/bill/fields"
 import { type BillModel, readModel } from "@/lib/bill/model"
 import { writeAmount } from "@/lib/bill/notation"
-import { currenciesOf, findObstacle } from "@/lib/bill/obstacles"
-import { dueOf, isDisputed, totalOf } from "@/lib/bill/totals"
+import { currenciesOf } from "@/lib/bill/obstacles"
+import { dueOf, totalOf } from "@/lib/bill/totals"
+import { judge } from "@/lib/bill/verdict"
 import { currencyCode } from "@/lib/markup/currencies"
 
 export type Money = {
@@ -58,13 +58,15 @@ function billOf(text: string): Bill {
       ),
       plain: value.toFixed(notation.decimals),
     }
-  const obstacle = findObstacle(model)
-  const sum = obstacle ? null : corrected(model).total
-  const differs = sum !== null && isDisputed(model, sum)
+  const verdict = judge(model)
+  const differs = verdict.kind === "worked" && verdict.isDisputed
   // A dispute comes with an offer to correct it, so Add up must be able to.
   const isWrong = differs && addUp(text, "en").ok
   let total = isWrong ? totalLine!.typed : null
-  if (!differs) total = totalOf(model, obstacle)
+  if (!differs)
+    total = totalOf(model, verdict.kind === "refused" ? verdict.obstacle : null)
+  let sum = verdict.kind === "finished" ? total : null
+  if (verdict.kind === "worked") sum = verdict.working.sum
   return {
     total: money(total),
     due: money(total && !isWrong ? dueOf(model, total) : null),

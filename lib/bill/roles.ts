@@ -25,6 +25,7 @@ export const BALANCES: Role[] = ["change", "due", "balance"]
 
 const ROLES: Partial<Record<WordKind, Role>> = {
   discount: "discount",
+  deduction: "discount",
   tax: "tax",
   charge: "charge",
   rounding: "rounding",
@@ -99,7 +100,9 @@ export function nameRole(words: Word[], hasRate: boolean): Naming {
   const isSure =
     words.every(({ kind }) => kind !== null) ||
     (hasRate && role !== "paid" && (isFirst || isLast) && words.length < 6) ||
-    (role === "discount" && (isFirst || isLast) && !has(words, "after")) ||
+    (role === "discount" &&
+      (isLast || words[0].kind === "discount") &&
+      !has(words, "after")) ||
     (role === "tax" && isLast && !has(words, "after", "before"))
   return isSure ? { role, otherRole: null } : { role: "item", otherRole: role }
 }

@@ -68,7 +68,7 @@ function roleAboveTotal(entry: Entry, above: Above, isLast: boolean): Role {
     return "due"
   // "Total incluslve of tax" or "After rounding" is known by its amount.
   const mayBeTotal =
-    role === "rounding" || (role === "tax" && has(words, "total"))
+    role === "rounding" || (role === "tax" && has(words, "total", "subtotal"))
   if (mayBeTotal && typed?.eq(sum) && !sum.eq(0)) return "total"
   if (!typed || (role !== "item" && !otherRole)) return role
   const isSetOff = last !== null && last.at < entry.at - 1
@@ -158,7 +158,11 @@ export function settleRoles(read: Entry[], taxTable: number): Entry[] {
     if (entry.at > end) role = roleAfterPayment(entry, above)
     else if (!isIncluded)
       role = roleAboveTotal(entry, above, entry.at > lastTotal)
-    const settled = { ...entry, role }
+    const settled = {
+      ...entry,
+      role,
+      doubt: role === "total" && entry.role === "item" ? null : entry.doubt,
+    }
     if (role !== "aside") goPast(settled, above)
     return settled
   })

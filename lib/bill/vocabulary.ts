@@ -6,6 +6,8 @@ export type WordKind =
   | "total"
   | "subtotal"
   | "discount"
+  /** A discount, except at the start of a name: "Disc brake". */
+  | "deduction"
   | "tax"
   | "charge"
   | "rounding"
@@ -46,7 +48,8 @@ export const VOCABULARY = {
     total:
       "Total, tot, ttl, sum, grand total, net amount, net amt, nett, bill amount, payable, to pay, to be paid",
     subtotal: "subtotal, sub total, sub tot, gross amount, taxable",
-    discount: "discount, discounts, disc, less, rebate, coupon",
+    discount: "discount, discounts, rebate",
+    deduction: "disc, less, coupon",
     tax: "tax, taxes, vat, gst, cgst, sgst, igst, utgst, sst, hst, cess",
     charge: "service, serv, svc, charge, charges, fee, tip, gratuity, delivery",
     rounding: "rounding, round off, roundoff, rounded off, round, rnd",
@@ -58,7 +61,7 @@ export const VOCABULARY = {
     balance: "balance, bal",
     aside:
       "items, item, count, points, point, saving, savings, saved, weight, hours",
-    included: "incl, inc, included, includes, including, inclusive",
+    included: "incl, inc, include, included, includes, including, inclusive",
     after: "after, with, rounded",
     before: "before, excl, excluding, excluded, exclusive, without",
     filler:
