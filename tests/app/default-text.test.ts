@@ -13,7 +13,11 @@ import {
   type,
 } from "@/tests/support/phone-app"
 import { installFormat } from "@/tests/support/released-data"
-import { cachedFiles, keptImages } from "@/tests/support/stored-data"
+import {
+  cachedFiles,
+  keptImages,
+  storeValue,
+} from "@/tests/support/stored-data"
 
 const settings = () => load("@/store/settings").useSettings.getState()
 
@@ -106,11 +110,11 @@ test("a logo that was photographed while Android closed the app is kept", async 
 })
 
 test("a stored UPI ID can be made a payment code, which a failed write does not lose", async () => {
-  await launch()
-  await load("@/store/settings").changeSettings({
+  storeValue("settings", {
     defaultText: "*Corner Store*",
     defaultTextQr: "corner@okbank",
   })
+  await launch()
   await tap("More options", "Edit the default text", "Make it a payment code")
   phone.faults.add("values.write")
   await tap("Use this code")

@@ -42,7 +42,7 @@ test.each(["top", "bottom"])(
     })
     const current = await pick("defaultText")
     expect(keptImages().sort()).toEqual([old, current].sort())
-    await load("@/store/history").clearHistory()
+    await load("@/store/sales").clearHistory()
     expect(keptImages()).toEqual([current])
   },
 )
