@@ -64,13 +64,26 @@ export function columnsIn(text: string): Word[] {
 }
 
 /** Under `Qty Rate Amount`, a row of two numbers still lacks its amount. */
-function withColumns(text: string, figures: Figures): Figures {
+function withColumns(
+  text: string,
+  figures: Figures,
+  heading: Heading,
+): Figures {
   const { amount, factors } = figures
-  if (!amount || factors) return figures
+  if (
+    !amount ||
+    factors ||
+    !/^quantity,price,(amount|total)$/.test(heading.kinds)
+  )
+    return figures
   const [price, quantity] = numbersBefore(text, amount, 2)
   if (!price) return figures
-  return quantity
-    ? { ...figures, factors: [quantity, price] }
+  if (quantity) return { ...figures, factors: [quantity, price] }
+  const isInLastCell =
+    heading.tabs > 0 &&
+    text.slice(0, amount.start).split("\t").length > heading.tabs
+  return isInLastCell
+    ? figures
     : { ...figures, amount: null, factors: [price, amount] }
 }
 
@@ -167,21 +180,28 @@ function readEntry(
   return (rate ? takesRate : isBlank) ? entry : null
 }
 
+/** The heading that a line stands under. */
+type Heading = { kinds: string; tabs: number }
+
 export function readEntries(
   lines: TypedLine[],
   groupsBySpace: boolean,
 ): Entries {
-  let hasRates = false
+  const headings: Heading[] = []
   let taxTable = Infinity
-  const all = lines.map(({ text }, at) => {
+  const all = lines.map(({ text, tabs }, at) => {
     const figures = readFigures(text, groupsBySpace)
-    if (figures) return hasRates ? withColumns(text, figures) : figures
-    const columns = columnsIn(text).map(({ kind }) => kind)
-    if (columns.length > 0)
-      hasRates = /^quantity,price,(amount|total)$/.test(columns.join())
-    if (columns.includes("tax") && has(wordsOf(text).slice(0, 1), "tax"))
+    const kinds = figures
+      ? ""
+      : columnsIn(text)
+          .map(({ kind }) => kind)
+          .join()
+    headings[at] = kinds
+      ? { kinds, tabs }
+      : (headings[at - 1] ?? { kinds, tabs })
+    if (kinds.includes("tax") && has(wordsOf(text).slice(0, 1), "tax"))
       taxTable = at
-    return null
+    return figures && withColumns(text, figures, headings[at])
   })
   const isMoney = (figures: Figures | null, at: number): figures is Figures =>
     figures !== null && !isNumberExplained(lines[at].text, figures)
@@ -205,7 +225,14 @@ export function readEntries(
     } else if (strike === "whole") {
       entries.push({ ...entry, role: "struck", otherRole: null })
     } else {
-      entries.push(strike === "part" ? { ...entry, doubt: "unclear" } : entry)
+      // Under `Qty Price`, the price may be of one or of all.
+      const mayBeEach =
+        headings[at].kinds === "quantity,price" &&
+        entry.role === "item" &&
+        entry.count > 1
+      entries.push(
+        strike === "part" || mayBeEach ? { ...entry, doubt: "unclear" } : entry,
+      )
     }
   })
   return { entries, notation, unread, taxTable }

@@ -104,7 +104,13 @@ function productBefore(
     loneAmountBefore(text, end, groupsBySpace) ??
     loneAmountBefore(text, end - unit.length, groupsBySpace)
   const first = second && factorBefore(text, second, groupsBySpace)
-  return first && [first, second]
+  // A third factor makes it a size, or more than can be told.
+  const isThird =
+    first &&
+    /\d\s?[x×*х]\s?$/i.test(
+      text.slice(Math.max(0, first.start - 4), first.start),
+    )
+  return first && !isThird ? [first, second] : null
 }
 
 function figuresBefore(

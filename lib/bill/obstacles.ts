@@ -82,11 +82,12 @@ function isOddProduct(entry: Entry): boolean {
   return factorBetween(typed, product.value) > 2 && !isOldQuantity
 }
 
-/** A last line that equals three or more above it may be a misspelt total. */
+/** A last line that equals those above it, hardly by chance, may be a total. */
 function unnamedTotal(items: Entry[]): Entry | undefined {
   const values = items.map(({ typed, product }) => typed ?? product!.value)
   const last = values.pop()
-  return values.length > 2 && last?.eq(sumOf(values))
+  return values.length > (last?.round().eq(last) ? 2 : 1) &&
+    last?.eq(sumOf(values))
     ? items[items.length - 1]
     : undefined
 }

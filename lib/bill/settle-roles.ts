@@ -64,6 +64,10 @@ function roleAboveTotal(entry: Entry, above: Above, isLast: boolean): Role {
     }
     return (total && isLast) || !typed ? role : "item"
   }
+  // Nobody hands over 4421, so those are a card's last digits.
+  const isCardEnding =
+    /^\d{3}[1-46-9]$/.test(entry.amount?.number ?? "") && typed!.gt(sum.plus(1))
+  if (role === "paid" && isCardEnding && !has(words, "paid")) return "aside"
   if (role === "total" && paid?.gt(0) && typed?.eq(sum.minus(paid)))
     return "due"
   // "Total incluslve of tax" or "After rounding" is known by its amount.
@@ -75,6 +79,14 @@ function roleAboveTotal(entry: Entry, above: Above, isLast: boolean): Role {
   if (isSetOff && entry.label.trim() === "" && !entry.product && typed.eq(sum))
     return "total"
 
+  if (
+    role === "aside" &&
+    isLast &&
+    !total &&
+    typed.eq(sum) &&
+    has(words, "total")
+  )
+    return "total"
   if (otherRole && TOTALS.includes(otherRole)) {
     if (otherRole === "total" && has(words.slice(0, 1), "total") && isLast)
       return "total"

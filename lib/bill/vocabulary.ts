@@ -70,7 +70,7 @@ export const VOCABULARY = {
     price: "rate, price, mrp, unit, each",
     amount: "amount, amt",
     numberSign:
-      "no, nos, nr, num, number, id, code, ref, pincode, zip, otp, ending",
+      "no, nos, nr, num, number, id, code, ref, pincode, zip, otp, password, ending",
     numbered:
       "bill, invoice, inv, order, receipt, token, counter, till, pax, guests, page, step, flat, floor, block, plot, sector, phase, ward, shop, stall, house, apt, ph, tel, mob, call, size, age, date, year",
     thing: "table, room, seat, door, gate, phone, mobile, pin",

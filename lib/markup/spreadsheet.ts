@@ -11,6 +11,7 @@ export type SourceLine = {
 
 const LINE_BREAK = /(\r\n?|[\n\v\f\u0085\u2028\u2029])/
 const OPENS_QUOTE = /(?:^|\t)"/
+const ALL_QUOTED = /^(?:"[^"\t]*")?(?:\t(?:"[^"\t]*")?)+$/
 const MARKDOWN_RULE = /^\|? *:?-+:? *(?:\| *:?-+:? *)+\|?$/
 const MOST_LINES_IN_A_ROW = 12
 
@@ -34,7 +35,7 @@ function parseRow(lines: SourceLine[]): string[] | null {
   return errors.length === 0 ? data[0] : null
 }
 
-/** A spreadsheet quotes only the cells that need it. Other quotes were typed. */
+/** A spreadsheet quotes the cells that need it, or all. Other quotes were typed. */
 function joinQuoted(lines: SourceLine[]): SourceLine[] {
   const rows: SourceLine[] = []
   for (let at = 0; at < lines.length; at++) {
@@ -42,7 +43,11 @@ function joinQuoted(lines: SourceLine[]): SourceLine[] {
     const cells =
       OPENS_QUOTE.test(line.text) &&
       parseRow(lines.slice(at, at + MOST_LINES_IN_A_ROW))
-    if (!cells || cells.length < 2 || !/["\n\t]/.test(cells.join(""))) {
+    if (
+      !cells ||
+      cells.length < 2 ||
+      !(ALL_QUOTED.test(line.text) || /["\n\t]/.test(cells.join("")))
+    ) {
       rows.push(line)
       continue
     }
