@@ -126,6 +126,18 @@ test("Bold and Larger take the selection or the last line, and the caret follows
   expect(draft()).toBe("Pay by Friday\n^Token^\nWait")
 })
 
+test("the default text's Insert goes in at Android's caret, and moves it", async () => {
+  storeValue("settings", { defaultText: "Shop" })
+  await launch()
+  await tap("More options", "Edit the default text")
+  const field = androidField("Text at the top")
+  // Android reports nothing for a first tap that leaves the caret at the start.
+  await field.tapAt(0)
+  await tap("Insert", /^Time/)
+  await field.press("!")
+  expect(field.text()).toMatch(/^\{time\}\s*!\s*Shop$/)
+})
+
 describe("Undo", () => {
   const loadText = (content) =>
     happen(() =>

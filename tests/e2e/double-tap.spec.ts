@@ -274,6 +274,7 @@ test.describe("taps 100 to 400 ms apart", () => {
     await open("Print next")
     await answer("Close")
     await open("Print 3 copies")
+    await open(/^Print as new/)
     await tap(/^Print anyway/)
     await shop.sees("The printer is out of paper")
     await answer("Close")
@@ -291,7 +292,7 @@ test.describe("taps 100 to 400 ms apart", () => {
     let choosers = 0
     page.on("filechooser", () => choosers++)
     await shop.launchWith({ defaultText: "No {no}", nextSlipNumber: 50 })
-    await shop.tap("Edit the default text")
+    await shop.option("Edit the default text")
     for (const [reply, number] of [
       ["Cancel", 50],
       ["Use the lower number", 7],
