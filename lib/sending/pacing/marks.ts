@@ -20,7 +20,7 @@ type Expected = { piece: Timed; onMark(): void }
 /** Matches each mark to the piece that it was asked behind. */
 export type Marks = {
   /** Asks whether the printer answers at all. It moves no paper. */
-  probe(): Promise<void>
+  probe(): Promise<unknown>
   areAnswered(): boolean
   areProven(): boolean
   /** Call it before the query is written. */

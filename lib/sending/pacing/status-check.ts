@@ -31,7 +31,7 @@ export type Report = { askedAt: number; heardAt: number; faults: Fault[] }
 /** What the printer says of itself. Only what it says twice running is believed. */
 export type StatusCheck = {
   /** Resolves once written. Call it only between commands. */
-  ask(): Promise<void>
+  ask(): Promise<unknown>
   askedAt(): number
   /** Whether it answers. Null while its first answers may be on their way. */
   answers(): boolean | null
