@@ -31,7 +31,7 @@ function isRealTime(bytes: Uint8Array): boolean {
 async function exchange(
   command: Segment,
   socket: Socket,
-  send: () => Promise<void>,
+  send: () => Promise<unknown>,
 ): Promise<Uint8Array> {
   const queries = queriesIn(command.bytes)
   const reply: number[] = []
