@@ -59,10 +59,14 @@ function codeOn({ rows, elements }) {
   return jsQR(new Uint8ClampedArray(pixels.buffer), 384, paper.rows)?.data
 }
 
+/** Dithering leaves single white dots in a dark colour. */
+const isDark = (paper, x, y) =>
+  [-2, -1, 0, 1, 2].filter((step) => isInked(paper, x + step, y)).length >= 3
+
 /** The ink at the rim and the middle of a medium logo in the centre. */
 const logoOn = (paper) => ({
-  rim: isInked(paper, 136, 66),
-  middle: isInked(paper, 192, 66),
+  rim: isDark(paper, 136, 66),
+  middle: isDark(paper, 192, 66),
 })
 
 test("edits survive a kill, and can be taken back to how the editor found them", async ({
