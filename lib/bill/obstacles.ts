@@ -18,7 +18,7 @@ export type AddUpRefusal =
 /** Why a bill cannot be added up, and the line that is the cause. */
 export type Obstacle = { reason: AddUpRefusal; at: number | null }
 
-const MOST_WORDS_IN_A_NAME = 5
+const MOST_WORDS_IN_A_NAME = 6
 
 /** The ISO code or sign of each line that has one. */
 export function currenciesOf({ entries }: BillModel): [Entry, string][] {
@@ -35,6 +35,10 @@ export function currenciesOf({ entries }: BillModel): [Entry, string][] {
   return sure.length > 0 ? sure : all
 }
 
+function isShort(text: string): boolean {
+  return text.trim().split(/\s+/).length <= MOST_WORDS_IN_A_NAME
+}
+
 /** Items with no total, product or tax among them must look like a price list. */
 function isBill({ entries, lines }: BillModel): boolean {
   const items = entries.filter(
@@ -47,13 +51,11 @@ function isBill({ entries, lines }: BillModel): boolean {
   if (items.length === 0)
     return TOTALS.includes(entries[0]?.role) && entries[0].typed !== null
   if (entries.some(isTill)) return true
-  const named = items.filter(
-    ({ words }) => words.length <= MOST_WORDS_IN_A_NAME,
-  )
+  const named = items.filter(({ label }) => isShort(label))
   if (2 * named.length < items.length) return false
   if (items.length > 1) return items.every(isSure) || looksLikePrices(items)
   return (
-    isSure(items[0]) ||
+    (isSure(items[0]) && lines.every(({ text }) => isShort(text))) ||
     lines.filter(({ fields }) => fields.length > 0).length === 1
   )
 }

@@ -7,18 +7,19 @@ import {
   hasFigures,
   type TypedLine,
 } from "@/lib/bill/fields"
-import { endBefore, numbersBefore, readFigures } from "@/lib/bill/figures"
+import { endBefore, numbersBefore } from "@/lib/bill/figures"
 import { isSure, looksLikePrices } from "@/lib/bill/lists"
 import { type BillModel, readModel } from "@/lib/bill/model"
 import { MOST_LINES_OF_WORDS } from "@/lib/layout/reading/find-tables"
-import { type Amount, DIGIT, isBare } from "@/lib/markup/amounts"
+import { type Amount, amountBefore, DIGIT, isBare } from "@/lib/markup/amounts"
 
 type Price = { at: number; amount: Amount }
 
 const LEAST_BARE_PRICES = 4
 
-/** A few words, and one space before the amount. */
-const PLAIN_NAME = /^[^\t]{0,30}[^\s\d.,:=@\-–—] $/
+/** A few words that end in no number, product or range, and one space. */
+const PLAIN_NAME =
+  /^[^\t]{0,30}[^\s\d.,:=@×*•~/\-–—](?<![\s\d](?:[xXх]+|по|to|à|até|до)) $/
 
 /** Its last number may be a price that no gap parts from its name. */
 export function endsInLooseNumber(line: TypedLine): boolean {
@@ -49,14 +50,14 @@ function plainLists(lines: TypedLine[]): Price[][] | null {
   for (const [at, line] of lines.entries()) {
     const { text } = line
     if (!DIGIT.test(text)) continue
-    const figures = readFigures(text, false)
-    const amount = figures?.amount
+    const amount = amountBefore(text, text.length, false)
     if (
       !amount ||
       isBare(amount) ||
       !PLAIN_NAME.test(text.slice(0, amount.start))
     )
       return null
+    const figures = { amount, labelEnd: amount.start, factors: null }
     if (!isNumberExplained(text, figures)) prices.push({ at, amount })
   }
   return runsOf(prices, lines).filter((run) => run.length > 1)

@@ -40,6 +40,8 @@ test.each([
 test.each([
   weekdays("9 - 18"),
   weekdays("9 to 5"),
+  "Early 9.00 to 17.00 / Late 12.00 to 21.00",
+  "Rice 2 x 60.00 / Dal 3kg x 80.00",
   weekdays("9.00 17.00"),
   "Lun 9 - 18 / Mar 9 - 19 / Mer 10 - 18 / Jeu 9 - 20",
   "Lun 9.00 17.00 / Mar 9.00 17.30 / Mer 10.00 18.00",
