@@ -8,6 +8,7 @@ import { writeAmount } from "@/lib/bill/notation"
 import { currenciesOf } from "@/lib/bill/obstacles"
 import { dueOf, totalOf } from "@/lib/bill/totals"
 import { judge } from "@/lib/bill/verdict"
+import { wordsOf } from "@/lib/bill/words"
 import { currencyCode } from "@/lib/markup/currencies"
 
 export type Money = {
@@ -43,6 +44,14 @@ function currencyOfBill(model: BillModel): string | null {
   return named ? currencyCode(named) : null
 }
 
+/** A line such as "Refund" or "Credit note 12". "No refund" is only a notice. */
+function isRefund({ lines }: BillModel): boolean {
+  return lines.some(({ text }) => {
+    const [first, ...rest] = wordsOf(text)
+    return first?.kind === "refund" && rest.length <= 1
+  })
+}
+
 function billOf(text: string): Bill {
   const model = readModel(readLines(text))
   const { notation, totalLine } = model
@@ -69,7 +78,9 @@ function billOf(text: string): Bill {
   if (verdict.kind === "worked") sum = verdict.working.sum
   return {
     total: money(total),
-    due: money(total && !isWrong ? dueOf(model, total) : null),
+    due: money(
+      total && !isWrong && !isRefund(model) ? dueOf(model, total) : null,
+    ),
     dispute: isWrong ? { total: money(total)!, sum: money(sum)! } : null,
     sum: money(sum),
     currency: currencyOfBill(model),

@@ -19,6 +19,8 @@ export type WordKind =
   | "balance"
   /** Counted or stated, but not asked for: items, points, savings. */
   | "aside"
+  /** As a heading, it says that the shop pays the customer. */
+  | "refund"
   // What stands between two of those, as in "total before tax".
   | "included"
   | "after"
@@ -56,6 +58,7 @@ export const VOCABULARY = {
     paid: "paid, received, recd, rcvd, advance, adv, deposit, tendered, given, prepaid",
     method:
       "cash, card, credit card, debit, visa, master, mastercard, amex, upi, gpay, google pay, phonepe, paytm, cheque, online, payment, tender",
+    refund: "refund, refunded, credit note",
     change: "Change",
     due: "Due, pending, remaining, outstanding",
     balance: "balance, bal",
@@ -89,6 +92,7 @@ export const VOCABULARY = {
     rounding: "pembulatan",
     paid: "bayar, dibayar, lunas, dp, uang muka, panjar",
     method: "tunai, kartu, transfer, tf, qris, gopay, ovo, pembayaran",
+    refund: "retur, pengembalian",
     change: "Kembali, kembalian",
     due: "Sisa, sisa bayar, kurang, kurang bayar, kekurangan",
     aside: "hemat, poin, barang, berat",
@@ -116,6 +120,7 @@ export const VOCABULARY = {
     rounding: "pembundaran, pelarasan",
     paid: "bayaran, pendahuluan",
     method: "kad",
+    refund: "pemulangan, bayaran balik",
     change: "Baki",
     due: "Baki",
     balance: "baki",
@@ -131,6 +136,7 @@ export const VOCABULARY = {
     rounding: "arredondamento",
     paid: "pago, recebido, sinal, adiantamento",
     method: "dinheiro, cartão, crédito, débito, pix, pagamento, entrada",
+    refund: "devolução, reembolso, estorno",
     change: "Troco",
     due: "Falta, falta pagar, restante, resta",
     balance: "saldo",
@@ -160,6 +166,7 @@ export const VOCABULARY = {
     rounding: "redondeo",
     paid: "pagado, recibido, entregado, anticipo, abono, seña, a cuenta",
     method: "efectivo, tarjeta, transferencia",
+    refund: "devolución, reembolso",
     change: "Cambio, vuelto",
     due: "Pendiente",
     aside: "artículos, puntos, ahorro",
@@ -182,6 +189,7 @@ export const VOCABULARY = {
     rounding: "arrondi",
     paid: "payé, reçu, réglé, acompte, avance, versé",
     method: "espèces, espèce, carte, cb, paiement",
+    refund: "remboursement",
     change: "Rendu, monnaie",
     due: "Reste, reste à payer",
     balance: "solde",
@@ -204,6 +212,7 @@ export const VOCABULARY = {
     rounding: "arrotondamento",
     paid: "pagato, acconto",
     method: "contanti, contante, carta, bancomat",
+    refund: "rimborso, reso",
     change: "Resto",
     due: "Residuo",
     aside: "articoli",
@@ -226,6 +235,7 @@ export const VOCABULARY = {
     paid: "оплачено, получено, внесено, аванс, предоплата, задаток",
     method:
       "наличные, наличными, нал, карта, картой, безналичными, перевод, оплата, сбп",
+    refund: "возврат",
     change: "Сдача",
     due: "Остаток, долг, доплата, к доплате, осталось",
     aside: "позиций, товаров, наименований, бонусы, баллы, вес",
@@ -255,6 +265,7 @@ export const VOCABULARY = {
     rounding: "端数",
     paid: "預かり, 預り, 内金, 前金",
     method: "現金, カード, クレジット",
+    refund: "返金, 返品",
     change: "お釣り, おつり, お釣, 釣銭",
     due: "残金, 残額",
     aside: "点数, ポイント",
@@ -274,6 +285,7 @@ export const VOCABULARY = {
     charge: "கட்டணம்",
     paid: "முன்பணம், செலுத்தியது, பெற்றது, வரவு, அட்வான்ஸ்",
     method: "ரொக்கம், பணம்",
+    refund: "திருப்பியளிப்பு, ரீஃபண்ட்",
     change: "மீதி, சில்லறை",
     due: "பாக்கி, நிலுவை",
     balance: "மீதி, மீதம்",
@@ -292,6 +304,7 @@ export const VOCABULARY = {
     charge: "চার্জ",
     paid: "জমা, অগ্রিম, পরিশোধ, পরিশোধিত",
     method: "নগদ, বিকাশ",
+    refund: "রিফান্ড",
     change: "ফেরত",
     due: "বাকি, বকেয়া",
     included: "সহ",
@@ -307,6 +320,7 @@ export const VOCABULARY = {
     tax: "कर, जीएसटी",
     paid: "जमा, अग्रिम, भुगतान",
     method: "नकद",
+    refund: "रिफंड",
     change: "वापसी",
     due: "बाकी, बकाया",
     included: "सहित",
@@ -324,6 +338,7 @@ export const VOCABULARY = {
     rounding: "تقريب",
     paid: "مدفوع, عربون, مقدم, مستلم, واصل",
     method: "نقدا, نقد, نقدي, كاش, بطاقة, شبكة, مدى, دفع",
+    refund: "استرجاع, استرداد, مرتجع",
     change: "الباقي",
     due: "المتبقي, المستحق",
     balance: "الباقي",
