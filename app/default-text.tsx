@@ -36,7 +36,7 @@ import type { Content } from "@/lib/slip/slip"
 import { markedAsTest, slipSource } from "@/lib/slip/slip-source"
 import { useKeyboardHeight } from "@/providers/use-keyboard-height"
 import { currentLanguage } from "@/store/language"
-import { currentSetup, sampleSlip } from "@/store/new-slip"
+import { currentSetup, sampleOrder } from "@/store/order"
 import { useSettings } from "@/store/settings"
 
 /** The default text whose tab is open. A new code brings its own tab forward. */
@@ -83,7 +83,7 @@ export default function DefaultTextScreen(): ReactElement {
   const printSample = (): Promise<void> =>
     startTestPrint(() => ({
       source: markedAsTest(
-        slipSource(sampleSlip(sample, SHOWN)),
+        slipSource(sampleOrder(sample, SHOWN)),
         t("defaultText.testMark"),
       ),
       setup: currentSetup(),

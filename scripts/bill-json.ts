@@ -9,8 +9,8 @@ import { readJob, readJson } from "@/scripts/job-file"
 
 /** One line of JSON. A batch has no one total, and each slip is added up alone. */
 export async function billJson(file: string): Promise<string> {
-  const { slip } = readJob(await readJson(file), path.dirname(file))
-  const { content, kind, options } = slip
+  const { order } = readJob(await readJson(file), path.dirname(file))
+  const { content, kind, options } = order
   if (kind === "text" && exceeds(content, LIMITS.text))
     throw new Failure("textTooLong")
   const whole = [{ start: 0, end: content.length }]

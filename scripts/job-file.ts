@@ -18,8 +18,8 @@ import { render } from "@/lib/message"
 import { TREATMENTS } from "@/lib/raster/picture"
 import { type Look } from "@/lib/default-text-settings"
 import { defaultSettings, PACES, settingsSchema } from "@/lib/settings"
-import { composeSlip, withNumber } from "@/lib/slip/compose"
-import { type Slip, SLIP_KINDS } from "@/lib/slip/slip"
+import { composeOrder, withNumber } from "@/lib/slip/compose"
+import { type Order, SLIP_KINDS } from "@/lib/slip/slip"
 
 // Only ISO 8601, since 03/04/2025 could be either of two days.
 const MOMENT =
@@ -145,7 +145,7 @@ function momentOf(now: string | null | undefined): Moment {
 export function readJob(
   json: unknown,
   folder: string,
-): { slip: Slip; setup: Setup } {
+): { order: Order; setup: Setup } {
   if (Array.isArray(json)) throw new Error("job: Expected an object")
   const parsed = v.safeParse(jobSchema, json)
   if (!parsed.success) {
@@ -177,9 +177,9 @@ export function readJob(
     treatment,
     imagePath: resolve(imagePath),
   }
-  const slip = composeSlip(source, settings, momentOf(now), settings.language)
+  const order = composeOrder(source, settings, momentOf(now), settings.language)
   return {
-    slip: withNumber(slip, settings.nextSlipNumber),
+    order: withNumber(order, settings.nextSlipNumber),
     setup: composeSetup(settings, parsed.output.commands),
   }
 }

@@ -50,10 +50,10 @@ async function buildJob(
 ): Promise<{ job: Job; pace: Pace; bytes: Uint8Array }> {
   const json = await readJson(file)
   await translator.changeLanguage(languageOfJob(json))
-  const { slip, setup } = readJob(json, path.dirname(file))
+  const { order, setup } = readJob(json, path.dirname(file))
 
   const builder = createJobBuilder(await loadNodeRasterizer(), readImage)
-  const job = await builder.build(slipSource(slip), setup)
+  const job = await builder.build(slipSource(order), setup)
   const bytes = bytesOf([...allSlips(job), ...job.afterJob])
   if (job.mayNotScan()) console.error(translator.t("print.mayNotScan"))
   if (png)

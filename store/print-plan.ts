@@ -8,15 +8,15 @@ import {
 import type { HistoryEntry } from "@/lib/sending/history/history-entry"
 import { withNumber } from "@/lib/slip/compose"
 import { usesField } from "@/lib/slip/default-text-fields"
-import { type Content, refusalOf, type Slip } from "@/lib/slip/slip"
+import { type Content, refusalOf, type Order } from "@/lib/slip/slip"
 import { isBatch, numbersNeeded, numbersOf, slipsOf } from "@/lib/slip/slips"
-import { sampleSlip } from "@/store/new-slip"
+import { sampleOrder } from "@/store/order"
 import { saleLog, useSales } from "@/store/sales"
 import { useSettings } from "@/store/settings"
 
 type NextPrint = {
   /** With the numbers that it would get: the next, or its unfinished sale's. */
-  order: Slip
+  order: Order
   /** The last attempt at this content, if its sale stopped with slips left. */
   earlier?: HistoryEntry
   /** Nothing of that sale is on paper, so this print can take it over unasked. */
@@ -24,7 +24,7 @@ type NextPrint = {
 }
 
 export function nextPrintOf(content: Content): NextPrint {
-  const order = sampleSlip(content)
+  const order = sampleOrder(content)
   const earlier = unfinishedAttemptAt(content, saleLog.state())
   if (!earlier) return { order, standsIn: false }
   const { nextSlipNumber } = useSettings.getState()

@@ -10,17 +10,17 @@ import {
 } from "@/lib/sending/progress"
 import { runCommand } from "@/lib/sending/run-command"
 import { createSpooler } from "@/lib/sending/spooler"
-import { type Content, imagesOf, type Slip } from "@/lib/slip/slip"
+import { type Content, imagesOf, type Order } from "@/lib/slip/slip"
 import { clock } from "@/services/clock"
 import { loadJobBuilder } from "@/services/job-builder"
 import { putSaleNumber } from "@/services/storage/sales"
 import { useActivity } from "@/store/activity"
 import { holdImage } from "@/store/image-sweep"
-import { currentSetup, newSlip } from "@/store/new-slip"
+import { currentSetup, newOrder } from "@/store/order"
 import { printerQueue } from "@/store/printer"
 import { saleLog } from "@/store/sales"
 import { useSettings } from "@/store/settings"
-import { numberSlip } from "@/store/slip-numbers"
+import { numberOrder } from "@/store/slip-numbers"
 
 export const progressTracker: ProgressTracker = createProgressTracker({
   queue: printerQueue,
@@ -30,7 +30,7 @@ export const progressTracker: ProgressTracker = createProgressTracker({
 
 const spooler = createSpooler({
   clock,
-  numbers: createSaleNumbers({ numberSlip, saveSaleNumber: putSaleNumber }),
+  numbers: createSaleNumbers({ numberOrder, saveSaleNumber: putSaleNumber }),
   queue: printerQueue,
   tracker: progressTracker,
   log: saleLog,
@@ -41,8 +41,8 @@ const spooler = createSpooler({
 })
 
 /** Its entry may not be stored, and then nothing else names its files. */
-function holdingImages<T>(slip: Slip, job: Promise<T>): Promise<T> {
-  const releases = imagesOf(slip).map(holdImage)
+function holdingImages<T>(order: Order, job: Promise<T>): Promise<T> {
+  const releases = imagesOf(order).map(holdImage)
   return job.finally(() => releases.forEach((release) => release()))
 }
 
@@ -51,7 +51,7 @@ export function printContent(
   content: Content,
   unprinted?: HistoryEntry,
 ): Promise<HistoryEntry> {
-  const compose = (): Slip => newSlip(content)
+  const compose = (): Order => newOrder(content)
   return holdingImages(compose(), spooler.print(compose, unprinted))
 }
 

@@ -1,18 +1,18 @@
 import { firstWords } from "@/lib/markup/first-words"
 import type { HistoryEntry } from "@/lib/sending/history/history-entry"
 import type { Sale } from "@/lib/sending/history/sale"
-import type { Slip } from "@/lib/slip/slip"
+import type { Order } from "@/lib/slip/slip"
 import { allPlaces, isBatch, ownWordsOf, slipsOf } from "@/lib/slip/slips"
 import { translator } from "@/store/language"
 
 const { t } = translator
 
 /** A batch is counted in slips, and anything else in copies. */
-export function unitOf(order: Slip): "slips" | "job" {
+export function unitOf(order: Order): "slips" | "job" {
   return isBatch(order) ? "slips" : "job"
 }
 
-export function countOf(order: Slip, count: number): string {
+export function countOf(order: Order, count: number): string {
   return t(isBatch(order) ? "print.slips" : "common.copies", { count })
 }
 
@@ -30,7 +30,7 @@ export function numberLabel(numbers: string): string {
 }
 
 /** Like `Slip 17 of 40`. */
-export function placeName(order: Slip, place: number): string {
+export function placeName(order: Order, place: number): string {
   const total = allPlaces(order).length
   return total === 1
     ? t("job.onlySlip")
@@ -38,7 +38,7 @@ export function placeName(order: Slip, place: number): string {
 }
 
 /** What tells the slip from the others on the counter, as it is printed. */
-export function labelsOf(order: Slip, place: number): string[] {
+export function labelsOf(order: Order, place: number): string[] {
   const { number } = slipsOf(order)[place]
   const words = isBatch(order) ? ownWordsOf(order, place) : ""
   const labels = [
@@ -48,7 +48,7 @@ export function labelsOf(order: Slip, place: number): string[] {
   return labels.filter(Boolean)
 }
 
-function slipName(order: Slip, place: number): string {
+function slipName(order: Order, place: number): string {
   const name = placeName(order, place)
   const labels = labelsOf(order, place).join(", ")
   return labels ? `${name} (${labels})` : name

@@ -1,6 +1,6 @@
 import { withNumber } from "@/lib/slip/compose"
 import { usesField } from "@/lib/slip/default-text-fields"
-import type { Slip } from "@/lib/slip/slip"
+import type { Order } from "@/lib/slip/slip"
 import { numbersNeeded } from "@/lib/slip/slips"
 import { changeSettings } from "@/store/settings"
 
@@ -14,9 +14,12 @@ export async function takeSlipNumber(count = 1): Promise<number> {
 }
 
 /** Gives the slip its number, if it shows one and has none yet. */
-export async function numberSlip<Some extends Slip>(slip: Some): Promise<Some> {
-  const needsOne = slip.options.number === null && usesField(slip.options, "no")
+export async function numberOrder<Some extends Order>(
+  order: Some,
+): Promise<Some> {
+  const needsOne =
+    order.options.number === null && usesField(order.options, "no")
   return needsOne
-    ? withNumber(slip, await takeSlipNumber(numbersNeeded(slip)))
-    : slip
+    ? withNumber(order, await takeSlipNumber(numbersNeeded(order)))
+    : order
 }

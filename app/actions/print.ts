@@ -18,7 +18,7 @@ import { ask, type Option } from "@/providers/sheet-host"
 import { clock } from "@/services/clock"
 import { entriesUnderWay, useActivity } from "@/store/activity"
 import { translator } from "@/store/language"
-import { sampleSlip } from "@/store/new-slip"
+import { sampleOrder } from "@/store/order"
 import { nextPrintOf } from "@/store/print-plan"
 import { printContent, printTest } from "@/store/printing"
 import { saleLog } from "@/store/sales"
@@ -36,7 +36,7 @@ function printAnew(content: Content): Promise<HistoryEntry> {
 }
 
 function anewOption(content: Content, earlier: HistoryEntry): Option {
-  const order = sampleSlip(content)
+  const order = sampleOrder(content)
   const numbers = usesField(order.options, "no") && numbersOf(slipsOf(order))
   return {
     title: t("job.anew"),

@@ -19,7 +19,7 @@ import { ask, type Option } from "@/providers/sheet-host"
 import { notify } from "@/providers/toast-host"
 import { hasJobs, useActivity } from "@/store/activity"
 import { translator } from "@/store/language"
-import { currentSetup } from "@/store/new-slip"
+import { currentSetup } from "@/store/order"
 import { countAsWhole, printAgain, printRest } from "@/store/printing"
 import { saleLog } from "@/store/sales"
 

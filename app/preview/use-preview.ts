@@ -9,13 +9,13 @@ import { codeOf, type FailureCode } from "@/lib/failure"
 import { unfinishedAttemptAt } from "@/lib/sending/history/earlier-sale"
 import type { Settings } from "@/lib/settings"
 import { outgrowsCodePage } from "@/lib/slip/compose"
-import type { Content, Slip, SlipKind } from "@/lib/slip/slip"
+import type { Content, Order, SlipKind } from "@/lib/slip/slip"
 import { slipSource } from "@/lib/slip/slip-source"
 import { allPlaces } from "@/lib/slip/slips"
 import { clock } from "@/services/clock"
 import { loadJobBuilder } from "@/services/job-builder"
 import { useCommands } from "@/store/commands"
-import { currentSetup, sampleSlip } from "@/store/new-slip"
+import { currentSetup, sampleOrder } from "@/store/order"
 import { nextPrintOf } from "@/store/print-plan"
 import { useSales } from "@/store/sales"
 import { useSettings } from "@/store/settings"
@@ -32,7 +32,7 @@ type PreviewState = {
 }
 
 async function drawPreview(
-  order: Slip,
+  order: Order,
   place: number,
   stop: AbortSignal,
   show: (result: Omit<PreviewState, "kind" | "imagePath">) => void,
@@ -56,7 +56,7 @@ async function drawPreview(
 
 /** Works in short slices after `delayMs`, and gives way to the next change. */
 function useDrawing(
-  compose: () => Slip,
+  compose: () => Order,
   place: number,
   delayMs: number,
 ): PreviewState | null {
@@ -102,7 +102,7 @@ export function usePreview(
   const compose = useCallback(
     () => {
       const draft = { kind, content, imagePath, treatment }
-      return changes ? sampleSlip(draft, changes) : nextPrintOf(draft).order
+      return changes ? sampleOrder(draft, changes) : nextPrintOf(draft).order
     },
     // eslint-disable-next-line react-hooks/exhaustive-deps -- the date and the numbers follow the last three
     [kind, content, imagePath, treatment, changes, language, minute, earlier],
@@ -113,7 +113,7 @@ export function usePreview(
 
 /** The slip at `place` of a stored order, on the current paper. */
 export function useStoredPreview(
-  order: Slip,
+  order: Order,
   place: number,
 ): PreviewState | null {
   return useDrawing(

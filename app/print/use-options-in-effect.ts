@@ -2,7 +2,7 @@ import { useShallow } from "zustand/react/shallow"
 
 import type { SlipKind } from "@/lib/slip/slip"
 import { isBlank } from "@/lib/text"
-import { newSlip } from "@/store/new-slip"
+import { newOrder } from "@/store/order"
 import { useSettings } from "@/store/settings"
 
 type OptionsInEffect = Record<"align" | "strict", boolean>
@@ -10,7 +10,7 @@ type OptionsInEffect = Record<"align" | "strict", boolean>
 /** Around a picture or a code, only the date and the default text are text. */
 function optionsInEffect(kind: SlipKind): OptionsInEffect {
   if (kind === "text") return { align: true, strict: true }
-  const { options } = newSlip({ kind, content: "", imagePath: null })
+  const { options } = newOrder({ kind, content: "", imagePath: null })
   const ends = [options.top, options.bottom].filter((end) => end !== null)
   const hasText = ends.some((end) => !isBlank(end.text))
   return {

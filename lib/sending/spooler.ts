@@ -24,7 +24,7 @@ import { requireStored } from "@/lib/sending/storage-wait"
 import { withNumber } from "@/lib/slip/compose"
 import type { JobSource } from "@/lib/slip/document"
 import type { JobBuilder } from "@/lib/slip/job-builder"
-import type { Slip } from "@/lib/slip/slip"
+import type { Order } from "@/lib/slip/slip"
 import { slipSource } from "@/lib/slip/slip-source"
 import { allPlaces } from "@/lib/slip/slips"
 
@@ -55,7 +55,7 @@ export type Spooler = {
    * `compose` is called at the tap, and again for the date when sending starts.
    * With `unprinted`, it takes over that attempt's sale and numbers.
    */
-  print(compose: () => Slip, unprinted?: HistoryEntry): Promise<HistoryEntry>
+  print(compose: () => Order, unprinted?: HistoryEntry): Promise<HistoryEntry>
   /** Prints the slips at these places, whether or not they are on paper. */
   reprint(
     entry: HistoryEntry,
@@ -82,7 +82,7 @@ export function createSpooler(ports: SpoolerPorts): Spooler {
   }
 
   function entryFor(
-    order: Slip,
+    order: Order,
     places: number[],
     saleId?: string,
   ): HistoryEntry {
@@ -134,7 +134,7 @@ export function createSpooler(ports: SpoolerPorts): Spooler {
   function place(
     entry: HistoryEntry,
     options?: SendOptions,
-    compose?: () => Slip,
+    compose?: () => Order,
   ): Promise<HistoryEntry> {
     const attempt = createAttempt(entry, log)
     const stored = failureOf(() => storeAtTap(attempt))

@@ -6,16 +6,16 @@ import type { Language } from "@/lib/locales/languages"
 import type { Settings } from "@/lib/settings"
 import { filledTexts } from "@/lib/slip/default-text-fields"
 import { defaultTextOptions } from "@/lib/slip/default-text-options"
-import type { Content, Slip } from "@/lib/slip/slip"
+import type { Content, Order } from "@/lib/slip/slip"
 import { slipsOf } from "@/lib/slip/slips"
 
 /** A new slip, with no number yet. */
-export function composeSlip(
+export function composeOrder(
   { kind, content, imagePath, treatment = "auto" }: Content,
   settings: Settings,
   now: Moment,
   language: Language,
-): Slip {
+): Order {
   const { dateFormat } = settings
   return {
     kind,
@@ -42,20 +42,20 @@ export function composeSlip(
   }
 }
 
-export function withNumber<Some extends Slip>(
-  slip: Some,
+export function withNumber<Some extends Order>(
+  order: Some,
   number: number | null,
 ): Some {
-  return { ...slip, options: { ...slip.options, number } }
+  return { ...order, options: { ...order.options, number } }
 }
 
 /** Whether the Strict hint applies: the slip has text that the code page lacks. */
-export function outgrowsCodePage(slip: Slip, setup: Setup): boolean {
-  const { kind, content, options } = slip
+export function outgrowsCodePage(order: Order, setup: Setup): boolean {
+  const { kind, content, options } = order
   const { dateEnabled, date, strictMode } = options
   const texts = [
     kind === "text" && content,
-    ...slipsOf(slip).slice(0, slip.copies).flatMap(filledTexts),
+    ...slipsOf(order).slice(0, order.copies).flatMap(filledTexts),
     dateEnabled && date,
   ]
   const { lacks } = charsetOf(setup.codePage)

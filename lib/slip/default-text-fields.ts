@@ -5,7 +5,7 @@ import {
   isPayableIn,
   readPaymentCode,
 } from "@/lib/payment/amount-in-code"
-import type { SaleSlip, SlipOptions } from "@/lib/slip/slip"
+import type { Slip, OrderOptions } from "@/lib/slip/slip"
 
 export const FIELDS = [
   "no",
@@ -26,7 +26,7 @@ const EMPHASISED_COPY_NAME = /(^|\s)[*_~^]+\{copyname\}[*_~^]+(?!\S)/g
 const LINK = /^\s*[a-z][a-z\d+.-]*:\/\//i
 
 export function usesField(
-  { top, bottom }: SlipOptions,
+  { top, bottom }: OrderOptions,
   field: FieldName,
 ): boolean {
   return [top, bottom].some((end) =>
@@ -35,7 +35,7 @@ export function usesField(
 }
 
 /** Null with no total, a disputed one, or nothing left to pay. */
-export function dueOn({ kind, content }: SaleSlip): Due | null {
+export function dueOn({ kind, content }: Slip): Due | null {
   if (kind !== "text") return null
   const { due, currency } = readBill(content)
   return due?.value.gt(0)
@@ -44,10 +44,10 @@ export function dueOn({ kind, content }: SaleSlip): Due | null {
 }
 
 /** An older slip prints `{amount}` and `{copyname}` as typed. */
-const knowsNewFields = ({ options }: SaleSlip): boolean =>
+const knowsNewFields = ({ options }: Slip): boolean =>
   options.copyNames !== null
 
-const copyNameOf = ({ options, copy }: SaleSlip): string =>
+const copyNameOf = ({ options, copy }: Slip): string =>
   options.copyNames?.[copy - 1]?.replace(/\s+/g, " ").trim() ?? ""
 
 /**
@@ -57,7 +57,7 @@ const copyNameOf = ({ options, copy }: SaleSlip): string =>
 function fill(
   part: string,
   whole: string,
-  slip: SaleSlip,
+  slip: Slip,
   amount: () => string,
   escape: (value: string) => string,
 ): string {
@@ -78,7 +78,7 @@ function fill(
 }
 
 /** Fills `part` of the text `whole`. With nothing due, `{amount}` takes its line away. */
-export function fillText(part: string, whole: string, slip: SaleSlip): string {
+export function fillText(part: string, whole: string, slip: Slip): string {
   let kept = part
   if (knowsNewFields(slip)) {
     if (part.includes("{amount}") && !dueOn(slip))
@@ -92,7 +92,7 @@ export function fillText(part: string, whole: string, slip: SaleSlip): string {
   return fill(kept, whole, slip, amount, escapeMarkers)
 }
 
-export function fillCode(code: string, slip: SaleSlip): string {
+export function fillCode(code: string, slip: Slip): string {
   const amount = (): string => {
     const due = dueOn(slip)
     // A UPI link is paid in rupees, whatever the bill is in.
@@ -106,7 +106,7 @@ export function fillCode(code: string, slip: SaleSlip): string {
 }
 
 /** The texts at both ends, as they print. */
-export function filledTexts(slip: SaleSlip): string[] {
+export function filledTexts(slip: Slip): string[] {
   const { top, bottom } = slip.options
   return [top, bottom].flatMap((end) =>
     end ? [fillText(end.text, end.text, slip)] : [],

@@ -6,7 +6,7 @@ import { paymentEnds } from "@/lib/payment/shop-codes"
 import { dueOn, fillCode, fillText } from "@/lib/slip/default-text-fields"
 import type { DefaultText } from "@/lib/slip/default-text-options"
 import type { Part } from "@/lib/slip/document"
-import type { SaleSlip } from "@/lib/slip/slip"
+import type { Slip } from "@/lib/slip/slip"
 import { isBlank } from "@/lib/text"
 
 const DIVIDER: Part = { kind: "rule", character: "-" }
@@ -19,7 +19,7 @@ const LARGER: Record<FontSize, FontSize> = { S: "M", M: "L", L: "L" }
 
 const AMOUNT_STYLE = { size: "L", align: "center", bold: false } as const
 
-function textParts(defaultText: DefaultText, slip: SaleSlip): Part[] {
+function textParts(defaultText: DefaultText, slip: Slip): Part[] {
   const { text, size, bold, largeFirstLine } = defaultText
   const style = { size, bold, align: defaultText.align ?? slip.options.align }
   const large = { ...style, size: LARGER[size], bold: bold || size === "L" }
@@ -35,7 +35,7 @@ function textParts(defaultText: DefaultText, slip: SaleSlip): Part[] {
   ]
 }
 
-function codeParts(end: End, qr: string, slip: SaleSlip): Part[] {
+function codeParts(end: End, qr: string, slip: Slip): Part[] {
   const content = fillCode(qr, slip)
   if (isBlank(content)) return []
   const { options } = slip
@@ -51,7 +51,7 @@ function codeParts(end: End, qr: string, slip: SaleSlip): Part[] {
 }
 
 /** The default text at one end of a slip, with its divider on the side of the body. */
-export function defaultTextAt(end: End, slip: SaleSlip): Part[] {
+export function defaultTextAt(end: End, slip: Slip): Part[] {
   const defaultText = slip.options[end]
   if (!defaultText) return []
   const { picture: path, pictureSize: size, qr, divider } = defaultText

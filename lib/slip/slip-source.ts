@@ -5,24 +5,24 @@ import { defaultTextAt } from "@/lib/slip/default-text"
 import type { JobSource, Part, Section } from "@/lib/slip/document"
 import {
   refusalOf,
-  type SaleSlip,
   type Slip,
-  type SlipOptions,
+  type Order,
+  type OrderOptions,
 } from "@/lib/slip/slip"
 import { slipsOf } from "@/lib/slip/slips"
 
-const FINISHES: Record<SlipOptions["strictQuality"], Finish> = {
+const FINISHES: Record<OrderOptions["strictQuality"], Finish> = {
   medium: "sharp",
   high: "smooth",
 }
 
-function dateParts({ dateEnabled, date, align }: SlipOptions): Part[] {
+function dateParts({ dateEnabled, date, align }: OrderOptions): Part[] {
   return dateEnabled
     ? readText(date, { size: "S", align, bold: false }, AS_TYPED)
     : []
 }
 
-function bodyParts({ kind, content, imagePath, options }: SaleSlip): Part[] {
+function bodyParts({ kind, content, imagePath, options }: Slip): Part[] {
   const { fontSize: size, align, tidyLayout: tidy, treatment } = options
   if (kind === "image")
     return [{ kind: "picture", path: imagePath!, treatment }]
@@ -38,7 +38,7 @@ function bodyParts({ kind, content, imagePath, options }: SaleSlip): Part[] {
  * The slips at these places in the sale, or all of them. Each is read only when
  * it is asked for. Throws if the content cannot be printed.
  */
-export function slipSource(order: Slip, places?: number[]): JobSource {
+export function slipSource(order: Order, places?: number[]): JobSource {
   const { options } = order
   const refusal = refusalOf(order, options.obeysCutLines)
   if (refusal) throw new Failure(refusal)
@@ -46,7 +46,7 @@ export function slipSource(order: Slip, places?: number[]): JobSource {
   const all = slipsOf(order)
   const slips = places?.map((place) => all[place]) ?? all
   const bodies = new Map<string, Section>()
-  function bodyOf(slip: SaleSlip): Section {
+  function bodyOf(slip: Slip): Section {
     if (!bodies.has(slip.content))
       bodies.set(slip.content, [...dateParts(options), ...bodyParts(slip)])
     return bodies.get(slip.content)!

@@ -18,7 +18,7 @@ export type Content = {
   treatment?: Treatment
 }
 
-export type SlipOptions = DefaultTextOptions & {
+export type OrderOptions = DefaultTextOptions & {
   fontSize: FontSize
   align: Alignment
   strictMode: boolean
@@ -41,14 +41,14 @@ export type SlipOptions = DefaultTextOptions & {
 }
 
 /** All that is needed to print the same slips again, on any paper. */
-export type Slip = Omit<Content, "treatment"> & {
+export type Order = Omit<Content, "treatment"> & {
   /** Of each slip. */
   copies: number
-  options: SlipOptions
+  options: OrderOptions
 }
 
 /** One piece of paper. Its `content` is its own part of a batch's text. */
-export type SaleSlip = Slip & {
+export type Slip = Order & {
   /** As printed. Empty if it has none. */
   number: string
   /** Counts from 1. */
@@ -69,7 +69,7 @@ export function refusalOf(
 }
 
 /** The image files that the slip prints. */
-export function imagesOf({ imagePath, options }: Slip): string[] {
+export function imagesOf({ imagePath, options }: Order): string[] {
   return [imagePath, options.top?.picture, options.bottom?.picture].filter(
     (path) => typeof path === "string",
   )

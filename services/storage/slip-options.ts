@@ -4,9 +4,9 @@ import { deviceMoment } from "@/lib/calendar/dates"
 import { LANGUAGES } from "@/lib/locales/languages"
 import { TREATMENTS } from "@/lib/raster/picture"
 import { defaultSettings, settingsSchema } from "@/lib/settings"
-import { composeSlip } from "@/lib/slip/compose"
+import { composeOrder } from "@/lib/slip/compose"
 import { defaultTextOptionsSchema } from "@/lib/slip/default-text-options"
-import type { SlipOptions } from "@/lib/slip/slip"
+import type { OrderOptions } from "@/lib/slip/slip"
 import { withValidFields } from "@/lib/valid-fields"
 
 const setting = settingsSchema.entries
@@ -30,7 +30,7 @@ const optionsSchema = v.object({
 })
 
 export type StoredOptions = {
-  options: SlipOptions
+  options: OrderOptions
   /** Defaults stand in for some, so the slip would not print as it did. */
   isDamaged?: true
 }
@@ -39,7 +39,7 @@ export function readOptions(json: string): StoredOptions {
   const stored = v.safeParse(v.pipe(v.string(), v.parseJson()), json).output
   const whole = v.safeParse(optionsSchema, stored)
   if (whole.success) return { options: whole.output }
-  const plain = composeSlip(
+  const plain = composeOrder(
     { kind: "text", content: "", imagePath: null },
     defaultSettings(false),
     deviceMoment(),

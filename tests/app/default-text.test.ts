@@ -22,15 +22,15 @@ import {
 const settings = () => load("@/store/settings").useSettings.getState()
 
 /** The first slip of a new bill, as lines of text and the content of codes. */
-function newSlip() {
+function newOrder() {
   const content = "Tea 35.00\nTotal 35.00"
-  const slip = load("@/store/new-slip").sampleSlip({
+  const order = load("@/store/order").sampleOrder({
     kind: "text",
     content,
     imagePath: null,
   })
   const [top, , bottom] = load("@/lib/slip/slip-source")
-    .slipSource(slip)
+    .slipSource(order)
     .document(0)
   const read = (parts) =>
     parts.flatMap(
@@ -75,7 +75,7 @@ test.each([
       secondTextLook,
       wereDamaged: false,
     })
-    expect(newSlip()).toEqual([top, bottom])
+    expect(newOrder()).toEqual([top, bottom])
   },
 )
 
@@ -95,7 +95,7 @@ test("a stand that was photographed while Android closed the app is shown before
 
   await tap("Use this code")
   expectText("This code prints unchanged, with the amount under it.")
-  expect(newSlip()[1]).toEqual(["rule", QRIS, "35.00"])
+  expect(newOrder()[1]).toEqual(["rule", QRIS, "35.00"])
   expect([...cachedFiles(), ...keptImages()]).toEqual([])
 })
 
@@ -121,7 +121,7 @@ test("a stored UPI ID can be made a payment code, which a failed write does not 
   expect(settings().defaultTextQr).toBe("corner@okbank")
   phone.faults.clear()
   await tap("Use this code")
-  expect(newSlip()[0]).toEqual([
+  expect(newOrder()[0]).toEqual([
     "Corner Store",
     `${UPI}&am=35.00&cu=INR`,
     "35.00",
@@ -130,5 +130,5 @@ test("a stored UPI ID can be made a payment code, which a failed write does not 
   await tap("Remove the code", "Insert", /^QR code/)
   await type("QR content", "https://reviews.example")
   await tap("Use this code")
-  expect(newSlip()[0]).toEqual(["Corner Store", "https://reviews.example"])
+  expect(newOrder()[0]).toEqual(["Corner Store", "https://reviews.example"])
 })

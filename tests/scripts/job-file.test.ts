@@ -19,7 +19,7 @@ test.each([
   ],
 ])("what %j leaves out takes its default", (job) => {
   expect(read(job)).toMatchObject({
-    slip: { kind: "text", copies: 1, options: { align: "left", number: 1 } },
+    order: { kind: "text", copies: 1, options: { align: "left", number: 1 } },
     setup: { paperWidthDots: 384, codePage: 437, feedLines: 4, pace: "normal" },
   })
 })
@@ -32,12 +32,12 @@ test.each([
   "2025-03-03t14:05z",
   "2025-03-03T14:05",
 ])("%s prints as it is written", (now) => {
-  expect(read({ now }).slip.options.date).toBe("03/03/2025 14:05")
+  expect(read({ now }).order.options.date).toBe("03/03/2025 14:05")
 })
 
 test("a default text's picture is a path from the job's folder", () => {
   const settings = { defaultTextPicture: "logo.png", secondTextQr: "pay {no}" }
-  expect(read({ settings }).slip.options).toMatchObject({
+  expect(read({ settings }).order.options).toMatchObject({
     top: { picture: path.resolve("jobs/logo.png"), text: "" },
     bottom: { picture: null, qr: "pay {no}" },
   })
@@ -62,7 +62,7 @@ test.each([
   ["TA-in", "left", "ta"],
   ["in-ID", "left", "id"],
 ])("a device in %s aligns %s and speaks %s", (locale, align, language) => {
-  expect(read({ locale }).slip.options.align).toBe(align)
+  expect(read({ locale }).order.options.align).toBe(align)
   expect(languageOfJob({ locale })).toBe(language)
 })
 
@@ -71,25 +71,29 @@ test("the settings win over the device", () => {
     locale: "ar",
     now: "2025-03-03",
     settings: { align: "left", language: "fr-FR", dateFormat: "MMM dd yyyy" },
-  }).slip
+  }).order
   expect(options).toMatchObject({ align: "left", date: "mars 03 2025" })
 })
 
 test("a look may be given in part, and copies are clamped", () => {
-  const { slip } = read({
+  const { order } = read({
     settings: {
       copies: 99,
       defaultText: "Shop",
       defaultTextLook: { bold: true },
     },
   })
-  expect(slip.copies).toBe(10)
-  expect(slip.options.top).toMatchObject({ bold: true, size: "S", align: null })
+  expect(order.copies).toBe(10)
+  expect(order.options.top).toMatchObject({
+    bold: true,
+    size: "S",
+    align: null,
+  })
 })
 
 test("a picture's path starts at the job's folder", () => {
-  const { slip } = read({ kind: "image", imagePath: "logo.png" })
-  expect(slip.imagePath).toBe(path.resolve("jobs", "logo.png"))
+  const { order } = read({ kind: "image", imagePath: "logo.png" })
+  expect(order.imagePath).toBe(path.resolve("jobs", "logo.png"))
 })
 
 test.each([

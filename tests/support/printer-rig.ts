@@ -11,7 +11,7 @@ import {
   sendSlips,
 } from "@/lib/sending/send-slips"
 import type { Settings } from "@/lib/settings"
-import { composeSlip } from "@/lib/slip/compose"
+import { composeOrder } from "@/lib/slip/compose"
 import { allSlips } from "@/lib/slip/job"
 import type { Content } from "@/lib/slip/slip"
 import { slipSource } from "@/lib/slip/slip-source"
@@ -63,9 +63,9 @@ export function createRig(options: RigOptions = {}) {
 
   function jobOf(content: Content, changes?: Partial<Settings>) {
     const settings = { ...disk.settings, ...changes }
-    const slip = composeSlip(content, settings, MOMENT, "en")
+    const order = composeOrder(content, settings, MOMENT, "en")
     return builder.build(
-      slipSource(slip),
+      slipSource(order),
       composeSetup(settings, disk.commands),
     )
   }

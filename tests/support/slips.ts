@@ -9,7 +9,7 @@ import { bytesOf } from "@/lib/escpos/segment"
 import { placePart } from "@/lib/layout/place"
 import { loadOnce } from "@/lib/once"
 import { defaultSettings } from "@/lib/settings"
-import { composeSlip, withNumber } from "@/lib/slip/compose"
+import { composeOrder, withNumber } from "@/lib/slip/compose"
 import { allSlips } from "@/lib/slip/job"
 import { createJobBuilder, pageOf } from "@/lib/slip/job-builder"
 import { slipSource } from "@/lib/slip/slip-source"
@@ -78,16 +78,16 @@ export function compose(source, changes = {}, commands = []) {
     imagePath: null,
     ...(typeof source === "string" ? { content: source } : source),
   }
-  const slip = composeSlip(content, settings, NOW, settings.language ?? "en")
+  const order = composeOrder(content, settings, NOW, settings.language ?? "en")
   return {
-    slip: withNumber(slip, settings.nextSlipNumber),
+    order: withNumber(order, settings.nextSlipNumber),
     setup: composeSetup(settings, commands),
   }
 }
 
-export async function run({ slip, setup }, builder?) {
+export async function run({ order, setup }, builder?) {
   builder ??= await loadJobBuilder()
-  const job = await builder.build(slipSource(slip), setup)
+  const job = await builder.build(slipSource(order), setup)
   const bytes = bytesOf(allSlips(job))
   const paper = layJob(bytes, setup)
   const dots = () => paintPaper(paper, 0, paper.rows, builder.lineDrawer)
@@ -101,8 +101,8 @@ export function print(source, changes = {}, commands = []) {
 
 /** The blocks of a text: which lines are drawn, and from what runs. */
 export async function blocksOf(text: string, changes = {}) {
-  const { slip, setup } = compose(text, changes)
-  const source = slipSource(slip)
+  const { order, setup } = compose(text, changes)
+  const source = slipSource(order)
   const page = pageOf(source, setup, (await loadJobBuilder()).lineDrawer)
   const [, body] = source.document(0)
   return body.flatMap((part) => [...placePart(part, page)])

@@ -1,7 +1,7 @@
 import { deviceMoment } from "@/lib/calendar/dates"
 import type { HistoryEntry } from "@/lib/sending/history/history-entry"
 import { defaultSettings } from "@/lib/settings"
-import { composeSlip } from "@/lib/slip/compose"
+import { composeOrder } from "@/lib/slip/compose"
 import { CACHE, DOCUMENTS } from "@/tests/support/fake-files"
 import { phone, START } from "@/tests/support/phone"
 
@@ -31,7 +31,7 @@ export function pastEntry(
 ): HistoryEntry {
   const date = new Date(START.getTime() - ageMs)
   return {
-    ...composeSlip(
+    ...composeOrder(
       { kind: "text", content, imagePath: null },
       defaultSettings(false),
       deviceMoment(date),

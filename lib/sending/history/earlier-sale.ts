@@ -1,7 +1,7 @@
 import type { HistoryEntry } from "@/lib/sending/history/history-entry"
 import type { Sale } from "@/lib/sending/history/sale"
 import type { SaleLogState } from "@/lib/sending/history/sale-log"
-import type { Content, Slip } from "@/lib/slip/slip"
+import type { Content, Order } from "@/lib/slip/slip"
 import { allPlaces, numbersNeeded } from "@/lib/slip/slips"
 
 export function hasSameContent(one: Content, other: Content): boolean {
@@ -29,7 +29,7 @@ export function unfinishedAttemptAt(
  * that is on paper, and its numbers are just those that `order` would have had.
  */
 export function canStandIn(
-  order: Slip,
+  order: Order,
   earlier: HistoryEntry,
   sale: Sale,
   nextNumber: number,

@@ -1,5 +1,5 @@
 import type { FailureCode } from "@/lib/failure"
-import type { Slip } from "@/lib/slip/slip"
+import type { Order } from "@/lib/slip/slip"
 
 /** The part of an entry that changes. */
 export type Outcome = {
@@ -14,7 +14,7 @@ export type Outcome = {
 }
 
 /** One attempt at a sale. */
-export type HistoryEntry = Slip &
+export type HistoryEntry = Order &
   Outcome & {
     id: string
     /** The id of the sale's first attempt. */
@@ -32,7 +32,7 @@ export function outcomeOf(entry: Outcome): Outcome {
 
 /** As the entry stays if the app is killed before it has printed anything. */
 export function newEntry(
-  { kind, content, imagePath, copies, options }: Slip,
+  { kind, content, imagePath, copies, options }: Order,
   attempt: Pick<HistoryEntry, "id" | "saleId" | "places" | "printerName">,
 ): HistoryEntry {
   return {

@@ -1,9 +1,9 @@
 import type { HistoryEntry } from "@/lib/sending/history/history-entry"
-import type { Slip } from "@/lib/slip/slip"
+import type { Order } from "@/lib/slip/slip"
 
 export type SaleNumberPorts = {
   /** Resolves only once the number can never be given out again. */
-  numberSlip(slip: Slip): Promise<Slip>
+  numberOrder(order: Order): Promise<Order>
   /** Gives the number to each stored entry of the sale. */
   saveSaleNumber(saleId: string, number: number): Promise<void>
 }
@@ -18,8 +18,8 @@ export function createSaleNumbers(ports: SaleNumberPorts): SaleNumbers {
   /** An entry on the screen can be older than its sale's number. */
   const givenLate = new Map<string, Promise<number | null>>()
 
-  async function take(slip: Slip): Promise<number | null> {
-    return (await ports.numberSlip(slip)).options.number
+  async function take(order: Order): Promise<number | null> {
+    return (await ports.numberOrder(order)).options.number
   }
 
   function takeOnce(entry: HistoryEntry): Promise<number | null> {

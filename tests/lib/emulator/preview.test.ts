@@ -15,10 +15,10 @@ import {
 } from "@/tests/support/slips"
 
 /** Each preview that is shown, in turn. */
-async function previews({ slip, setup }, yieldToScreen = async () => {}) {
+async function previews({ order, setup }, yieldToScreen = async () => {}) {
   const { build, lineDrawer } = await loadJobBuilder()
   const shown = []
-  const job = await build(slipSource(slip), setup)
+  const job = await build(slipSource(order), setup)
   await makePreview(job, setup, lineDrawer, yieldToScreen, (each) =>
     shown.push(each),
   )

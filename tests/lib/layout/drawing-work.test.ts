@@ -32,8 +32,8 @@ async function firstWork(text, changes) {
       return rasterizer.drawLine(line, ...rest)
     },
   }))
-  const { slip, setup } = compose(text, changes)
-  const job = await builder.build(slipSource(slip), setup)
+  const { order, setup } = compose(text, changes)
+  const job = await builder.build(slipSource(order), setup)
   const segments = job.slip(0)[Symbol.iterator]()
   while (steps.length <= 10 && !segments.next().done);
   return steps

@@ -35,8 +35,8 @@ const SAMPLES = {
 }
 
 const hintShows = (text, changes?) => {
-  const { slip, setup } = compose(text, changes)
-  return outgrowsCodePage(slip, setup)
+  const { order, setup } = compose(text, changes)
+  return outgrowsCodePage(order, setup)
 }
 
 beforeEach(() => boxes.clear())

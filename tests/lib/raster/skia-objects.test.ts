@@ -43,10 +43,10 @@ test.each(["long", "damaged"])("a %s picture leaks nothing", async (name) => {
 })
 
 test("a picture that is abandoned halfway leaks nothing", async () => {
-  const { slip, setup } = compose(picture("good"), { paperWidthDots: 576 })
+  const { order, setup } = compose(picture("good"), { paperWidthDots: 576 })
   const abandon = () => Promise.reject(new Error("stale"))
-  await expect(builder.build(slipSource(slip), setup, abandon)).rejects.toThrow(
-    "stale",
-  )
+  await expect(
+    builder.build(slipSource(order), setup, abandon),
+  ).rejects.toThrow("stale")
   expect(skia.liveObjects()).toBe(kept)
 })

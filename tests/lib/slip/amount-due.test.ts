@@ -27,7 +27,7 @@ const scan = (dots) => jsQR(rgbaOf(dots), dots.bytesPerRow * 8, dots.rows)?.data
 
 /** Each slip's codes, and the text under each. */
 function codesOn(content, changes) {
-  const source = slipSource(compose(content, changes).slip)
+  const source = slipSource(compose(content, changes).order)
   return Array.from({ length: source.slipCount }, (_, index) =>
     source
       .document(index)
@@ -147,9 +147,9 @@ test("each slip of a batch has its own amount", () => {
 
 test("a reprint repeats the amount, whatever was printed since", async () => {
   const first = compose("Tea 35\nTotal 35", paying(UPI))
-  const slip = JSON.parse(JSON.stringify(first.slip))
+  const order = JSON.parse(JSON.stringify(first.order))
   await print("Bun 20\nTotal 20", paying(UPI))
-  const { dots } = await run({ slip, setup: first.setup })
+  const { dots } = await run({ order, setup: first.setup })
   expect(scan(dots())).toBe(upiFor("35.00"))
 })
 

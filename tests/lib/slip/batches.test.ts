@@ -53,13 +53,13 @@ test.each([
   ["201 slips", batchOf(...codes(201)), "tooManySlips"],
   ["only cut lines", batchOf("", ""), "empty"],
 ])("the refusal of %s is right", (_, text, refusal) => {
-  expect(refusalOf(compose(text).slip, true)).toBe(refusal)
+  expect(refusalOf(compose(text).order, true)).toBe(refusal)
 })
 
 test("a cut line is text with Tidy layout off, and in a QR code", async () => {
   const { paper } = await print(batchOf("A", "B"), { tidyLayout: false })
   expect(paper.lines).toEqual(["A", "--cut--", "B"])
-  expect(slipsOf(compose(qr(batchOf("A", "B"))).slip)).toHaveLength(1)
+  expect(slipsOf(compose(qr(batchOf("A", "B"))).order)).toHaveLength(1)
 })
 
 test.each([
@@ -87,8 +87,8 @@ test.each([
       ]),
     )
     expect(paper.cuts).toHaveLength(4)
-    const { slip } = compose(batchOf("A", "B"), settings)
-    expect([numbersNeeded(slip), numbersOf(slipsOf(slip))]).toEqual([
+    const { order } = compose(batchOf("A", "B"), settings)
+    expect([numbersNeeded(order), numbersOf(slipsOf(order))]).toEqual([
       needed,
       range,
     ])
@@ -96,7 +96,7 @@ test.each([
 )
 
 test("a batch has the bytes of its slips printed one by one", async () => {
-  const slip = fc.constantFrom(
+  const order = fc.constantFrom(
     "Tea",
     "ação",
     "Rice 120\nDal 80\nTotal 200",
@@ -107,7 +107,7 @@ test("a batch has the bytes of its slips printed one by one", async () => {
   )
   await fc.assert(
     fc.asyncProperty(
-      fc.array(slip, { minLength: 2, maxLength: 4 }),
+      fc.array(order, { minLength: 2, maxLength: 4 }),
       async (slips) => {
         const settings = { codePage: 850, defaultText: "Shop", cutAtEnd: true }
         let alone = ""
@@ -123,12 +123,12 @@ test("a batch has the bytes of its slips printed one by one", async () => {
 })
 
 test("only the slips at the given places are in the job", async () => {
-  const { slip, setup } = compose(batchOf(...codes(5)), {
+  const { order, setup } = compose(batchOf(...codes(5)), {
     defaultText: "No {no}",
   })
   const job = await (
     await loadJobBuilder()
-  ).build(slipSource(slip, [1, 4]), setup)
+  ).build(slipSource(order, [1, 4]), setup)
   expect(job.slipCount).toBe(2)
   expect(latin(bytesOf(job.slip(1)))).toMatch(/No 5\n.*Code 4\n/s)
 })
@@ -139,19 +139,19 @@ test("the first of 200 slips draws none of the others", async () => {
     ...rasterizer,
     drawLine: (...args) => (drawn++, rasterizer.drawLine(...args)),
   }))
-  const { slip, setup } = compose(
+  const { order, setup } = compose(
     batchOf(...codes(200).map((code) => `அ ${code}`)),
   )
-  bytesOf((await builder.build(slipSource(slip), setup)).slip(0))
+  bytesOf((await builder.build(slipSource(order), setup)).slip(0))
   expect(drawn).toBe(1)
 })
 
 test("a slip is told from its neighbour by the first line that differs", () => {
-  const { slip } = compose(
+  const { order } = compose(
     batchOf("**Free Wi-Fi**\nCode: AB12", "**Free Wi-Fi**\nCode: CD34"),
     { copies: 2 },
   )
-  expect([0, 3].map((place) => ownWordsOf(slip, place))).toEqual([
+  expect([0, 3].map((place) => ownWordsOf(order, place))).toEqual([
     "Code: AB12",
     "Code: CD34",
   ])

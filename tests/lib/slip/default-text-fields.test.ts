@@ -9,7 +9,7 @@ const lines = async (text, changes) => (await print(text, changes)).paper.lines
 const headings = async (changes) =>
   (await lines("x", changes)).filter((line) => line !== "x")
 const codeOf = (text, changes) =>
-  slipSource(compose(text, changes).slip)
+  slipSource(compose(text, changes).order)
     .document(0)
     .flat()
     .find(({ kind }) => kind === "qr")?.content
@@ -60,8 +60,8 @@ describe("{date}", () => {
   test("with a month that the code page lacks brings the Strict hint", () => {
     const changes = { language: "ta", dateFormat: "MMM dd yyyy" }
     const hints = ["{date}", "{no}"].map((defaultText) => {
-      const { slip, setup } = compose("x", { ...changes, defaultText })
-      return outgrowsCodePage(slip, setup)
+      const { order, setup } = compose("x", { ...changes, defaultText })
+      return outgrowsCodePage(order, setup)
     })
     expect(hints).toEqual([true, false])
   })
@@ -168,9 +168,9 @@ describe("{copyname}", () => {
 })
 
 test("a slip older than {amount} and {copyname} prints them as typed", async () => {
-  const { slip, setup } = compose(BILL, { defaultText: "{amount} {copyname}" })
-  slip.options.copyNames = null
-  expect((await run({ slip, setup })).paper.lines[0]).toBe(
+  const { order, setup } = compose(BILL, { defaultText: "{amount} {copyname}" })
+  order.options.copyNames = null
+  expect((await run({ order, setup })).paper.lines[0]).toBe(
     "{amount} {copyname}",
   )
 })

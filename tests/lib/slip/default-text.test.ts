@@ -201,11 +201,11 @@ describe("a Tamil heading", () => {
   const heading = { defaultText: "முருகன் கடை\nCopy {copy}", copies: 10 }
 
   test("is drawn over a bill that stays printer text, with the hint", async () => {
-    const { slip, setup } = compose("Rice 450", { ...heading, copies: 1 })
-    const { paper } = await run({ slip, setup })
+    const { order, setup } = compose("Rice 450", { ...heading, copies: 1 })
+    const { paper } = await run({ order, setup })
     expect(paper.elements[0]).toMatchObject({ kind: "raster", y: 0 })
     expect(paper.lines.filter(Boolean)).toEqual(["Copy 1", "Rice 450"])
-    expect(outgrowsCodePage(slip, setup)).toBe(true)
+    expect(outgrowsCodePage(order, setup)).toBe(true)
   })
 
   test("is drawn once for all copies and prints, until it changes", async () => {
@@ -224,7 +224,7 @@ describe("a Tamil heading", () => {
 
 test("a reprint is the same slip, whatever the settings have become", async () => {
   const first = compose("x", { defaultText: "Old {no}", dateEnabled: true })
-  const slip = JSON.parse(JSON.stringify(first.slip))
+  const order = JSON.parse(JSON.stringify(first.order))
   const { setup } = compose("y", { defaultText: "New", nextSlipNumber: 9 })
-  expect((await run({ slip, setup })).bytes).toEqual((await run(first)).bytes)
+  expect((await run({ order, setup })).bytes).toEqual((await run(first)).bytes)
 })

@@ -26,12 +26,12 @@ async function counted(text, changes, onDraw = () => {}) {
       return rasterizer.drawLine(...args)
     },
   }))
-  const { slip, setup } = compose(text, changes)
+  const { order, setup } = compose(text, changes)
   return {
     drawn,
     setup,
     builder,
-    job: await builder.build(slipSource(slip), setup),
+    job: await builder.build(slipSource(order), setup),
   }
 }
 

@@ -101,7 +101,7 @@ describe.each([
 
 test("a number that is only in the code is still given out, for each copy", async () => {
   const changes = { ...SHOP, copies: 2, numberEachCopy: true }
-  expect(usesField(compose("Tea", changes).slip.options, "no")).toBe(true)
+  expect(usesField(compose("Tea", changes).order.options, "no")).toBe(true)
   expect(scan(lastRows((await print("Tea", changes)).dots(), 310))).toBe(
     "upi://pay?tn=Bill 0043",
   )
@@ -129,8 +129,8 @@ test("the code at the foot is not drawn before the first line can go", async () 
     ...rasterizer,
     drawModules: (...args) => (codes++, rasterizer.drawModules(...args)),
   }))
-  const { slip, setup } = compose("Tea", { secondTextQr: "Bill {no}" })
-  const job = await builder.build(slipSource(slip), setup)
+  const { order, setup } = compose("Tea", { secondTextQr: "Bill {no}" })
+  const job = await builder.build(slipSource(order), setup)
   const codesBy = {}
   for (const { kind } of job.slip(0)) codesBy[kind] ??= codes
   expect(codesBy).toMatchObject({ text: 0, band: 1 })
@@ -149,14 +149,14 @@ test("a dense code in the default text is known not to scan", async () => {
 })
 
 test("a test print is one copy, with TEST at both ends", async () => {
-  const { slip, setup } = compose("Tea", {
+  const { order, setup } = compose("Tea", {
     defaultText: "Shop",
     copies: 3,
     feedLines: 0,
   })
   const job = await (
     await loadJobBuilder()
-  ).build(markedAsTest(slipSource(slip), "TEST"), setup)
+  ).build(markedAsTest(slipSource(order), "TEST"), setup)
   expect(job.slipCount).toBe(1)
   expect(layJob(bytesOf(job.slip(0)), setup).lines).toEqual([
     "*** TEST ***",

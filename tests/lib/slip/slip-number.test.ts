@@ -47,12 +47,12 @@ const TICKETS = {
   numberEachCopy: true,
 }
 
-async function numbersOn(slip, setup) {
-  const { paper } = await run({ slip, setup })
+async function numbersOn(order, setup) {
+  const { paper } = await run({ order, setup })
   return paper.lines.flatMap((line) => line.match(/^No\. (\d+)/)?.[1] ?? [])
 }
 
 test("a number outgrows its zeros", async () => {
-  const { slip, setup } = compose("Tea", { ...TICKETS, slipNumberDigits: 2 })
-  expect(await numbersOn(slip, setup)).toEqual(["98", "99", "100", "101"])
+  const { order, setup } = compose("Tea", { ...TICKETS, slipNumberDigits: 2 })
+  expect(await numbersOn(order, setup)).toEqual(["98", "99", "100", "101"])
 })

@@ -6,7 +6,7 @@ import { layPaper } from "@/lib/emulator/paper"
 import { bytesOf } from "@/lib/escpos/segment"
 import { bitmapUri } from "@/lib/raster/bmp"
 import { defaultSettings } from "@/lib/settings"
-import { composeSlip } from "@/lib/slip/compose"
+import { composeOrder } from "@/lib/slip/compose"
 import { slipSource } from "@/lib/slip/slip-source"
 import { load, phone } from "@/tests/support/phone"
 
@@ -15,14 +15,14 @@ const SCRIPTS = "Rice ₹50 அரிசி চাল चावल ข้าว 
 /** The rasters in the bytes that the phone's own builder makes. */
 async function rastersOf(content: string, changes = {}, kind = "text") {
   const settings = { ...defaultSettings(false), ...changes }
-  const slip = composeSlip(
+  const order = composeOrder(
     { kind, content, imagePath: null },
     settings,
     deviceMoment(),
     "en",
   )
   const builder = await load("@/services/job-builder").loadJobBuilder()
-  const job = await builder.build(slipSource(slip), composeSetup(settings, []))
+  const job = await builder.build(slipSource(order), composeSetup(settings, []))
   return layPaper(bytesOf(job.slip(0)), { widthDots: 384 }).elements.filter(
     (mark) => mark.kind === "raster",
   )
