@@ -22,9 +22,8 @@ export type Backgrounds = {
   writing: number
 }
 
-/** In cells: a short word, and a button around it. Parts of codes and bold letters are smaller. */
+/** A short word, in cells. */
 const LEAST_WRITING = 8
-const SMALLEST_BACKGROUND = 64
 const WHITE = 0xffffff
 
 /** Carries the colours of the backgrounds under everything that lies on them. */
@@ -109,10 +108,8 @@ export async function findBackgrounds(
   }
   const mostEdge = surfaces.reduce((most, one) => Math.max(most, one.onEdge), 0)
   for (const surface of surfaces) {
-    const isWrittenOn =
-      surface.writing >= LEAST_WRITING &&
-      surface.cells.length >= SMALLEST_BACKGROUND
-    if (!isWrittenOn && surface.onEdge < mostEdge / 2) continue
+    if (surface.writing < LEAST_WRITING && surface.onEdge < mostEdge / 2)
+      continue
     backgrounds.writing += surface.writing
     surface.cells.forEach((at) => {
       backgrounds.isContent[at] = 0

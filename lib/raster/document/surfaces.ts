@@ -10,6 +10,8 @@ import { floodFill } from "@/lib/raster/flood-fill"
 
 /** In cells, for small letters. */
 const SHORTEST_WORD = 6
+/** A button around such a word. The bars of a code and bold letters are smaller. */
+const SMALLEST_BACKGROUND = 64
 /** How far each moves the mean colour of a cell. */
 const RULING = 20
 const THIN_LINE = 80
@@ -80,15 +82,19 @@ export function findSurfaces(cells: Cells): Surface[] {
   for (const at of edgeCells(rows))
     if (isFlat[at]) surfaces[surfaceOf[at]].onEdge++
 
+  const isRoomy = (at: number): boolean =>
+    isFlat[at] === 1 &&
+    surfaces[surfaceOf[at]].cells.length >= SMALLEST_BACKGROUND
   // Writing is thicker than the edge of a shape, and has one colour on both sides.
   for (let row = 1; row < rows - 1; row++) {
     const end = (row + 1) * COLUMNS
     for (let at = row * COLUMNS; at < end; at++) {
-      if (isFlat[at]) continue
+      if (isRoomy(at)) continue
       const start = at
       let thick = 0
-      for (; at < end && !isFlat[at]; at++)
-        if (!isFlat[at - COLUMNS] && !isFlat[at + COLUMNS]) thick++
+      for (; at < end && !isRoomy(at); at++)
+        if (!isFlat[at] && !isFlat[at - COLUMNS] && !isFlat[at + COLUMNS])
+          thick++
       const left = start % COLUMNS > 0 ? start - 1 : at
       const right = at < end ? at : start - 1
       if (thick < SHORTEST_WORD || at - start === COLUMNS) continue

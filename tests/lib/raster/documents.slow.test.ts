@@ -26,6 +26,11 @@ describe("screenshots and a photographed note", () => {
   })
 })
 
+test("a barcode with wide bars at both ends scans from a card of its own", async () => {
+  const { file, codes } = madeSample(await loadKit(), 9026)
+  expect(codesOn(await dotsOf(file))).toEqual(codes)
+})
+
 test.each([1, 2, 3, 5, 9, 10])(
   "made picture %i is read, and its code scans, on 80 mm too",
   async (seed) => {
