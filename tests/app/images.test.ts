@@ -50,7 +50,7 @@ test("a sideways photo prints upright, and its file goes with its entry", async 
   await tap(/^Image, .*Sent$/, "Delete")
   expectText("Nothing printed yet.")
   // Until then an Undo could bring it back.
-  await wait(30_000)
+  await launch()
   expect(keptImages()).toEqual([])
 })
 

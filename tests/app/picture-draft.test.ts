@@ -95,13 +95,14 @@ test("a replaced picture comes back, though unused files were deleted meanwhile"
   expect(await printedRows(printer)).toBe(20)
 })
 
-test("a removed picture comes back with Undo, and its file goes without", async () => {
+test("a removed picture comes back with Undo, and earlier files go at a restart", async () => {
   const printer = await launchConnected()
   await tap("Image")
   await pick(rowsTall(10))
   await pick(rowsTall(20))
   await tap("Remove image", "Undo")
   expect(await printedRows(printer)).toBe(20)
+  await launch()
   expect(keptImages()).toHaveLength(1)
 })
 
@@ -110,10 +111,10 @@ test("Undo of a cleared text leaves a picture that was picked since", async () =
   await type("Text to print", "Rice 450")
   await tap("Clear", "Image")
   await pick(rowsTall(10))
-  await tap("Undo")
-  expect(controls("Remove image")).toHaveLength(1)
-  await tap("Text")
+  await tap("Text", "Undo")
   expect(control("Text to print").props.value).toBe("Rice 450")
+  await tap("Image")
+  expect(controls("Remove image")).toHaveLength(1)
 })
 
 describe("a shared picture", () => {
@@ -129,13 +130,13 @@ describe("a shared picture", () => {
     },
   )
 
-  test("can be undone, back to the text that was open", async () => {
+  test("leaves the text that was open", async () => {
     await launch()
     await type("Text to print", "Half a bill")
     await share(rowsTall(10))
-    await tap("Undo")
+    expect(keptImages()).toHaveLength(1)
+    await tap("Text")
     expect(control("Text to print").props.value).toBe("Half a bill")
-    expect(keptImages()).toEqual([])
   })
 
   test.each([
