@@ -1,4 +1,5 @@
 import type { Locale } from "date-fns"
+import { format } from "date-fns/format"
 import { bn } from "date-fns/locale/bn"
 import { enUS } from "date-fns/locale/en-US"
 import { es } from "date-fns/locale/es"
@@ -10,7 +11,7 @@ import { ms } from "date-fns/locale/ms"
 import { pt } from "date-fns/locale/pt"
 import { ru } from "date-fns/locale/ru"
 import { ta } from "date-fns/locale/ta"
-import { formatInTimeZone } from "date-fns-tz/formatInTimeZone"
+import { toZonedTime } from "date-fns-tz/toZonedTime"
 
 import type { Language } from "@/lib/locales/languages"
 
@@ -59,10 +60,13 @@ export function writeMoment(
   pattern: string,
   language: Language,
 ): string {
-  return formatInTimeZone(date, offset, pattern, { locale: LOCALES[language] })
+  // `formatInTimeZone` would bring all of date-fns into the bundle.
+  return format(toZonedTime(date, offset), pattern, {
+    locale: LOCALES[language],
+  })
 }
 
 /** The time of day on the same clock, 12 or 24 hours, as a date format. */
-export function timePatternOf(format: DateFormat): string {
-  return format.includes("hh") ? "hh:mm a" : "HH:mm"
+export function timePatternOf(dateFormat: DateFormat): string {
+  return dateFormat.includes("hh") ? "hh:mm a" : "HH:mm"
 }
