@@ -14,6 +14,8 @@ const esmPackages = [
   "get-east-asian-width",
 ]
 
+const ESBUILD = "<rootDir>/tests/support/esbuild-transform.js"
+
 // `npm test` leaves out what needs a system program or sweeps exhaustively.
 // `npm run test:slow` runs just that.
 const SLOW = "\\.slow\\.test\\."
@@ -39,6 +41,7 @@ module.exports = {
       ...common,
       displayName: "core",
       testEnvironment: "node",
+      transform: { "\\.[jt]s$": ESBUILD },
       testMatch: ["<rootDir>/tests/{lib,scripts,config}/**/*.test.ts"],
     },
     {
@@ -46,6 +49,7 @@ module.exports = {
       displayName: "android",
       preset: "jest-expo/android",
       testEnvironment: "<rootDir>/tests/support/android-environment.js",
+      transform: { "^(?!.*node_modules).*/(lib|scripts)/.*\\.ts$": ESBUILD },
       setupFiles: ["<rootDir>/tests/support/android-setup.js"],
       moduleNameMapper: {
         "\\.css$": "<rootDir>/tests/support/no-styles.js",

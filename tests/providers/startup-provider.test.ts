@@ -1,7 +1,7 @@
 import { load, phone } from "@/tests/support/phone"
 import {
   bluetooth,
-  control,
+  controls,
   expectText,
   historyRows,
   launch,
@@ -54,6 +54,7 @@ test("without its database the app says so, and still prints", async () => {
 })
 
 test("a launch purges what is older than 30 days, on the free tier too", async () => {
+  storeValue("clockCheck", { believedAt: Date.now() - DAY_MS })
   await launch(async () => {
     const { putEntry } = load("@/services/storage/history")
     await putEntry(pastEntry("Old", 31 * DAY_MS))
@@ -72,6 +73,6 @@ test("an Arabic phone reloads once, mirrors and aligns right", async () => {
   expect(screen.UNSAFE_getByType(NavigationContainer).props.direction).toBe(
     "rtl",
   )
-  expect(control("Right").props.accessibilityState.checked).toBe(true)
+  expect(controls(/^Alignment/)).toEqual(["Alignment: Right"])
   expect(phone.system.reloads).toBe(1)
 })

@@ -51,7 +51,7 @@ test.concurrent(
     const { code, out, err } = await slip(save(job))
     expect([code, err]).toEqual([0, ""])
     expect(latin(out)).toBe(
-      "\x1b@\x1bt\x00\x1ba\x02\x1d!\x0009/03/2025 02:30\nHello\n\x1d!\x00\n\n\n\n\x1dV\x01".repeat(
+      "\x1b@\x1bt\x00\x1ba\x02\x1d!\x0009/03/2025 02:30\nHello\n\x1ba\x00\x1d!\x00\n\n\n\n\x1dV\x01".repeat(
         3,
       ),
     )

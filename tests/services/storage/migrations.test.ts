@@ -10,6 +10,8 @@ const COMMAND = {
   pinned: 0,
   attachment: "none",
   createdAt: "2025",
+  position: 0,
+  printerAddress: null,
 }
 
 const saveCommand = () =>

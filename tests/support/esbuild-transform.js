@@ -1,0 +1,15 @@
+const { transformSync } = require("esbuild")
+
+// Many times as quick as Babel, for code that needs none of its plugins.
+module.exports = {
+  process(source, sourcefile) {
+    const { code, map } = transformSync(source, {
+      sourcefile,
+      loader: sourcefile.endsWith(".ts") ? "ts" : "js",
+      format: "cjs",
+      sourcemap: true,
+      supported: { "dynamic-import": false },
+    })
+    return { code, map }
+  },
+}
