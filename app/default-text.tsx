@@ -33,7 +33,7 @@ import { LIMITS } from "@/lib/limits"
 import type { FieldName } from "@/lib/slip/default-text-fields"
 import { copyNamesOf } from "@/lib/slip/default-text-options"
 import type { Content } from "@/lib/slip/slip"
-import { markedAsTest, slipSource } from "@/lib/slip/slip-source"
+import { labelledAsTest, slipSource } from "@/lib/slip/slip-source"
 import { useKeyboardHeight } from "@/providers/use-keyboard-height"
 import { currentLanguage } from "@/store/language"
 import { currentSetup, sampleOrder } from "@/store/order"
@@ -82,7 +82,7 @@ export default function DefaultTextScreen(): ReactElement {
   )
   const printSample = (): Promise<void> =>
     startTestPrint(() => ({
-      source: markedAsTest(
+      source: labelledAsTest(
         slipSource(sampleOrder(sample, SHOWN)),
         t("defaultText.testMark"),
       ),

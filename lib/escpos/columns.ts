@@ -9,14 +9,18 @@ import type { Bitmap } from "@/lib/raster/bitmap"
 const MODE = 33
 const COLUMN_BYTES = 3
 
-function columnsOf({ bits, bytesPerRow, rows }: Bitmap, width: number): Uint8Array {
+function columnsOf(
+  { bits, bytesPerRow, rows }: Bitmap,
+  width: number,
+): Uint8Array {
   const pixels = new Uint8Array(8 * width * COLUMN_BYTES)
   for (let row = 0; row < Math.min(rows, 8 * COLUMN_BYTES); row++) {
     for (let byte = 0; byte < width; byte++) {
       const dots = bits[row * bytesPerRow + byte]
       for (let dot = 0; dots !== 0 && dot < 8; dot++) {
         if (dots & (0x80 >> dot))
-          pixels[(8 * byte + dot) * COLUMN_BYTES + (row >> 3)] |= 0x80 >> (row & 7)
+          pixels[(8 * byte + dot) * COLUMN_BYTES + (row >> 3)] |=
+            0x80 >> (row & 7)
       }
     }
   }
@@ -27,7 +31,11 @@ function columnsOf({ bits, bytesPerRow, rows }: Bitmap, width: number): Uint8Arr
  * The first 24 rows of the bitmap, `width` bytes wide, as one line of the printer.
  * Any further rows are fed as blank paper. It leaves the line spacing at `lineRows`.
  */
-export function columnBand(bitmap: Bitmap, width: number, lineRows: number): Segment {
+export function columnBand(
+  bitmap: Bitmap,
+  width: number,
+  lineRows: number,
+): Segment {
   const pixels = columnsOf(bitmap, width)
   defuse(pixels)
   const rows = Math.max(bitmap.rows, 8 * COLUMN_BYTES)

@@ -64,7 +64,7 @@ export function slipSource(order: Order, places?: number[]): JobSource {
 }
 
 /** The first slip between two banners, so that nobody takes it for a real one. */
-export function markedAsTest(source: JobSource, word: string): JobSource {
+export function labelledAsTest(source: JobSource, word: string): JobSource {
   const style = { size: "S", align: "center", bold: true } as const
   const banner = readText(`*** ${word} ***`, style, AS_TYPED)
   return {

@@ -22,7 +22,9 @@ const parse = (files) =>
     "-proc:none",
     "-XDshould-stop.ifError=PARSE",
     "-XDshould-stop.ifNoError=PARSE",
-    "-d", folder, ...files,
+    "-d",
+    folder,
+    ...files,
   ])
 
 test("javac parses the patched files, and would not with a brace missing", () => {

@@ -172,27 +172,28 @@ test("bytes that already parsed are never read as decimal", () => {
 })
 
 test.each([
-  [39, "\\\\x1B\\\\xZZ", []],
-  [39, "\\\\x1B\\\\x70\\\\x0\\\\x19\\\\xFA", []],
-  [39, "\\x1B \\x40 Hello\\n", []],
-  [39, "1B 61 01 Hello \\n", []],
-  [39, "\\1B\\40", []],
-  [40, "ASCII ESC @ Hex 1B 40 Decimal 27 64", ["1B 40"]],
-  [40, "GS V 1 (1D 56 01)", ["1D 56 01"]],
-  [40, "\\x1B\\x70\\x00\\x19\\xFA;", ["1B 70 00 19 FA"]],
+  ["\\\\x1B\\\\xZZ", []],
+  ["\\\\x1B\\\\x70\\\\x0\\\\x19\\\\xFA", []],
+  ["\\x1B \\x40 Hello\\n", []],
+  ["1B 61 01 Hello \\n", []],
+  ["\\1B\\40", []],
+  ["ASCII ESC @ Hex 1B 40 Decimal 27 64", ["1B 40"]],
+  ["GS V 1 (1D 56 01)", ["1D 56 01"]],
+  ["\\x1B\\x70\\x00\\x19\\xFA;", ["1B 70 00 19 FA"]],
   [
-    41,
     "GS k 2 890103089564 NUL",
     ["1D 6B 02 38 39 30 31 30 33 30 38 39 35 36 34 00"],
   ],
   [
-    41,
     "1D 6B 02 890103089564 00",
     ["1D 6B 02 38 39 30 31 30 33 30 38 39 35 36 34 00"],
   ],
-])("field case %i: %s is offered as %j", (_, value, expected) => {
-  expect(offered(value)).toEqual(expected)
-})
+])(
+  "%s, as a manual or a forum writes it, is offered as %j",
+  (value, expected) => {
+    expect(offered(value)).toEqual(expected)
+  },
+)
 
 describe.each(Object.entries(NOTATIONS))("written like %s", (_, write) => {
   test("known commands get exactly their bytes as the first offer", () => {

@@ -23,7 +23,7 @@ test.each([
   ["Token 42", 576],
   ["5521 8834 0917 6620", 384],
   ["வணக்கம்", 384],
-["கை", 384],
+  ["கை", 384],
   ["مرحبا بكم", 384],
 ])("%s fills %i dots on one line", async (text, paperWidthDots) => {
   const { left, right } = await measured(`^^${text}^^`, { paperWidthDots })

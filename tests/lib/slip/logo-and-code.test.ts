@@ -5,7 +5,7 @@ import { bytesOf } from "@/lib/escpos/segment"
 import { sliceRows } from "@/lib/raster/bitmap"
 import { defaultSettings } from "@/lib/settings"
 import { usesField } from "@/lib/slip/default-text-fields"
-import { markedAsTest, slipSource } from "@/lib/slip/slip-source"
+import { labelledAsTest, slipSource } from "@/lib/slip/slip-source"
 import {
   compose,
   freshBuilder,
@@ -156,7 +156,7 @@ test("a test print is one copy, with TEST at both ends", async () => {
   })
   const job = await (
     await loadJobBuilder()
-  ).build(markedAsTest(slipSource(order), "TEST"), setup)
+  ).build(labelledAsTest(slipSource(order), "TEST"), setup)
   expect(job.slipCount).toBe(1)
   expect(layJob(bytesOf(job.slip(0)), setup).lines).toEqual([
     "*** TEST ***",
