@@ -49,7 +49,11 @@ module.exports = {
       displayName: "android",
       preset: "jest-expo/android",
       testEnvironment: "<rootDir>/tests/support/android-environment.js",
-      transform: { "^(?!.*node_modules).*/(lib|scripts)/.*\\.ts$": ESBUILD },
+      transform: {
+        "^(?!.*node_modules).*/(lib|scripts)/.*\\.ts$": ESBUILD,
+        "/node_modules/(react-native-reanimated|@react-navigation|@shopify)/.*\\.[jt]sx?$":
+          ESBUILD,
+      },
       setupFiles: ["<rootDir>/tests/support/android-setup.js"],
       moduleNameMapper: {
         "\\.css$": "<rootDir>/tests/support/no-styles.js",

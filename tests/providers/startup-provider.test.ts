@@ -73,6 +73,6 @@ test("an Arabic phone reloads once, mirrors and aligns right", async () => {
   expect(screen.UNSAFE_getByType(NavigationContainer).props.direction).toBe(
     "rtl",
   )
-  expect(controls(/^Alignment/)).toEqual(["Alignment: Right"])
+  expect(controls(/^Align/)).toEqual(["Align: Right"])
   expect(phone.system.reloads).toBe(1)
 })

@@ -1,3 +1,5 @@
+const path = require("node:path")
+
 const { transformSync } = require("esbuild")
 
 // Many times as quick as Babel, for code that needs none of its plugins.
@@ -5,7 +7,8 @@ module.exports = {
   process(source, sourcefile) {
     const { code, map } = transformSync(source, {
       sourcefile,
-      loader: sourcefile.endsWith(".ts") ? "ts" : "js",
+      loader: path.extname(sourcefile).slice(1),
+      jsx: "automatic",
       format: "cjs",
       sourcemap: true,
       supported: { "dynamic-import": false },

@@ -1,3 +1,5 @@
+import path from "node:path"
+
 import { NativeModules } from "react-native"
 
 import { createFakeAsyncStorage } from "@/tests/support/fake-async-storage"
@@ -36,6 +38,22 @@ function createPhone() {
 
 export let phone: ReturnType<typeof createPhone>
 
+const LIB = path.join(__dirname, "../../lib/")
+const STATELESS_PACKAGES =
+  /node_modules.(react|react-test-renderer|scheduler|react-native-reanimated|valibot|date-fns)[\\/]/
+
+/**
+ * Loading modules again is most of a test's time. These hold nothing that an app's
+ * end would clear, so they stay.
+ */
+function keepStatelessModules(): void {
+  for (const file of Object.keys(require.cache)) {
+    const { exports } = require.cache[file]
+    if (file.startsWith(LIB) || STATELESS_PACKAGES.test(file))
+      jest.doMock(file, () => exports)
+  }
+}
+
 /** Ends the app's process: its modules and timers go, and its storage stays. */
 export function killApp(): void {
   const { database, files, images, sharing, storage, system } = phone
@@ -54,12 +72,13 @@ export function killApp(): void {
     RNCAsyncStorage: storage.module,
   })
   jest.clearAllTimers()
+  keepStatelessModules()
   jest.resetModules()
 }
 
 /** A module of the running app. */
-export function load(path: string) {
-  return jest.requireActual(path)
+export function load(name: string) {
+  return name.startsWith("@/lib/") ? require(name) : jest.requireActual(name)
 }
 
 // With an empty cache, a file's first test waits for Babel to compile the app.

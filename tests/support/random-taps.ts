@@ -113,8 +113,8 @@ export async function tapAtRandom(seed: number, taps: number) {
   const reachable = [field.text()]
   if (isEnabled("Undo")) {
     await press("Undo")
-    const count = earlierTexts().length
-    for (let index = 0; index < count; index++) {
+    // The first choice is a step too, and can push a printed text off the list.
+    for (let index = 0; index < earlierTexts().length; index++) {
       await pressChoice(index)
       reachable.push(field.text())
       await press("Undo")
