@@ -60,6 +60,8 @@ async function tapPrint(app: AppPage, pasted?: string): Promise<number> {
     document.querySelector<HTMLElement>("[aria-label=Cancel]")?.click(),
   )
   await app.page.getByText(/^Printed|^Printing cancelled/).waitFor()
+  // The question about the rest slides in after its title is on the page.
+  await app.page.waitForTimeout(SETTLE_MS)
   if (await app.page.getByRole("dialog").isVisible()) await dropUnfinished(app)
   return ms
 }
