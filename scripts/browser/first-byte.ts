@@ -15,16 +15,16 @@ import {
   sideBySide,
 } from "@/scripts/browser/side-by-side"
 
-/** Runs in the page. `pasted` is entered one frame before the tap. */
+/** Runs in the page. `pasted` goes in by Paste, one frame before the tap. */
 async function timeFirstByte(
   button: HTMLElement,
   pasted: string | undefined,
 ): Promise<number> {
   if (pasted !== undefined) {
-    const field = document.querySelector("textarea")!
-    Reflect.set(Object.getPrototypeOf(field), "value", pasted, field)
-    field.dispatchEvent(new Event("input", { bubbles: true }))
-    await new Promise(requestAnimationFrame)
+    await navigator.clipboard.writeText(pasted)
+    document.querySelector<HTMLElement>("[aria-label=Paste]")!.click()
+    do await new Promise(requestAnimationFrame)
+    while (document.querySelector("textarea")!.value !== pasted)
     await new Promise((resolve) => setTimeout(resolve))
   }
   return new Promise((resolve) => {
@@ -71,6 +71,9 @@ async function connected(
   settings: Partial<Settings>,
 ): Promise<AppPage> {
   const app = await open()
+  await app.page
+    .context()
+    .grantPermissions(["clipboard-read", "clipboard-write"])
   await app.launch({ pace: "fast", ...settings })
   await app.connect()
   return app
