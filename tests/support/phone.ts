@@ -78,6 +78,7 @@ export function killApp(): void {
 
 /** A module of the running app. */
 export function load(name: string) {
+  // eslint-disable-next-line @typescript-eslint/no-require-imports -- only `require` gives a kept module
   return name.startsWith("@/lib/") ? require(name) : jest.requireActual(name)
 }
 
