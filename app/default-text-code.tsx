@@ -4,7 +4,7 @@ import { useTranslation } from "react-i18next"
 import { View } from "react-native"
 
 import { setCode } from "@/app/default-text/code-actions"
-import { openInsertMenu } from "@/app/default-text/insert-menu"
+import { openInsertMenu } from "@/app/default-text/insert-choices"
 import {
   amountHint,
   payeeRow,

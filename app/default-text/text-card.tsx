@@ -3,7 +3,7 @@ import { useTranslation } from "react-i18next"
 import { View } from "react-native"
 
 import { addCode } from "@/app/default-text/code-actions"
-import { openInsertMenu } from "@/app/default-text/insert-menu"
+import { openInsertMenu } from "@/app/default-text/insert-choices"
 import { LookRow } from "@/app/default-text/look-row"
 import { choosePicture } from "@/app/default-text/picture-actions"
 import { Button } from "@/components/button"

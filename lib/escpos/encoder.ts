@@ -22,7 +22,7 @@ export type Printable =
   | { kind: "chineseOff" }
 
 const INITIALIZE = [ESC, 0x40]
-const ALIGN_LEFT = [ESC, 0x61, 0]
+const LEFT_ALIGNMENT = [ESC, 0x61, 0]
 const DEFAULT_LINE_SPACING = [ESC, 0x32]
 
 export function selectCodePage(
@@ -97,7 +97,7 @@ export function* finishSlip(
         if (id === "align") isLeft = args[0] === 0
     }
   }
-  if (!isLeft) yield setupSegment(ALIGN_LEFT)
+  if (!isLeft) yield setupSegment(LEFT_ALIGNMENT)
 }
 
 /**
